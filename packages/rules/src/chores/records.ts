@@ -1,0 +1,122 @@
+import type { Day, DayRange, Instant } from "../time/days.ts";
+
+export const REPEATS = ["none", "daily", "weekly", "monthly"] as const;
+export type Repeat = (typeof REPEATS)[number];
+
+export const ASSIGNMENTS = ["one", "turns", "grabs"] as const;
+export type Assignment = (typeof ASSIGNMENTS)[number];
+
+export interface Schedule {
+  repeat: Repeat;
+  weekdays: number[];
+  /** 2 skips every second week, counted from the week of the due date. */
+  everyWeeks: 1 | 2;
+  dueDate: Day;
+  endDate?: Day;
+}
+
+export interface Chore extends Schedule {
+  id: string;
+  familyId: string;
+  title: string;
+  rewardMinor: number;
+  note?: string;
+  needsApproval: boolean;
+  assignment: Assignment;
+  /** Set when the chore is for one child. */
+  childId?: string;
+  /** Everyone who may get it, in the order of their turns. */
+  childIds: string[];
+  turnBy: "occurrence" | "week";
+  /** The first child's first turn. */
+  turnsFrom: Day;
+  /** An ended chore was deleted or has run out. It is kept so that its id is never used again. */
+  state: "proposed" | "declined" | "active" | "ended";
+  /** Whether `state` is "active". */
+  active: boolean;
+  /** Original dates whose occurrences were erased with a child, and must not come back. */
+  erasedDates?: Day[];
+  /** What the child asked for, on a chore that began as a proposal. */
+  proposedRewardMinor?: number;
+  decidedBy?: string;
+  decidedOn?: Day;
+  reason?: string;
+  createdBy: string;
+  editedBy: string;
+  revision: number;
+}
+
+export const OCCURRENCE_STATUSES = ["open", "done", "approved", "rejected", "missed", "skipped"] as const;
+export type OccurrenceStatus = (typeof OCCURRENCE_STATUSES)[number];
+
+export type OccurrenceAction =
+  | "done"
+  | "takeBack"
+  | "approve"
+  | "reject"
+  | "undoApproval"
+  | "skip"
+  | "unskip"
+  | "move"
+  | "handOver"
+  | "claim"
+  | "giveBack"
+  | "ask"
+  | "withdrawAsk"
+  | "declineAsk";
+
+export interface OccurrenceEvent {
+  action: OccurrenceAction;
+  by: string;
+  at: Instant;
+  /** Whose the occurrence was. Other children never see the event. */
+  childId?: string;
+  reason?: string;
+  /** Where it was moved, or asked to be moved. */
+  date?: Day;
+  /** The reward before an approval changed it. */
+  formerRewardMinor?: number;
+}
+
+/** A child's wish to move an occurrence to `date`, or without one to skip it. */
+export interface PlanRequest {
+  date?: Day;
+  reason?: string;
+}
+
+export interface Occurrence {
+  id: string;
+  choreId: string;
+  /** With `choreId`, the occurrence's identity for good. */
+  originalDate: Day;
+  date: Day;
+  status: OccurrenceStatus;
+  title: string;
+  rewardMinor: number;
+  note?: string;
+  /** Done counts as approved. */
+  selfApproving?: boolean;
+  /** Absent while it is up for grabs. */
+  childId?: string;
+  /** Who gets it, by precedence, when others are away. Children do not receive this. */
+  candidates?: string[];
+  upForGrabs?: boolean;
+  /** Who may claim it now. */
+  offeredTo?: string[];
+  handedOver?: boolean;
+  /** Skipped by an absence, and so restored when that is removed. */
+  skippedForAbsence?: boolean;
+  doneAt?: Instant;
+  decidedBy?: string;
+  reason?: string;
+  request?: PlanRequest;
+  /** How many rewards it has paid, undone ones included. */
+  rewardCount?: number;
+  history?: OccurrenceEvent[];
+}
+
+/** Days on which a child is away. */
+export interface Absence extends DayRange {
+  id: string;
+  childId: string;
+}

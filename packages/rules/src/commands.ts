@@ -1,0 +1,93 @@
+import type * as z from "zod/mini";
+
+import { pauseAllowance, runAllowances, setAllowance } from "./allowance/commands.ts";
+import * as absences from "./chores/absence-commands.ts";
+import * as approvals from "./chores/approval-commands.ts";
+import * as chores from "./chores/chore-commands.ts";
+import * as planning from "./chores/planning-commands.ts";
+import { isParent } from "./core/access.ts";
+import type { Command, CommandScope } from "./core/command.ts";
+import { type Checked, checkInput } from "./core/fields.ts";
+import { refuse } from "./core/refusal.ts";
+import * as children from "./family/child-commands.ts";
+import * as family from "./family/family-commands.ts";
+import type { Member } from "./family/records.ts";
+import * as goals from "./goals/commands.ts";
+import { recordCount, recordEntry } from "./ledger/entries.ts";
+import { correctEntry, undoEntry } from "./ledger/undo.ts";
+
+/** Every write to a family. Routes, OpenAPI, the queue and its replay derive from it. Queues store these names. */
+export const COMMANDS = {
+  ...family,
+  ...children,
+  setAllowance,
+  pauseAllowance,
+  runAllowances,
+  recordEntry,
+  recordCount,
+  undoEntry,
+  correctEntry,
+  ...goals,
+  ...chores,
+  ...approvals,
+  ...planning,
+  ...absences,
+};
+
+export type CommandName = keyof typeof COMMANDS;
+export type CommandInput<Name extends CommandName> = z.input<(typeof COMMANDS)[Name]["input"]>;
+export type CheckedInput<Name extends CommandName> = z.output<(typeof COMMANDS)[Name]["input"]>;
+
+export const COMMAND_NAMES = Object.keys(COMMANDS) as CommandName[];
+
+export function commandNamed(name: CommandName): Command {
+  return COMMANDS[name];
+}
+
+export function checkCommandInput<Name extends CommandName>(
+  name: Name,
+  input: unknown,
+): Checked<CheckedInput<Name>> {
+  return checkInput(commandNamed(name).input, input) as Checked<CheckedInput<Name>>;
+}
+
+/** Refuses a role that can never use the command, whatever the input. */
+export function requireRole(name: CommandName, actor: Pick<Member, "role">): void {
+  const { who } = commandNamed(name);
+  if (who === "child" && isParent(actor)) refuse("children_only");
+  if ((who === "parent" || who === "owner") && !isParent(actor)) refuse("parents_only");
+  if (who === "owner" && actor.role !== "parent") refuse("owner_only");
+}
+
+/** Runs a command's rule into the scope's draft, or throws `Refused`, after which the draft is to be dropped. */
+export function runCommand<Name extends CommandName>(
+  name: Name,
+  input: CheckedInput<Name>,
+  scope: CommandScope,
+): void {
+  const entry = commandNamed(name);
+  requireRole(name, scope.actor);
+  const isExpired = scope.family.subscriptionStatus === "expired";
+  if (isExpired && !entry.allowedWhenExpired?.(scope, input)) refuse("subscription_expired");
+  entry.rule(scope, input);
+}
+
+/** The HTTP request for a command: path fields go in the URL, and the others in the body. */
+export function requestFor(
+  name: CommandName,
+  input: object,
+): { method: Command["method"]; url: string; body: object } {
+  const { method, path } = commandNamed(name);
+  const body: Record<string, unknown> = { ...input };
+  const url = path.replace(/:(\w+)/g, (_, field: string) => {
+    const value = encodeURIComponent(String(body[field]));
+    delete body[field];
+    return value;
+  });
+  return { method, url, body };
+}
+
+/** The seed of a command's derived ids. With the member in it, one member's key never collides with another's. */
+export function commandIdOf(memberId: string, idempotencyKey: string): string {
+  return `${memberId}/${idempotencyKey}`;
+}

@@ -1,0 +1,55 @@
+import type * as z from "zod/mini";
+
+import type { Family, Member, PaidPlan } from "../family/records.ts";
+import type { Day, Instant } from "../time/days.ts";
+import type { Draft } from "./draft.ts";
+import { refuse } from "./refusal.ts";
+
+/** All that a rule may know. Rules read no clock and do no I/O. */
+export interface Scope {
+  draft: Draft;
+  family: Family;
+  today: Day;
+  now: Instant;
+}
+
+export interface CommandScope extends Scope {
+  actor: Member;
+  /** Unique to this command and actor: the seed of the ids that the rule derives. */
+  commandId: string;
+  /** What the device took for today when the command was made. */
+  madeOn: Day;
+  /** What the server's receipt check found. */
+  paidPlan?: PaidPlan;
+}
+
+export interface Command<Schema extends z.ZodMiniObject = z.ZodMiniObject> {
+  summary: string;
+  method: "POST" | "PUT" | "PATCH" | "DELETE";
+  /** Each `:name` is filled from the input's field of that name; the other fields are the body. */
+  path: string;
+  input: Schema;
+  /** "anyone" is a parent, or a child for their own records. */
+  who: "owner" | "parent" | "anyone" | "child";
+  /** It waits for the server's answer and is never queued. */
+  needsConnection?: true;
+  allowedWhenExpired?(scope: CommandScope, input: z.output<Schema>): boolean;
+  rule(scope: CommandScope, input: z.output<Schema>): void;
+}
+
+export function command<Schema extends z.ZodMiniObject>(entry: Command<Schema>): Command<Schema> {
+  return entry;
+}
+
+export const always = (): boolean => true;
+
+/** Refuses a command whose sender saw other values than the current ones. Null stands for "none". */
+export function requireSeen<Seen extends object>(
+  seen: Seen | null | undefined,
+  current: { [Field in keyof Seen]?: unknown },
+  by?: string,
+): void {
+  for (const field in seen) {
+    if (seen[field] !== undefined && seen[field] !== (current[field] ?? null)) refuse("stale", { by });
+  }
+}

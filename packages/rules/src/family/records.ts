@@ -1,0 +1,52 @@
+import type { Day, Instant } from "../time/days.ts";
+
+export const LOCALES = ["en", "de", "da"] as const;
+export type Locale = (typeof LOCALES)[number];
+
+export const PLAN_IDS = ["monthly", "yearly"] as const;
+export type PlanId = (typeof PLAN_IDS)[number];
+
+export interface PaidPlan {
+  planId: PlanId;
+  /** Absent for a plan that runs until further notice. */
+  paidUntil?: Instant;
+}
+
+export interface JoinCode {
+  /** Absent on the co-parent's invitation. */
+  childId?: string;
+  expiresAt: Instant;
+}
+
+export interface Family extends Partial<PaidPlan> {
+  id: string;
+  name: string;
+  currency: string;
+  timeZone: string;
+  /** The day that the family has been brought up to. It never goes backwards. */
+  today: Day;
+  createdAt: Instant;
+  ownerUserId: string;
+  subscriptionStatus: "trial" | "active" | "expired";
+  trialEndsAt: Instant;
+  joinCodes: Record<string, JoinCode>;
+}
+
+export interface Member {
+  /** For a parent, also the id of their account. */
+  id: string;
+  familyId: string;
+  /** "parent" is the family's owner. */
+  role: "parent" | "coparent" | "child";
+  displayName: string;
+  birthYear?: number;
+  color: string;
+  locale: Locale;
+  createdAt: Instant;
+  notifications: boolean;
+  pushEndpoint?: string;
+  /** Whether a child has joined and chosen a PIN. */
+  hasPin?: boolean;
+  /** When a child asked the parents to delete their data. */
+  deletionAskedAt?: Instant;
+}

@@ -1,0 +1,25 @@
+import type { Instant } from "../time/days.ts";
+
+export interface Goal {
+  id: string;
+  childId: string;
+  name: string;
+  targetMinor: number;
+  savedMinor: number;
+  status: "active" | "achieved" | "bought" | "archived";
+  createdAt: Instant;
+}
+
+export const LIVE_GOAL_STATUSES = ["active", "achieved"] as const;
+
+export function isLiveGoal({ status }: Goal): boolean {
+  return status === "active" || status === "achieved";
+}
+
+export function savingStatus(savedMinor: number, targetMinor: number): Goal["status"] {
+  return savedMinor >= targetMinor ? "achieved" : "active";
+}
+
+export function stillNeededMinor({ savedMinor, targetMinor }: Goal): number {
+  return Math.max(0, targetMinor - savedMinor);
+}

@@ -1,0 +1,44 @@
+export { earliestAllowanceStart } from "./allowance/commands.ts";
+export {
+  allowanceId,
+  type AllowanceInput,
+  previewAllowance,
+  startAfterPaidPeriod,
+} from "./allowance/edit.ts";
+export * from "./allowance/paydays.ts";
+export { autoSavedMinor } from "./allowance/payout.ts";
+export * from "./allowance/records.ts";
+export * from "./catch-up.ts";
+export { type ChoreEdit, type ChoreFields, previewChore } from "./chores/form.ts";
+export { awaitsDecision, isAway, occurrenceId } from "./chores/occurrence.ts";
+export { currentOccurrence } from "./chores/plan.ts";
+export * from "./chores/records.ts";
+export { DAYS_PLANNED_AHEAD, DAYS_UNTIL_MISSED, nextScheduledDays } from "./chores/schedule.ts";
+export * from "./chores/tallies.ts";
+export { asShown, availableActions } from "./chores/transitions.ts";
+export * from "./commands.ts";
+export { isParent, requireChild } from "./core/access.ts";
+export type { Command, CommandScope, Scope } from "./core/command.ts";
+export * from "./core/draft.ts";
+export { type Checked, checkInput } from "./core/fields.ts";
+export * as fields from "./core/fields.ts";
+export * from "./core/limits.ts";
+export * from "./core/records.ts";
+export * from "./core/refusal.ts";
+export * from "./core/source.ts";
+export { codeFor, drawJoinCode, endCode, liveCode, WRONG_PINS_A_CODE } from "./family/codes.ts";
+export { ACCOUNT_INPUTS, type AccountInput, newPassword, pin } from "./family/fields.ts";
+export { type Account, admitCoparent, foundFamily } from "./family/founding.ts";
+export * from "./family/records.ts";
+export * from "./goals/records.ts";
+export * from "./ledger/fold.ts";
+export * from "./ledger/listing.ts";
+export { reversalId } from "./ledger/post.ts";
+export * from "./ledger/records.ts";
+export * from "./ledger/statement.ts";
+export { undoObstacle } from "./ledger/undo.ts";
+export { CURRENCIES, decimalsOf, isCurrency, largestEntryMinor } from "./money/currency.ts";
+export * from "./money/typed-amount.ts";
+export * from "./sync/protocol.ts";
+export * from "./sync/visibility.ts";
+export * from "./time/days.ts";

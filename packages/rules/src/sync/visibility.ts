@@ -1,0 +1,62 @@
+import type { Change, Collection, RecordTypes } from "../core/records.ts";
+import type { Member } from "../family/records.ts";
+
+export type Viewer = Pick<Member, "id" | "role">;
+
+/** Parents see every record that anyone sees; a list names the children who do too. */
+type Audience = "everyone" | "nobody" | readonly string[];
+
+const itsChild = ({ childId }: { childId: string }): Audience => [childId];
+
+const AUDIENCES: { [C in Collection]: (record: RecordTypes[C]) => Audience } = {
+  families: () => "everyone",
+  members: () => "everyone",
+  allowances: itsChild,
+  absences: itsChild,
+  transactions: itsChild,
+  goals: itsChild,
+  totals: itsChild,
+  balances: itsChild,
+  chores: ({ state, childIds }) => (state === "ended" ? "nobody" : childIds),
+  occurrences: ({ childId, offeredTo }) => (childId ? [childId] : (offeredTo ?? [])),
+};
+
+/** What is left of a record for a child: nothing about a sibling, and no code. */
+const FOR_A_CHILD: { [C in Collection]?: (record: RecordTypes[C], childId: string) => RecordTypes[C] } = {
+  families: (family) => ({ ...family, joinCodes: {} }),
+  members: (member, childId) =>
+    member.id === childId
+      ? member
+      : { ...member, birthYear: undefined, hasPin: undefined, deletionAskedAt: undefined },
+  chores: (chore, childId) => ({ ...chore, childIds: [childId], erasedDates: undefined }),
+  occurrences: (occurrence, childId) => ({
+    ...occurrence,
+    candidates: undefined,
+    offeredTo: occurrence.offeredTo && [childId],
+    history: occurrence.history?.filter((event) => event.childId === childId),
+  }),
+};
+
+export function canSee<C extends Collection>(viewer: Viewer, collection: C, record: RecordTypes[C]): boolean {
+  const audience = AUDIENCES[collection](record);
+  if (typeof audience === "string") return audience === "everyone";
+  return viewer.role !== "child" || audience.includes(viewer.id);
+}
+
+/** The record as this member may receive it, or nothing. Every record leaves the server through here. */
+export function asSeenBy<C extends Collection>(
+  viewer: Viewer,
+  collection: C,
+  record: RecordTypes[C],
+): RecordTypes[C] | undefined {
+  if (!canSee(viewer, collection, record)) return undefined;
+  const isAnotherMember = collection === "members" && record.id !== viewer.id;
+  const shown = isAnotherMember ? { ...record, pushEndpoint: undefined } : record;
+  return viewer.role === "child" ? (FOR_A_CHILD[collection]?.(shown, viewer.id) ?? shown) : shown;
+}
+
+/** Whether sync must tell this member to drop the record. */
+export function losesSight<C extends Collection>(viewer: Viewer, change: Change<C>): boolean {
+  const { collection, before, after } = change;
+  return !!before && canSee(viewer, collection, before) && !(after && canSee(viewer, collection, after));
+}
