@@ -12,19 +12,39 @@ onlyBuiltDependencies:
   - esbuild
 
 catalog:
+  "@expo/vector-icons": ^15.0.2
+  "@notifee/react-native": 9.1.8
+  "@react-native-async-storage/async-storage": 2.2.0
+  "@react-native-community/datetimepicker": 9.1.0
+  "@react-native-community/netinfo": 12.0.1
   "@tanstack/react-query": ^5.90.0
   "@types/node": ^20.19.0
   "@types/react": ~19.2.0
   axios: ^1.12.0
   expo: 57.0.34
+  expo-clipboard: ~57.0.2
+  expo-crypto: ~57.0.4
+  expo-font: ~57.0.4
+  expo-haptics: ~57.0.3
+  expo-localization: ~57.0.2
+  expo-secure-store: ~57.0.4
   fast-check: ^4.3.0
   glob-bin: ^1.0.0
   nativewind: 4.2.7
   react: 19.2.3
+  react-dom: 19.2.3
   react-native: 0.86.3
   react-native-css-interop: 0.2.7
   react-native-safe-area-context: ~5.7.0
   react-native-svg: 15.15.4
+  tailwindcss: 3.4.19
   tsx: ^4.20.0
   typescript: 6.0.3
   zod: 4.7.3
+
+# Peers that pnpm installs by itself would otherwise be newer than this Expo release supports.
+overrides:
+  "@expo/dom-webview": ^57.0.1
+  "@react-native/metro-config": 0.86.3
+  react-native-reanimated: 4.5.1
+  react-native-worklets: 0.10.1

@@ -89,6 +89,10 @@ export default typescript.config(
   boundary("packages/i18n/src/**", ["rules"], [...REACT_NATIVE, ...PLUMBING]),
   boundary("packages/device/src/**", ["rules", "client"], ["axios"]),
   boundary("packages/ui/src/**", ["rules", "theme"], [...PLUMBING, ...DATE_MATHS]),
-  boundary("apps/*/src/**", ["rules", "theme", "client", "device", "ui", "i18n"], [...PLUMBING, ...DATE_MATHS]),
+  boundary(
+    "apps/*/src/**",
+    ["rules", "theme", "client", "device", "ui", "i18n"],
+    [...PLUMBING, ...DATE_MATHS],
+  ),
   boundary("services/server/src/**", ["rules", "i18n"], ["react", ...REACT_NATIVE, ...DATE_MATHS]),
 );

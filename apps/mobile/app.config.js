@@ -1,0 +1,33 @@
+const PAGE = "#f5ead8";
+const APP_ID = "app.pocketmoney.family";
+
+module.exports = {
+  name: "Pocket Money",
+  slug: "pocket-money",
+  scheme: "pocketmoney",
+  version: "1.0.0",
+  platforms: ["ios", "android", "web"],
+  userInterfaceStyle: "light",
+  icon: "./assets/icon.png",
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: { foregroundImage: "./assets/mark.png", backgroundColor: PAGE },
+  },
+  web: { output: "single", favicon: "./assets/icon.png", themeColor: PAGE },
+  plugins: [
+    "expo-font",
+    "expo-secure-store",
+    "@react-native-community/datetimepicker",
+    ["expo-localization", { supportedLocales: ["en", "de", "da"] }],
+    ["expo-splash-screen", { image: "./assets/mark.png", imageWidth: 240, backgroundColor: PAGE }],
+    [
+      "expo-build-properties",
+      {
+        ios: { enableSceneSupport: true },
+        // Notifee ships its core as a local Maven repository. The path starts at android/app.
+        android: { extraMavenRepos: ["../../node_modules/@notifee/react-native/android/libs"] },
+      },
+    ],
+  ],
+};

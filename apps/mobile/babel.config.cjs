@@ -1,0 +1,1 @@
+module.exports = require("@pocket/config/babel.cjs");

@@ -1,0 +1,39 @@
+const { dependencies } = require("./package.json");
+
+const SHIPPED_AS_MODULES = [
+  "(jest-)?react-native",
+  "@react-native",
+  "@react-navigation",
+  "@?expo",
+  "@notifee",
+  "@formatjs",
+  "nativewind",
+  "standard-navigation",
+  "d3-",
+  "internmap",
+  "uuid",
+];
+
+// As in the bundle, every package gets the app's own copy of React and of each native module.
+const singleCopies = Object.keys(dependencies)
+  .filter((name) =>
+    /^(react|react-native(-svg|-safe-area-context|-css-interop)?|nativewind|expo-font|@react-native-community\/.*)$/.test(
+      name,
+    ),
+  )
+  .map((name) => [`^${name}($|/.*)`, `<rootDir>/node_modules/${name}$1`]);
+
+function project(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    testMatch: ["<rootDir>/src/**/*.test.{ts,tsx}"],
+    setupFiles: ["<rootDir>/src/testing/phone.ts"],
+    moduleNameMapper: Object.fromEntries(singleCopies),
+    transform: { "\\.mjs$": preset.transform["\\.[jt]sx?$"] },
+    transformIgnorePatterns: [`/node_modules/(?!\\.pnpm|${SHIPPED_AS_MODULES.join("|")})`],
+  };
+}
+
+module.exports = { projects: [project("ios"), project("android")], testTimeout: 60_000 };

@@ -1,0 +1,5 @@
+export * from "./colors.ts";
+export * from "./measures.ts";
+export * from "./tailwind.ts";
+export * from "./type.ts";
+export * from "./piggy-bank.ts";
