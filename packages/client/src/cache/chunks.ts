@@ -1,0 +1,108 @@
+import {
+  awaitsDecision,
+  type Collection,
+  cursorPosition,
+  type Day,
+  type DayRange,
+  daysBetween,
+  earliest,
+  latest,
+  newestFirst,
+  type Occurrence,
+  plusDays,
+  SNAPSHOT_LEDGER_ROWS,
+  type Transaction,
+  weekStart,
+} from "@pocket/rules";
+
+import { type Cache, type Coverage, ledgerFloor } from "./cache.ts";
+
+/** Records that are stored, and rewritten, together. */
+export interface Chunk {
+  name: string;
+  collection: Collection;
+  records: readonly object[];
+}
+
+/** A week of occurrences. These are what is dropped when room runs out. */
+export interface WeekChunk extends Chunk {
+  week: DayRange;
+}
+
+const STORED_WHOLE = [
+  "families",
+  "members",
+  "allowances",
+  "chores",
+  "absences",
+  "goals",
+  "totals",
+  "balances",
+] as const;
+
+export function isAtOrAfter(row: Transaction, floor: string | null | undefined): boolean {
+  return !floor || newestFirst(row, cursorPosition(floor)) <= 0;
+}
+
+function ledgerChunks({ records, coverage }: Cache): { chunks: Chunk[]; ledger: Coverage["ledger"] } {
+  const ledger: Coverage["ledger"] = {};
+  const chunks = [...records.balances.values()].map(({ childId, rowCount }): Chunk => {
+    const rows = [...records.transactions.values()]
+      .filter((row) => row.childId === childId && isAtOrAfter(row, coverage.ledger[childId]))
+      .sort(newestFirst)
+      .slice(0, SNAPSHOT_LEDGER_ROWS);
+    ledger[childId] = ledgerFloor(rows, rowCount);
+    return { name: `ledger-${childId}`, collection: "transactions", records: rows };
+  });
+  return { chunks, ledger };
+}
+
+function weekChunks(occurrences: readonly Occurrence[], today: Day): WeekChunk[] {
+  const weekOf = new Map<Day, Day>();
+  const weeks = new Map<Day, Occurrence[]>();
+  for (const occurrence of occurrences) {
+    const from = weekOf.get(occurrence.date) ?? weekStart(occurrence.date);
+    weekOf.set(occurrence.date, from);
+    if (!weeks.get(from)?.push(occurrence)) weeks.set(from, [occurrence]);
+  }
+  const distance = (from: Day): number => Math.abs(daysBetween(weekStart(today), from));
+  return [...weeks]
+    .sort(([a], [b]) => distance(a) - distance(b))
+    .map(([from, records]) => ({
+      name: `week-${from}`,
+      collection: "occurrences",
+      records,
+      week: { from, until: plusDays(from, 6) },
+    }));
+}
+
+/** What is worth storing: what the app cannot do without, and then weeks by their distance from today. */
+export function chunksOf(cache: Cache): { essential: Chunk[]; weeks: WeekChunk[]; coverage: Coverage } {
+  const { records, today } = cache;
+  const { chunks, ledger } = ledgerChunks(cache);
+  const from = latest(cache.coverage.occurrences.from, plusDays(today, -70));
+  const occurrences = [...records.occurrences.values()];
+  return {
+    essential: [
+      ...STORED_WHOLE.map((name) => ({ name, collection: name, records: [...records[name].values()] })),
+      ...chunks,
+      { name: "undecided", collection: "occurrences", records: occurrences.filter(awaitsDecision) },
+    ],
+    weeks: weekChunks(
+      occurrences.filter((each) => each.date >= from && !awaitsDecision(each)),
+      today,
+    ),
+    coverage: {
+      ...cache.coverage,
+      ledger,
+      occurrences: { ...cache.coverage.occurrences, from },
+      fetchedMonths: [],
+    },
+  };
+}
+
+export function withoutWeek(range: DayRange, week: DayRange, today: Day): DayRange {
+  return week.until < today
+    ? { ...range, from: latest(range.from, plusDays(week.until, 1)) }
+    : { ...range, until: earliest(range.until, plusDays(week.from, -1)) };
+}

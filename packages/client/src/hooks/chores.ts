@@ -1,0 +1,95 @@
+import {
+  awaitsDecision,
+  type Chore,
+  type Day,
+  type DayRange,
+  daysOf,
+  type Member,
+  monthOf,
+  type Occurrence,
+  type RecordMaps,
+} from "@pocket/rules";
+import { useMemo } from "react";
+
+import { holdsMonth } from "../session/history.ts";
+import { type Fetching, useFetching } from "./fetching.ts";
+import { useSession, useSessionState } from "./providers.tsx";
+import { useMembers, useRecord, useRecords } from "./records.ts";
+
+interface OccurrenceIndex {
+  byDay: Map<Day, Occurrence[]>;
+  undecided: Occurrence[];
+}
+
+// Built once for each state of the records, however many screens ask.
+const indexes = new WeakMap<RecordMaps["occurrences"], OccurrenceIndex>();
+
+function inPlanOrder(a: Occurrence, b: Occurrence): number {
+  return a.date + a.title + a.id < b.date + b.title + b.id ? -1 : 1;
+}
+
+function useOccurrenceIndex(): OccurrenceIndex {
+  const occurrences = useRecords("occurrences");
+  const known = indexes.get(occurrences);
+  if (known) return known;
+  const index: OccurrenceIndex = { byDay: new Map(), undecided: [] };
+  for (const occurrence of occurrences.values()) {
+    if (!index.byDay.get(occurrence.date)?.push(occurrence)) index.byDay.set(occurrence.date, [occurrence]);
+    if (awaitsDecision(occurrence)) index.undecided.push(occurrence);
+  }
+  index.undecided.sort(inPlanOrder);
+  indexes.set(occurrences, index);
+  return index;
+}
+
+/** Every day of the range with its occurrences. Months that the cache lacks are fetched. */
+export function useOccurrencesByDay({ from, until }: DayRange): Fetching & { byDay: Map<Day, Occurrence[]> } {
+  const { history } = useSession();
+  const index = useOccurrenceIndex();
+  const days = useMemo(() => daysOf({ from, until }), [from, until]);
+  const months = useMemo(() => [...new Set(days.map(monthOf))], [days]);
+  const missing = useSessionState(
+    ({ cache }) => cache && months.find((month) => !holdsMonth(cache.coverage, month)),
+  );
+  return {
+    ...useFetching(["month", missing], missing !== undefined, () => history.fetchMonth(missing ?? "")),
+    byDay: useMemo(
+      () => new Map(days.map((day) => [day, [...(index.byDay.get(day) ?? [])].sort(inPlanOrder)])),
+      [index, days],
+    ),
+  };
+}
+
+/** One occurrence, fetched if it is older than the cache. */
+export function useOccurrence(id: string): Fetching & { occurrence?: Occurrence } {
+  const { history } = useSession();
+  const occurrence = useRecord("occurrences", id);
+  return { ...useFetching(["occurrence", id], !occurrence, () => history.fetchOccurrence(id)), occurrence };
+}
+
+export interface Undecided {
+  done: Occurrence[];
+  requests: Occurrence[];
+  proposals: Chore[];
+  /** Children who have asked to be deleted. */
+  deletions: Member[];
+  count: number;
+}
+
+/** What waits for a parent's decision, oldest first. It is read from the cache, so badges need no notifications. */
+export function useUndecided(): Undecided {
+  const { undecided } = useOccurrenceIndex();
+  const chores = useRecords("chores");
+  const members = useMembers();
+  return useMemo(() => {
+    const proposals = [...chores.values()].filter(({ state }) => state === "proposed");
+    const deletions = members.filter(({ deletionAskedAt }) => deletionAskedAt);
+    return {
+      done: undecided.filter(({ status }) => status === "done"),
+      requests: undecided.filter(({ status }) => status !== "done"),
+      proposals,
+      deletions,
+      count: undecided.length + proposals.length + deletions.length,
+    };
+  }, [undecided, chores, members]);
+}

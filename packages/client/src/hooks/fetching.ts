@@ -1,0 +1,31 @@
+import { type Refusal, Refused } from "@pocket/rules";
+import { useQuery } from "@tanstack/react-query";
+
+import type { Outcome } from "../outcome.ts";
+import { useSessionState } from "./providers.tsx";
+import { useIsOnline } from "./records.ts";
+
+/** How it stands with records that the cache lacks. */
+export interface Fetching {
+  isLoading: boolean;
+  /** Why they could not be fetched; "offline" without a connection. */
+  refusal?: Refusal;
+  retry: () => void;
+}
+
+/** Fetches while `isMissing`, and tries again by itself when the connection returns. */
+export function useFetching(key: unknown[], isMissing: boolean, fetch: () => Promise<Outcome>): Fetching {
+  const online = useIsOnline();
+  const removals = useSessionState(({ cache }) => cache?.removals);
+  const { error, refetch } = useQuery({
+    queryKey: [...key, online, removals],
+    enabled: isMissing,
+    queryFn: async () => {
+      const outcome = await fetch();
+      if (!outcome.ok) throw new Refused(outcome.refusals[0]);
+      return true;
+    },
+  });
+  const refusal = isMissing && error instanceof Refused ? error.refusal : undefined;
+  return { isLoading: isMissing && !refusal, refusal, retry: () => void refetch() };
+}

@@ -1,0 +1,14 @@
+export { Account } from "./account/account.ts";
+export type { Profile } from "./account/profiles.ts";
+export { type ClientOptions, type ClientState, PocketClient } from "./client.ts";
+export type { Device, KeyValueStorage, SecretStorage } from "./device.ts";
+export * from "./hooks/chores.ts";
+export type { Fetching } from "./hooks/fetching.ts";
+export * from "./hooks/ledger.ts";
+export * from "./hooks/providers.tsx";
+export * from "./hooks/records.ts";
+export * from "./outcome.ts";
+export * from "./queue/queued-command.ts";
+export type { News } from "./session/news.ts";
+export type { Session } from "./session/session.ts";
+export type { SessionEvent, SessionState } from "./session/state.ts";

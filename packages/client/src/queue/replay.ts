@@ -1,0 +1,83 @@
+import {
+  applyChanges,
+  canSee,
+  type Change,
+  type Collection,
+  commandIdOf,
+  type Day,
+  Draft,
+  type Instant,
+  type RecordMaps,
+  type Refusal,
+  Refused,
+  runCommand,
+  type Source,
+  sourceOf,
+} from "@pocket/rules";
+
+import { isPending, type QueuedCommand } from "./queued-command.ts";
+
+/** What the app shows: the confirmed cache with the queue replayed over it. */
+export interface View {
+  records: RecordMaps;
+  /** The `recordKey` of each record that a queued command changed. */
+  pending: ReadonlySet<string>;
+}
+
+export interface Vantage {
+  memberId: string;
+  today: Day;
+  now: Instant;
+}
+
+export function recordKey(collection: Collection, id: string): string {
+  return `${collection}/${id}`;
+}
+
+/** What the command would change, as this member would receive it, or why it would be refused. */
+export function preview(
+  source: Source,
+  command: QueuedCommand,
+  { memberId, today, now }: Vantage,
+): Change[] | Refusal {
+  const draft = new Draft(source);
+  try {
+    const actor = draft.require("members", memberId);
+    const family = draft.require("families", actor.familyId);
+    const commandId = commandIdOf(memberId, command.id);
+    runCommand(command.name, command.input, {
+      draft,
+      family,
+      actor,
+      today,
+      now,
+      commandId,
+      madeOn: command.madeOn,
+    });
+    return draft
+      .changes()
+      .map((change) =>
+        !change.after || canSee(actor, change.collection, change.after)
+          ? change
+          : { ...change, after: undefined },
+      );
+  } catch (error) {
+    if (error instanceof Refused) return error.refusal;
+    throw error;
+  }
+}
+
+export function withPending({ records, pending }: View, changes: Change[]): View {
+  const keys = changes.map(({ collection, id }) => recordKey(collection, id));
+  return { records: applyChanges(records, changes), pending: new Set([...pending, ...keys]) };
+}
+
+/** A command that the records no longer allow shows nothing. It is still sent: the server decides. */
+export function replay(records: RecordMaps, queue: readonly QueuedCommand[], vantage: Vantage): View {
+  const replayed = new Draft(sourceOf(records));
+  for (const command of queue.filter(isPending)) {
+    const changes = preview(replayed, command, vantage);
+    if (Array.isArray(changes)) replayed.absorb(changes);
+  }
+  return withPending({ records, pending: new Set() }, replayed.changes());
+}

@@ -1,0 +1,38 @@
+import type { KeyValueStorage } from "../device.ts";
+import { keysUnder, parseStored, queuePrefix } from "../storage-keys.ts";
+import type { QueuedCommand } from "./queued-command.ts";
+
+/** One member's queue in the device's storage. Each command has its own key, so tabs never overwrite each other. */
+export class StoredQueue {
+  private readonly prefix: string;
+  private readonly storage: KeyValueStorage;
+
+  constructor(storage: KeyValueStorage, memberId: string) {
+    this.storage = storage;
+    this.prefix = queuePrefix(memberId);
+  }
+
+  async load(): Promise<QueuedCommand[]> {
+    const values = await this.storage.read(await keysUnder(this.storage, this.prefix));
+    return values
+      .flatMap((value) => parseStored<QueuedCommand>(value) ?? [])
+      .sort((a, b) => a.order - b.order);
+  }
+
+  save(command: QueuedCommand): Promise<void> {
+    return this.storage.write(this.prefix + command.id, JSON.stringify(command));
+  }
+
+  remove(ids: readonly string[]): Promise<void> {
+    return this.storage.remove(ids.map((id) => this.prefix + id));
+  }
+
+  /** Reports a command that another tab saved, or only the id of one that it removed. */
+  watch(listener: (id: string, command?: QueuedCommand) => void): () => void {
+    return this.storage.watch(async (key) => {
+      if (!key.startsWith(this.prefix)) return;
+      const [value] = await this.storage.read([key]);
+      listener(key.slice(this.prefix.length), parseStored<QueuedCommand>(value));
+    });
+  }
+}

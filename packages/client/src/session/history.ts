@@ -1,0 +1,126 @@
+import {
+  applyChanges,
+  cursorPosition,
+  type LedgerFilter,
+  type LedgerPage,
+  type Month,
+  monthRange,
+  type MonthTotals,
+  newestFirst,
+  type Occurrence,
+  type RecordLists,
+} from "@pocket/rules";
+
+import { type Cache, changesOf, type Coverage } from "../cache/cache.ts";
+import { DONE, type Outcome } from "../outcome.ts";
+import type { SessionContext } from "./state.ts";
+
+function ledgerKey(childId: string, { search, type, category, month }: LedgerFilter): string {
+  const conditions = [search, type, category, month];
+  return conditions.some(Boolean) ? JSON.stringify([childId, ...conditions]) : childId;
+}
+
+/** The cursor down to which the cache holds every row that meets the filter, or null when it holds them all. */
+export function ledgerFloorOf({ ledger }: Coverage, childId: string, filter: LedgerFilter): string | null {
+  const unfiltered = ledger[childId] ?? null;
+  const filtered = ledger[ledgerKey(childId, filter)];
+  if (!unfiltered || filtered === null) return null;
+  const floor =
+    filtered && newestFirst(cursorPosition(filtered), cursorPosition(unfiltered)) > 0 ? filtered : unfiltered;
+  return filter.month && floor < filter.month ? null : floor;
+}
+
+export function holdsMonth({ occurrences, fetchedMonths }: Coverage, month: Month): boolean {
+  const { from, until } = monthRange(month);
+  return fetchedMonths.includes(month) || (occurrences.from <= from && until <= occurrences.until);
+}
+
+/** Fetches what lies outside a snapshot into the same record store. Sync keeps it current from then on. */
+export class History {
+  private readonly context: SessionContext;
+
+  constructor(context: SessionContext) {
+    this.context = context;
+  }
+
+  fetchLedgerPage(childId: string, filter: LedgerFilter): Promise<Outcome> {
+    const params = ({ coverage }: Cache): object => ({
+      ...filter,
+      before: ledgerFloorOf(coverage, childId, filter),
+    });
+    return this.fetch<LedgerPage>(
+      "items",
+      `/children/${childId}/transactions`,
+      params,
+      ({ items, next }, cache) => {
+        // A row that the balance does not hold yet comes with the next sync.
+        const rowCount = cache.records.balances.get(childId)?.rowCount ?? 0;
+        return {
+          lists: { transactions: items.filter(({ seq }) => seq <= rowCount) },
+          coverage: { ledger: { ...cache.coverage.ledger, [ledgerKey(childId, filter)]: next } },
+        };
+      },
+    );
+  }
+
+  /** For every child at once, since the cache records one starting month. */
+  async fetchTotals(from: Month): Promise<Outcome> {
+    const childIds = [...(this.context.state.cache?.records.balances.keys() ?? [])];
+    for (const childId of childIds) {
+      const outcome = await this.fetch<{ items: MonthTotals[] }>(
+        "items",
+        `/children/${childId}/totals`,
+        () => ({ from }),
+        ({ items }, { coverage }) => ({
+          lists: { totals: items },
+          coverage: childId === childIds.at(-1) && from < coverage.totalsFrom ? { totalsFrom: from } : {},
+        }),
+      );
+      if (!outcome.ok) return outcome;
+    }
+    return DONE;
+  }
+
+  fetchMonth(month: Month): Promise<Outcome> {
+    return this.fetch<{ items: Occurrence[] }>(
+      "items",
+      "/occurrences",
+      () => monthRange(month),
+      ({ items }, { coverage }) => ({
+        lists: { occurrences: items },
+        coverage: { fetchedMonths: [...coverage.fetchedMonths, month] },
+      }),
+    );
+  }
+
+  fetchOccurrence(id: string): Promise<Outcome> {
+    return this.fetch<Occurrence>(
+      "id",
+      `/occurrences/${id}`,
+      () => ({}),
+      (occurrence) => ({ lists: { occurrences: [occurrence] } }),
+    );
+  }
+
+  private async fetch<T>(
+    proof: keyof T,
+    url: string,
+    params: (cache: Cache) => object,
+    take: (reply: T, cache: Cache) => { lists: Partial<RecordLists>; coverage?: Partial<Coverage> },
+  ): Promise<Outcome> {
+    const { context } = this;
+    const before = context.state.cache;
+    if (!before) return DONE;
+    const answer = await context.api.request<T>(proof, { url, params: params(before) });
+    context.heed(answer);
+    if (!answer.ok) return answer;
+    const cache = context.state.cache ?? before;
+    if (cache.removals !== before.removals) return this.fetch(proof, url, params, take);
+
+    const { lists, coverage } = take(answer.value, cache);
+    const unknown = changesOf(lists).filter(({ collection, id }) => !cache.records[collection].has(id));
+    const records = applyChanges(cache.records, unknown);
+    context.show({ cache: { ...cache, records, coverage: { ...cache.coverage, ...coverage } } });
+    return DONE;
+  }
+}
