@@ -12,6 +12,7 @@ onlyBuiltDependencies:
   - esbuild
 
 catalog:
+  "@expo/dom-webview": ~57.0.1
   "@expo/vector-icons": ^15.0.2
   "@notifee/react-native": 9.1.8
   "@react-native-async-storage/async-storage": 2.2.0
@@ -44,7 +45,6 @@ catalog:
 
 # Peers that pnpm installs by itself would otherwise be newer than this Expo release supports.
 overrides:
-  "@expo/dom-webview": ^57.0.1
   "@react-native/metro-config": 0.86.3
   react-native-reanimated: 4.5.1
   react-native-worklets: 0.10.1

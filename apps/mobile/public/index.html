@@ -23,6 +23,8 @@
       }
       #root [dir="auto"] {
         overflow-wrap: anywhere;
+        hyphens: auto;
+        hyphenate-limit-chars: 13 4 4;
       }
       :focus-visible {
         outline: 2px solid #201e1d !important;

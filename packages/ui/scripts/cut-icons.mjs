@@ -1,0 +1,22 @@
+// Cuts Material Community Icons (1.3 MB) down to the icons in src/base/icon-names.ts.
+import { readFileSync, writeFileSync } from "node:fs";
+import { createRequire } from "node:module";
+import subsetFont from "subset-font";
+import { ICON_SOURCES } from "../src/base/icon-names.ts";
+
+const require = createRequire(import.meta.url);
+const VENDOR = "@expo/vector-icons/build/vendor/react-native-vector-icons";
+const allGlyphs = require(`${VENDOR}/glyphmaps/MaterialCommunityIcons.json`);
+
+const glyphs = {};
+for (const [name, source] of Object.entries(ICON_SOURCES)) {
+  if (!(source in allGlyphs)) throw new Error(`Material Community Icons has no "${source}"`);
+  glyphs[name] = allGlyphs[source];
+}
+
+const font = readFileSync(require.resolve(`${VENDOR}/Fonts/MaterialCommunityIcons.ttf`));
+const subset = await subsetFont(font, String.fromCodePoint(...Object.values(glyphs)), {
+  targetFormat: "sfnt",
+});
+writeFileSync(new URL("../assets/pocket-icons.ttf", import.meta.url), subset);
+writeFileSync(new URL("../assets/glyphs.json", import.meta.url), `${JSON.stringify(glyphs, null, 2)}\n`);

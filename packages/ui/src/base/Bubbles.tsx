@@ -1,0 +1,45 @@
+import { textColorOn, tones, type Tone } from "@pocket/theme";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { Icon, type IconName } from "./Icon.tsx";
+import { Text } from "./Text.tsx";
+
+const ROUND = "items-center justify-center rounded-full";
+
+export interface IconBubbleProps {
+  icon: IconName;
+  tone?: Tone;
+  size?: number;
+  filled?: boolean;
+}
+
+export function IconBubble({ icon, tone = "primary", size = 38, filled }: IconBubbleProps): ReactElement {
+  const { strong, tint, onTint } = tones[tone];
+  return (
+    <View className={ROUND} style={{ width: size, height: size, backgroundColor: filled ? strong : tint }}>
+      <Icon name={icon} size={Math.round(size * 0.54)} color={filled ? textColorOn(strong) : onTint} />
+    </View>
+  );
+}
+
+export interface Person {
+  name: string;
+  color: string;
+}
+
+/** Hidden from screen readers, so the name must be said beside it. */
+export function Avatar({ name, color, size = 38 }: Person & { size?: number }): ReactElement {
+  const [initial = ""] = name.trim().normalize();
+  const fontSize = Math.max(12, Math.round(size * 0.44));
+  return (
+    <View aria-hidden className={ROUND} style={{ width: size, height: size, backgroundColor: color }}>
+      <Text
+        variant="strong"
+        allowFontScaling={false}
+        style={{ color: textColorOn(color), fontSize, lineHeight: Math.round(fontSize * 1.35) }}
+      >
+        {initial.toUpperCase()}
+      </Text>
+    </View>
+  );
+}

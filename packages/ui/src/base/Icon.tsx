@@ -1,0 +1,24 @@
+// eslint-disable-next-line @typescript-eslint/triple-slash-reference -- apps compile this source and need the declaration
+/// <reference path="./assets.d.ts" />
+import createIconSet from "@expo/vector-icons/createIconSet";
+import { colors } from "@pocket/theme";
+import type { ReactElement } from "react";
+import glyphs from "../../assets/glyphs.json";
+import font from "../../assets/pocket-icons.ttf";
+
+export type IconName = keyof typeof glyphs;
+
+export const iconFont = { "pocket-icons": font };
+
+const Glyph = createIconSet(glyphs, "pocket-icons", font);
+
+export interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: string;
+}
+
+/** Decoration only: the control or text beside it carries the meaning. */
+export function Icon({ name, size = 22, color = colors.ink }: IconProps): ReactElement {
+  return <Glyph aria-hidden name={name} size={size} color={color} />;
+}

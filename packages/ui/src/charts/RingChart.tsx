@@ -1,0 +1,65 @@
+import { colors, tones, type Tone } from "@pocket/theme";
+import { scaleLinear } from "d3-scale";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import Svg, { Circle } from "react-native-svg";
+import { Text } from "../base/Text.tsx";
+import { LegendItem } from "./LegendItem.tsx";
+
+const SIZE = 150;
+const RING = { cx: SIZE / 2, cy: SIZE / 2, r: 66, strokeWidth: 16, fill: "none" };
+const ROUND = 2 * Math.PI * RING.r;
+const FROM_THE_TOP = `rotate(-90 ${RING.cx} ${RING.cy})`;
+
+export interface RingChartProps {
+  /** Shown in the middle, over the total. */
+  label: string;
+  /** Only slices above zero are shown. */
+  slices: readonly { label: string; value: number; tone: Tone }[];
+  format: (amount: number) => string;
+}
+
+export function RingChart({ label, slices, format }: RingChartProps): ReactElement {
+  let total = 0;
+  const arcs = slices
+    .filter(({ value }) => value > 0)
+    .map((slice) => {
+      const start = total;
+      total += slice.value;
+      return { ...slice, start, color: tones[slice.tone].mark };
+    });
+  const lengthOf = scaleLinear([0, total], [0, ROUND]);
+  const gap = arcs.length > 1 ? 3 : 0;
+  return (
+    <View className="flex-row flex-wrap items-center justify-center gap-4">
+      <View>
+        <Svg width={SIZE} height={SIZE}>
+          {arcs.length === 0 && <Circle {...RING} stroke={colors.track} />}
+          {arcs.map((arc) => (
+            <Circle
+              key={arc.label}
+              {...RING}
+              stroke={arc.color}
+              transform={FROM_THE_TOP}
+              strokeDasharray={[Math.max(1, lengthOf(arc.value) - gap), ROUND]}
+              strokeDashoffset={-lengthOf(arc.start)}
+            />
+          ))}
+        </Svg>
+        <View accessible className="absolute h-full w-full justify-center px-5">
+          <Text variant="tiny" tone="muted" center maxFontSizeMultiplier={1.3}>
+            {label}
+          </Text>
+          <Text variant="strong" center maxFontSizeMultiplier={1.3}>
+            {format(total)}
+          </Text>
+        </View>
+      </View>
+      <View className="shrink grow basis-48 gap-2">
+        {arcs.map((arc) => (
+          <LegendItem key={arc.label} color={arc.color} label={arc.label} value={format(arc.value)} />
+        ))}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,125 @@
+import { colors } from "@pocket/theme";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { Avatar, type Person } from "../base/Bubbles.tsx";
+import { Icon, type IconName } from "../base/Icon.tsx";
+import { Text } from "../base/Text.tsx";
+import { Touchable, type TouchableProps } from "../base/Touchable.tsx";
+import { FieldFrame, type FieldText } from "../fields/FieldFrame.tsx";
+
+interface ChipContent {
+  label: string;
+  spokenLabel?: string;
+  icon?: IconName;
+  avatar?: Person;
+  disabled?: boolean;
+}
+
+export interface ChipProps extends ChipContent, Pick<TouchableProps, "onPress" | "role" | "testID"> {
+  selected?: boolean;
+}
+
+type Face = Pick<ChipProps, "label" | "icon" | "avatar" | "selected">;
+
+export function chipFrame({ avatar, selected }: Face): string {
+  const fill = selected ? "border-primary bg-primary" : "border-line bg-surface";
+  return `min-h-target max-w-full flex-row items-center justify-center gap-2 rounded-full border-[1.5px] py-1 pr-3.5 ${avatar ? "pl-1.5" : "pl-3.5"} ${fill}`;
+}
+
+export function ChipFace({ label, icon, avatar, selected }: Face): ReactElement {
+  return (
+    <>
+      {avatar && (
+        <View className="rounded-full bg-surface p-px">
+          <Avatar {...avatar} size={28} />
+        </View>
+      )}
+      {icon && <Icon name={icon} size={18} color={selected ? colors.white : colors.muted} />}
+      <Text variant="label" tone={selected ? "white" : "ink"} className="shrink">
+        {label}
+      </Text>
+    </>
+  );
+}
+
+export function Chip({
+  label,
+  spokenLabel = label,
+  icon,
+  avatar,
+  selected,
+  ...rest
+}: ChipProps): ReactElement {
+  const face = { label, icon, avatar, selected };
+  return (
+    <Touchable label={spokenLabel} checked={selected} className={chipFrame(face)} {...rest}>
+      <ChipFace {...face} />
+    </Touchable>
+  );
+}
+
+export interface ChipOption<Value> extends ChipContent {
+  value: Value;
+}
+
+interface GroupProps<Value> extends FieldText {
+  options: readonly ChipOption<Value>[];
+}
+
+export interface ChipChoiceProps<Value> extends GroupProps<Value> {
+  value: Value | null | undefined;
+  onChange: (value: Value) => void;
+  /** One more chip at the end, such as a DateChip. */
+  children?: ReactElement;
+}
+
+/** Wrapping chips, of which one is chosen. */
+export function ChipChoice<Value extends string | number>({
+  options,
+  value,
+  onChange,
+  children,
+  ...text
+}: ChipChoiceProps<Value>): ReactElement {
+  return (
+    <FieldFrame {...text}>
+      <View role="radiogroup" aria-label={text.label} className="flex-row flex-wrap gap-2">
+        {options.map(({ value: own, ...chip }) => (
+          <Chip key={own} role="radio" selected={own === value} onPress={() => onChange(own)} {...chip} />
+        ))}
+        {children}
+      </View>
+    </FieldFrame>
+  );
+}
+
+export interface ChipMultiChoiceProps<Value> extends GroupProps<Value> {
+  values: readonly Value[];
+  onChange: (values: Value[]) => void;
+}
+
+/** Wrapping chips, of which several are chosen. Values stay in the order of tapping. */
+export function ChipMultiChoice<Value extends string | number>({
+  options,
+  values,
+  onChange,
+  ...text
+}: ChipMultiChoiceProps<Value>): ReactElement {
+  const toggle = (value: Value) =>
+    onChange(values.includes(value) ? values.filter((other) => other !== value) : [...values, value]);
+  return (
+    <FieldFrame {...text}>
+      <View role="group" aria-label={text.label} className="flex-row flex-wrap gap-2">
+        {options.map(({ value, ...chip }) => (
+          <Chip
+            key={value}
+            role="checkbox"
+            selected={values.includes(value)}
+            onPress={() => toggle(value)}
+            {...chip}
+          />
+        ))}
+      </View>
+    </FieldFrame>
+  );
+}

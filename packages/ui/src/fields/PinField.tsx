@@ -1,0 +1,38 @@
+import type { ReactElement } from "react";
+import { StyleSheet, TextInput, View } from "react-native";
+import { fieldBox, FieldFrame } from "./FieldFrame.tsx";
+import { useInput, type InputProps } from "./use-input.ts";
+
+// iOS sends no touches to a view that is fully transparent.
+const UNSEEN = { opacity: 0.02, color: "transparent", fontSize: 16 };
+
+/** One unseen input over a box for each digit, so that pasting and screen readers work as in any field. */
+export function PinField({ length = 4, onChange, ...props }: InputProps & { length?: number }): ReactElement {
+  const { frame, input, focused } = useInput({
+    ...props,
+    onChange: (text) => onChange(text.replace(/\D/g, "").slice(0, length)),
+  });
+  const current = Math.min(props.value.length, length - 1);
+  return (
+    <FieldFrame {...frame}>
+      <View className="max-w-72 flex-row gap-3">
+        {Array.from({ length }, (_, index) => (
+          <View
+            key={index}
+            className={`h-15 flex-1 justify-center ${fieldBox(focused && index === current, frame.error)}`}
+          >
+            {index < props.value.length && <View className="h-3.5 w-3.5 rounded-full bg-ink" />}
+          </View>
+        ))}
+        <TextInput
+          secureTextEntry
+          caretHidden
+          inputMode="numeric"
+          autoComplete="off"
+          style={[StyleSheet.absoluteFill, UNSEEN]}
+          {...input}
+        />
+      </View>
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,54 @@
+import { colors, fonts } from "@pocket/theme";
+import { useState, type ReactElement } from "react";
+import { TextInput, View } from "react-native";
+import { Icon, type IconName } from "../base/Icon.tsx";
+import { useLabels } from "../base/labels.ts";
+import { Text } from "../base/Text.tsx";
+import { IconAction } from "../controls/IconButtons.tsx";
+import { fieldBox, FieldFrame } from "./FieldFrame.tsx";
+import { useInput, type InputProps } from "./use-input.ts";
+
+const TYPED = { fontFamily: fonts.regular, fontSize: 16, color: colors.ink };
+
+export interface TextFieldProps extends InputProps {
+  password?: boolean;
+  icon?: IconName;
+  suffix?: string;
+}
+
+export function TextField({ password, icon, suffix, ...props }: TextFieldProps): ReactElement {
+  const labels = useLabels();
+  const [revealed, setRevealed] = useState(false);
+  const { frame, input, focused } = useInput(props);
+  return (
+    <FieldFrame {...frame}>
+      <View className={fieldBox(focused, frame.error)}>
+        {icon && (
+          <View className="-mr-2 pl-3.5">
+            <Icon name={icon} color={colors.muted} />
+          </View>
+        )}
+        <TextInput
+          className={`min-w-0 flex-1 self-stretch px-4 py-3 ${props.multiline ? "min-h-24" : ""}`}
+          style={TYPED}
+          textAlignVertical={props.multiline ? "top" : "center"}
+          {...(password && { secureTextEntry: !revealed, autoCapitalize: "none", autoCorrect: false })}
+          {...input}
+        />
+        {!!suffix && (
+          <Text variant="label" tone="muted" className="pr-4">
+            {suffix}
+          </Text>
+        )}
+        {password && (
+          <IconAction
+            bare
+            icon={revealed ? "hide" : "show"}
+            label={revealed ? labels.hidePassword : labels.showPassword}
+            onPress={() => setRevealed(!revealed)}
+          />
+        )}
+      </View>
+    </FieldFrame>
+  );
+}

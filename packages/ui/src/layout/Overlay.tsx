@@ -1,0 +1,77 @@
+import { colors } from "@pocket/theme";
+import type { ReactElement, ReactNode } from "react";
+import { BackHandler, KeyboardAvoidingView, Platform, Pressable, useWindowDimensions } from "react-native";
+import Modal from "react-native-modal";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useReducedMotion } from "../base/motion.ts";
+import { ToastHost } from "../feedback/Toast.tsx";
+
+// react-native-modal always listens for Android's back button, which react-native-web logs as an error.
+if (Platform.OS === "web") BackHandler.addEventListener = () => ({ remove() {} });
+
+export interface OverlayProps {
+  visible: boolean;
+  title: string;
+  onClose: () => void;
+  /** Called once it has left the screen. iOS can open the next overlay only then. */
+  onHidden?: () => void;
+  children?: ReactNode;
+}
+
+export function Overlay({
+  visible,
+  title,
+  onClose,
+  onHidden,
+  place,
+  children,
+}: OverlayProps & { place: "bottom" | "center" }): ReactElement {
+  const { width, height } = useWindowDimensions();
+  const { top } = useSafeAreaInsets();
+  const reducedMotion = useReducedMotion();
+  const slides = place === "bottom" && !reducedMotion;
+  // react-native-modal hands these on to React Native's Modal, which calls onRequestClose on Escape.
+  const passedOn = { onRequestClose: onClose, "aria-label": title, navigationBarTranslucent: true };
+  return (
+    <Modal
+      {...passedOn}
+      isVisible={visible}
+      onModalHide={() => onHidden?.()}
+      onBackButtonPress={onClose}
+      animationIn={slides ? "slideInUp" : "fadeIn"}
+      animationOut={slides ? "slideOutDown" : "fadeOut"}
+      animationInTiming={220}
+      animationOutTiming={160}
+      backdropTransitionOutTiming={160}
+      backdropOpacity={0.45}
+      customBackdrop={
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={{ flex: 1, backgroundColor: colors.ink }}
+        />
+      }
+      deviceWidth={width}
+      deviceHeight={height}
+      statusBarTranslucent
+      useNativeDriver={Platform.OS !== "web"}
+      style={{ margin: 0 }}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        pointerEvents="box-none"
+        onAccessibilityEscape={onClose}
+        style={{
+          flex: 1,
+          paddingTop: top + 24,
+          alignItems: "center",
+          justifyContent: place === "bottom" ? "flex-end" : "center",
+        }}
+      >
+        {children}
+      </KeyboardAvoidingView>
+      <ToastHost />
+    </Modal>
+  );
+}

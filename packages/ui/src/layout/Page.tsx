@@ -1,0 +1,115 @@
+import { space } from "@pocket/theme";
+import type { ReactElement, ReactNode } from "react";
+import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useLabels } from "../base/labels.ts";
+import { Text } from "../base/Text.tsx";
+import { FloatingAdd, IconAction, type Action, type IconActionProps } from "../controls/IconButtons.tsx";
+
+const COLUMN = "w-full max-w-column self-center";
+const ROOM_FOR_FLOATING_BUTTON = 88;
+
+/** The `contentContainerStyle` of a list that fills a page with `scroll={false}`. */
+export const pageListStyle = { paddingHorizontal: space.gutter, paddingBottom: ROOM_FOR_FLOATING_BUTTON };
+
+export interface PageProps {
+  title?: string;
+  subtitle?: string;
+  onBack?: () => void;
+  actions?: readonly IconActionProps[];
+  /** Stays between the header and the body, as the offline notice does. */
+  banner?: ReactNode;
+  /** When false the body fills the page without a gutter, for a list that scrolls by itself. */
+  scroll?: boolean;
+  /** Pinned below the body and above the keyboard. */
+  footer?: ReactNode;
+  add?: Action;
+  /** The tab bar below already clears the home bar. */
+  inTabs?: boolean;
+  testID?: string;
+  children: ReactNode;
+}
+
+export function Page({
+  banner,
+  scroll = true,
+  footer,
+  add,
+  inTabs,
+  testID,
+  children,
+  ...header
+}: PageProps): ReactElement {
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  return (
+    <View
+      role="main"
+      testID={testID}
+      className="flex-1 bg-page"
+      style={{ paddingTop: top, paddingLeft: left, paddingRight: right, paddingBottom: inTabs ? 0 : bottom }}
+    >
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <Heading {...header} />
+        {!!banner && <View className={`${COLUMN} gap-2 px-gutter`}>{banner}</View>}
+        <View className="flex-1">
+          {scroll ? (
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={{ flexGrow: 1 }}
+            >
+              <View
+                className={`${COLUMN} grow gap-section px-gutter pt-2`}
+                style={{ paddingBottom: add ? ROOM_FOR_FLOATING_BUTTON : space.gutter }}
+              >
+                {children}
+              </View>
+            </ScrollView>
+          ) : (
+            <View className={`${COLUMN} flex-1`}>{children}</View>
+          )}
+          {add && (
+            <View pointerEvents="box-none" className={`${COLUMN} absolute bottom-0 h-18`}>
+              <FloatingAdd {...add} />
+            </View>
+          )}
+        </View>
+        {!!footer && (
+          <View className="border-t border-line">
+            <View className={`${COLUMN} gap-2 px-gutter py-3`}>{footer}</View>
+          </View>
+        )}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+function Heading({
+  title,
+  subtitle,
+  onBack,
+  actions = [],
+}: Pick<PageProps, "title" | "subtitle" | "onBack" | "actions">): ReactElement | null {
+  const labels = useLabels();
+  if (!title && !onBack && actions.length === 0) return null;
+  return (
+    <View className={`${COLUMN} min-h-17 flex-row items-center gap-2 px-gutter pb-2 pt-4`}>
+      {onBack && <IconAction icon="back" label={labels.back} onPress={onBack} />}
+      <View className={`flex-1 ${onBack ? "pl-1" : ""}`}>
+        {!!title && (
+          <Text role="heading" aria-level={1} variant={onBack && title.length > 14 ? "heading" : "title"}>
+            {title}
+          </Text>
+        )}
+        {!!subtitle && (
+          <Text variant="caption" tone="muted">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {actions.map((action) => (
+        <IconAction key={action.icon} {...action} />
+      ))}
+    </View>
+  );
+}
