@@ -1,34 +1,51 @@
-import { Page, UiProvider, useFontsReady, WelcomeArt } from "@pocket/ui";
+import { ClientProvider, PocketClient, SessionProvider, useClientState } from "@pocket/client";
+import { device, ownServerUrl } from "@pocket/device";
+import { useFontsReady } from "@pocket/ui";
 import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
-import { useEffect, type ReactElement } from "react";
+import { type ReactElement, useEffect, useState } from "react";
+
+import { SignedOutNavigator } from "./navigation/SignedOutNavigator.tsx";
+import { Language } from "./shell/Language.tsx";
+import { SignedIn } from "./shell/SignedIn.tsx";
 
 void SplashScreen.preventAutoHideAsync();
 
-const LABELS = {
-  back: "Back",
-  close: "Close",
-  cancel: "Cancel",
-  done: "Done",
-  retry: "Try again",
-  loading: "Loading",
-  pending: "Pending",
-  showPassword: "Show password",
-  hidePassword: "Hide password",
-};
+function deviceClient(): PocketClient {
+  const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL ?? ownServerUrl;
+  return new PocketClient({ device, serverUrl, allowsPlainHttp: __DEV__ });
+}
 
-export function App(): ReactElement | null {
-  const ready = useFontsReady();
+export function App({ makeClient = deviceClient }: { makeClient?: () => PocketClient }): ReactElement {
+  const [client] = useState(makeClient);
   useEffect(() => {
-    if (ready) SplashScreen.hide();
-  }, [ready]);
-  if (!ready) return null;
+    void client.start();
+    return () => void client.stop();
+  }, [client]);
   return (
-    <UiProvider labels={LABELS}>
+    <ClientProvider client={client}>
       <StatusBar style="dark" />
-      <Page title="Pocket Money">
-        <WelcomeArt />
-      </Page>
-    </UiProvider>
+      <Stage />
+    </ClientProvider>
+  );
+}
+
+function Stage(): ReactElement | null {
+  const session = useClientState((state) => state.session);
+  const isStarted = useClientState((state) => state.isStarted);
+  const isReady = useFontsReady() && isStarted;
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return session ? (
+    <SessionProvider key={session.memberId} session={session}>
+      <SignedIn />
+    </SessionProvider>
+  ) : (
+    <Language>
+      <SignedOutNavigator />
+    </Language>
   );
 }

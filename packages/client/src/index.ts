@@ -1,5 +1,6 @@
 export { Account } from "./account/account.ts";
 export type { Profile } from "./account/profiles.ts";
+export * from "./account/subscription.ts";
 export { type ClientOptions, type ClientState, PocketClient } from "./client.ts";
 export type { Device, KeyValueStorage, SecretStorage } from "./device.ts";
 export * from "./hooks/chores.ts";

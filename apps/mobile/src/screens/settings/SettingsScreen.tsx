@@ -1,0 +1,9 @@
+import { useText } from "@pocket/i18n";
+import type { ReactElement } from "react";
+
+import { Screen } from "../../shell/Screen.tsx";
+
+export function SettingsScreen(): ReactElement {
+  const t = useText();
+  return <Screen title={t("settings.title")}>{null}</Screen>;
+}

@@ -1,0 +1,40 @@
+import { useAccount, useIsOnline, useRecord, useSession, useSessionState } from "@pocket/client";
+import { useText } from "@pocket/i18n";
+import { Button, ErrorState, LoadingState, Page } from "@pocket/ui";
+import type { ReactElement } from "react";
+
+import { FamilyNavigator } from "../navigation/FamilyNavigator.tsx";
+import { NoFamilyNavigator } from "../navigation/NoFamilyNavigator.tsx";
+import { Language } from "./Language.tsx";
+import { MemberNames } from "./refusals.tsx";
+
+export function SignedIn(): ReactElement {
+  const hasCache = useSessionState(({ cache }) => cache !== undefined);
+  const me = useRecord("members", useSession().memberId);
+  const family = useRecord("families", me?.familyId);
+  const beforeAFamily = hasCache ? <NoFamilyNavigator /> : <FirstSync />;
+  return (
+    <Language locale={me?.locale} currency={family?.currency}>
+      <MemberNames>{family ? <FamilyNavigator /> : beforeAFamily}</MemberNames>
+    </Language>
+  );
+}
+
+function FirstSync(): ReactElement {
+  const t = useText();
+  const session = useSession();
+  const account = useAccount();
+  if (useIsOnline()) {
+    return (
+      <Page>
+        <LoadingState />
+      </Page>
+    );
+  }
+  return (
+    <Page>
+      <ErrorState title={t("shell.offline")} message={t("shell.firstSync")} onRetry={() => void session.sync()} />
+      <Button variant="quiet" label={t("shell.backToSignIn")} onPress={() => void account.stepAside()} />
+    </Page>
+  );
+}

@@ -1,0 +1,24 @@
+import type { Device } from "@pocket/client";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { getRandomBytes, randomUUID } from "expo-crypto";
+
+import { host } from "./host";
+
+export const ownServerUrl = host.ownServerUrl;
+
+export const device: Device = {
+  storage: {
+    keys: () => AsyncStorage.getAllKeys(),
+    // One at a time: Android fails a read whose values together pass about 2 MB.
+    read: (keys) => Promise.all(keys.map((key) => AsyncStorage.getItem(key))),
+    write: (key, value) => AsyncStorage.setItem(key, value),
+    remove: async (keys) => (keys.length > 0 ? AsyncStorage.multiRemove(keys) : undefined),
+    watch: host.watchStorage,
+  },
+  secrets: host.secrets,
+  watchConnection: host.watchConnection,
+  exclusively: host.exclusively,
+  randomUuid: randomUUID,
+  randomBytes: getRandomBytes,
+  now: () => Date.now(),
+};
