@@ -1,0 +1,3 @@
+import { inThreeLanguages } from "./languages.ts";
+
+export const approvals = inThreeLanguages({ en: {}, de: {}, da: {} });

@@ -1,0 +1,3 @@
+import { inThreeLanguages } from "./languages.ts";
+
+export const errors = inThreeLanguages({ en: {}, de: {}, da: {} });

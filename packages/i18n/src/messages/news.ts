@@ -1,0 +1,3 @@
+import { inThreeLanguages } from "./languages.ts";
+
+export const news = inThreeLanguages({ en: {}, de: {}, da: {} });

@@ -1,0 +1,3 @@
+import { inThreeLanguages } from "./languages.ts";
+
+export const overview = inThreeLanguages({ en: {}, de: {}, da: {} });

@@ -1,0 +1,3 @@
+import { inThreeLanguages } from "./languages.ts";
+
+export const paywall = inThreeLanguages({ en: {}, de: {}, da: {} });

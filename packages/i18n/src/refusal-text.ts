@@ -1,0 +1,20 @@
+import { isRefusalCode, type OccurrenceStatus, type Refusal } from "@pocket/rules";
+
+import type { Formats } from "./formats.ts";
+import { i18n } from "./translator.ts";
+
+export type NameOf = (memberId: string) => string | undefined;
+
+export function refusalText({ code, details = {} }: Refusal, format: Formats, nameOf: NameOf): string {
+  const t = i18n.getFixedT(format.locale);
+  const shown = (name: string, value: string | number | undefined): string | number | undefined => {
+    if (name.endsWith("Minor")) return format.money(Number(value));
+    if (name === "date") return format.day(String(value));
+    if (name === "status") return t(`terms.statuses.${value as OccurrenceStatus}`).toLowerCase();
+    return name === "by" ? nameOf(String(value)) : value;
+  };
+  const replace = Object.fromEntries(Object.entries(details).map(([name, value]) => [name, shown(name, value)]));
+  // A newer server may send a code that this app does not know.
+  const key = `errors.${isRefusalCode(code) ? code : "invalid"}` as "errors.invalid";
+  return t(key, { replace, context: (replace.by ? "named" : undefined) as undefined });
+}
