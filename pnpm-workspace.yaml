@@ -3,7 +3,6 @@ packages:
   - packages/*
   - services/*
   - e2e
-  - bench
 
 verifyDepsBeforeRun: install
 

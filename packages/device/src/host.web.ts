@@ -1,6 +1,9 @@
 import type { Host } from "./host.ts";
 
-function listen<Type extends keyof WindowEventMap>(type: Type, listener: (event: WindowEventMap[Type]) => void): () => void {
+function listen<Type extends keyof WindowEventMap>(
+  type: Type,
+  listener: (event: WindowEventMap[Type]) => void,
+): () => void {
   window.addEventListener(type, listener);
   return () => window.removeEventListener(type, listener);
 }

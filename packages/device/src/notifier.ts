@@ -23,6 +23,10 @@ export const notifier: Notifier = {
   async show(title, body) {
     if (!notifee) return;
     const channelId = await notifee.createChannel({ id: "family", name: "Pocket Money" });
-    await notifee.displayNotification({ title: asPlainText(title), body: asPlainText(body), android: { channelId, pressAction: { id: "default" } } });
+    await notifee.displayNotification({
+      title: asPlainText(title),
+      body: asPlainText(body),
+      android: { channelId, pressAction: { id: "default" } },
+    });
   },
 };

@@ -1,0 +1,51 @@
+import { createHash, randomBytes } from "node:crypto";
+
+import { type Member, refuse, type SignedIn } from "@pocket/rules";
+import type { FastifyRequest } from "fastify";
+
+import type { Tx } from "../db/tables.ts";
+import type { Services } from "../services.ts";
+
+export interface Caller {
+  memberId: string;
+  tokenHash: string;
+  /** Absent for an account without a family. */
+  member?: Member;
+}
+
+export function sha256(text: string): string {
+  return createHash("sha256").update(text).digest("base64url");
+}
+
+export async function issueToken(tx: Tx, memberId: string): Promise<SignedIn> {
+  const token = randomBytes(32).toString("base64url");
+  await tx
+    .insertInto("tokens")
+    .values({ hash: sha256(token), memberId })
+    .execute();
+  return { token, memberId };
+}
+
+export async function requireCaller({ database }: Services, { headers }: FastifyRequest): Promise<Caller> {
+  const tokenHash = sha256(
+    /^bearer (.+)$/i.exec(headers.authorization ?? "")?.[1] ?? refuse("unauthenticated"),
+  );
+  const row = await database.read((tx) =>
+    tx
+      .selectFrom("tokens")
+      .leftJoin("members", "members.id", "tokens.memberId")
+      .select(["tokens.memberId", "members.data"])
+      .where("tokens.hash", "=", tokenHash)
+      .executeTakeFirst(),
+  );
+  if (!row) refuse("unauthenticated");
+  return {
+    memberId: row.memberId ?? refuse("deleted"),
+    tokenHash,
+    member: row.data ? JSON.parse(row.data) : undefined,
+  };
+}
+
+export async function requireMember(services: Services, request: FastifyRequest): Promise<Member> {
+  return (await requireCaller(services, request)).member ?? refuse("no_family");
+}

@@ -1,0 +1,77 @@
+import { randomUUID } from "node:crypto";
+
+import {
+  checkInput,
+  COMMAND_NAMES,
+  commandIdOf,
+  type CommandName,
+  commandNamed,
+  fields,
+  IDEMPOTENCY_HEADER,
+  MADE_ON_HEADER,
+  type PlanId,
+  refuse,
+  requireRole,
+  runCommand,
+} from "@pocket/rules";
+import type { FastifyInstance, FastifyRequest } from "fastify";
+
+import { requireMember, sha256 } from "../auth/tokens.ts";
+import { limitTries } from "../auth/tries.ts";
+import { read } from "../http/input.ts";
+import { requireZone } from "../payday/zones.ts";
+import type { Services } from "../services.ts";
+import { writeFamily } from "./write.ts";
+
+const idempotencyKey = fields.requiredText(200);
+
+async function perform(services: Services, name: CommandName, request: FastifyRequest): Promise<unknown> {
+  const { id: memberId, familyId, role } = await requireMember(services, request);
+  requireRole(name, { role });
+  const params = request.params as Record<string, string>;
+  if (Object.values(params).some((id) => !checkInput(fields.id, id).ok)) refuse("not_found");
+  const input = read(commandNamed(name).input, { ...(request.body as object), ...params });
+  const sentKey = read(idempotencyKey, request.headers[IDEMPOTENCY_HEADER] ?? randomUUID());
+  const madeOn = checkInput(fields.day, request.headers[MADE_ON_HEADER]);
+
+  if (typeof input.timeZone === "string") requireZone(input.timeZone);
+  const paidPlan =
+    name === "subscribe"
+      ? await services.checkReceipt(input.planId as PlanId, String(input.receipt))
+      : undefined;
+  const requestHash = sha256(name + JSON.stringify(input));
+
+  const write = (): Promise<unknown> =>
+    writeFamily(services, familyId, async ({ tx, version, apply }) => {
+      const earlier = await tx
+        .selectFrom("commandKeys")
+        .select("requestHash")
+        .where("memberId", "=", memberId)
+        .where("key", "=", sentKey)
+        .executeTakeFirst();
+      if (earlier) return earlier.requestHash === requestHash || refuse("key_reused");
+      await tx.insertInto("commandKeys").values({ memberId, key: sentKey, requestHash, version }).execute();
+      return apply((scope) =>
+        runCommand(name, input as never, {
+          ...scope,
+          actor: scope.draft.require("members", memberId),
+          commandId: commandIdOf(memberId, sentKey),
+          madeOn: madeOn.ok ? madeOn.value : scope.today,
+          paidPlan,
+        }),
+      );
+    });
+  // Registering a code tells whether it is in use, so it is limited like trying one.
+  return "joinCode" in input ? limitTries(services, `code/${request.ip}`, "code_in_use", write) : write();
+}
+
+export function commandRoutes(app: FastifyInstance, services: Services): void {
+  for (const name of COMMAND_NAMES) {
+    const { method, path } = commandNamed(name);
+    app.route({
+      method,
+      url: path,
+      handler: (request) => perform(services, name, request).then(() => ({ ok: true })),
+    });
+  }
+}
