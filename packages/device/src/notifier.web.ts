@@ -7,6 +7,6 @@ export const notifier: Notifier = {
   askPermission: async () => isAvailable && (await Notification.requestPermission()) === "granted",
   async show(title, body) {
     if (!isAvailable || Notification.permission !== "granted") return;
-    await (await navigator.serviceWorker.ready).showNotification(title, { body });
+    new Notification(title, { body });
   },
 };

@@ -1,4 +1,14 @@
-import { type Day, daysBetween, decimalsOf, type Instant, type Locale, type Month, plainAmount, readTypedAmount, type TypedAmount } from "@pocket/rules";
+import {
+  type Day,
+  daysBetween,
+  decimalsOf,
+  type Instant,
+  type Locale,
+  type Month,
+  plainAmount,
+  readTypedAmount,
+  type TypedAmount,
+} from "@pocket/rules";
 
 import { i18n } from "./translator.ts";
 
@@ -28,24 +38,39 @@ export interface Formats {
 /** Numbers follow the language alone. English dates also follow the device's region. */
 export function formatsFor(locale: Locale, currency: string, region?: string): Formats {
   const decimals = decimalsOf(currency);
-  const numbers = new Intl.NumberFormat(locale, { style: "currency", currency, minimumFractionDigits: decimals, maximumFractionDigits: decimals });
-  const money = (minor: number): string => (minor < 0 ? "−" : "") + numbers.format(Math.abs(minor) / 10 ** decimals);
+  const numbers = new Intl.NumberFormat(locale, {
+    style: "currency",
+    currency,
+    minimumFractionDigits: decimals,
+    maximumFractionDigits: decimals,
+  });
+  const money = (minor: number): string =>
+    (minor < 0 ? "−" : "") + numbers.format(Math.abs(minor) / 10 ** decimals);
 
   const dateLocale = locale === "en" && region ? `en-${region}` : locale;
   const dates = (options: Intl.DateTimeFormatOptions): ((date: string) => string) => {
     let format: Intl.DateTimeFormat | undefined;
     // A day parses as midnight in UTC, so it is shown in UTC too.
-    return (date) => (format ??= new Intl.DateTimeFormat(dateLocale, { timeZone: "UTC", ...options })).format(Date.parse(date));
+    return (date) =>
+      (format ??= new Intl.DateTimeFormat(dateLocale, { timeZone: "UTC", ...options })).format(
+        Date.parse(date),
+      );
   };
   const day = dates({ day: "numeric", month: "short", year: "numeric" });
   const shortDay = dates({ weekday: "short", day: "numeric", month: "short" });
   const monthName = dates({ month: "long" });
-  const weekdays = { long: dates({ weekday: "long" }), short: dates({ weekday: "short" }), narrow: dates({ weekday: "narrow" }) };
+  const weekdays = {
+    long: dates({ weekday: "long" }),
+    short: dates({ weekday: "short" }),
+    narrow: dates({ weekday: "narrow" }),
+  };
 
   return {
     locale,
     currency,
-    currencySign: money(0).replace(/0([.,]0+)?/, "").trim(),
+    currencySign: money(0)
+      .replace(/0([.,]0+)?/, "")
+      .trim(),
     firstWeekday: locale === "en" && SUNDAY_FIRST_REGIONS.includes(region ?? "") ? 7 : 1,
     money,
     signedMoney: (minor) => (minor > 0 ? "+" : "") + money(minor),
@@ -64,6 +89,13 @@ export function formatsFor(locale: Locale, currency: string, region?: string): F
     monthName: (month) => monthName(`2024-${String(month).padStart(2, "0")}`),
     // 2024 began on a Monday.
     weekday: (weekday, width) => weekdays[width](`2024-01-0${weekday}`),
-    moment: dates({ timeZone: undefined, day: "numeric", month: "short", year: "numeric", hour: "numeric", minute: "2-digit" }),
+    moment: dates({
+      timeZone: undefined,
+      day: "numeric",
+      month: "short",
+      year: "numeric",
+      hour: "numeric",
+      minute: "2-digit",
+    }),
   };
 }

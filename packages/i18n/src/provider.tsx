@@ -8,7 +8,12 @@ import { i18n, type Translate } from "./translator.ts";
 
 const FormatsContext = createContext<Formats | undefined>(undefined);
 
-export function LanguageProvider(props: { locale: Locale; region?: string; currency: string; children: ReactNode }): ReactElement {
+export function LanguageProvider(props: {
+  locale: Locale;
+  region?: string;
+  currency: string;
+  children: ReactNode;
+}): ReactElement {
   const { locale, currency, region } = props;
   const formats = useMemo(() => formatsFor(locale, currency, region), [locale, currency, region]);
   return <FormatsContext value={formats}>{props.children}</FormatsContext>;

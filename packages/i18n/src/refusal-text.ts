@@ -13,7 +13,9 @@ export function refusalText({ code, details = {} }: Refusal, format: Formats, na
     if (name === "status") return t(`terms.statuses.${value as OccurrenceStatus}`).toLowerCase();
     return name === "by" ? nameOf(String(value)) : value;
   };
-  const replace = Object.fromEntries(Object.entries(details).map(([name, value]) => [name, shown(name, value)]));
+  const replace = Object.fromEntries(
+    Object.entries(details).map(([name, value]) => [name, shown(name, value)]),
+  );
   // A newer server may send a code that this app does not know.
   const key = `errors.${isRefusalCode(code) ? code : "invalid"}` as "errors.invalid";
   return t(key, { replace, context: (replace.by ? "named" : undefined) as undefined });

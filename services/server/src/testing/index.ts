@@ -8,6 +8,8 @@ import { type Database, openPostgres, openSqlite } from "../db/database.ts";
 import { payDueFamilies } from "../payday/clock.ts";
 import { checkLocalReceipt } from "../services.ts";
 
+export * from "./family.ts";
+
 export interface TestServer {
   url: string;
   /** For a client. It obeys `network`. */
