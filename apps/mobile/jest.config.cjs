@@ -17,7 +17,7 @@ const SHIPPED_AS_MODULES = [
 // As in the bundle, every package gets the app's own copy of React and of each native module.
 const singleCopies = Object.keys(dependencies)
   .filter((name) =>
-    /^(react|react-native(-svg|-safe-area-context|-css-interop)?|nativewind|expo-font|@react-native-community\/.*)$/.test(
+    /^(react|react-native(-svg|-safe-area-context|-css-interop)?|nativewind|expo-.*|@react-native-(community|async-storage)\/.*)$/.test(
       name,
     ),
   )

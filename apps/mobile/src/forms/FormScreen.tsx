@@ -15,11 +15,20 @@ interface FormScreenProps extends PageProps {
 }
 
 /** A screen with a pinned save button, which asks before what was typed is lost. */
-export function FormScreen({ form, submitLabel, long, footer, children, ...page }: FormScreenProps): ReactElement {
+export function FormScreen({
+  form,
+  submitLabel,
+  long,
+  footer,
+  children,
+  ...page
+}: FormScreenProps): ReactElement {
   const t = useText();
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
-  usePreventRemove(form.isDirty, ({ data }) => (form.wasSaved() ? navigation.dispatch(data.action) : setLeaving(data.action)));
+  usePreventRemove(form.isDirty, ({ data }) =>
+    form.wasSaved() ? navigation.dispatch(data.action) : setLeaving(data.action),
+  );
 
   return (
     <Screen

@@ -2,17 +2,30 @@ import type { Outcome } from "@pocket/client";
 import { useFormat } from "@pocket/i18n";
 import { type Refusal, Refused } from "@pocket/rules";
 import { useRef, useState } from "react";
-import { type DefaultValues, type FieldValues, type Path, type PathValue, useForm, useWatch } from "react-hook-form";
+import {
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+  type PathValue,
+  useForm,
+  useWatch,
+} from "react-hook-form";
 
 import { useExplain } from "../shell/refusals.tsx";
 
-type TextField<Values> = { [Name in keyof Values]: Values[Name] extends string ? Name : never }[keyof Values] & string;
+type TextField<Values> = {
+  [Name in keyof Values]: Values[Name] extends string ? Name : never;
+}[keyof Values] &
+  string;
 
 interface FormOptions<Values extends FieldValues, Result> {
   /** Name the fields as the command does, and its refusals appear beside them. Amounts are held as typed. */
   initial: Values;
   /** `amount` reads a typed amount, and ends the submission with that field's error if it cannot. */
-  save: (values: Values, amount: (name: TextField<Values>, whenEmpty?: number) => number) => Promise<Outcome<Result>>;
+  save: (
+    values: Values,
+    amount: (name: TextField<Values>, whenEmpty?: number) => number,
+  ) => Promise<Outcome<Result>>;
   onSaved?: (result: Result, values: Values) => void;
   /** For a command's field, or a refusal code without one, that the form holds under another name. */
   fieldFor?: Record<string, keyof Values & string>;
@@ -33,7 +46,9 @@ export interface FormStatus {
 export interface CommandForm<Values> extends FormStatus {
   values: Values;
   /** The props of a control. */
-  field: <Name extends keyof Values & string>(name: Name) => { value: Values[Name]; onChange: (value: Values[Name]) => void; error?: string };
+  field: <Name extends keyof Values & string>(
+    name: Name,
+  ) => { value: Values[Name]; onChange: (value: Values[Name]) => void; error?: string };
   set: (values: Partial<Values>) => void;
   /** A typed amount as it is understood so far. */
   amountOf: (name: TextField<Values>) => number | undefined;
@@ -42,7 +57,9 @@ export interface CommandForm<Values> extends FormStatus {
 }
 
 /** A form whose rules are the command's own. A refusal never clears what was typed. */
-export function useCommandForm<Values extends FieldValues, Result = void>(options: FormOptions<Values, Result>): CommandForm<Values> {
+export function useCommandForm<Values extends FieldValues, Result = void>(
+  options: FormOptions<Values, Result>,
+): CommandForm<Values> {
   const { initial, save, onSaved, fieldFor = {} } = options;
   const format = useFormat();
   const explain = useExplain();
@@ -59,7 +76,8 @@ export function useCommandForm<Values extends FieldValues, Result = void>(option
       form.setValue(name as Path<Values>, value as PathValue<Values, Path<Values>>, { shouldDirty: true });
     }
     if (progress.current === "saved") progress.current = "editing";
-    if (refusals.length > 0) setRefusals(refusals.filter((each) => !((placeOf(each) ?? "") in changed) && placeOf(each)));
+    if (refusals.length > 0)
+      setRefusals(refusals.filter((each) => !((placeOf(each) ?? "") in changed) && placeOf(each)));
   };
 
   const attempt = async (typed: Values): Promise<Outcome<Result>> => {
@@ -95,7 +113,11 @@ export function useCommandForm<Values extends FieldValues, Result = void>(option
   return {
     values,
     set,
-    field: (name) => ({ value: values[name], onChange: (value) => set({ [name]: value } as Partial<Values>), error: errorAt(name) }),
+    field: (name) => ({
+      value: values[name],
+      onChange: (value) => set({ [name]: value } as Partial<Values>),
+      error: errorAt(name),
+    }),
     amountOf(name) {
       const read = format.readAmount(values[name]);
       return read.ok ? read.amountMinor : undefined;

@@ -18,10 +18,26 @@ export function HomeTabs(): ReactElement {
   const tabBarBadge = useIsParent() && count > 0 ? count : undefined;
   return (
     <Tabs.Navigator screenOptions={useTabBarOptions()}>
-      <Tabs.Screen name="Overview" component={OverviewScreen} options={{ title: t("common.tabs.overview"), tabBarIcon: tabIcon("home"), tabBarBadge }} />
-      <Tabs.Screen name="Calendar" component={CalendarScreen} options={{ title: t("common.tabs.calendar"), tabBarIcon: tabIcon("calendar") }} />
-      <Tabs.Screen name="Goals" component={GoalsScreen} options={{ title: t("common.tabs.goals"), tabBarIcon: tabIcon("goal") }} />
-      <Tabs.Screen name="Settings" component={SettingsScreen} options={{ title: t("common.tabs.settings"), tabBarIcon: tabIcon("settings") }} />
+      <Tabs.Screen
+        name="Overview"
+        component={OverviewScreen}
+        options={{ title: t("common.tabs.overview"), tabBarIcon: tabIcon("home"), tabBarBadge }}
+      />
+      <Tabs.Screen
+        name="Calendar"
+        component={CalendarScreen}
+        options={{ title: t("common.tabs.calendar"), tabBarIcon: tabIcon("calendar") }}
+      />
+      <Tabs.Screen
+        name="Goals"
+        component={GoalsScreen}
+        options={{ title: t("common.tabs.goals"), tabBarIcon: tabIcon("goal") }}
+      />
+      <Tabs.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={{ title: t("common.tabs.settings"), tabBarIcon: tabIcon("settings") }}
+      />
     </Tabs.Navigator>
   );
 }

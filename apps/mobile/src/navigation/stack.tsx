@@ -1,6 +1,11 @@
 import { colors } from "@pocket/theme";
 import { useText } from "@pocket/i18n";
-import { DefaultTheme, type LinkingOptions, NavigationContainer, type ParamListBase } from "@react-navigation/native";
+import {
+  DefaultTheme,
+  type LinkingOptions,
+  NavigationContainer,
+  type ParamListBase,
+} from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ComponentType, ReactElement } from "react";
 import { Platform } from "react-native";
@@ -9,7 +14,10 @@ import { Platform } from "react-native";
 export type Screens<Params> = { [Name in keyof Params]?: ComponentType<{ route: { params: Params[Name] } }> };
 
 const Stack = createNativeStackNavigator();
-const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page, primary: colors.primary } };
+const THEME = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, background: colors.page, primary: colors.primary },
+};
 
 // The browser's back button walks the stack. Paths belong to the API, and a reload starts at the first screen.
 const BROWSER_HISTORY: LinkingOptions<ParamListBase> = {
@@ -23,7 +31,11 @@ const BROWSER_HISTORY: LinkingOptions<ParamListBase> = {
 export function StackOf<Params>({ screens }: { screens: Screens<Params> }): ReactElement {
   const t = useText();
   return (
-    <NavigationContainer theme={THEME} linking={BROWSER_HISTORY} documentTitle={{ formatter: () => t("common.appName") }}>
+    <NavigationContainer
+      theme={THEME}
+      linking={BROWSER_HISTORY}
+      documentTitle={{ formatter: () => t("common.appName") }}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {Object.entries(screens).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component as ComponentType} />

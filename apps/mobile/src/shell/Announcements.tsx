@@ -7,7 +7,12 @@ import { useEffect, useEffectEvent } from "react";
 import { useExplain } from "./refusals.tsx";
 import { useNotificationPermission } from "./use-notification-permission.ts";
 
-export function wordsFor(news: News, t: Translate, format: Formats, name: string): [title: string, body: string] {
+export function wordsFor(
+  news: News,
+  t: Translate,
+  format: Formats,
+  name: string,
+): [title: string, body: string] {
   switch (news.kind) {
     case "choreDone":
     case "changeAsked":
@@ -21,7 +26,10 @@ export function wordsFor(news: News, t: Translate, format: Formats, name: string
       return [t("news.payday"), t("news.paydayBody", { amount: format.money(news.amountMinor) })];
     case "approved": {
       const { title, amountMinor } = news;
-      return [t("news.approved"), amountMinor ? t("news.rewardBody", { title, amount: format.money(amountMinor) }) : title];
+      return [
+        t("news.approved"),
+        amountMinor ? t("news.rewardBody", { title, amount: format.money(amountMinor) }) : title,
+      ];
     }
     default:
       return [t(`news.${news.kind}`), [news.title, news.reason].filter(Boolean).join(": ")];

@@ -10,6 +10,9 @@ export function FetchState({ isLoading, refusal, retry }: Fetching): ReactElemen
   const t = useText();
   const explain = useExplain();
   if (!refusal) return isLoading ? <LoadingState /> : null;
-  if (refusal.code === "offline") return <Notice icon="offline" message={t("shell.historyNeedsConnection")} />;
-  return <Notice tone="warning" message={explain(refusal)} action={{ label: t("common.retry"), onPress: retry }} />;
+  if (refusal.code === "offline")
+    return <Notice icon="offline" message={t("shell.historyNeedsConnection")} />;
+  return (
+    <Notice tone="warning" message={explain(refusal)} action={{ label: t("common.retry"), onPress: retry }} />
+  );
 }

@@ -40,7 +40,12 @@ function QueueNotice(): ReactElement | null {
   return (
     <View className="pb-1">
       {stuck > 0 && !isQueue ? (
-        <Notice tone="danger" testID="queue-notice" message={t("shell.notSaved", { count: stuck })} action={show} />
+        <Notice
+          tone="danger"
+          testID="queue-notice"
+          message={t("shell.notSaved", { count: stuck })}
+          action={show}
+        />
       ) : (
         <Notice
           icon="offline"

@@ -33,7 +33,11 @@ function FirstSync(): ReactElement {
   }
   return (
     <Page>
-      <ErrorState title={t("shell.offline")} message={t("shell.firstSync")} onRetry={() => void session.sync()} />
+      <ErrorState
+        title={t("shell.offline")}
+        message={t("shell.firstSync")}
+        onRetry={() => void session.sync()}
+      />
       <Button variant="quiet" label={t("shell.backToSignIn")} onPress={() => void account.stepAside()} />
     </Page>
   );

@@ -19,7 +19,11 @@ export function PaywallSheet({ visible, onClose }: { visible: boolean; onClose: 
         <EmptyState
           icon="subscription"
           title={role === "child" ? t("paywall.askAParent") : t("paywall.askOwner", { name: owner })}
-          message={isExpired ? t(role === "child" ? "paywall.expiredForChild" : "paywall.expired") : t("paywall.ownerOnly")}
+          message={
+            isExpired
+              ? t(role === "child" ? "paywall.expiredForChild" : "paywall.expired")
+              : t("paywall.ownerOnly")
+          }
         />
       )}
     </Sheet>

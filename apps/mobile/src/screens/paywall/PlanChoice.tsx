@@ -35,7 +35,9 @@ export function PlanChoice({ onSubscribed }: { onSubscribed: () => void }): Reac
 
   return (
     <>
-      <Text tone="muted">{t(family.subscriptionStatus === "expired" ? "paywall.expired" : "paywall.covers")}</Text>
+      <Text tone="muted">
+        {t(family.subscriptionStatus === "expired" ? "paywall.expired" : "paywall.covers")}
+      </Text>
       <Segments
         label={t("paywall.plan")}
         options={plans.map(({ id }) => ({ value: id, label: t(`paywall.plans.${id}`) }))}
@@ -54,7 +56,12 @@ export function PlanChoice({ onSubscribed }: { onSubscribed: () => void }): Reac
       {!isOnline && <Notice tone="warning" icon="offline" message={t("paywall.offline")} />}
       <View className="gap-1">
         <SubmitButton form={form} label={t("paywall.subscribe")} disabled={!isOnline || !plan} />
-        <Button variant="quiet" label={t("paywall.restore")} disabled={!isOnline} onPress={() => void restore()} />
+        <Button
+          variant="quiet"
+          label={t("paywall.restore")}
+          disabled={!isOnline}
+          onPress={() => void restore()}
+        />
       </View>
     </>
   );

@@ -1,6 +1,14 @@
 import { restorePlan, useIsOnline, useMe, useOwnFamily, useSession, useSessionEvents } from "@pocket/client";
 import { billing } from "@pocket/device";
-import { createContext, type ReactElement, type ReactNode, useCallback, useContext, useEffect, useState } from "react";
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useContext,
+  useEffect,
+  useState,
+} from "react";
 
 import { PaywallSheet } from "./PaywallSheet.tsx";
 

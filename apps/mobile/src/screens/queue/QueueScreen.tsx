@@ -11,7 +11,10 @@ export function QueueScreen(): ReactElement {
   const t = useText();
   const queue = useSessionState((state) => state.queue);
   const writes = useMemo(
-    () => [...queue.filter(needsAttention), ...queue.filter((write) => isPending(write) && !needsAttention(write))],
+    () => [
+      ...queue.filter(needsAttention),
+      ...queue.filter((write) => isPending(write) && !needsAttention(write)),
+    ],
     [queue],
   );
   return (
@@ -21,7 +24,14 @@ export function QueueScreen(): ReactElement {
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <QueuedWrite write={item} />}
         contentContainerStyle={{ ...pageListStyle, gap: 12, paddingTop: 8 }}
-        ListEmptyComponent={<EmptyState icon="checkAll" tone="positive" title={t("shell.allSaved")} message={t("shell.allSavedBody")} />}
+        ListEmptyComponent={
+          <EmptyState
+            icon="checkAll"
+            tone="positive"
+            title={t("shell.allSaved")}
+            message={t("shell.allSavedBody")}
+          />
+        }
       />
     </Screen>
   );

@@ -1,4 +1,11 @@
-import { isPending, keepsFailing, type QueuedCommand, useSession, useSessionState, useToday } from "@pocket/client";
+import {
+  isPending,
+  keepsFailing,
+  type QueuedCommand,
+  useSession,
+  useSessionState,
+  useToday,
+} from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
 import { Button, Card, StatusTag, type StatusTagProps, Text } from "@pocket/ui";
 import type { ReactElement } from "react";
@@ -7,7 +14,9 @@ import { View } from "react-native";
 import { useExplain } from "../../shell/refusals.tsx";
 import { useOpenPaywall } from "../paywall/paywall.tsx";
 
-type Recognisable = Partial<Record<"id" | "childId" | "title" | "name" | "displayName" | "note" | "reason", string>> &
+type Recognisable = Partial<
+  Record<"id" | "childId" | "title" | "name" | "displayName" | "note" | "reason", string>
+> &
   Partial<Record<"amountMinor" | "rewardMinor" | "targetMinor" | "totalMinor", number>>;
 
 const LOOKS: Record<QueuedCommand["state"], Omit<StatusTagProps, "label">> = {
@@ -23,12 +32,19 @@ function useParticulars({ input }: QueuedCommand): string {
   const format = useFormat();
   const { id = "", childId = id, ...typed } = input as Recognisable;
   const subject = useSessionState(
-    ({ records }) => records.occurrences.get(id)?.title ?? records.chores.get(id)?.title ?? records.goals.get(id)?.name,
+    ({ records }) =>
+      records.occurrences.get(id)?.title ?? records.chores.get(id)?.title ?? records.goals.get(id)?.name,
   );
   const child = useSessionState(({ records }) => records.members.get(childId)?.displayName);
   const amountMinor = typed.amountMinor ?? typed.rewardMinor ?? typed.targetMinor ?? typed.totalMinor;
   const amount = amountMinor && format.money(amountMinor);
-  const particulars = [typed.displayName ?? child, typed.title ?? typed.name ?? subject, amount, typed.note, typed.reason];
+  const particulars = [
+    typed.displayName ?? child,
+    typed.title ?? typed.name ?? subject,
+    amount,
+    typed.note,
+    typed.reason,
+  ];
   return particulars.filter(Boolean).join(" · ");
 }
 
@@ -49,16 +65,40 @@ export function QueuedWrite({ write }: { write: QueuedCommand }): ReactElement {
           {[format.relativeDay(madeOn, today), particulars].filter(Boolean).join(" · ")}
         </Text>
       </View>
-      <StatusTag {...LOOKS[state]} label={isPending(write) ? t("common.pending") : t(`shell.states.${state as "blocked" | "setAside" | "refused"}`)} />
+      <StatusTag
+        {...LOOKS[state]}
+        label={
+          isPending(write)
+            ? t("common.pending")
+            : t(`shell.states.${state as "blocked" | "setAside" | "refused"}`)
+        }
+      />
       {refusal && <Text>{explain(refusal)}</Text>}
-      {keepsFailing(write) && <Button size="small" variant="outline" label={t("shell.setAside")} onPress={() => void outbox.setAside(id)} />}
+      {keepsFailing(write) && (
+        <Button
+          size="small"
+          variant="outline"
+          label={t("shell.setAside")}
+          onPress={() => void outbox.setAside(id)}
+        />
+      )}
       {!isPending(write) && (
         <View className="flex-row flex-wrap justify-end gap-2">
-          <Button size="small" variant="quietDanger" label={t(state === "refused" ? "shell.dismiss" : "shell.discard")} onPress={() => void outbox.discard(id)} />
+          <Button
+            size="small"
+            variant="quietDanger"
+            label={t(state === "refused" ? "shell.dismiss" : "shell.discard")}
+            onPress={() => void outbox.discard(id)}
+          />
           {state === "blocked" ? (
             <Button size="small" variant="outline" label={t("paywall.title")} onPress={openPaywall} />
           ) : (
-            <Button size="small" variant="outline" label={t("common.retry")} onPress={() => void outbox.retry(id)} />
+            <Button
+              size="small"
+              variant="outline"
+              label={t("common.retry")}
+              onPress={() => void outbox.retry(id)}
+            />
           )}
         </View>
       )}
