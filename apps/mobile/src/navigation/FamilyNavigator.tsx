@@ -1,25 +1,32 @@
+import type { Member } from "@pocket/rules";
 import type { ReactElement } from "react";
 
+import { HomeTabs } from "./HomeTabs.tsx";
+import type { FamilyRoutes } from "./routes.ts";
+import { type Screens, StackOf } from "./stack.tsx";
+import { AllowanceScreen } from "../screens/allowance/AllowanceScreen.tsx";
+import { ApprovalsScreen } from "../screens/approvals/ApprovalsScreen.tsx";
+import { ChildEditorScreen } from "../screens/child-editor/ChildEditorScreen.tsx";
+import { ChildScreen } from "../screens/child/ChildScreen.tsx";
+import { ChoreEditorScreen } from "../screens/chore-editor/ChoreEditorScreen.tsx";
+import { EntryScreen } from "../screens/entry/EntryScreen.tsx";
+import { GoalEditorScreen } from "../screens/goal-editor/GoalEditorScreen.tsx";
+import { MemberScreen } from "../screens/member/MemberScreen.tsx";
 import { PaywallProvider } from "../screens/paywall/paywall.tsx";
 import { QueueScreen } from "../screens/queue/QueueScreen.tsx";
 import { Announcements } from "../shell/Announcements.tsx";
-import { APPROVAL_SCREENS } from "./approval-routes.ts";
-import { HomeTabs } from "./HomeTabs.tsx";
-import { LEDGER_SCREENS } from "./ledger-routes.ts";
-import { PLANNING_SCREENS } from "./planning-routes.ts";
-import type { FamilyRoutes } from "./routes.ts";
-import { SAVING_SCREENS } from "./saving-routes.ts";
-import { SETTINGS_SCREENS } from "./settings-routes.ts";
-import { type Screens, StackOf } from "./stack.tsx";
 
 const SCREENS: Screens<FamilyRoutes> = {
   Home: HomeTabs,
   Queue: QueueScreen,
-  ...LEDGER_SCREENS,
-  ...SAVING_SCREENS,
-  ...PLANNING_SCREENS,
-  ...APPROVAL_SCREENS,
-  ...SETTINGS_SCREENS,
+  Child: ChildScreen,
+  Entry: EntryScreen,
+  Allowance: AllowanceScreen,
+  GoalEditor: GoalEditorScreen,
+  ChoreEditor: ChoreEditorScreen,
+  Approvals: ApprovalsScreen,
+  ChildEditor: ChildEditorScreen,
+  Member: MemberScreen,
 };
 
 export function FamilyNavigator(): ReactElement {

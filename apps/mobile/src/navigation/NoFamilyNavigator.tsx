@@ -1,12 +1,8 @@
-import { LoadingState } from "@pocket/ui";
 import type { ReactElement } from "react";
 
-import { type Screens, StackOf } from "./stack.tsx";
-
-export type NoFamilyRoutes = { CreateFamily: undefined };
-
-const SCREENS: Screens<NoFamilyRoutes> = { CreateFamily: LoadingState };
+import { StackOf } from "./stack.tsx";
+import { CreateFamilyScreen } from "../screens/create-family/CreateFamilyScreen.tsx";
 
 export function NoFamilyNavigator(): ReactElement {
-  return <StackOf screens={SCREENS} />;
+  return <StackOf<{ CreateFamily: undefined }> screens={{ CreateFamily: CreateFamilyScreen }} />;
 }

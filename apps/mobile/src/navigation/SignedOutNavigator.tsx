@@ -1,12 +1,10 @@
-import { LoadingState } from "@pocket/ui";
 import type { ReactElement } from "react";
 
-import { type Screens, StackOf } from "./stack.tsx";
-
-export type SignedOutRoutes = { Welcome: undefined };
-
-const SCREENS: Screens<SignedOutRoutes> = { Welcome: LoadingState };
+import type { SignedOutRoutes } from "./routes.ts";
+import { StackOf } from "./stack.tsx";
+import { SignInScreen } from "../screens/welcome/SignInScreen.tsx";
+import { WelcomeScreen } from "../screens/welcome/WelcomeScreen.tsx";
 
 export function SignedOutNavigator(): ReactElement {
-  return <StackOf screens={SCREENS} />;
+  return <StackOf<SignedOutRoutes> screens={{ Welcome: WelcomeScreen, SignIn: SignInScreen }} />;
 }

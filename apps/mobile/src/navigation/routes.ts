@@ -1,34 +1,26 @@
-import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { Day } from "@pocket/rules";
 
-import type { ApprovalRoutes } from "./approval-routes.ts";
-import type { LedgerRoutes } from "./ledger-routes.ts";
-import type { NoFamilyRoutes } from "./NoFamilyNavigator.tsx";
-import type { PlanningRoutes } from "./planning-routes.ts";
-import type { SavingRoutes } from "./saving-routes.ts";
-import type { SettingsRoutes } from "./settings-routes.ts";
-import type { SignedOutRoutes } from "./SignedOutNavigator.tsx";
-
-export type TabRoutes = {
-  Overview: undefined;
-  Calendar: { date?: Day } | undefined;
-  Goals: undefined;
-  Settings: undefined;
-};
+export type TabRoutes = Record<"Overview" | "Calendar" | "Goals" | "Settings", undefined>;
 
 export type FamilyRoutes = {
-  Home: NavigatorScreenParams<TabRoutes> | undefined;
+  Home: undefined;
   Queue: undefined;
-} & LedgerRoutes &
-  SavingRoutes &
-  PlanningRoutes &
-  ApprovalRoutes &
-  SettingsRoutes;
+  Child: { childId: string };
+  Entry: { childId: string; type: "spend" | "deposit" };
+  Allowance: { childId: string };
+  GoalEditor: { childId: string };
+  ChoreEditor: { id?: string; date?: Day };
+  Approvals: undefined;
+  ChildEditor: { id?: string };
+  Member: { id: string };
+};
 
-type Routes = FamilyRoutes & SignedOutRoutes & NoFamilyRoutes;
+export type SignedOutRoutes = { Welcome: undefined; SignIn: { mode: "signUp" | "signIn" | "join" } };
 
-export interface ScreenProps<Name extends keyof (Routes & TabRoutes)> {
-  route: { params: (Routes & TabRoutes)[Name] };
+type Routes = FamilyRoutes & SignedOutRoutes;
+
+export interface ScreenProps<Name extends keyof Routes> {
+  route: { params: Routes[Name] };
 }
 
 declare global {

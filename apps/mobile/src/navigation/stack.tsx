@@ -11,7 +11,7 @@ import type { ComponentType, ReactElement } from "react";
 import { Platform } from "react-native";
 
 /** A screen's component for each route. */
-export type Screens<Params> = { [Name in keyof Params]?: ComponentType<{ route: { params: Params[Name] } }> };
+export type Screens<Params> = { [Name in keyof Params]: ComponentType<{ route: { params: Params[Name] } }> };
 
 const Stack = createNativeStackNavigator();
 const THEME = {

@@ -15,6 +15,23 @@ import { settings } from "./settings.ts";
 import { shell } from "./shell.ts";
 import { terms } from "./terms.ts";
 
-export const AREAS = { account, allowance, approvals, calendar, chores, common, errors, goals, ledger, news, overview, paywall, queue, settings, shell, terms };
+export const AREAS = {
+  account,
+  allowance,
+  approvals,
+  calendar,
+  chores,
+  common,
+  errors,
+  goals,
+  ledger,
+  news,
+  overview,
+  paywall,
+  queue,
+  settings,
+  shell,
+  terms,
+};
 
 export type Messages = { [Area in keyof typeof AREAS]: (typeof AREAS)[Area]["en"] };

@@ -1,3 +1,43 @@
 import { inThreeLanguages } from "./languages.ts";
 
-export const ledger = inThreeLanguages({ en: {}, de: {}, da: {} });
+export const ledger = inThreeLanguages({
+  en: {
+    addSpend: "Add spending",
+    addDeposit: "Add deposit",
+    amount: "Amount",
+    category: "Category",
+    note: "Note (optional)",
+    date: "Date",
+    save: "Save {{amount}}",
+    search: "Search notes",
+    empty: "No entries to show.",
+    undo: "Undo entry",
+    undoBody: "It stays in the list, struck through.",
+  },
+  de: {
+    addSpend: "Ausgabe eintragen",
+    addDeposit: "Einzahlen",
+    amount: "Betrag",
+    category: "Kategorie",
+    note: "Notiz (optional)",
+    date: "Datum",
+    save: "{{amount}} speichern",
+    search: "Notizen durchsuchen",
+    empty: "Keine Einträge.",
+    undo: "Eintrag rückgängig machen",
+    undoBody: "Er bleibt durchgestrichen in der Liste.",
+  },
+  da: {
+    addSpend: "Tilføj køb",
+    addDeposit: "Sæt ind",
+    amount: "Beløb",
+    category: "Kategori",
+    note: "Note (valgfri)",
+    date: "Dato",
+    save: "Gem {{amount}}",
+    search: "Søg i noter",
+    empty: "Ingen poster at vise.",
+    undo: "Fortryd posten",
+    undoBody: "Den bliver stående, streget over.",
+  },
+});

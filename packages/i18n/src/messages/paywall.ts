@@ -1,3 +1,76 @@
 import { inThreeLanguages } from "./languages.ts";
 
-export const paywall = inThreeLanguages({ en: {}, de: {}, da: {} });
+export const paywall = inThreeLanguages({
+  en: {
+    title: "Subscription",
+    askAParent: "Ask a parent",
+    askOwner: "Ask {{name}}",
+    expired: "The subscription has ended. You can look at everything, but add nothing.",
+    expiredForChild: "The subscription has ended. You can look at everything, but add nothing.",
+    ownerOnly: "The family's owner manages the subscription.",
+    covers: "One plan covers the whole family.",
+    plan: "Plan",
+    plans: {
+      monthly: "Monthly",
+      yearly: "Yearly",
+    },
+    terms: {
+      monthly: "a month, with a {{days}}-day free trial",
+      yearly: "a year, with a {{days}}-day free trial",
+    },
+    chargesNothing: "No store is connected, so nothing is charged.",
+    offline: "Subscribing needs a connection.",
+    subscribe: "Subscribe",
+    restore: "Restore purchase",
+    subscribed: "The subscription is active.",
+    restored: "The subscription is active.",
+  },
+  de: {
+    title: "Abo",
+    askAParent: "Frag deine Eltern",
+    askOwner: "Frag {{name}}",
+    expired: "Das Abo ist abgelaufen. Du kannst alles ansehen, aber nichts hinzufügen.",
+    expiredForChild: "Das Abo ist abgelaufen. Du kannst alles ansehen, aber nichts hinzufügen.",
+    ownerOnly: "Das Abo verwaltet, wer die Familie angelegt hat.",
+    covers: "Ein Abo gilt für die ganze Familie.",
+    plan: "Tarif",
+    plans: {
+      monthly: "Monatlich",
+      yearly: "Jährlich",
+    },
+    terms: {
+      monthly: "im Monat, {{days}} Tage gratis",
+      yearly: "im Jahr, {{days}} Tage gratis",
+    },
+    chargesNothing: "Kein Store ist verbunden, es wird nichts berechnet.",
+    offline: "Zum Abonnieren brauchst du eine Verbindung.",
+    subscribe: "Abonnieren",
+    restore: "Kauf wiederherstellen",
+    subscribed: "Das Abo ist aktiv.",
+    restored: "Das Abo ist aktiv.",
+  },
+  da: {
+    title: "Abonnement",
+    askAParent: "Spørg en forælder",
+    askOwner: "Spørg {{name}}",
+    expired: "Abonnementet er udløbet. Du kan se alt, men ikke tilføje noget.",
+    expiredForChild: "Abonnementet er udløbet. Du kan se alt, men ikke tilføje noget.",
+    ownerOnly: "Familiens ejer styrer abonnementet.",
+    covers: "Ét abonnement dækker hele familien.",
+    plan: "Plan",
+    plans: {
+      monthly: "Månedlig",
+      yearly: "Årlig",
+    },
+    terms: {
+      monthly: "om måneden, {{days}} dage gratis",
+      yearly: "om året, {{days}} dage gratis",
+    },
+    chargesNothing: "Ingen butik er tilsluttet, så der trækkes intet.",
+    offline: "Det kræver forbindelse at abonnere.",
+    subscribe: "Abonnér",
+    restore: "Gendan køb",
+    subscribed: "Abonnementet er aktivt.",
+    restored: "Abonnementet er aktivt.",
+  },
+});

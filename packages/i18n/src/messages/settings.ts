@@ -1,3 +1,40 @@
 import { inThreeLanguages } from "./languages.ts";
 
-export const settings = inThreeLanguages({ en: {}, de: {}, da: {} });
+export const settings = inThreeLanguages({
+  en: {
+    members: "Family",
+    trial: "Trial until {{moment}}",
+    active: "Active",
+    expired: "Ended",
+    notifications: "Notifications",
+    signOut: "Sign out",
+    signOutWarning: "Changes that are not sent yet will be lost.",
+    deleteFamily: "Delete family",
+    deleteChild: "Delete child",
+    deleteWarning: "All records are deleted at once and for good.",
+  },
+  de: {
+    members: "Familie",
+    trial: "Testzeit bis {{moment}}",
+    active: "Aktiv",
+    expired: "Abgelaufen",
+    notifications: "Mitteilungen",
+    signOut: "Abmelden",
+    signOutWarning: "Noch nicht gesendete Änderungen gehen verloren.",
+    deleteFamily: "Familie löschen",
+    deleteChild: "Kind löschen",
+    deleteWarning: "Alle Daten werden sofort und für immer gelöscht.",
+  },
+  da: {
+    members: "Familie",
+    trial: "Prøvetid til {{moment}}",
+    active: "Aktivt",
+    expired: "Udløbet",
+    notifications: "Notifikationer",
+    signOut: "Log ud",
+    signOutWarning: "Ændringer, der ikke er sendt, går tabt.",
+    deleteFamily: "Slet familien",
+    deleteChild: "Slet barnet",
+    deleteWarning: "Alle data slettes straks og for altid.",
+  },
+});

@@ -1,9 +1,9 @@
-import { useText } from "@pocket/i18n";
+import { useIsParent } from "@pocket/client";
 import type { ReactElement } from "react";
 
-import { Screen } from "../../shell/Screen.tsx";
+import { ChildOverview } from "./ChildOverview.tsx";
+import { ParentOverview } from "./ParentOverview.tsx";
 
 export function OverviewScreen(): ReactElement {
-  const t = useText();
-  return <Screen title={t("overview.title")}>{null}</Screen>;
+  return useIsParent() ? <ParentOverview /> : <ChildOverview />;
 }

@@ -7,6 +7,7 @@ import {
   useToday,
 } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
+import { commandNamed } from "@pocket/rules";
 import { Button, Card, StatusTag, type StatusTagProps, Text } from "@pocket/ui";
 import type { ReactElement } from "react";
 import { View } from "react-native";
@@ -18,6 +19,8 @@ type Recognisable = Partial<
   Record<"id" | "childId" | "title" | "name" | "displayName" | "note" | "reason", string>
 > &
   Partial<Record<"amountMinor" | "rewardMinor" | "targetMinor" | "totalMinor", number>>;
+
+const SUBJECTS = ["transactions", "occurrences", "chores", "absences", "goals"] as const;
 
 const LOOKS: Record<QueuedCommand["state"], Omit<StatusTagProps, "label">> = {
   waiting: { icon: "pending", tone: "info" },
@@ -60,7 +63,11 @@ export function QueuedWrite({ write }: { write: QueuedCommand }): ReactElement {
   return (
     <Card>
       <View className="gap-0.5">
-        <Text variant="strong">{t(`queue.commands.${name}`)}</Text>
+        <Text variant="strong">
+          {t(
+            `queue.${SUBJECTS.find((subject) => commandNamed(name).path.startsWith(`/${subject}`)) ?? "family"}`,
+          )}
+        </Text>
         <Text variant="caption" tone="muted">
           {[format.relativeDay(madeOn, today), particulars].filter(Boolean).join(" · ")}
         </Text>

@@ -1,0 +1,31 @@
+import type { Line, OccurrenceStatus } from "@pocket/rules";
+import type { Tone } from "@pocket/theme";
+import type { IconName } from "@pocket/ui";
+
+export const LINE_ICONS: Record<Line, IconName> = {
+  allowance: "payday",
+  reward: "chore",
+  deposit: "deposit",
+  toGoal: "moveIn",
+  fromGoal: "moveOut",
+  adjustment: "adjust",
+  opening: "wallet",
+  cash: "cash",
+  count: "count",
+  advance: "advance",
+  toys: "toys",
+  games: "games",
+  food: "food",
+  clothes: "clothes",
+  gifts: "gifts",
+  other: "other",
+};
+
+export const STATUS_LOOKS: Record<OccurrenceStatus, { icon: IconName; tone: Tone }> = {
+  open: { icon: "open", tone: "info" },
+  done: { icon: "waiting", tone: "warning" },
+  approved: { icon: "approved", tone: "positive" },
+  rejected: { icon: "rejected", tone: "danger" },
+  missed: { icon: "missed", tone: "danger" },
+  skipped: { icon: "skip", tone: "neutral" },
+};
