@@ -87,13 +87,13 @@ test("a family's allowance, chore and spending work on two devices, online and o
   await picture(ava, "4-spending");
   await type(ava, "Amount", "5,00");
   await press(ava, "Save");
-  await shown(ava, "Pending");
+  await shown(ava, /^Pending$/);
   await picture(ava, "5-offline");
   await balance(parent).toHaveText(/55\.00/);
   await ava.context().setOffline(false);
   await balance(parent).toHaveText(/50\.00/);
   await balance(ava).toHaveText(/50\.00/);
-  await expect(ava.getByText("Pending")).toHaveCount(0);
+  await expect(ava.getByText(/^Pending$/)).toHaveCount(0);
 
   await tab(parent, "Settings");
   await parent.getByRole("radio", { name: "Deutsch" }).click();

@@ -115,7 +115,7 @@ export function useCommandForm<Values extends FieldValues, Result = void>(
     set,
     field: (name) => ({
       value: values[name],
-      onChange: (value) => set({ [name]: value } as Partial<Values>),
+      onChange: (value) => set({ [name]: value } as FieldValues as Partial<Values>),
       error: errorAt(name),
     }),
     amountOf(name) {

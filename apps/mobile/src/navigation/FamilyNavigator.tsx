@@ -1,4 +1,3 @@
-import type { Member } from "@pocket/rules";
 import type { ReactElement } from "react";
 
 import { HomeTabs } from "./HomeTabs.tsx";

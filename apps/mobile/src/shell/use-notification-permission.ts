@@ -9,8 +9,8 @@ export function useNotificationPermission(wanted: boolean, storedEndpoint: strin
   const isStored = storedEndpoint !== undefined;
   useEffect(() => {
     if (!isDue) return;
-    void pushGateway
-      .register()
-      .then((pushEndpoint) => pushEndpoint && !isStored && editMyself({ pushEndpoint }));
+    void pushGateway.register().then((pushEndpoint) => {
+      if (pushEndpoint && !isStored) void editMyself({ pushEndpoint });
+    });
   }, [isDue, isStored, editMyself]);
 }

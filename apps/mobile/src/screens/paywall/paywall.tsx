@@ -45,6 +45,9 @@ function useUnrecordedPurchase(): void {
   const isRecorded = useOwnFamily().subscriptionStatus === "active";
   const isDue = useIsOnline() && isOwner && !isRecorded;
   useEffect(() => {
-    if (isDue) void billing.status().then((status) => status === "active" && restorePlan(session, billing));
+    if (isDue)
+      void billing.status().then((status) => {
+        if (status === "active") void restorePlan(session, billing);
+      });
   }, [isDue, session]);
 }
