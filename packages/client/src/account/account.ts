@@ -69,14 +69,6 @@ export class Account {
       : pinHash;
   }
 
-  askForReset(input: Input<"askForReset">): Promise<Outcome<unknown>> {
-    return this.post<{ ok: true }>("askForReset", "/auth/reset/request", "ok", input);
-  }
-
-  resetPassword(input: Input<"resetPassword">): Promise<Outcome> {
-    return this.signIn("resetPassword", "/auth/reset", input);
-  }
-
   createFamily(input: Input<"createFamily">): Promise<Outcome> {
     return this.postAndSync("createFamily", "/families", input);
   }

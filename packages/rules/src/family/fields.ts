@@ -55,8 +55,6 @@ export const ACCOUNT_INPUTS = {
   createFamily: z.object({ id, name: displayName, currency, locale, timeZone }),
   joinAsCoparent: z.object({ code: joinCode, locale: z.optional(locale) }),
   changePassword: z.object({ currentPassword: password, password: newPassword }),
-  askForReset: z.object({ email, locale: z.optional(locale) }),
-  resetPassword: z.object({ email, code: joinCode, password: newPassword }),
 };
 
 export type AccountInput<Name extends keyof typeof ACCOUNT_INPUTS> = z.output<(typeof ACCOUNT_INPUTS)[Name]>;
