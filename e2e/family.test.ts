@@ -46,7 +46,7 @@ test("a family's allowance, chore and spending work on two devices, online and o
   await type(parent, "Name", "Ava");
   await press(parent, "Save");
   const code = await parent.getByTestId("join-code").innerText();
-  await press(parent, "Back");
+  await press(parent, /^Back$/);
 
   await picture(ava, "1-welcome");
   await press(ava, "I have a join code");
@@ -79,7 +79,7 @@ test("a family's allowance, chore and spending work on two devices, online and o
   await tab(parent, "Overview");
   await press(parent, "Approvals");
   await press(parent, /^Approve$/);
-  await press(parent, "Back");
+  await press(parent, /^Back$/);
   await balance(ava).toHaveText(/55\.00/);
 
   await ava.context().setOffline(true);
@@ -124,7 +124,7 @@ test("a family's allowance, chore and spending work on two devices, online and o
   await picture(parent, "9-approvals");
   await press(parent, "Reject");
   await shown(ava, "The floor too");
-  await press(parent, "Back");
+  await press(parent, /^Back$/);
 
   await server.setTime("2026-10-14T10:00:00Z");
   await balance(parent).toHaveText(/40\.00/);
@@ -134,10 +134,38 @@ test("a family's allowance, chore and spending work on two devices, online and o
   await press(parent, "Subscribe");
   await shown(parent, "The subscription is active");
 
+  await press(parent, /^Tuesday,? 6 October/);
+  await press(parent, /Tidy up.*Ava/);
+  await press(parent, "Skip this time");
+  await shown(parent, "Put back on the plan");
+  await picture(parent, "10-occurrence");
+  await press(parent, /^Back$/);
+
+  await tab(parent, "Overview");
+  await press(parent, /Ava/);
+  await press(parent, /Allowance.*Next payday/);
+  await type(parent, "Yearly raise (optional)", "5");
+  await parent.getByRole("radio", { name: "Kite" }).click();
+  await picture(parent, "11-extras");
+  await press(parent, "Save");
+  await press(parent, "Adjust balance");
+  await type(parent, "Amount", "10");
+  await picture(parent, "12-adjust");
+  await press(parent, "Save");
+  await press(parent, "Add spending");
+  await type(parent, "Amount", "35");
+  await press(parent, "Save");
+  await parent.getByRole("switch", { name: "Give the rest as an advance" }).click();
+  await press(parent, "Save");
+  await press(parent, "Monthly statement");
+  await expect(parent.getByTestId("closing")).toHaveText(/−DKK.5.00/);
+  await picture(parent, "13-statement");
+  await parent.reload();
+
   await tab(parent, "Settings");
   await parent.getByRole("radio", { name: "Deutsch" }).click();
   await tab(parent, "Übersicht");
   await press(parent, /Ava/);
-  await balance(parent).toHaveText(/40,00/);
+  await balance(parent).toHaveText(/−5,00/);
   await picture(parent, "6-ledger-german");
 });

@@ -26,6 +26,7 @@ export interface Formats {
   editableAmount(minor: number): string;
   day(day: Day): string;
   shortDay(day: Day): string;
+  dayAndMonth(day: Day): string;
   longDay(day: Day): string;
   relativeDay(day: Day, today: Day): string;
   month(month: Month): string;
@@ -78,6 +79,7 @@ export function formatsFor(locale: Locale, currency: string, region?: string): F
     editableAmount: (minor) => plainAmount(minor, currency, locale),
     day,
     shortDay,
+    dayAndMonth: dates({ day: "numeric", month: "long" }),
     longDay: dates({ weekday: "long", day: "numeric", month: "long" }),
     relativeDay(date, today) {
       const nearby = NEARBY_DAYS[daysBetween(today, date) + 1];

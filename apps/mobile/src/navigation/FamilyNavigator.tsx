@@ -14,6 +14,9 @@ import { MemberScreen } from "../screens/member/MemberScreen.tsx";
 import { PaywallProvider } from "../screens/paywall/paywall.tsx";
 import { QueueScreen } from "../screens/queue/QueueScreen.tsx";
 import { Announcements } from "../shell/Announcements.tsx";
+import { AdjustmentScreen } from "../screens/adjustment/AdjustmentScreen.tsx";
+import { OccurrenceScreen } from "../screens/occurrence/OccurrenceScreen.tsx";
+import { StatementScreen } from "../screens/statement/StatementScreen.tsx";
 
 const SCREENS: Screens<FamilyRoutes> = {
   Home: HomeTabs,
@@ -25,6 +28,9 @@ const SCREENS: Screens<FamilyRoutes> = {
   ChoreEditor: ChoreEditorScreen,
   Approvals: ApprovalsScreen,
   ChildEditor: ChildEditorScreen,
+  Occurrence: OccurrenceScreen,
+  Statement: StatementScreen,
+  Adjustment: AdjustmentScreen,
   Member: MemberScreen,
 };
 

@@ -12,6 +12,9 @@ export type FamilyRoutes = {
   ChoreEditor: { id?: string; date?: Day };
   Approvals: undefined;
   ChildEditor: { id?: string };
+  Occurrence: { id: string };
+  Statement: { childId: string };
+  Adjustment: { childId: string };
   Member: { id: string };
 };
 

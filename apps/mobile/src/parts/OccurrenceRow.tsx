@@ -1,4 +1,4 @@
-import { useCommand, useIsParent, useIsPending, useMe, useNameOf, useRecord, useToday } from "@pocket/client";
+import { useCommand, useIsParent, useIsPending, useMe, useNameOf, useToday } from "@pocket/client";
 import { feelSuccess } from "@pocket/device";
 import { useFormat, useText } from "@pocket/i18n";
 import { asShown, availableActions, type Occurrence } from "@pocket/rules";
@@ -16,9 +16,8 @@ export function OccurrenceRow({ occurrence }: { occurrence: Occurrence }): React
   const navigation = useNavigation();
   const today = useToday();
   const markDone = useCommand("markDone");
-  const { id, choreId, childId, title, status, rewardMinor, reason, note, date } = occurrence;
+  const { id, childId, title, status, rewardMinor, reason, note, date } = occurrence;
   const isParent = useIsParent();
-  const chore = useRecord("chores", choreId);
   const holder = useNameOf()(childId) ?? t("chores.grabs");
   const canFinish = availableActions(occurrence, useMe(), today).includes("done") && (!!childId || !isParent);
   const finish = async (): Promise<unknown> => (await report(markDone(asShown(occurrence)))) && feelSuccess();
@@ -34,7 +33,7 @@ export function OccurrenceRow({ occurrence }: { occurrence: Occurrence }): React
       subtitle={facts.filter(Boolean).join(" · ")}
       status={{ ...STATUS_LOOKS[status], label: t(`terms.statuses.${status}`) }}
       pending={useIsPending("occurrences", id)}
-      onPress={isParent && chore ? () => navigation.navigate("ChoreEditor", { id: choreId }) : undefined}
+      onPress={() => navigation.navigate("Occurrence", { id })}
       trailing={
         canFinish && (
           <Button

@@ -25,6 +25,8 @@ import { FormScreen } from "../../forms/FormScreen.tsx";
 import { useCommandForm } from "../../forms/use-command-form.ts";
 import type { ScreenProps } from "../../navigation/routes.ts";
 import { useWeekdayOptions } from "../../parts/weekdays.ts";
+import { allowanceInput, allowanceValues } from "./allowance-values.ts";
+import { AllowanceExtras } from "./AllowanceExtras.tsx";
 
 const MONTH_DAYS = Array.from({ length: 28 }, (_, index) => ({ value: index + 1, label: String(index + 1) }));
 
@@ -39,16 +41,9 @@ export function AllowanceScreen({ route }: ScreenProps<"Allowance">): ReactEleme
   const [current] = useState(useAllowance(childId));
   const expect = { revision: current?.revision ?? null, lastPaidFor: current?.lastPaidFor ?? null };
   const form = useCommandForm({
-    initial: {
-      amountMinor: current ? format.editableAmount(current.amountMinor) : "",
-      frequency: current?.frequency ?? "weekly",
-      weekday: current?.weekday ?? 6,
-      monthDay: current?.monthDay ?? 1,
-      startDate: current?.startDate ?? today,
-      paused: current?.paused ?? false,
-    },
-    save: (values, amount) =>
-      setAllowance({ ...values, childId, expect, amountMinor: amount("amountMinor") }),
+    initial: allowanceValues(current, today, format),
+    fieldFor: { "plannedPause.until": "pauseUntil" },
+    save: (values, amount) => setAllowance({ ...allowanceInput(childId, values, amount), expect }),
     onSaved: () => navigation.goBack(),
   });
   const { values } = form;
@@ -61,7 +56,7 @@ export function AllowanceScreen({ route }: ScreenProps<"Allowance">): ReactEleme
   const amountMinor = form.amountOf("amountMinor") ?? 0;
   const { paidNow, upcoming } = previewAllowance(
     current,
-    { ...values, childId, amountMinor },
+    allowanceInput(childId, values, (name) => form.amountOf(name) ?? 0),
     today,
     format.currency,
   );
@@ -76,7 +71,14 @@ export function AllowanceScreen({ route }: ScreenProps<"Allowance">): ReactEleme
         paidNow.length > 0 && (
           <Notice
             tone="positive"
-            message={t("allowance.paysNow", { times: paidNow.length, amount: format.money(amountMinor) })}
+            message={[...new Set(paidNow.map((payday) => payday.amountMinor))]
+              .map((each) =>
+                t("allowance.paysNow", {
+                  times: paidNow.filter((payday) => payday.amountMinor === each).length,
+                  amount: format.money(each),
+                }),
+              )
+              .join(" + ")}
           />
         )
       }
@@ -120,6 +122,7 @@ export function AllowanceScreen({ route }: ScreenProps<"Allowance">): ReactEleme
         value={values.paused}
         onChange={(paused) => form.set({ paused })}
       />
+      <AllowanceExtras form={form} childId={childId} />
       {upcoming.length > 0 && (
         <Section title={t("allowance.upcoming")}>
           <List>

@@ -1,7 +1,7 @@
 import { useIsParent, useOccurrencesByDay, useToday } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
-import { monthOf, monthRange, shiftMonth } from "@pocket/rules";
-import { AddRow, List, PeriodStepper, Section, Text } from "@pocket/ui";
+import { monthOf, monthRange } from "@pocket/rules";
+import { AddRow, List, Section, Text } from "@pocket/ui";
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
@@ -11,6 +11,7 @@ import { MonthGrid } from "./MonthGrid.tsx";
 import { useWhenSubscribed } from "../paywall/paywall.tsx";
 import { FetchState } from "../../shell/FetchState.tsx";
 import { Screen } from "../../shell/Screen.tsx";
+import { MonthStepper } from "../../parts/MonthStepper.tsx";
 
 export function CalendarScreen(): ReactElement {
   const t = useText();
@@ -20,19 +21,11 @@ export function CalendarScreen(): ReactElement {
   const month = monthOf(day);
   const { byDay, ...fetching } = useOccurrencesByDay(monthRange(month));
   const chores = byDay.get(day) ?? [];
-  const step = (count: number, label: string) => ({
-    label,
-    onPress: () => setDay(`${shiftMonth(month, count)}-01`),
-  });
   const add = useWhenSubscribed()(() => navigation.navigate("ChoreEditor", { date: day }));
   return (
     <Screen title={t("common.tabs.calendar")}>
       <View className="gap-2">
-        <PeriodStepper
-          title={format.month(month)}
-          previous={step(-1, t("calendar.previous"))}
-          next={step(1, t("calendar.next"))}
-        />
+        <MonthStepper month={month} onChange={(next) => setDay(`${next}-01`)} />
         <MonthGrid month={month} byDay={byDay} chosen={day} onChoose={setDay} />
       </View>
       <FetchState {...fetching} />

@@ -31,12 +31,22 @@ export function ChildScreen({ route }: ScreenProps<"Child">): ReactElement {
   if (!child) return <Gone />;
   const enter = (type: "spend" | "deposit"): (() => void) =>
     whenSubscribed(() => navigation.navigate("Entry", { childId, type }));
+  const adjust = {
+    icon: "adjust",
+    label: t("ledger.adjust"),
+    onPress: whenSubscribed(() => navigation.navigate("Adjustment", { childId })),
+  } as const;
+  const statement = {
+    icon: "statement",
+    label: t("ledger.statement"),
+    onPress: () => navigation.navigate("Statement", { childId }),
+  } as const;
   const undo = (): void => {
     if (undoing) void report(undoEntry({ id: undoing.id }));
     setUndoing(undefined);
   };
   return (
-    <Screen title={child.displayName} scroll={false}>
+    <Screen title={child.displayName} actions={[...(isParent ? [adjust] : []), statement]} scroll={false}>
       <FlatList
         data={entries}
         keyExtractor={({ row }) => row.id}

@@ -1,7 +1,7 @@
-import { useAccount, useCommand, useToday } from "@pocket/client";
+import { useAccount, useCommand, useIsParent, useToday } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
 import { CATEGORIES, type Category } from "@pocket/rules";
-import { AmountField, BubblePicker, DateField, TextField } from "@pocket/ui";
+import { AmountField, BubblePicker, DateField, SwitchRow, TextField } from "@pocket/ui";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
@@ -19,7 +19,7 @@ export function EntryScreen({ route }: ScreenProps<"Entry">): ReactElement {
   const navigation = useNavigation();
   const recordEntry = useCommand("recordEntry");
   const form = useCommandForm({
-    initial: { amountMinor: "", category: "other" as Category, note: "", date: today },
+    initial: { amountMinor: "", category: "other" as Category, note: "", date: today, advance: false },
     save: (values, amount) =>
       recordEntry({
         ...values,
@@ -31,6 +31,8 @@ export function EntryScreen({ route }: ScreenProps<"Entry">): ReactElement {
     onSaved: () => navigation.goBack(),
   });
   const understood = form.amountOf("amountMinor");
+  const offersAdvance =
+    useIsParent() && (form.values.advance || form.refusal?.code === "insufficient_balance");
   const categories = CATEGORIES.map((value) => ({
     value,
     label: t(`terms.lines.${value}`),
@@ -49,6 +51,13 @@ export function EntryScreen({ route }: ScreenProps<"Entry">): ReactElement {
         currency={format.currencySign}
         {...form.field("amountMinor")}
       />
+      {offersAdvance && (
+        <SwitchRow
+          label={t("ledger.advance")}
+          value={form.values.advance}
+          onChange={(advance) => form.set({ advance, amountMinor: form.values.amountMinor })}
+        />
+      )}
       {type === "spend" && (
         <BubblePicker label={t("ledger.category")} options={categories} {...form.field("category")} />
       )}
