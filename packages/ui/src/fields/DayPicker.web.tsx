@@ -34,8 +34,8 @@ export function DayPicker({
         aria-label={label}
         data-testid={testID}
         value={draft ?? value ?? ""}
-        min={min}
-        max={max ?? "9999-12-31"}
+        min={min ?? "2000-01-01"}
+        max={max ?? "2099-12-31"}
         style={COVER}
         onClick={(event) => event.currentTarget.showPicker()}
         onBlur={() => setDraft(null)}
