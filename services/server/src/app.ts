@@ -15,7 +15,9 @@ import { openApiDocument } from "./http/openapi.ts";
 import type { Services } from "./services.ts";
 import { syncRoutes } from "./sync/routes.ts";
 
-const DATABASE_IS_DOWN = /^(SQLITE_(FULL|IOERR|BUSY|CANTOPEN|READONLY)|ECONN|57P0|53\d00|08)/;
+// pg gives a lost connection a message but no code.
+const DATABASE_IS_DOWN =
+  /^(SQLITE_(FULL|IOERR|BUSY|CANTOPEN|READONLY)|ECONN|57P0|53\d00|08|Connection terminated|Client has encountered)/;
 
 export interface AppOptions {
   webRoot?: string;
@@ -28,7 +30,7 @@ function refusalOf(error: FastifyError, reference: string): Refusal {
   if (error instanceof Refused) return error.refusal;
   if (error.statusCode && error.statusCode < 500)
     return { code: error.statusCode === 413 ? "too_large" : "invalid" };
-  return DATABASE_IS_DOWN.test(error.code ?? "")
+  return DATABASE_IS_DOWN.test(error.code ?? error.message)
     ? { code: "unavailable" }
     : { code: "internal", details: { reference } };
 }

@@ -66,6 +66,13 @@ export async function openPostgres(connectionString: string): Promise<Database> 
     await listener
       .connect()
       .then(() => listener.query(`listen ${CHANNEL}`))
+      // Notifications sent while the connection was down are lost, so every waiting sync looks again.
+      .then(() =>
+        changes
+          .eventNames()
+          .filter((name) => name !== "error")
+          .forEach((name) => changes.emit(name)),
+      )
       .catch(ignore);
   };
   await listen();
