@@ -18,7 +18,7 @@ import type { FastifyInstance, FastifyRequest } from "fastify";
 
 import { requireMember, sha256 } from "../auth/tokens.ts";
 import { limitTries } from "../auth/tries.ts";
-import { read } from "../http/input.ts";
+import { read, readPathId } from "../http/input.ts";
 import { requireZone } from "../payday/zones.ts";
 import type { Services } from "../services.ts";
 import { writeFamily } from "./write.ts";
@@ -29,7 +29,7 @@ async function perform(services: Services, name: CommandName, request: FastifyRe
   const { id: memberId, familyId, role } = await requireMember(services, request);
   requireRole(name, { role });
   const params = request.params as Record<string, string>;
-  if (Object.values(params).some((id) => !checkInput(fields.id, id).ok)) refuse("not_found");
+  for (const id of Object.values(params)) readPathId(id);
   const input = read(commandNamed(name).input, { ...(request.body as object), ...params });
   const sentKey = read(idempotencyKey, request.headers[IDEMPOTENCY_HEADER] ?? randomUUID());
   const madeOn = checkInput(fields.day, request.headers[MADE_ON_HEADER]);

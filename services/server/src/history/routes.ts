@@ -12,7 +12,6 @@ import {
   refuseField,
   searchForm,
   isParent,
-  checkInput,
 } from "@pocket/rules";
 import type { FastifyInstance, FastifyRequest } from "fastify";
 import { sql } from "kysely";
@@ -20,7 +19,7 @@ import * as z from "zod/mini";
 
 import { requireMember } from "../auth/tokens.ts";
 import type { Tx } from "../db/tables.ts";
-import { read } from "../http/input.ts";
+import { read, readPathId } from "../http/input.ts";
 import type { Services } from "../services.ts";
 import { findRecords, requireRecord, selectRecords } from "../store/records.ts";
 import { newestRows, seenBy } from "../sync/contents.ts";
@@ -28,8 +27,7 @@ import { newestRows, seenBy } from "../sync/contents.ts";
 const LONGEST_RANGE_DAYS = 92;
 
 function idIn({ params }: FastifyRequest): string {
-  const checked = checkInput(fields.id, (params as { id: string }).id);
-  return checked.ok ? checked.value : refuse("not_found");
+  return readPathId((params as { id: string }).id);
 }
 
 async function childIn(tx: Tx, member: Member, request: FastifyRequest): Promise<string> {

@@ -1,8 +1,14 @@
-import { checkInput, Refused } from "@pocket/rules";
+import { checkInput, fields, refuse, Refused } from "@pocket/rules";
 import type * as z from "zod/mini";
 
 export function read<Schema extends z.ZodMiniType>(schema: Schema, input: unknown): z.output<Schema> {
   const checked = checkInput(schema, input ?? {});
   if (!checked.ok) throw new Refused(checked.refusals[0]);
   return checked.value;
+}
+
+/** A path whose id is malformed names no record. */
+export function readPathId(text: string): string {
+  const checked = checkInput(fields.id, text);
+  return checked.ok ? checked.value : refuse("not_found");
 }
