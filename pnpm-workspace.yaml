@@ -29,7 +29,6 @@ catalog:
   expo-localization: ~57.0.2
   expo-secure-store: ~57.0.4
   fast-check: ^4.3.0
-  glob-bin: ^1.0.0
   nativewind: 4.2.7
   react: 19.2.3
   react-dom: 19.2.3
