@@ -4,12 +4,6 @@ packages:
   - services/*
   - e2e
 
-verifyDepsBeforeRun: install
-
-onlyBuiltDependencies:
-  - better-sqlite3
-  - esbuild
-
 catalog:
   "@expo/dom-webview": ~57.0.1
   "@expo/vector-icons": ^15.0.2
@@ -28,7 +22,7 @@ catalog:
   expo-haptics: ~57.0.3
   expo-localization: ~57.0.2
   expo-secure-store: ~57.0.4
-  fast-check: ^4.3.0
+  fast-check: ^4.11.1
   nativewind: 4.2.7
   react: 19.2.3
   react-dom: 19.2.3
@@ -41,8 +35,14 @@ catalog:
   typescript: 6.0.3
   zod: 4.7.3
 
+onlyBuiltDependencies:
+  - better-sqlite3
+  - esbuild
+
 # Peers that pnpm installs by itself would otherwise be newer than this Expo release supports.
 overrides:
   "@react-native/metro-config": 0.86.3
   react-native-reanimated: 4.5.1
   react-native-worklets: 0.10.1
+
+verifyDepsBeforeRun: install

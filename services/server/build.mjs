@@ -1,4 +1,5 @@
-import { cpSync, rmSync } from "node:fs";
+import { chmodSync, cpSync, readdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
+import { brotliCompressSync, constants, gzipSync } from "node:zlib";
 
 import { build } from "esbuild";
 
@@ -8,6 +9,7 @@ await build({
   outdir: "dist",
   bundle: true,
   splitting: true,
+  minifyWhitespace: true,
   platform: "node",
   format: "esm",
   external: ["better-sqlite3", "@node-rs/argon2", "pg-native"],
@@ -15,4 +17,16 @@ await build({
     js: '#!/usr/bin/env node\nimport { createRequire as makeRequire } from "node:module"; const require = makeRequire(import.meta.url);',
   },
 });
+
+chmodSync("dist/cli.js", 0o755);
 cpSync("../../apps/mobile/dist", "dist/web", { recursive: true });
+for (const name of readdirSync("dist/web", { recursive: true }).filter((name) =>
+  /\.(js|css|ttf)$/.test(name),
+)) {
+  const bytes = readFileSync(`dist/web/${name}`);
+  writeFileSync(`dist/web/${name}.gz`, gzipSync(bytes, { level: 9 }));
+  writeFileSync(
+    `dist/web/${name}.br`,
+    brotliCompressSync(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }),
+  );
+}

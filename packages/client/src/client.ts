@@ -1,4 +1,4 @@
-import type { SignedIn } from "@pocket/rules";
+import { oneAtATime, type SignedIn } from "@pocket/rules";
 import type { AxiosAdapter } from "axios";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
@@ -13,7 +13,6 @@ import {
 } from "./account/profiles.ts";
 import { Api } from "./api.ts";
 import type { Device } from "./device.ts";
-import { oneAtATime } from "./session/pause.ts";
 import { Session } from "./session/session.ts";
 import { SessionContext, type SessionEvent } from "./session/state.ts";
 import { SETUP_KEY } from "./storage-keys.ts";

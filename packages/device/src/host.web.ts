@@ -8,6 +8,9 @@ function listen<Type extends keyof WindowEventMap>(
   return () => window.removeEventListener(type, listener);
 }
 
+// It keeps the app's files, so that the page opens offline. It starts late, to stay out of the first load's way.
+if (!__DEV__) listen("load", () => void navigator.serviceWorker.register("/sw.js"));
+
 export const host: Host = {
   secrets: {
     read: async (key) => localStorage.getItem(key),

@@ -7,6 +7,7 @@ export const notifier: Notifier = {
   askPermission: async () => isAvailable && (await Notification.requestPermission()) === "granted",
   async show(title, body) {
     if (!isAvailable || Notification.permission !== "granted") return;
-    new Notification(title, { body });
+    // A phone's browser shows notifications only through the service worker.
+    await (await navigator.serviceWorker.ready).showNotification(title, { body });
   },
 };

@@ -1,5 +1,6 @@
 import {
   type Day,
+  type DayRange,
   daysBetween,
   decimalsOf,
   type Instant,
@@ -12,7 +13,10 @@ import {
 
 import { i18n } from "./translator.ts";
 
-const SUNDAY_FIRST_REGIONS = ["US", "CA", "IN", "JP", "PH", "ZA", "IL"];
+const SUNDAY_FIRST_REGIONS = (
+  "AG AS BD BR BS BT BW BZ CA CO DM DO ET GT GU HK HN ID IL IN JM JP KE KH KR LA MH MM MO MT MX MZ NI NP PA PE " +
+  "PH PK PR PT PY SA SG SV TH TT TW UM US VE VI WS YE ZA ZW"
+).split(" ");
 const NEARBY_DAYS = ["common.yesterday", "common.today", "common.tomorrow"] as const;
 
 export interface Formats {
@@ -26,13 +30,14 @@ export interface Formats {
   editableAmount(minor: number): string;
   day(day: Day): string;
   shortDay(day: Day): string;
+  range(range: DayRange): string;
   dayAndMonth(day: Day): string;
   longDay(day: Day): string;
   relativeDay(day: Day, today: Day): string;
   month(month: Month): string;
   shortMonth(month: Month): string;
-  monthName(month: number): string;
-  weekday(weekday: number, width: "long" | "short" | "narrow"): string;
+
+  weekday(weekday: number, width: "long" | "short"): string;
   moment(instant: Instant): string;
 }
 
@@ -59,11 +64,10 @@ export function formatsFor(locale: Locale, currency: string, region?: string): F
   };
   const day = dates({ day: "numeric", month: "short", year: "numeric" });
   const shortDay = dates({ weekday: "short", day: "numeric", month: "short" });
-  const monthName = dates({ month: "long" });
+  const shortest = dates({ day: "numeric", month: "short" });
   const weekdays = {
     long: dates({ weekday: "long" }),
     short: dates({ weekday: "short" }),
-    narrow: dates({ weekday: "narrow" }),
   };
 
   return {
@@ -88,7 +92,7 @@ export function formatsFor(locale: Locale, currency: string, region?: string): F
     },
     month: dates({ month: "long", year: "numeric" }),
     shortMonth: dates({ month: "short" }),
-    monthName: (month) => monthName(`2024-${String(month).padStart(2, "0")}`),
+    range: ({ from, until }) => (from === until ? shortest(from) : `${shortest(from)} – ${shortest(until)}`),
     // 2024 began on a Monday.
     weekday: (weekday, width) => weekdays[width](`2024-01-0${weekday}`),
     moment: dates({

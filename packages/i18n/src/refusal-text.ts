@@ -1,6 +1,7 @@
-import { isRefusalCode, type OccurrenceStatus, type Refusal } from "@pocket/rules";
+import { decimalsOf, isRefusalCode, type OccurrenceStatus, type Refusal } from "@pocket/rules";
 
 import type { Formats } from "./formats.ts";
+import type { Messages } from "./messages/index.ts";
 import { i18n } from "./translator.ts";
 
 export type NameOf = (memberId: string) => string | undefined;
@@ -16,7 +17,9 @@ export function refusalText({ code, details = {} }: Refusal, format: Formats, na
   const replace = Object.fromEntries(
     Object.entries(details).map(([name, value]) => [name, shown(name, value)]),
   );
+  replace.example = format.editableAmount(Math.floor(12.5 * 10 ** decimalsOf(format.currency)));
   // A newer server may send a code that this app does not know.
-  const key = `errors.${isRefusalCode(code) ? code : "invalid"}` as "errors.invalid";
+  const key =
+    `errors.${(isRefusalCode(code) ? code : "invalid") satisfies keyof Messages["errors"]}` as "errors.invalid";
   return t(key, { replace, context: (replace.by ? "named" : undefined) as undefined });
 }

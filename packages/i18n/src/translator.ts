@@ -30,3 +30,7 @@ void i18n.init({
 export function supportedLocale(languageCode: string): Locale {
   return LOCALES.find((locale) => locale === languageCode) ?? "en";
 }
+
+export function translatorFor(locale: Locale): Translate {
+  return i18n.getFixedT(locale);
+}

@@ -1,12 +1,13 @@
 export { earliestAllowanceStart } from "./allowance/commands.ts";
 export {
+  A_LEAP_YEAR,
   allowanceId,
   type AllowanceInput,
   previewAllowance,
   startAfterPaidPeriod,
 } from "./allowance/edit.ts";
 export * from "./allowance/paydays.ts";
-export { autoSavedMinor } from "./allowance/payout.ts";
+
 export * from "./allowance/records.ts";
 export * from "./catch-up.ts";
 export { type ChoreEdit, type ChoreFields, previewChore } from "./chores/form.ts";
@@ -20,24 +21,27 @@ export * from "./commands.ts";
 export { isParent, requireChild } from "./core/access.ts";
 export type { Command, CommandScope, Scope } from "./core/command.ts";
 export * from "./core/draft.ts";
+export { derivedId } from "./core/ids.ts";
 export { type Checked, checkInput } from "./core/fields.ts";
 export * as fields from "./core/fields.ts";
+export * from "./core/in-turn.ts";
 export * from "./core/limits.ts";
 export * from "./core/records.ts";
 export * from "./core/refusal.ts";
 export * from "./core/source.ts";
-export { codeFor, drawJoinCode, endCode, liveCode, WRONG_PINS_A_CODE } from "./family/codes.ts";
+export { codeFor, drawJoinCode, endCode, groupedCode, liveCode, WRONG_PINS_A_CODE } from "./family/codes.ts";
 export { ACCOUNT_INPUTS, type AccountInput, newPassword, pin } from "./family/fields.ts";
 export { type Account, admitCoparent, foundFamily } from "./family/founding.ts";
+export * from "./family/pin.ts";
 export * from "./family/records.ts";
 export * from "./goals/records.ts";
 export * from "./ledger/fold.ts";
 export * from "./ledger/listing.ts";
-export { reversalId } from "./ledger/post.ts";
+export { post, reversalId } from "./ledger/post.ts";
 export * from "./ledger/records.ts";
 export * from "./ledger/statement.ts";
 export { undoObstacle } from "./ledger/undo.ts";
-export { CURRENCIES, decimalsOf, isCurrency, largestEntryMinor } from "./money/currency.ts";
+export { decimalsOf, isCurrency, largestEntryMinor } from "./money/currency.ts";
 export * from "./money/typed-amount.ts";
 export * from "./sync/protocol.ts";
 export * from "./sync/visibility.ts";

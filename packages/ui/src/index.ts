@@ -13,7 +13,7 @@ export * from "./controls/PeriodStepper.tsx";
 export * from "./controls/Pickers.tsx";
 export * from "./controls/Segments.tsx";
 export * from "./controls/Toggles.tsx";
-export * from "./feedback/Celebration.tsx";
+export { celebrate } from "./feedback/Celebration.tsx";
 export * from "./feedback/Notice.tsx";
 export * from "./feedback/States.tsx";
 export * from "./feedback/WelcomeArt.tsx";

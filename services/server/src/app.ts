@@ -4,46 +4,45 @@ import compress from "@fastify/compress";
 import cors from "@fastify/cors";
 import helmet from "@fastify/helmet";
 import staticFiles from "@fastify/static";
-import { LIMITS, type Refusal, refusalMessage, refusalStatus, refuse, Refused } from "@pocket/rules";
-import Fastify, { type FastifyError, type FastifyInstance } from "fastify";
+import { LIMITS, refuse } from "@pocket/rules";
+import Fastify, { type FastifyInstance } from "fastify";
 
 import { accountRoutes } from "./auth/account-routes.ts";
 import { joinRoutes } from "./auth/join-routes.ts";
+import { passwordRoutes } from "./auth/password-routes.ts";
 import { commandRoutes } from "./family/command-routes.ts";
+import { exportRoutes } from "./history/export.ts";
 import { historyRoutes } from "./history/routes.ts";
+import { answerError } from "./http/errors.ts";
+import { isLoopback } from "./http/loopback.ts";
 import { openApiDocument } from "./http/openapi.ts";
 import type { Services } from "./services.ts";
 import { syncRoutes } from "./sync/routes.ts";
 
-// pg gives a lost connection a message but no code.
-const DATABASE_IS_DOWN =
-  /^(SQLITE_(FULL|IOERR|BUSY|CANTOPEN|READONLY)|ECONN|57P0|53\d00|08|Connection terminated|Client has encountered)/;
+const NAMED_BY_CONTENT = /[.-][0-9a-f]{32}(@\dx)?\.\w+(\.br|\.gz)?$/;
+// Below this, compressing costs more time than sending.
+const COMPRESSED_FROM_BYTES = 8192;
 
 export interface AppOptions {
   webRoot?: string;
   tls?: { cert: Buffer; key: Buffer };
-  trustProxy?: string;
+  /** The proxies' addresses, or true for whatever connects directly. */
+  trustProxy?: string | true;
+  /** For development on a home network. */
+  allowsPlainHttp?: boolean;
   logs?: boolean;
-}
-
-function refusalOf(error: FastifyError, reference: string): Refusal {
-  if (error instanceof Refused) return error.refusal;
-  if (error.statusCode && error.statusCode < 500)
-    return { code: error.statusCode === 413 ? "too_large" : "invalid" };
-  return DATABASE_IS_DOWN.test(error.code ?? error.message)
-    ? { code: "unavailable" }
-    : { code: "internal", details: { reference } };
 }
 
 export async function buildApp(
   services: Services,
-  { webRoot, tls, trustProxy, logs }: AppOptions = {},
+  { webRoot, tls, trustProxy, allowsPlainHttp, logs }: AppOptions = {},
 ): Promise<FastifyInstance> {
   const app = Fastify({
     ...(tls && ({ https: tls } as object)),
-    trustProxy,
+    trustProxy: trustProxy === true ? (_address, hop) => hop === 0 : trustProxy,
     bodyLimit: LIMITS.requestBytes,
     genReqId: () => randomUUID(),
+    frameworkErrors: answerError,
     // Requests are not logged: a ledger search puts a note's words in the address.
     logger: logs ? { level: "warn" } : false,
   });
@@ -52,26 +51,52 @@ export async function buildApp(
   app.addContentTypeParser<string>("application/json", { parseAs: "string" }, (request, body, done) =>
     body === "" ? done(null, {}) : parseJson(request, body, done),
   );
-  app.setErrorHandler<FastifyError>((error, request, reply) => {
-    const refusal = refusalOf(error, request.id);
-    const status = refusalStatus(refusal.code);
-    if (status >= 500) request.log.error({ code: error.code, stack: error.stack }, "request failed");
-    return reply.status(status).send({ ...refusal, message: refusalMessage(refusal) });
-  });
+  app.setErrorHandler(answerError);
   app.setNotFoundHandler(async () => refuse("not_found"));
 
   await app.register(helmet, { contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } });
   // Tokens travel in a header and never in a cookie, so another origin gains nothing.
   await app.register(cors, { methods: ["GET", "POST", "PUT", "PATCH", "DELETE"] });
-  await app.register(compress, { encodings: ["gzip"], globalDecompression: false });
-  if (webRoot) await app.register(staticFiles, { root: webRoot, dotfiles: "allow" });
+  app.addHook("onRequest", async ({ protocol, ip }, reply) => {
+    reply.header("cache-control", "no-store");
+    if (protocol !== "https" && !isLoopback(ip) && !allowsPlainHttp) refuse("https_required");
+  });
+  if (webRoot) {
+    await app.register(staticFiles, {
+      root: webRoot,
+      dotfiles: "allow",
+      preCompressed: true,
+      cacheControl: false,
+    });
+    app.addHook("onSend", async ({ url, routeOptions }, reply) => {
+      if (routeOptions.url === "/*" && reply.statusCode < 400)
+        reply.header(
+          "cache-control",
+          NAMED_BY_CONTENT.test(url) ? "public, max-age=31536000, immutable" : "no-cache",
+        );
+    });
+  }
+  await app.register(compress, {
+    encodings: ["gzip"],
+    threshold: COMPRESSED_FROM_BYTES,
+    zlibOptions: { level: 1 },
+    globalDecompression: false,
+  });
 
   app.get("/health", async () => {
     await services.database.read((tx) => tx.selectFrom("clocks").select("version").limit(1).execute());
     return { ok: true, product: "pocket-money" };
   });
   app.get("/openapi.json", async () => openApiDocument());
-  for (const routes of [accountRoutes, joinRoutes, commandRoutes, syncRoutes, historyRoutes])
+  for (const routes of [
+    accountRoutes,
+    passwordRoutes,
+    joinRoutes,
+    commandRoutes,
+    syncRoutes,
+    historyRoutes,
+    exportRoutes,
+  ])
     routes(app, services);
   return app;
 }

@@ -13,4 +13,12 @@ export interface Services {
   /** The only source of time. */
   now: () => Date;
   checkReceipt: ReceiptChecker;
+  /** Absent where the operator has set no SMTP server. */
+  sendMail?: (mail: { to: string; subject: string; text: string }) => Promise<unknown>;
+}
+
+export async function smtpSender(url: string, from: string): Promise<Services["sendMail"]> {
+  const { default: nodemailer } = await import("nodemailer");
+  const transport = nodemailer.createTransport(url);
+  return ({ to, ...mail }) => transport.sendMail({ ...mail, from, to: { name: "", address: to } });
 }

@@ -52,6 +52,8 @@ export interface CommandForm<Values> extends FormStatus {
   set: (values: Partial<Values>) => void;
   /** A typed amount as it is understood so far. */
   amountOf: (name: TextField<Values>) => number | undefined;
+  /** Lets the screen be left without a question, as after deleting what the form edits. */
+  abandon: () => void;
   /** The last submission's first refusal, until something is changed. */
   refusal?: Refusal;
 }
@@ -122,6 +124,7 @@ export function useCommandForm<Values extends FieldValues, Result = void>(
       const read = format.readAmount(values[name]);
       return read.ok ? read.amountMinor : undefined;
     },
+    abandon: () => void (progress.current = "saved"),
     submit: () => void submit(),
     isBusy: form.formState.isSubmitting,
     isDirty: form.formState.isDirty,

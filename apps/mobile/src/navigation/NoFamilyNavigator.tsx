@@ -1,8 +1,12 @@
 import type { ReactElement } from "react";
 
-import { StackOf } from "./stack.tsx";
 import { CreateFamilyScreen } from "../screens/create-family/CreateFamilyScreen.tsx";
+import { JoinFamilyScreen } from "../screens/create-family/JoinFamilyScreen.tsx";
+import type { NoFamilyRoutes } from "./routes.ts";
+import { StackOf } from "./stack.tsx";
 
 export function NoFamilyNavigator(): ReactElement {
-  return <StackOf<{ CreateFamily: undefined }> screens={{ CreateFamily: CreateFamilyScreen }} />;
+  return (
+    <StackOf<NoFamilyRoutes> screens={{ CreateFamily: CreateFamilyScreen, JoinFamily: JoinFamilyScreen }} />
+  );
 }

@@ -1,26 +1,42 @@
-import type { Day } from "@pocket/rules";
+import type { CodeInfo, Day, LedgerFilter } from "@pocket/rules";
 
 export type TabRoutes = Record<"Overview" | "Calendar" | "Goals" | "Settings", undefined>;
 
 export type FamilyRoutes = {
   Home: undefined;
   Queue: undefined;
-  Child: { childId: string };
+  Child: { childId: string; filter?: LedgerFilter };
   Entry: { childId: string; type: "spend" | "deposit" };
-  Allowance: { childId: string };
-  GoalEditor: { childId: string };
-  ChoreEditor: { id?: string; date?: Day };
-  Approvals: undefined;
-  ChildEditor: { id?: string };
-  Occurrence: { id: string };
+  EntryDetail: { id: string };
+  Correction: { id: string };
+  Adjustment: { childId: string; takeOffMinor?: number; note?: string };
   Statement: { childId: string };
-  Adjustment: { childId: string };
+  Allowance: { childId: string };
+  GoalEditor: { childId: string; id?: string };
+  Chores: undefined;
+  ChoreEditor: { id?: string; date?: Day; childId?: string };
+  Occurrence: { id: string };
+  Away: undefined;
+  Approvals: undefined;
+  ChildEditor: { id?: string } | undefined;
   Member: { id: string };
+  Coparent: undefined;
+  FamilyEditor: undefined;
+  Account: undefined;
+  Password: undefined;
 };
 
-export type SignedOutRoutes = { Welcome: undefined; SignIn: { mode: "signUp" | "signIn" | "join" } };
+export type NoFamilyRoutes = { CreateFamily: undefined; JoinFamily: undefined };
 
-type Routes = FamilyRoutes & SignedOutRoutes;
+export type SignedOutRoutes = {
+  Welcome: undefined;
+  SignIn: { mode: "signUp" | "signIn" };
+  Reset: { email: string };
+  JoinCode: undefined;
+  JoinPin: { code: string; child: CodeInfo };
+};
+
+type Routes = FamilyRoutes & NoFamilyRoutes & SignedOutRoutes;
 
 export interface ScreenProps<Name extends keyof Routes> {
   route: { params: Routes[Name] };

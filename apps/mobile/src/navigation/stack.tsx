@@ -1,10 +1,11 @@
-import { colors } from "@pocket/theme";
 import { useText } from "@pocket/i18n";
+import { colors } from "@pocket/theme";
 import {
   DefaultTheme,
   type LinkingOptions,
   NavigationContainer,
   type ParamListBase,
+  useNavigationContainerRef,
 } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ComponentType, ReactElement } from "react";
@@ -27,11 +28,20 @@ const BROWSER_HISTORY: LinkingOptions<ParamListBase> = {
   getPathFromState: ({ routes }) => (routes.length > 1 ? `/?page=${routes.length}` : "/"),
 };
 
-/** The first screen is the one that opens. */
-export function StackOf<Params>({ screens }: { screens: Screens<Params> }): ReactElement {
+/** The first screen is the one that opens, with `goesOnTo` over it if that is given. */
+export function StackOf<Params>({
+  screens,
+  goesOnTo,
+}: {
+  screens: Screens<Params>;
+  goesOnTo?: string;
+}): ReactElement {
   const t = useText();
+  const navigation = useNavigationContainerRef<ParamListBase>();
   return (
     <NavigationContainer
+      ref={navigation}
+      onReady={() => goesOnTo && navigation.navigate(goesOnTo)}
       theme={THEME}
       linking={BROWSER_HISTORY}
       documentTitle={{ formatter: () => t("common.appName") }}

@@ -5,36 +5,45 @@ import { FigureTile, StatusTag, Text } from "@pocket/ui";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-/** What a child has, and what came and went this month. */
-export function BalanceFigures({ childId }: { childId: string }): ReactElement {
+export function AvailableFigure({ childId }: { childId: string }): ReactElement {
+  const t = useText();
+  const { availableMinor } = useBalance(childId);
+  return (
+    <View className="gap-0.5">
+      <Text variant="overline" tone="muted">
+        {t("overview.available")}
+      </Text>
+      <Text variant="balance" testID="balance" tone={availableMinor < 0 ? "danger" : "ink"}>
+        {useFormat().money(availableMinor)}
+      </Text>
+      {availableMinor < 0 && (
+        <Text variant="caption" tone="muted">
+          {t("overview.owed")}
+        </Text>
+      )}
+      {useIsPending("balances", childId) && (
+        <StatusTag icon="pending" tone="info" label={t("common.pending")} />
+      )}
+    </View>
+  );
+}
+
+/** What came and went this month, and what the goals hold. */
+export function MonthFigures({ childId }: { childId: string }): ReactElement {
   const t = useText();
   const format = useFormat();
-  const { availableMinor, savedMinor } = useBalance(childId);
   const month = monthOf(useToday());
   const totals = useRecord("totals", totalsId(childId, month));
   const inMonth = (label: string): string => `${label}, ${format.shortMonth(month)}`;
   return (
-    <>
-      <View className="gap-0.5">
-        <Text variant="overline" tone="muted">
-          {t("overview.available")}
-        </Text>
-        <Text variant="balance" testID="balance" tone={availableMinor < 0 ? "danger" : "ink"}>
-          {format.money(availableMinor)}
-        </Text>
-        {useIsPending("balances", childId) && (
-          <StatusTag icon="pending" tone="info" label={t("common.pending")} />
-        )}
-      </View>
-      <View className="flex-row flex-wrap gap-2">
-        <FigureTile
-          label={inMonth(t("overview.earned"))}
-          tone="positive"
-          value={format.money(totals?.earnedMinor ?? 0)}
-        />
-        <FigureTile label={inMonth(t("overview.spent"))} value={format.money(totals?.spentMinor ?? 0)} />
-        <FigureTile label={t("overview.saved")} value={format.money(savedMinor)} />
-      </View>
-    </>
+    <View className="flex-row flex-wrap gap-2">
+      <FigureTile
+        label={inMonth(t("overview.earned"))}
+        tone="positive"
+        value={format.money(totals?.earnedMinor ?? 0)}
+      />
+      <FigureTile label={inMonth(t("overview.spent"))} value={format.money(totals?.spentMinor ?? 0)} />
+      <FigureTile label={t("overview.saved")} value={format.money(useBalance(childId).savedMinor)} />
+    </View>
   );
 }

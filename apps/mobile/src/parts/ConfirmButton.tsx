@@ -1,5 +1,5 @@
 import { Button, ConfirmDialog } from "@pocket/ui";
-import { useState, type ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 
 /** A destructive action, behind a question. */
 export function ConfirmButton({
@@ -8,7 +8,7 @@ export function ConfirmButton({
   onConfirm,
 }: {
   label: string;
-  message: string;
+  message?: string;
   onConfirm: () => unknown;
 }): ReactElement {
   const [isAsking, setAsking] = useState(false);

@@ -1,13 +1,15 @@
 import { useFormat, useText } from "@pocket/i18n";
-import { shiftMonth, type Month } from "@pocket/rules";
+import { type Month, shiftMonth } from "@pocket/rules";
 import { PeriodStepper } from "@pocket/ui";
 import type { ReactElement } from "react";
 
 export function MonthStepper({
   month,
+  last,
   onChange,
 }: {
   month: Month;
+  last?: Month;
   onChange: (month: Month) => void;
 }): ReactElement {
   const t = useText();
@@ -19,7 +21,7 @@ export function MonthStepper({
     <PeriodStepper
       title={useFormat().month(month)}
       previous={step(-1, t("calendar.previous"))}
-      next={step(1, t("calendar.next"))}
+      next={{ ...step(1, t("calendar.next")), disabled: month === last }}
     />
   );
 }

@@ -1,51 +1,84 @@
-import { useCommand, useIsParent, useIsPending, useMe, useNameOf, useToday } from "@pocket/client";
-import { feelSuccess } from "@pocket/device";
+import { useCommand, useIsParent, useIsPending, useMe, useRecord, useToday } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
-import { asShown, availableActions, type Occurrence } from "@pocket/rules";
-import { Button, ListRow } from "@pocket/ui";
+import { asShown, availableActions, isParent, type Occurrence } from "@pocket/rules";
+import { type Action, Button, IconAction, ListRow } from "@pocket/ui";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
-import { STATUS_LOOKS } from "./looks.ts";
 import { useReport } from "../shell/refusals.tsx";
+import { STATUS_LOOKS } from "./looks.ts";
+import { personOf } from "./people.ts";
+import { useApprove } from "./use-approve.ts";
+import { useFinish } from "./use-finish.ts";
 
-export function OccurrenceRow({ occurrence }: { occurrence: Occurrence }): ReactElement {
+/** An occurrence with the one thing that the member would most likely do to it. */
+export function OccurrenceRow({
+  occurrence,
+  showsDay,
+}: {
+  occurrence: Occurrence;
+  showsDay?: boolean;
+}): ReactElement {
   const t = useText();
   const format = useFormat();
-  const report = useReport();
   const navigation = useNavigation();
   const today = useToday();
-  const markDone = useCommand("markDone");
-  const { id, childId, title, status, rewardMinor, reason, note, date } = occurrence;
   const isParent = useIsParent();
-  const holder = useNameOf()(childId) ?? t("chores.grabs");
-  const canFinish = availableActions(occurrence, useMe(), today).includes("done") && (!!childId || !isParent);
-  const finish = async (): Promise<unknown> => (await report(markDone(asShown(occurrence)))) && feelSuccess();
+  const { id, childId, title, status, rewardMinor, reason, note, date, request } = occurrence;
+  const holder = useRecord("members", childId);
   const facts = [
-    (isParent || !childId) && holder,
-    date !== today && format.relativeDay(date, today),
+    holder ? isParent && holder.displayName : t("chores.grabs"),
+    showsDay && date !== today && format.relativeDay(date, today),
     rewardMinor > 0 && format.money(rewardMinor),
-    reason ?? note,
+    request && t("chores.events.ask"),
+    reason ? t("common.quoted", { text: reason }) : note,
   ];
+  const action = useMainAction(occurrence);
   return (
     <ListRow
       title={title}
       subtitle={facts.filter(Boolean).join(" · ")}
+      avatar={isParent && holder ? personOf(holder) : undefined}
+      icon={isParent ? "grab" : undefined}
       status={{ ...STATUS_LOOKS[status], label: t(`terms.statuses.${status}`) }}
       pending={useIsPending("occurrences", id)}
       onPress={() => navigation.navigate("Occurrence", { id })}
       trailing={
-        canFinish && (
+        action &&
+        (isParent ? (
+          <IconAction icon="check" label={`${action.label}: ${title}`} onPress={action.onPress} />
+        ) : (
           <Button
-            size="small"
-            variant="positive"
-            icon="check"
-            label={t("chores.done")}
-            spokenLabel={`${t("chores.done")}: ${title}`}
-            onPress={finish}
+            size={status === "open" && childId ? "large" : "small"}
+            variant={childId ? "positive" : "outline"}
+            spokenLabel={`${action.label}: ${title}`}
+            {...action}
           />
-        )
+        ))
       }
     />
   );
+}
+
+function useMainAction(occurrence: Occurrence): Action | undefined {
+  const t = useText();
+  const report = useReport();
+  const approve = useApprove();
+  const finish = useFinish();
+  const claim = useCommand("claimOccurrence");
+  const me = useMe();
+  const available = availableActions(occurrence, me, useToday());
+  const { childId, status } = occurrence;
+  if (isParent(me))
+    return childId && available.includes("approve")
+      ? { label: t("approvals.approve"), onPress: () => approve([occurrence]) }
+      : undefined;
+  if (available.includes("claim"))
+    return { label: t("chores.actions.claim"), onPress: () => report(claim(asShown(occurrence))) };
+  if (available.includes("done"))
+    return {
+      label: t(status === "rejected" ? "chores.tryAgain" : "chores.actions.done"),
+      onPress: () => finish(occurrence),
+    };
+  return undefined;
 }

@@ -26,6 +26,6 @@ export const STATUS_LOOKS: Record<OccurrenceStatus, { icon: IconName; tone: Tone
   done: { icon: "waiting", tone: "warning" },
   approved: { icon: "approved", tone: "positive" },
   rejected: { icon: "rejected", tone: "danger" },
-  missed: { icon: "missed", tone: "danger" },
+  missed: { icon: "missed", tone: "primary" },
   skipped: { icon: "skip", tone: "neutral" },
 };

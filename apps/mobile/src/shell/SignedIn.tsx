@@ -1,7 +1,7 @@
 import { useAccount, useIsOnline, useRecord, useSession, useSessionState } from "@pocket/client";
 import { useText } from "@pocket/i18n";
 import { Button, ErrorState, LoadingState, Page } from "@pocket/ui";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 
 import { FamilyNavigator } from "../navigation/FamilyNavigator.tsx";
 import { NoFamilyNavigator } from "../navigation/NoFamilyNavigator.tsx";
@@ -12,10 +12,14 @@ export function SignedIn(): ReactElement {
   const hasCache = useSessionState(({ cache }) => cache !== undefined);
   const me = useRecord("members", useSession().memberId);
   const family = useRecord("families", me?.familyId);
+  const [lackedFamily, setLackedFamily] = useState(false);
+  if (hasCache && !family && !lackedFamily) setLackedFamily(true);
   const beforeAFamily = hasCache ? <NoFamilyNavigator /> : <FirstSync />;
   return (
     <Language locale={me?.locale} currency={family?.currency}>
-      <MemberNames>{family ? <FamilyNavigator /> : beforeAFamily}</MemberNames>
+      <MemberNames>
+        {family ? <FamilyNavigator isNew={lackedFamily && me?.role === "parent"} /> : beforeAFamily}
+      </MemberNames>
     </Language>
   );
 }

@@ -58,6 +58,14 @@ export class Account {
     return this.signIn("emailAuth", "/auth/email", input);
   }
 
+  askForReset(input: Input<"askForReset">): Promise<Outcome<unknown>> {
+    return this.post<{ ok: true }>("askForReset", "/auth/reset-code", "ok", input);
+  }
+
+  resetPassword(input: Input<"resetPassword">): Promise<Outcome> {
+    return this.signIn("resetPassword", "/auth/reset", input);
+  }
+
   lookUpCode(input: Input<"lookUpCode">): Promise<Outcome<CodeInfo>> {
     return this.post<CodeInfo>("lookUpCode", "/auth/code", "hasPin", input);
   }

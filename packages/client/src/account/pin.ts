@@ -1,14 +1,10 @@
-import { checkInput, pin } from "@pocket/rules";
-import { hash } from "bcryptjs";
+import { checkInput, pin, pinSecret } from "@pocket/rules";
 
 import { failure, type Outcome } from "../outcome.ts";
-
-// The server compares hashes, so the salt is fixed; it stores them under argon2id. Cost 10 takes seconds on Hermes.
-const SALT = "$2b$06$PocketMoneyChildPinSau";
 
 export async function hashPin(typed: string): Promise<Outcome<string>> {
   const checked = checkInput(pin, typed.replace(/\s/g, ""));
   return checked.ok
-    ? { ok: true, value: await hash(checked.value, SALT) }
+    ? { ok: true, value: await pinSecret(checked.value) }
     : failure({ code: "bad_pin", field: "pin" });
 }

@@ -5,6 +5,7 @@ import {
   type Day,
   type DayRange,
   emptyMaps,
+  type Instant,
   ledgerCursor,
   type Month,
   newestFirst,
@@ -34,6 +35,8 @@ export interface Cache {
   records: RecordMaps;
   cursor: string;
   today: Day;
+  /** The server's time at the last reply. */
+  syncedAt: Instant;
   /** When `today` ends, by the device's clock. */
   todayEndsAtMs: number;
   coverage: Coverage;
@@ -74,6 +77,7 @@ export function absorbReply(cache: Cache | undefined, reply: SyncReply, deviceNo
     records: applyChanges(kept?.records ?? emptyMaps(), changes),
     cursor: reply.cursor,
     today: reply.today,
+    syncedAt: reply.now,
     todayEndsAtMs: deviceNowMs + Date.parse(reply.todayEndsAt) - Date.parse(reply.now),
     coverage: kept?.coverage ?? snapshotCoverage(reply),
     removals: (cache?.removals ?? 0) + (reply.reset || reply.removed.length > 0 ? 1 : 0),

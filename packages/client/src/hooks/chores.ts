@@ -14,7 +14,7 @@ import { useMemo } from "react";
 import { holdsMonth } from "../session/history.ts";
 import { type Fetching, useFetching } from "./fetching.ts";
 import { useSession, useSessionState } from "./providers.tsx";
-import { useMembers, useRecord, useRecords } from "./records.ts";
+import { useMembers, useRecords } from "./records.ts";
 
 interface OccurrenceIndex {
   byDay: Map<Day, Occurrence[]>;
@@ -24,8 +24,9 @@ interface OccurrenceIndex {
 // Built once for each state of the records, however many screens ask.
 const indexes = new WeakMap<RecordMaps["occurrences"], OccurrenceIndex>();
 
-function inPlanOrder(a: Occurrence, b: Occurrence): number {
-  return a.date + a.title + a.id < b.date + b.title + b.id ? -1 : 1;
+export function inPlanOrder(a: Occurrence, b: Occurrence): number {
+  const field = a.date !== b.date ? "date" : a.title !== b.title ? "title" : "id";
+  return a[field] < b[field] ? -1 : 1;
 }
 
 function useOccurrenceIndex(): OccurrenceIndex {
@@ -42,7 +43,7 @@ function useOccurrenceIndex(): OccurrenceIndex {
   return index;
 }
 
-/** Every day of the range with its occurrences. Months that the cache lacks are fetched. */
+/** Every day of the range with its occurrences, in no order. Months that the cache lacks are fetched. */
 export function useOccurrencesByDay({ from, until }: DayRange): Fetching & { byDay: Map<Day, Occurrence[]> } {
   const { history } = useSession();
   const index = useOccurrenceIndex();
@@ -53,18 +54,8 @@ export function useOccurrencesByDay({ from, until }: DayRange): Fetching & { byD
   );
   return {
     ...useFetching(["month", missing], missing !== undefined, () => history.fetchMonth(missing ?? "")),
-    byDay: useMemo(
-      () => new Map(days.map((day) => [day, [...(index.byDay.get(day) ?? [])].sort(inPlanOrder)])),
-      [index, days],
-    ),
+    byDay: useMemo(() => new Map(days.map((day) => [day, index.byDay.get(day) ?? []])), [index, days]),
   };
-}
-
-/** One occurrence, fetched if it is older than the cache. */
-export function useOccurrence(id: string): Fetching & { occurrence?: Occurrence } {
-  const { history } = useSession();
-  const occurrence = useRecord("occurrences", id);
-  return { ...useFetching(["occurrence", id], !occurrence, () => history.fetchOccurrence(id)), occurrence };
 }
 
 export interface Undecided {

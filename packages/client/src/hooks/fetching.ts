@@ -1,9 +1,9 @@
-import { type Refusal, Refused } from "@pocket/rules";
+import { type RecordTypes, type Refusal, Refused } from "@pocket/rules";
 import { useQuery } from "@tanstack/react-query";
 
 import type { Outcome } from "../outcome.ts";
-import { useSessionState } from "./providers.tsx";
-import { useIsOnline } from "./records.ts";
+import { useSession, useSessionState } from "./providers.tsx";
+import { useIsOnline, useRecord } from "./records.ts";
 
 /** How it stands with records that the cache lacks. */
 export interface Fetching {
@@ -28,4 +28,17 @@ export function useFetching(key: unknown[], isMissing: boolean, fetch: () => Pro
   });
   const refusal = isMissing && error instanceof Refused ? error.refusal : undefined;
   return { isLoading: isMissing && !refusal, refusal, retry: () => void refetch() };
+}
+
+/** One record, fetched if it is older than the cache. */
+export function useOlderRecord<C extends "occurrences" | "transactions">(
+  collection: C,
+  id: string | undefined,
+): Fetching & { record?: RecordTypes[C] } {
+  const { history } = useSession();
+  const record = useRecord(collection, id);
+  return {
+    ...useFetching([collection, id], !!id && !record, () => history.fetchRecord(collection, id ?? "")),
+    record,
+  };
 }

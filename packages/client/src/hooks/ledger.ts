@@ -11,9 +11,10 @@ import {
 import { useMemo, useState } from "react";
 
 import { isAtOrAfter } from "../cache/chunks.ts";
+import type { Outcome } from "../outcome.ts";
 import { ledgerFloorOf } from "../session/history.ts";
 import { type Fetching, useFetching } from "./fetching.ts";
-import { useSession, useSessionState } from "./providers.tsx";
+import { useClient, useSession, useSessionState } from "./providers.tsx";
 import { useBalance, useRecords } from "./records.ts";
 
 export interface Ledger extends Fetching {
@@ -70,5 +71,18 @@ export function useStatement(childId: string, month: Month): Fetching & { statem
       () => (isHeld ? statementOf(balance, [...totals.values()], month) : undefined),
       [isHeld, balance, totals, month],
     ),
+  };
+}
+
+/** Gives a short-lived address from which a browser downloads the child's whole ledger. */
+export function useExportLink(childId: string): () => Promise<Outcome<string>> {
+  const session = useSession();
+  const { serverUrl } = useClient();
+  return async () => {
+    const link = await session.request<{ path: string }>("path", {
+      method: "POST",
+      url: `/children/${childId}/export`,
+    });
+    return link.ok ? { ok: true, value: serverUrl + link.value.path } : link;
   };
 }

@@ -105,13 +105,13 @@ export function useAllowance(childId: string): Allowance | undefined {
   );
 }
 
-export function useLiveGoals(childId: string): Goal[] {
+export function useGoals(childId: string): { live: Goal[]; bought: Goal[] } {
   const goals = useRecords("goals");
-  return useMemo(
-    () =>
-      [...goals.values()]
-        .filter((goal) => goal.childId === childId && isLiveGoal(goal))
-        .sort(inOrderOfCreation),
-    [goals, childId],
-  );
+  return useMemo(() => {
+    const own = [...goals.values()].filter((goal) => goal.childId === childId).sort(inOrderOfCreation);
+    return {
+      live: own.filter(isLiveGoal),
+      bought: own.filter(({ status }) => status === "bought").reverse(),
+    };
+  }, [goals, childId]);
 }

@@ -1,7 +1,7 @@
-import { type CheckedInput, type CommandName, LIMITS, sourceOf } from "@pocket/rules";
+import { type CheckedInput, type CommandName, LIMITS, oneAtATime, sourceOf } from "@pocket/rules";
 
 import { DONE, failure, type Outcome } from "../outcome.ts";
-import { oneAtATime, Pause, retryDelayMs } from "../session/pause.ts";
+import { Pause, retryDelayMs } from "../session/pause.ts";
 import type { SessionContext } from "../session/state.ts";
 import { isPending, type QueuedCommand } from "./queued-command.ts";
 import { preview, withPending } from "./replay.ts";

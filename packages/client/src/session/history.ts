@@ -93,12 +93,12 @@ export class History {
     );
   }
 
-  fetchOccurrence(id: string): Promise<Outcome> {
-    return this.fetch<Occurrence>(
+  fetchRecord(collection: "occurrences" | "transactions", id: string): Promise<Outcome> {
+    return this.fetch<{ id: string }>(
       "id",
-      `/occurrences/${id}`,
+      `/${collection}/${id}`,
       () => ({}),
-      (occurrence) => ({ lists: { occurrences: [occurrence] } }),
+      (record) => ({ lists: { [collection]: [record] } }),
     );
   }
 

@@ -1,10 +1,9 @@
-import { isParent, type SyncReply } from "@pocket/rules";
+import { isParent, oneAtATime, type SyncReply } from "@pocket/rules";
 
 import type { Cache } from "../cache/cache.ts";
 import { StoredCache } from "../cache/stored-cache.ts";
 import type { StoredQueue } from "../queue/stored-queue.ts";
 import { isTrialsLastDay, type News, newsIn } from "./news.ts";
-import { oneAtATime } from "./pause.ts";
 import type { SessionContext } from "./state.ts";
 
 const SAVE_DELAY_MS = 400;

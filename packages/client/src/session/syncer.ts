@@ -15,6 +15,8 @@ const PATIENCE_MS = 300;
 
 /** The only thing that advances the cache. */
 export class Syncer {
+  /** A session that is driven step by step starts nothing by itself. */
+  private isLive = false;
   private request?: AbortController;
   private impatience?: ReturnType<typeof setTimeout>;
   private readonly pause = new Pause();
@@ -53,6 +55,7 @@ export class Syncer {
   /** Syncs until `signal` aborts, each request waiting for the next change. */
   async run(signal: AbortSignal): Promise<void> {
     signal.addEventListener("abort", () => this.restart());
+    this.isLive = true;
     let failures = 0;
     let isFresh = false;
     while (!signal.aborted) {
@@ -94,6 +97,7 @@ export class Syncer {
     const [family] = cache.records.families.values();
     if (family && family.subscriptionStatus !== "expired") outbox.unblock();
     if (reply.reset) context.emit({ type: "snapshot" });
-    if (cache.cursor !== before?.cursor || settled.size > 0 || keeper.hasNews) keeper.saveSoon(outbox.stored);
+    const isWorthStoring = cache.cursor !== before?.cursor || settled.size > 0 || keeper.hasNews;
+    if (isWorthStoring && this.isLive) keeper.saveSoon(outbox.stored);
   }
 }

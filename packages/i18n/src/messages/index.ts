@@ -1,6 +1,7 @@
 import { account } from "./account.ts";
 import { allowance } from "./allowance.ts";
 import { approvals } from "./approvals.ts";
+import { away } from "./away.ts";
 import { calendar } from "./calendar.ts";
 import { chores } from "./chores.ts";
 import { common } from "./common.ts";
@@ -19,6 +20,7 @@ export const AREAS = {
   account,
   allowance,
   approvals,
+  away,
   calendar,
   chores,
   common,

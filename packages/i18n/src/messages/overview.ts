@@ -10,7 +10,9 @@ export const overview = inThreeLanguages({
     earned: "Earned",
     spent: "Spent",
     chart: "The last six months",
-    history: "Where did my money go?",
+    history: "My money",
+    total: "Total",
+    owed: "The next money pays this back first.",
   },
   de: {
     firstChild: "Füge dein erstes Kind hinzu",
@@ -21,7 +23,9 @@ export const overview = inThreeLanguages({
     earned: "Verdient",
     spent: "Ausgegeben",
     chart: "Die letzten sechs Monate",
-    history: "Wo ist mein Geld hin?",
+    history: "Mein Geld",
+    total: "Gesamt",
+    owed: "Das nächste Geld gleicht das zuerst aus.",
   },
   da: {
     firstChild: "Tilføj dit første barn",
@@ -32,6 +36,8 @@ export const overview = inThreeLanguages({
     earned: "Tjent",
     spent: "Brugt",
     chart: "De sidste seks måneder",
-    history: "Hvor blev mine penge af?",
+    history: "Mine penge",
+    total: "I alt",
+    owed: "De næste penge betaler først dette tilbage.",
   },
 });

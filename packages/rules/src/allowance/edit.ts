@@ -17,7 +17,7 @@ import {
 import { nextPaydays, type Payday, paydayFrom, type PaydayRule, paydaysIn } from "./paydays.ts";
 import { type Allowance, FREQUENCIES } from "./records.ts";
 
-const A_LEAP_YEAR = 2028;
+export const A_LEAP_YEAR = 2028;
 
 const raise = z
   .object({
@@ -32,12 +32,14 @@ const raise = z
     }),
   );
 
+const goalId = z.uuid(failsWith("goal_required")).check(z.toLowerCase());
+
 const saving = z.union([
   z.strictObject({
-    goalId: id,
+    goalId,
     percent: z.int().check(z.gte(1, failsWith("bad_percent")), z.lte(100, failsWith("bad_percent"))),
   }),
-  z.strictObject({ goalId: id, amountMinor: positiveAmount }),
+  z.strictObject({ goalId, amountMinor: positiveAmount }),
 ]);
 
 /** `plannedPause`, `raise` and `saving` keep their value when left out; null removes them. */

@@ -2,16 +2,11 @@ import type { Scope } from "../core/command.ts";
 import { derivedId } from "../core/ids.ts";
 import { type Goal, LIVE_GOAL_STATUSES, stillNeededMinor } from "../goals/records.ts";
 import { type NewRow, post } from "../ledger/post.ts";
-import { amountOn, paydaysIn } from "./paydays.ts";
+import { amountOn, paydaysIn, periodEndingOn } from "./paydays.ts";
 import type { Allowance, AutoSaving } from "./records.ts";
 
 /** What automatic saving takes from a payout, given the available balance before it. */
-export function autoSavedMinor(
-  saving: AutoSaving,
-  goal: Goal,
-  payoutMinor: number,
-  availableMinor: number,
-): number {
+function autoSavedMinor(saving: AutoSaving, goal: Goal, payoutMinor: number, availableMinor: number): number {
   const wantedMinor =
     "percent" in saving ? Math.floor((payoutMinor * saving.percent) / 100) : saving.amountMinor;
   return Math.max(
@@ -51,9 +46,10 @@ export function payWhatIsDue(scope: Scope, allowance: Allowance): Allowance {
   const due = paydaysIn(allowance, family.currency, { until: today });
   for (const payday of due) {
     const refId = allowance.id + payday.date;
+    const periodFrom = periodEndingOn(allowance, payday.date).from;
     postPayout(
       scope,
-      { ...payday, id: derivedId(refId), refId, childId: allowance.childId },
+      { ...payday, id: derivedId(refId), refId, periodFrom, childId: allowance.childId },
       allowance.saving,
     );
   }

@@ -38,7 +38,7 @@ const REFUSALS = {
   proposal_decided: [409, "The proposal has already been decided."],
   currency_fixed: [409, "The currency cannot change once amounts are recorded in it."],
   owner_stays: [409, "The owner leaves by deleting the family."],
-  mail_unavailable: [409, "This server cannot send email."],
+  mail_unavailable: [409, "This server cannot send email. Its operator can reset the password."],
 
   too_large: [413, "A request can be at most 64 KiB."],
 
@@ -55,6 +55,7 @@ const REFUSALS = {
   bad_birth_year: [422, "Give a four-digit year that is not in the future."],
   bad_percent: [422, "Give a whole percentage from 1 to 100."],
   bad_receipt: [422, "The receipt was not accepted."],
+  wrong_reset_code: [422, "This reset code is wrong or has expired."],
   wrong_password: [422, "The current password is wrong."],
   password_short: [422, "A password needs at least {limit} characters."],
   key_reused: [422, "This Idempotency-Key was used for another request."],
@@ -71,6 +72,7 @@ const REFUSALS = {
   month_day_too_late: [422, "A payday must be on day 1 to 28, which every month has."],
   weekdays_required: [422, "Choose at least one weekday."],
   never_due: [422, "No day from today until the end date fits this schedule."],
+  goal_required: [422, "Choose a goal."],
   child_required: [422, "Choose a child."],
   turns_need_two: [422, "Taking turns needs at least two children."],
   paid_needs_approval: [422, "A paid chore always needs a parent's approval."],

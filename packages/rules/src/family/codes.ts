@@ -57,3 +57,8 @@ export function issueCode(scope: Scope, code: string, childId?: string): void {
   });
   scope.draft.effects.push({ kind: "registerCode", code });
 }
+
+/** As it is shown to people. */
+export function groupedCode(code: string): string {
+  return `${code.slice(0, 4)}-${code.slice(4)}`;
+}

@@ -31,6 +31,8 @@ export const editFamily = command({
   method: "PATCH",
   path: "/family",
   who: "parent",
+  // Only the server knows the zones, and amounts that are queued must not change their currency.
+  needsConnection: true,
   input: z.partial(z.object({ name: displayName, currency, timeZone })),
   rule(scope, input) {
     const { draft, family } = scope;

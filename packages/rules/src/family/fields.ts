@@ -13,9 +13,11 @@ export const currency = z
   .string()
   .check(z.trim(), z.toUpperCase(), z.refine(isCurrency, failsWith("bad_currency")));
 /** Only the server knows the zones, and it checks the name. */
-export const timeZone = z
-  .string()
-  .check(z.trim(), z.regex(/^[A-Za-z][\w+/-]{0,63}$/, failsWith("bad_time_zone")));
+export const timeZone = z.string().check(
+  z.trim(),
+  z.overwrite((typed: string) => typed.replace(/\s+/g, "_")),
+  z.regex(/^[A-Za-z][\w+/-]{0,63}$/, failsWith("bad_time_zone")),
+);
 
 const email = text(254).check(z.toLowerCase(), z.regex(z.regexes.unicodeEmail, failsWith("bad_email")));
 
@@ -54,6 +56,8 @@ export const ACCOUNT_INPUTS = {
   lookUpCode: z.object({ code: joinCode }),
   createFamily: z.object({ id, name: displayName, currency, locale, timeZone }),
   joinAsCoparent: z.object({ code: joinCode, locale: z.optional(locale) }),
+  askForReset: z.object({ email, locale: z.optional(locale) }),
+  resetPassword: z.object({ email, code: joinCode, password: newPassword }),
   changePassword: z.object({ currentPassword: password, password: newPassword }),
 };
 

@@ -87,7 +87,9 @@ export const moveGoalMoney = command({
     requireWithinLimit(amountMinor, scope.family.currency);
     if (-amountMinor > goal.savedMinor)
       refuseField("amountMinor", "goal_short", { savedMinor: goal.savedMinor });
-    withoutOverdraft(scope, goal.childId, "spending", () => post(scope, moveRow(scope, goal, amountMinor)));
+    withoutOverdraft(scope, goal.childId, { wantedMinor: amountMinor }, () =>
+      post(scope, moveRow(scope, goal, amountMinor)),
+    );
   },
 });
 

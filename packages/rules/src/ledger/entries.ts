@@ -87,7 +87,10 @@ export const recordEntry = command({
       note: input.note || undefined,
     };
     if (mayOverdraw) postEntry(scope, entry, advance);
-    else withoutOverdraft(scope, input.childId, "spending", () => postEntry(scope, entry));
+    else
+      withoutOverdraft(scope, input.childId, { wantedMinor: -entry.amountMinor }, () =>
+        postEntry(scope, entry),
+      );
   },
 });
 

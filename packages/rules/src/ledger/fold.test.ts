@@ -3,77 +3,28 @@ import { test } from "node:test";
 
 import fc from "fast-check";
 
-import {
-  applyChanges,
-  bringUpToToday,
-  checkCommandInput,
-  Draft,
-  emptyMaps,
-  foundFamily,
-  listEntries,
-  monthOf,
-  plusDays,
-  Refused,
-  runCommand,
-  shiftMonth,
-  sourceOf,
-  statementOf,
-} from "../index.ts";
 import { derivedId } from "../core/ids.ts";
+import { listEntries, monthOf, plusDays, shiftMonth, statementOf } from "../index.ts";
+import { AVA, Household } from "../testing/household.ts";
 
-const [START, NOW] = ["2026-10-06", "2026-10-06T10:00:00.000Z"];
-const [childId, goalId] = [derivedId("ava"), derivedId("kite")];
+const [childId, goalId] = [AVA, derivedId("kite")];
 const sum = (rows) => rows.reduce((total, { amountMinor }) => total + amountMinor, 0);
 
 function household() {
-  const founding = { id: "family", name: "Test", currency: "DKK", locale: "en", timeZone: "UTC" };
-  const { family, owner } = foundFamily(founding, { id: "mia", displayName: "Mia" }, START, NOW);
-  const state = {
-    today: START,
-    commands: 0,
-    records: { ...emptyMaps(), families: new Map([["family", family]]), members: new Map([["mia", owner]]) },
-  };
-  const write = (rule) => {
-    const draft = new Draft(sourceOf(state.records));
-    rule(draft, draft.require("families", "family"));
-    state.records = applyChanges(state.records, draft.changes());
-  };
-  const run = (name, input) => {
-    const commandId = String(state.commands++);
-    const { value } = checkCommandInput(name, {
-      id: derivedId(commandId),
-      newId: derivedId(commandId),
-      childId,
-      ...input,
-    });
-    try {
-      write((draft, family) =>
-        runCommand(name, value, {
-          draft,
-          family,
-          actor: owner,
-          today: state.today,
-          madeOn: state.today,
-          now: NOW,
-          commandId,
-        }),
-      );
-    } catch (error) {
-      if (!(error instanceof Refused)) throw error;
-    }
-  };
-  const wait = (days) =>
-    write((draft, family) => bringUpToToday(draft, family, (state.today = plusDays(state.today, days)), NOW));
-  run("addChild", { id: childId, displayName: "Ava", color: "#8c491a", joinCode: "ACDEFGHJ" });
-  run("addGoal", { id: goalId, name: "Kite", targetMinor: 900 });
-  run("setAllowance", {
+  const state = new Household();
+  state.must("addGoal", { id: goalId, name: "Kite", targetMinor: 900 });
+  state.must("setAllowance", {
     amountMinor: 2000,
     frequency: "weekly",
     weekday: 2,
-    startDate: START,
+    startDate: state.today,
     saving: { goalId, percent: 15 },
   });
-  return { state, run, wait };
+  return {
+    state,
+    run: (name, input) => state.run(name, input),
+    wait: (days) => state.goTo(plusDays(state.today, days)),
+  };
 }
 
 test("after any entries, undos, corrections and goal moves, what is stored equals a recount", () => {

@@ -2,7 +2,7 @@ import * as z from "zod/mini";
 
 import { month, text } from "../core/fields.ts";
 import { LIMITS } from "../core/limits.ts";
-import { monthOf } from "../time/days.ts";
+import { type Day, monthOf } from "../time/days.ts";
 import { CATEGORIES, ENTRY_TYPES, type Transaction } from "./records.ts";
 
 type Position = Pick<Transaction, "date" | "seq">;
@@ -74,4 +74,19 @@ export function listEntries(rows: readonly Transaction[], availableMinor?: numbe
     }
   }
   return entries;
+}
+
+/** Entries that are listed newest first, day by day. An undone one adds nothing to its day. */
+export function entriesByDay(
+  entries: readonly ListedEntry[],
+): { date: Day; totalMinor: number; entries: ListedEntry[] }[] {
+  const days: ReturnType<typeof entriesByDay> = [];
+  for (const entry of entries) {
+    const { date, amountMinor } = entry.row;
+    if (days.at(-1)?.date !== date) days.push({ date, totalMinor: 0, entries: [] });
+    const day = days.at(-1) as (typeof days)[number];
+    day.entries.push(entry);
+    day.totalMinor += entry.reversal ? 0 : amountMinor;
+  }
+  return days;
 }

@@ -62,7 +62,7 @@ export function spendableMinor(draft: Draft, childId: string): number {
 export function withoutOverdraft(
   { draft }: Scope,
   childId: string,
-  cause: "spending" | "undo",
+  cause: { wantedMinor: number } | "undo",
   write: () => void,
 ): void {
   const before = draft.require("balances", childId).availableMinor;
@@ -70,5 +70,7 @@ export function withoutOverdraft(
   const after = draft.require("balances", childId).availableMinor;
   if (after >= 0 || after >= before) return;
   if (cause === "undo") refuse("undo_overdraws", { shortMinor: -after, amountMinor: before - after });
-  refuseField("amountMinor", "insufficient_balance", { availableMinor: Math.max(0, before) });
+  refuseField("amountMinor", "insufficient_balance", {
+    availableMinor: Math.max(0, cause.wantedMinor + after - Math.min(0, before)),
+  });
 }

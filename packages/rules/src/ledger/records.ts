@@ -37,6 +37,8 @@ export interface Transaction {
   note?: string;
   /** Unique: it names the payday or the approval that the row pays. */
   refId?: string;
+  /** On a payout, the day after the payday before it. */
+  periodFrom?: Day;
   goalId?: string;
   occurrenceId?: string;
   /** The row that was written with this one, and is undone with it. */

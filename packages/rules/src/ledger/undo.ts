@@ -81,6 +81,7 @@ function correctPayout(scope: CommandScope, payout: Transaction, input: Correcti
       note: edited(input.note, payout.note),
       createdBy: scope.actor.id,
       correctsId: payout.id,
+      periodFrom: payout.periodFrom,
     },
     current?.goalId === asBefore?.goalId ? current : asBefore,
   );
@@ -122,6 +123,7 @@ export const correctEntry = command({
       (row.type === "allowance" ? correctPayout : correctRecordedEntry)(scope, row, input);
     const mayOverdraw = isSpending ? input.advance && !row.goalId : row.type === "adjustment";
     if (mayOverdraw) write();
-    else withoutOverdraft(scope, row.childId, isSpending ? "spending" : "undo", write);
+    else
+      withoutOverdraft(scope, row.childId, isSpending ? { wantedMinor: -input.amountMinor } : "undo", write);
   },
 });

@@ -6,8 +6,6 @@ import { refuseField } from "../core/refusal.ts";
 // Intl is no source for this: it differs from ISO 4217 for HUF, IDR and COP.
 const DECIMALS = new Map(currencyCodes.data.map(({ code, digits }) => [code, digits]));
 
-export const CURRENCIES: readonly string[] = [...DECIMALS.keys()];
-
 export function isCurrency(code: string): boolean {
   return DECIMALS.has(code);
 }

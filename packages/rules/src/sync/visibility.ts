@@ -55,6 +55,12 @@ export function asSeenBy<C extends Collection>(
   return viewer.role === "child" ? (FOR_A_CHILD[collection]?.(shown, viewer.id) ?? shown) : shown;
 }
 
+/** Whether anyone at all may lose sight of the record. */
+export function changesAudience<C extends Collection>({ collection, before, after }: Change<C>): boolean {
+  const audience = AUDIENCES[collection];
+  return !!before && (!after || String(audience(before)) !== String(audience(after)));
+}
+
 /** Whether sync must tell this member to drop the record. */
 export function losesSight<C extends Collection>(viewer: Viewer, change: Change<C>): boolean {
   const { collection, before, after } = change;

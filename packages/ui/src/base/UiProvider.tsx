@@ -1,7 +1,9 @@
 import type { ReactElement, ReactNode } from "react";
 import { SafeAreaProvider } from "react-native-safe-area-context";
+
+import { CelebrationHost } from "../feedback/Celebration.tsx";
 import { ToastHost } from "../feedback/Toast.tsx";
-import { LabelsContext, type BuiltInLabels } from "./labels.ts";
+import { type BuiltInLabels, LabelsContext } from "./labels.ts";
 
 export function UiProvider({
   labels,
@@ -14,6 +16,7 @@ export function UiProvider({
     <LabelsContext value={labels}>
       <SafeAreaProvider>
         {children}
+        <CelebrationHost />
         <ToastHost />
       </SafeAreaProvider>
     </LabelsContext>

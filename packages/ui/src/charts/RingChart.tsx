@@ -1,9 +1,11 @@
-import { colors, tones, type Tone } from "@pocket/theme";
+import { colors } from "@pocket/theme";
 import { scaleLinear } from "d3-scale";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
+
 import { Text } from "../base/Text.tsx";
+import { Touchable } from "../base/Touchable.tsx";
 import { LegendItem } from "./LegendItem.tsx";
 
 const SIZE = 150;
@@ -15,7 +17,7 @@ export interface RingChartProps {
   /** Shown in the middle, over the total. */
   label: string;
   /** Only slices above zero are shown. */
-  slices: readonly { label: string; value: number; tone: Tone }[];
+  slices: readonly { label: string; value: number; color: string; onPress: () => void }[];
   format: (amount: number) => string;
 }
 
@@ -26,7 +28,7 @@ export function RingChart({ label, slices, format }: RingChartProps): ReactEleme
     .map((slice) => {
       const start = total;
       total += slice.value;
-      return { ...slice, start, color: tones[slice.tone].mark };
+      return { ...slice, start };
     });
   const lengthOf = scaleLinear([0, total], [0, ROUND]);
   const gap = arcs.length > 1 ? 3 : 0;
@@ -55,9 +57,16 @@ export function RingChart({ label, slices, format }: RingChartProps): ReactEleme
           </Text>
         </View>
       </View>
-      <View className="shrink grow basis-48 gap-2">
+      <View className="shrink grow basis-48">
         {arcs.map((arc) => (
-          <LegendItem key={arc.label} color={arc.color} label={arc.label} value={format(arc.value)} />
+          <Touchable
+            key={arc.label}
+            label={`${arc.label}, ${format(arc.value)}`}
+            className="justify-center"
+            onPress={arc.onPress}
+          >
+            <LegendItem color={arc.color} label={arc.label} value={format(arc.value)} />
+          </Touchable>
         ))}
       </View>
     </View>

@@ -1,6 +1,7 @@
 import { colors } from "@pocket/theme";
 import type { ReactElement } from "react";
 import { View } from "react-native";
+
 import { Avatar, type Person } from "../base/Bubbles.tsx";
 import { Icon, type IconName } from "../base/Icon.tsx";
 import { Text } from "../base/Text.tsx";
@@ -17,13 +18,19 @@ interface ChipContent {
 
 export interface ChipProps extends ChipContent, Pick<TouchableProps, "onPress" | "role" | "testID"> {
   selected?: boolean;
+  /** One of seven in a row, for weekdays and days of the month. */
+  inSevens?: boolean;
 }
 
 type Face = Pick<ChipProps, "label" | "icon" | "avatar" | "selected">;
 
+const fillOf = (selected?: boolean): string =>
+  selected ? "border-primary bg-primary" : "border-line bg-surface";
+const rowOf = (inSevens?: boolean): string =>
+  `flex-row flex-wrap ${inSevens ? "-mx-4 justify-center" : "gap-2"}`;
+
 export function chipFrame({ avatar, selected }: Face): string {
-  const fill = selected ? "border-primary bg-primary" : "border-line bg-surface";
-  return `min-h-target max-w-full flex-row items-center justify-center gap-2 rounded-full border-[1.5px] py-1 pr-3.5 ${avatar ? "pl-1.5" : "pl-3.5"} ${fill}`;
+  return `min-h-target max-w-full flex-row items-center justify-center gap-2 rounded-full border-[1.5px] py-1 pr-3.5 ${avatar ? "pl-1.5" : "pl-3.5"} ${fillOf(selected)}`;
 }
 
 export function ChipFace({ label, icon, avatar, selected }: Face): ReactElement {
@@ -48,8 +55,22 @@ export function Chip({
   icon,
   avatar,
   selected,
+  inSevens,
   ...rest
 }: ChipProps): ReactElement {
+  if (inSevens) {
+    return (
+      <Touchable label={spokenLabel} checked={selected} className="w-[14.28%] p-0.5" {...rest}>
+        <View
+          className={`min-h-target items-center justify-center rounded-field border-[1.5px] ${fillOf(selected)}`}
+        >
+          <Text variant="label" tone={selected ? "white" : "ink"} maxFontSizeMultiplier={1.2}>
+            {label}
+          </Text>
+        </View>
+      </Touchable>
+    );
+  }
   const face = { label, icon, avatar, selected };
   return (
     <Touchable label={spokenLabel} checked={selected} className={chipFrame(face)} {...rest}>
@@ -64,6 +85,7 @@ export interface ChipOption<Value> extends ChipContent {
 
 interface GroupProps<Value> extends FieldText {
   options: readonly ChipOption<Value>[];
+  inSevens?: boolean;
 }
 
 export interface ChipChoiceProps<Value> extends GroupProps<Value> {
@@ -79,13 +101,21 @@ export function ChipChoice<Value extends string | number>({
   value,
   onChange,
   children,
+  inSevens,
   ...text
 }: ChipChoiceProps<Value>): ReactElement {
   return (
     <FieldFrame {...text}>
-      <View role="radiogroup" aria-label={text.label} className="flex-row flex-wrap gap-2">
+      <View role="radiogroup" aria-label={text.label} className={rowOf(inSevens)}>
         {options.map(({ value: own, ...chip }) => (
-          <Chip key={own} role="radio" selected={own === value} onPress={() => onChange(own)} {...chip} />
+          <Chip
+            key={own}
+            role="radio"
+            inSevens={inSevens}
+            selected={own === value}
+            onPress={() => onChange(own)}
+            {...chip}
+          />
         ))}
         {children}
       </View>
@@ -103,17 +133,19 @@ export function ChipMultiChoice<Value extends string | number>({
   options,
   values,
   onChange,
+  inSevens,
   ...text
 }: ChipMultiChoiceProps<Value>): ReactElement {
   const toggle = (value: Value) =>
     onChange(values.includes(value) ? values.filter((other) => other !== value) : [...values, value]);
   return (
     <FieldFrame {...text}>
-      <View role="group" aria-label={text.label} className="flex-row flex-wrap gap-2">
+      <View role="group" aria-label={text.label} className={rowOf(inSevens)}>
         {options.map(({ value, ...chip }) => (
           <Chip
             key={value}
             role="checkbox"
+            inSevens={inSevens}
             selected={values.includes(value)}
             onPress={() => toggle(value)}
             {...chip}

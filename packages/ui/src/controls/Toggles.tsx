@@ -1,6 +1,7 @@
 import { colors } from "@pocket/theme";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
+
 import { Icon } from "../base/Icon.tsx";
 import { Text } from "../base/Text.tsx";
 import { Touchable } from "../base/Touchable.tsx";
@@ -13,8 +14,21 @@ interface ToggleProps {
   testID?: string;
 }
 
-/** The whole row is the switch. Put it in a List. */
-export function SwitchRow({ hint, value, onChange, ...rest }: ToggleProps & { hint?: string }): ReactElement {
+/** The whole row is the switch. Put it in a List. Its children are the fields that apply while it is on. */
+export function SwitchRow({
+  children,
+  error,
+  ...row
+}: ToggleProps & { hint?: string; error?: string; children?: ReactNode }): ReactElement {
+  return (
+    <View>
+      <Switch {...row} hint={error ?? row.hint} />
+      {row.value && !!children && <View className="gap-3 px-4 pb-4">{children}</View>}
+    </View>
+  );
+}
+
+function Switch({ hint, value, onChange, ...rest }: ToggleProps & { hint?: string }): ReactElement {
   return (
     <Touchable
       role="switch"

@@ -1,6 +1,7 @@
 import { colors, memberPalette } from "@pocket/theme";
-import { useEffect, useRef, useState, type ReactElement } from "react";
+import { type ReactElement, useEffect, useRef, useState, useSyncExternalStore } from "react";
 import { Animated, Easing, Platform, View } from "react-native";
+
 import { useReducedMotion } from "../base/motion.ts";
 
 const PAINTS = [colors.gold, colors.clay, colors.olive, memberPalette.berry, memberPalette.teal];
@@ -20,8 +21,22 @@ const CONFETTI = Array.from({ length: 24 }, (_, index) => {
   };
 });
 
-/** Bursts confetti from the middle of its parent each time that `burst` rises. */
-export function Celebration({ burst }: { burst: number }): ReactElement | null {
+let bursts = 0;
+const listeners = new Set<() => void>();
+
+function subscribe(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+/** Bursts confetti over the whole screen. */
+export function celebrate(): void {
+  bursts++;
+  listeners.forEach((listener) => listener());
+}
+
+export function CelebrationHost(): ReactElement | null {
+  const burst = useSyncExternalStore(subscribe, () => bursts);
   const reducedMotion = useReducedMotion();
   const [progress] = useState(() => new Animated.Value(0));
   const [playing, setPlaying] = useState(false);

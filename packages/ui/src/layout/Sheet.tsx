@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+
 import { useLabels } from "../base/labels.ts";
 import { Text } from "../base/Text.tsx";
 import { Button } from "../controls/Button.tsx";
-import { IconAction } from "../controls/IconButtons.tsx";
+import { type Action, IconAction } from "../controls/IconButtons.tsx";
 import { Overlay, type OverlayProps } from "./Overlay.tsx";
 
 export function Sheet({ footer, children, ...overlay }: OverlayProps & { footer?: ReactNode }): ReactElement {
@@ -37,6 +38,8 @@ export interface ConfirmDialogProps extends OverlayProps {
   confirmLabel: string;
   cancelLabel?: string;
   onConfirm: () => void;
+  /** A second way to say yes. */
+  alternative?: Action;
   danger?: boolean;
   busy?: boolean;
 }
@@ -46,6 +49,7 @@ export function ConfirmDialog({
   confirmLabel,
   cancelLabel,
   onConfirm,
+  alternative,
   danger,
   busy,
   children,
@@ -70,6 +74,13 @@ export function ConfirmDialog({
                 busy={busy}
                 onPress={() => overlay.visible && onConfirm()}
               />
+              {alternative && (
+                <Button
+                  variant="outline"
+                  label={alternative.label}
+                  onPress={() => overlay.visible && alternative.onPress()}
+                />
+              )}
               <Button label={cancelLabel ?? labels.cancel} variant="quiet" onPress={overlay.onClose} />
             </View>
           </View>

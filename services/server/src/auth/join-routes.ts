@@ -3,11 +3,11 @@ import {
   ACCOUNT_INPUTS,
   admitCoparent,
   type CodeInfo,
+  endCode,
   liveCode,
   type Member,
   refuse,
   refuseField,
-  endCode,
   WRONG_PINS_A_CODE,
 } from "@pocket/rules";
 import type { FastifyInstance } from "fastify";
@@ -16,9 +16,9 @@ import { writeFamily } from "../family/write.ts";
 import { read } from "../http/input.ts";
 import type { Services } from "../services.ts";
 import { requireRecord } from "../store/records.ts";
-import { requireAccountWithoutFamily } from "./account-routes.ts";
+import { requireAccountWithoutFamily } from "./accounts.ts";
 import { issueToken } from "./tokens.ts";
-import { limitTries } from "./tries.ts";
+import { codeLimits, limitTries } from "./tries.ts";
 
 const unknownCode = (): never => refuseField("code", "unknown_code");
 
@@ -26,7 +26,7 @@ export function joinRoutes(app: FastifyInstance, services: Services): void {
   const { database } = services;
 
   const lookUp = (code: string, ip: string): Promise<{ familyId: string; child?: Member }> =>
-    limitTries(services, `code/${ip}`, "unknown_code", () =>
+    limitTries(services, codeLimits(ip), "unknown_code", () =>
       database.read(async (tx) => {
         const { familyId } =
           (await tx.selectFrom("codes").selectAll().where("code", "=", code).executeTakeFirst()) ??
@@ -98,7 +98,7 @@ export function joinRoutes(app: FastifyInstance, services: Services): void {
     await writeFamily(services, familyId, ({ apply }) =>
       apply((scope) => admitCoparent(scope, input, account)),
     );
-    await database.announce(account.id);
+    await database.announce([account.id]);
     return { ok: true };
   });
 }

@@ -17,8 +17,12 @@ export function sha256(text: string): string {
   return createHash("sha256").update(text).digest("base64url");
 }
 
+export function newSecret(): string {
+  return randomBytes(32).toString("base64url");
+}
+
 export async function issueToken(tx: Tx, memberId: string): Promise<SignedIn> {
-  const token = randomBytes(32).toString("base64url");
+  const token = newSecret();
   await tx
     .insertInto("tokens")
     .values({ hash: sha256(token), memberId })
@@ -48,4 +52,10 @@ export async function requireCaller({ database }: Services, { headers }: Fastify
 
 export async function requireMember(services: Services, request: FastifyRequest): Promise<Member> {
   return (await requireCaller(services, request)).member ?? refuse("no_family");
+}
+
+/** Ends every token and ticket of a member, except the token with the hash `kept`. */
+export async function signOut(tx: Tx, memberId: string, kept = ""): Promise<void> {
+  for (const table of ["tokens", "tickets"] as const)
+    await tx.deleteFrom(table).where("memberId", "=", memberId).where("hash", "!=", kept).execute();
 }

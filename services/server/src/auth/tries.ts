@@ -4,41 +4,65 @@ import type { Services } from "../services.ts";
 import { sha256 } from "./tokens.ts";
 
 const WINDOW_MINUTES = 15;
-const WRONG_GUESSES = 20;
 
-/**
- * Limits wrong guesses, in the database so that the limit holds across restarts and servers. A try is counted
- * before it runs, so parallel guesses cannot slip past, and given back unless it ends in `wrongGuess`.
- */
-export async function limitTries<T>(
-  { database, now }: Services,
-  about: string,
-  wrongGuess: RefusalCode,
-  attempt: () => Promise<T>,
-): Promise<T> {
-  const subject = sha256(about);
-  const add = (step: number): Promise<{ count: number }> =>
-    database.write(async (tx) => {
-      const lapsed = new Date(now().getTime() - WINDOW_MINUTES * 60_000).toISOString();
-      await tx.deleteFrom("tries").where("since", "<", lapsed).execute();
-      return tx
+/** How many counted tries each subject gets in one window. */
+export type TryLimits = Record<string, number>;
+
+/** One address runs out long before the account does, so a stranger's guesses do not lock its owner out. */
+export function passwordLimits(email: string, ip: string): TryLimits {
+  return { [`password/${email}/${ip}`]: 10, [`password/${email}`]: 100, [`passwords/${ip}`]: 100 };
+}
+
+export function codeLimits(ip: string): TryLimits {
+  return { [`code/${ip}`]: 20 };
+}
+
+async function add({ database, now }: Services, limits: TryLimits, step: 1 | -1): Promise<void> {
+  const lapsed = new Date(now().getTime() - WINDOW_MINUTES * 60_000).toISOString();
+  await database.write(async (tx) => {
+    await tx.deleteFrom("tries").where("since", "<", lapsed).execute();
+    for (const [about, limit] of Object.entries(limits)) {
+      const { count, since } = await tx
         .insertInto("tries")
-        .values({ subject, count: Math.max(0, step), since: now().toISOString() })
+        .values({ subject: sha256(about), count: Math.max(0, step), since: now().toISOString() })
         .onConflict((conflict) =>
           conflict.column("subject").doUpdateSet((row) => ({ count: row("tries.count", "+", step) })),
         )
-        .returning("count")
+        .returning(["count", "since"])
         .executeTakeFirstOrThrow();
-    });
+      if (step > 0 && count > limit)
+        refuse("too_many_tries", {
+          minutes: Math.max(1, Math.ceil((Date.parse(since) - Date.parse(lapsed)) / 60_000)),
+        });
+    }
+    await tx
+      .deleteFrom("tries")
+      .where("subject", "in", Object.keys(limits).map(sha256))
+      .where("count", "<=", 0)
+      .execute();
+  });
+}
 
+/** Counts in the database, so that a limit holds across restarts and servers. A try past the limit is not counted. */
+export function countTry(services: Services, limits: TryLimits): Promise<void> {
+  return add(services, limits, 1);
+}
+
+/** A try is counted before it runs, so parallel guesses cannot slip past, and given back unless it ends in `wrongGuess`. */
+export async function limitTries<T>(
+  services: Services,
+  limits: TryLimits,
+  wrongGuess: RefusalCode,
+  attempt: () => Promise<T>,
+): Promise<T> {
   let isWrong = false;
-  const { count } = await add(1);
+  await countTry(services, limits);
   try {
-    return count > WRONG_GUESSES ? refuse("too_many_tries", { minutes: WINDOW_MINUTES }) : await attempt();
+    return await attempt();
   } catch (error) {
     isWrong = error instanceof Refused && error.refusal.code === wrongGuess;
     throw error;
   } finally {
-    if (!isWrong) await add(-1);
+    if (!isWrong) await add(services, limits, -1);
   }
 }

@@ -1,5 +1,5 @@
 import type { Collection, Instant } from "@pocket/rules";
-import type { Transaction } from "kysely";
+import type { Kysely } from "kysely";
 
 export interface RecordRow {
   id: string;
@@ -16,10 +16,12 @@ export interface Tables extends Record<Collection, RecordRow> {
   pins: { memberId: string; pinHash: string };
   /** Without a member, the token belonged to someone who was deleted. */
   tokens: { hash: string; memberId: string | null };
+  /** A short-lived secret that lets its holder do one thing as the member: `subject` says what. */
+  tickets: { hash: string; memberId: string; subject: string; expiresAt: Instant };
   codes: { code: string; familyId: string; wrongPins: number };
   commandKeys: { memberId: string; key: string; requestHash: string; version: number };
   removals: { memberId: string; collection: Collection; id: string; version: number };
   tries: { subject: string; count: number; since: Instant };
 }
 
-export type Tx = Transaction<Tables>;
+export type Tx = Kysely<Tables>;

@@ -17,9 +17,9 @@ import {
 import type { FastifyInstance, FastifyRequest } from "fastify";
 
 import { requireMember, sha256 } from "../auth/tokens.ts";
-import { limitTries } from "../auth/tries.ts";
+import { codeLimits, limitTries } from "../auth/tries.ts";
 import { read, readPathId } from "../http/input.ts";
-import { requireZone } from "../payday/zones.ts";
+import { readZone } from "../payday/zones.ts";
 import type { Services } from "../services.ts";
 import { writeFamily } from "./write.ts";
 
@@ -34,7 +34,7 @@ async function perform(services: Services, name: CommandName, request: FastifyRe
   const sentKey = read(idempotencyKey, request.headers[IDEMPOTENCY_HEADER] ?? randomUUID());
   const madeOn = checkInput(fields.day, request.headers[MADE_ON_HEADER]);
 
-  if (typeof input.timeZone === "string") requireZone(input.timeZone);
+  if (typeof input.timeZone === "string") input.timeZone = readZone(input.timeZone);
   const paidPlan =
     name === "subscribe"
       ? await services.checkReceipt(input.planId as PlanId, String(input.receipt))
@@ -43,14 +43,20 @@ async function perform(services: Services, name: CommandName, request: FastifyRe
 
   const write = (): Promise<unknown> =>
     writeFamily(services, familyId, async ({ tx, version, apply }) => {
-      const earlier = await tx
-        .selectFrom("commandKeys")
-        .select("requestHash")
-        .where("memberId", "=", memberId)
-        .where("key", "=", sentKey)
-        .executeTakeFirst();
-      if (earlier) return earlier.requestHash === requestHash || refuse("key_reused");
-      await tx.insertInto("commandKeys").values({ memberId, key: sentKey, requestHash, version }).execute();
+      const { numInsertedOrUpdatedRows } = await tx
+        .insertInto("commandKeys")
+        .values({ memberId, key: sentKey, requestHash, version })
+        .onConflict((conflict) => conflict.doNothing())
+        .executeTakeFirstOrThrow();
+      if (!numInsertedOrUpdatedRows) {
+        const earlier = await tx
+          .selectFrom("commandKeys")
+          .select("requestHash")
+          .where("memberId", "=", memberId)
+          .where("key", "=", sentKey)
+          .executeTakeFirstOrThrow();
+        return earlier.requestHash === requestHash || refuse("key_reused");
+      }
       return apply((scope) =>
         runCommand(name, input as never, {
           ...scope,
@@ -62,7 +68,7 @@ async function perform(services: Services, name: CommandName, request: FastifyRe
       );
     });
   // Registering a code tells whether it is in use, so it is limited like trying one.
-  return "joinCode" in input ? limitTries(services, `code/${request.ip}`, "code_in_use", write) : write();
+  return "joinCode" in input ? limitTries(services, codeLimits(request.ip), "code_in_use", write) : write();
 }
 
 export function commandRoutes(app: FastifyInstance, services: Services): void {

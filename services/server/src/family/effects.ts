@@ -1,5 +1,6 @@
 import { COLLECTIONS, type Effect, refuse } from "@pocket/rules";
 
+import { signOut } from "../auth/tokens.ts";
 import type { Tx } from "../db/tables.ts";
 import { findRecords } from "../store/records.ts";
 
@@ -14,7 +15,7 @@ const CHILD_RECORDS = [
 ] as const;
 
 export async function eraseAccount(tx: Tx, memberId: string): Promise<void> {
-  for (const table of ["pins", "commandKeys", "removals"] as const) {
+  for (const table of ["pins", "tickets", "commandKeys", "removals"] as const) {
     await tx.deleteFrom(table).where("memberId", "=", memberId).execute();
   }
   await tx.deleteFrom("accounts").where("id", "=", memberId).execute();
@@ -37,11 +38,9 @@ export async function applyEffect(
       return stored ?? refuse("code_in_use");
     }
     case "clearPin":
+      return tx.deleteFrom("pins").where("memberId", "=", effect.memberId).execute();
     case "signOut":
-      return tx
-        .deleteFrom(effect.kind === "clearPin" ? "pins" : "tokens")
-        .where("memberId", "=", effect.memberId)
-        .execute();
+      return signOut(tx, effect.memberId);
     case "eraseMember": {
       for (const table of CHILD_RECORDS) {
         await tx

@@ -1,11 +1,10 @@
-import { bringUpToToday, type Change, type Draft, losesSight, refuse, type Scope } from "@pocket/rules";
+import { bringUpToToday, refuse, type Scope } from "@pocket/rules";
 
-import type { Tx } from "../db/tables.ts";
-import { dateInZone, nextDueAt } from "../payday/zones.ts";
+import type { Tables, Tx } from "../db/tables.ts";
+import { dateInZone } from "../payday/zones.ts";
 import type { Services } from "../services.ts";
-import { findRecords, storeChanges } from "../store/records.ts";
-import { runRule } from "../store/run-rule.ts";
-import { applyEffect } from "./effects.ts";
+import { Loader } from "../store/loader.ts";
+import { type FamilyDraft, storeDrafts } from "./store-drafts.ts";
 
 export interface FamilyWrite {
   tx: Tx;
@@ -14,66 +13,61 @@ export interface FamilyWrite {
   apply<T>(rule: (scope: Scope) => T): Promise<T>;
 }
 
-async function storeRemovals(tx: Tx, familyId: string, version: number, changes: Change[]): Promise<void> {
-  const altered = changes.filter(({ before }) => before);
-  if (altered.length === 0) return;
-  for (const member of await findRecords(tx, familyId, "members")) {
-    for (const { collection, id } of altered.filter((change) => losesSight(member, change))) {
-      await tx
-        .insertInto("removals")
-        .values({ memberId: member.id, collection, id, version })
-        .onConflict((conflict) => conflict.columns(["memberId", "collection", "id"]).doUpdateSet({ version }))
-        .execute();
-    }
+/** Raising a family's version locks it, on both databases. Those that are due are then brought up to today. */
+async function lockAndCatchUp(tx: Tx, familyIds: string[], moment: Date): Promise<Tables["clocks"][]> {
+  const now = moment.toISOString();
+  const clocks = await tx
+    .updateTable("clocks")
+    .set((row) => ({ version: row("version", "+", 1) }))
+    .where("familyId", "in", familyIds)
+    .returningAll()
+    .execute();
+  const due = clocks.filter(({ dueAt }) => dueAt <= now);
+  const loader = new Loader(
+    tx,
+    due.map(({ familyId }) => familyId),
+  );
+  const drafts: FamilyDraft[] = [];
+  for (const { familyId, version } of due) {
+    const { draft } = await loader.run(familyId, (draft) => {
+      const family = draft.require("families", familyId);
+      bringUpToToday(draft, family, dateInZone(family.timeZone, moment), now);
+      // Storing the family, changed or not, sets its next due time.
+      draft.update("families", draft.require("families", familyId), {});
+    });
+    drafts.push({ familyId, version, draft });
   }
+  await storeDrafts(tx, drafts);
+  return clocks;
 }
 
-async function storeDraft(tx: Tx, familyId: string, version: number, draft: Draft): Promise<void> {
-  const changes = draft.changes();
-  await storeChanges(tx, familyId, version, changes);
-  await storeRemovals(tx, familyId, version, changes);
-  for (const { collection, after } of changes) {
-    if (collection !== "families" || !after) continue;
-    await tx
-      .updateTable("clocks")
-      .set({ dueAt: nextDueAt(after) })
-      .where("familyId", "=", familyId)
-      .execute();
-    const live = ["", ...Object.keys(after.joinCodes)];
-    await tx.deleteFrom("codes").where("familyId", "=", familyId).where("code", "not in", live).execute();
-  }
-  for (const effect of draft.effects) await applyEffect(tx, familyId, version, effect);
+export async function catchUpFamilies({ database, now }: Services, familyIds: string[]): Promise<void> {
+  await database.write((tx) => lockAndCatchUp(tx, familyIds, now()));
+  await database.announce(familyIds);
 }
 
-/** One transaction that locks a family by raising its version, brings it up to today, and then does `work`. */
+/** One transaction that locks a family, brings it up to today, and then does `work`. */
 export async function writeFamily<T>(
   { database, now }: Services,
   familyId: string,
-  work?: (write: FamilyWrite) => Promise<T>,
-): Promise<T | undefined> {
+  work: (write: FamilyWrite) => Promise<T>,
+): Promise<T> {
   let hasErased = false;
   const outcome = await database.write(async (tx) => {
-    const raise = tx
-      .updateTable("clocks")
-      .set((row) => ({ version: row("version", "+", 1) }))
-      .where("familyId", "=", familyId);
-    const { version } = (await raise.returning("version").executeTakeFirst()) ?? refuse("deleted");
     const moment = now();
+    const { version } = (await lockAndCatchUp(tx, [familyId], moment))[0] ?? refuse("deleted");
     const apply: FamilyWrite["apply"] = async (rule) => {
-      const { draft, result } = await runRule(tx, familyId, (draft) => {
+      const { draft, result } = await new Loader(tx, [familyId]).run(familyId, (draft) => {
         const family = draft.require("families", familyId);
         return rule({ draft, family, today: family.today, now: moment.toISOString() });
       });
-      await storeDraft(tx, familyId, version, draft);
+      await storeDrafts(tx, [{ familyId, version, draft }]);
       hasErased ||= draft.effects.some(({ kind }) => kind === "eraseMember" || kind === "eraseFamily");
       return result;
     };
-    await apply(({ draft, family, now }) =>
-      bringUpToToday(draft, family, dateInZone(family.timeZone, moment), now),
-    );
-    return work?.({ tx, version, apply });
+    return work({ tx, version, apply });
   });
   if (hasErased) await database.scrub();
-  await database.announce(familyId);
+  await database.announce([familyId]);
   return outcome;
 }

@@ -1,39 +1,18 @@
-import {
-  cursorPosition,
-  daysBetween,
-  fields,
-  LEDGER_PAGE_ROWS,
-  ledgerCursor,
-  type LedgerPage,
-  ledgerQuery,
-  type Member,
-  monthRange,
-  refuse,
-  refuseField,
-  searchForm,
-  isParent,
-} from "@pocket/rules";
+import { asSeenBy, daysBetween, fields, ledgerQuery, type Member, refuse, refuseField } from "@pocket/rules";
 import type { FastifyInstance, FastifyRequest } from "fastify";
-import { sql } from "kysely";
 import * as z from "zod/mini";
 
 import { requireMember } from "../auth/tokens.ts";
 import type { Tx } from "../db/tables.ts";
-import { read, readPathId } from "../http/input.ts";
+import { idIn, read } from "../http/input.ts";
 import type { Services } from "../services.ts";
-import { findRecords, requireRecord, selectRecords } from "../store/records.ts";
-import { newestRows, seenBy } from "../sync/contents.ts";
+import { findRecords, requireRecord } from "../store/records.ts";
+import { seenBy } from "../sync/contents.ts";
+import { ledgerPage, requireLedgerOf } from "./ledger-page.ts";
 
 const LONGEST_RANGE_DAYS = 92;
 
-function idIn({ params }: FastifyRequest): string {
-  return readPathId((params as { id: string }).id);
-}
-
-async function childIn(tx: Tx, member: Member, request: FastifyRequest): Promise<string> {
-  const { childId } = await requireRecord(tx, member.familyId, "balances", idIn(request));
-  return isParent(member) || childId === member.id ? childId : refuse("not_found");
-}
+export const totalsQuery = z.object({ from: fields.month });
 
 /** What lies outside a snapshot. */
 export function historyRoutes(app: FastifyInstance, services: Services): void {
@@ -46,34 +25,19 @@ export function historyRoutes(app: FastifyInstance, services: Services): void {
       return services.database.read((tx) => answer(tx, member, request));
     });
 
-  get("/children/:id/transactions", async (tx, member, request): Promise<LedgerPage> => {
-    const childId = await childIn(tx, member, request);
-    const { before, search, type, category, month } = read(ledgerQuery, request.query);
-    let query = selectRecords(tx, member.familyId, "transactions", {
-      childId,
-      type,
-      category,
-      date: month && monthRange(month),
-    });
-    if (before) {
-      const { date, seq } = cursorPosition(before);
-      query = query.where(sql<boolean>`(date, seq) < (${date}, ${seq})`);
-    }
-    if (search)
-      query = query.where(
-        sql<boolean>`search like ${`%${searchForm(search).replace(/[%_!]/g, "!$&")}%`} escape '!'`,
-      );
-    const rows = await newestRows(query, LEDGER_PAGE_ROWS + 1);
-    const last = rows.length > LEDGER_PAGE_ROWS ? rows[LEDGER_PAGE_ROWS - 1] : undefined;
-    return { items: rows.slice(0, LEDGER_PAGE_ROWS), next: last ? ledgerCursor(last) : null };
+  get("/children/:id/transactions", async (tx, member, request) => {
+    const { childId } = await requireLedgerOf(tx, member, idIn(request));
+    return ledgerPage(tx, member.familyId, childId, read(ledgerQuery, request.query));
   });
 
   get("/children/:id/totals", async (tx, member, request) => {
-    const where = {
-      childId: await childIn(tx, member, request),
-      month: read(z.object({ from: fields.month }), request.query),
+    const { childId } = await requireLedgerOf(tx, member, idIn(request));
+    return {
+      items: await findRecords(tx, member.familyId, "totals", {
+        childId,
+        month: read(totalsQuery, request.query),
+      }),
     };
-    return { items: await findRecords(tx, member.familyId, "totals", where) };
   });
 
   get("/occurrences", async (tx, member, { query }) => {
@@ -84,8 +48,10 @@ export function historyRoutes(app: FastifyInstance, services: Services): void {
     };
   });
 
-  get("/occurrences/:id", async (tx, member, request) => {
-    const occurrence = await requireRecord(tx, member.familyId, "occurrences", idIn(request));
-    return seenBy(member, "occurrences", [occurrence])[0] ?? refuse("not_found");
-  });
+  for (const collection of ["occurrences", "transactions"] as const) {
+    get(`/${collection}/:id`, async (tx, member, request) => {
+      const record = await requireRecord(tx, member.familyId, collection, idIn(request));
+      return asSeenBy(member, collection, record) ?? refuse("not_found");
+    });
+  }
 }

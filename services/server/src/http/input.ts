@@ -1,4 +1,5 @@
 import { checkInput, fields, refuse, Refused } from "@pocket/rules";
+import type { FastifyRequest } from "fastify";
 import type * as z from "zod/mini";
 
 export function read<Schema extends z.ZodMiniType>(schema: Schema, input: unknown): z.output<Schema> {
@@ -11,4 +12,8 @@ export function read<Schema extends z.ZodMiniType>(schema: Schema, input: unknow
 export function readPathId(text: string): string {
   const checked = checkInput(fields.id, text);
   return checked.ok ? checked.value : refuse("not_found");
+}
+
+export function idIn({ params }: FastifyRequest): string {
+  return readPathId((params as { id: string }).id);
 }

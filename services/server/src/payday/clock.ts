@@ -1,32 +1,35 @@
-import { setImmediate } from "node:timers/promises";
+import { sql } from "kysely";
 
-import { writeFamily } from "../family/write.ts";
+import { isDatabaseDown } from "../db/database.ts";
+import { catchUpFamilies } from "../family/write.ts";
 import type { Services } from "../services.ts";
 
-const FAMILIES_A_BATCH = 200;
+// Small enough for requests to get their turn between two batches.
+const FAMILIES_A_BATCH = 100;
 
 /** Brings every family that is due up to today. One family's failure stops no other. */
 export async function payDueFamilies(services: Services, onError: (error: unknown) => void): Promise<void> {
   const now = services.now().toISOString();
-  const failed = [""];
+  let after = { dueAt: "", familyId: "" };
   for (;;) {
     const due = await services.database.read((tx) =>
       tx
         .selectFrom("clocks")
-        .select("familyId")
+        .select(["dueAt", "familyId"])
         .where("dueAt", "<=", now)
-        .where("familyId", "not in", failed)
+        .where(sql<boolean>`("dueAt", "familyId") > (${after.dueAt}, ${after.familyId})`)
+        .orderBy("dueAt")
+        .orderBy("familyId")
         .limit(FAMILIES_A_BATCH)
         .execute(),
     );
-    if (due.length === 0) return;
-    for (const { familyId } of due) {
-      await writeFamily(services, familyId).catch((error: unknown) => {
-        failed.push(familyId);
-        onError(error);
-      });
-      // SQLite answers without leaving the event loop's turn, which would starve requests.
-      await setImmediate();
-    }
+    const last = due.at(-1);
+    if (!last) return;
+    after = last;
+    const familyIds = due.map(({ familyId }) => familyId);
+    await catchUpFamilies(services, familyIds).catch(async (error: unknown) => {
+      if (isDatabaseDown(error)) throw error;
+      for (const familyId of familyIds) await catchUpFamilies(services, [familyId]).catch(onError);
+    });
   }
 }

@@ -7,36 +7,58 @@ import {
   plusDays,
   refuseField,
 } from "@pocket/rules";
+import { LRUCache } from "lru-cache";
 
 const QUARTER_HOUR_MS = 15 * 60 * 1000;
-const formats = new Map<string, Intl.DateTimeFormat>();
 
-export function dateInZone(timeZone: string, at: Date | number): Day {
-  const key = timeZone.toLowerCase();
-  // Swedish dates are written YYYY-MM-DD.
-  const format = formats.get(key) ?? new Intl.DateTimeFormat("sv-SE", { timeZone });
-  formats.set(key, format);
-  return format.format(at);
+// Swedish dates are written YYYY-MM-DD.
+const formats = new LRUCache<string, Intl.DateTimeFormat>({
+  max: 600,
+  memoMethod: (timeZone) => new Intl.DateTimeFormat("sv-SE", { timeZone }),
+});
+
+// Every zone's day begins on a quarter of an hour, so all families in a zone share these answers.
+const dates = new LRUCache<string, Day>({ max: 2000 });
+const dayEnds = new LRUCache<string, Instant>({ max: 2000 });
+
+function remembered(cache: LRUCache<string, string>, key: string, compute: () => string): string {
+  const value = cache.get(key) ?? compute();
+  cache.set(key, value);
+  return value;
 }
 
-export function requireZone(timeZone: string): void {
+export function dateInZone(timeZone: string, at: Date | number): Day {
+  return remembered(dates, `${Math.floor(Number(at) / QUARTER_HOUR_MS)} ${timeZone}`, () =>
+    formats.memo(timeZone).format(at),
+  );
+}
+
+/** The zone's own name, from that name in any case or from its city alone. */
+export function readZone(typed: string): string {
+  const named = Intl.supportedValuesOf("timeZone").filter((zone) =>
+    `/${zone}`.toLowerCase().endsWith(`/${typed.toLowerCase()}`),
+  );
+  const zone = named.length === 1 ? (named[0] as string) : typed;
   try {
-    dateInZone(timeZone, 0);
+    formats.memo(zone);
+    return zone;
   } catch {
-    refuseField("timeZone", "bad_time_zone");
+    return refuseField("timeZone", "bad_time_zone");
   }
 }
 
 /** The first moment of a later date. It is searched for, because some zones skip midnight itself. */
 export function endOfDay({ today, timeZone }: Pick<Family, "today" | "timeZone">): Instant {
-  let within = Date.parse(plusDays(today, -1)) / QUARTER_HOUR_MS;
-  let after = Date.parse(plusDays(today, 2)) / QUARTER_HOUR_MS;
-  while (after - within > 1) {
-    const middle = Math.floor((within + after) / 2);
-    if (dateInZone(timeZone, middle * QUARTER_HOUR_MS) > today) after = middle;
-    else within = middle;
-  }
-  return new Date(after * QUARTER_HOUR_MS).toISOString();
+  return remembered(dayEnds, today + timeZone, () => {
+    let within = Date.parse(plusDays(today, -1)) / QUARTER_HOUR_MS;
+    let after = Date.parse(plusDays(today, 2)) / QUARTER_HOUR_MS;
+    while (after - within > 1) {
+      const middle = Math.floor((within + after) / 2);
+      if (dateInZone(timeZone, middle * QUARTER_HOUR_MS) > today) after = middle;
+      else within = middle;
+    }
+    return new Date(after * QUARTER_HOUR_MS).toISOString();
+  });
 }
 
 export function nextDueAt(family: Family): Instant {

@@ -8,7 +8,7 @@ import {
   searchForm,
   type Where,
 } from "@pocket/rules";
-import type { SelectQueryBuilder } from "kysely";
+import { type SelectQueryBuilder, sql } from "kysely";
 
 import type { RecordRow, Tables, Tx } from "../db/tables.ts";
 
@@ -44,16 +44,23 @@ const QUERIED: { [C in Collection]: (record: RecordTypes[C]) => Columns } = {
 
 export type RecordQuery = SelectQueryBuilder<Tables, Collection, { data: string }>;
 
+/** What one transaction changes in one family. */
+export interface FamilyChanges {
+  familyId: string;
+  version: number;
+  changes: Change[];
+}
+
 export function selectRecords<C extends Collection>(
   tx: Tx,
-  familyId: string,
+  familyId: string | string[],
   collection: C,
   where: Where<C> = {},
 ): RecordQuery {
   let query: RecordQuery = tx
     .selectFrom(collection as Collection)
     .select("data")
-    .where("familyId", "=", familyId);
+    .where("familyId", Array.isArray(familyId) ? "in" : "=", familyId);
   for (const [column, condition] of Object.entries(where) as [string, Condition | undefined][]) {
     if (condition === undefined) continue;
     if (typeof condition === "string") query = query.where(column, "=", condition);
@@ -94,34 +101,60 @@ function rowOf<C extends Collection>(
   familyId: string,
   version: number,
 ): RecordRow {
-  const queried = Object.entries(QUERIED[collection](record)).map(([column, value]) => [
-    column,
-    value ?? null,
-  ]);
-  return { ...Object.fromEntries(queried), id: record.id, familyId, version, data: JSON.stringify(record) };
+  const row: RecordRow = { familyId, id: record.id, version, data: JSON.stringify(record) };
+  for (const [column, value] of Object.entries(QUERIED[collection](record))) row[column] = value ?? null;
+  return row;
 }
 
-export async function storeChanges(
-  tx: Tx,
-  familyId: string,
-  version: number,
-  changes: Change[],
-): Promise<void> {
-  for (const collection of new Set(changes.map((change) => change.collection))) {
-    const own = changes.filter((change) => change.collection === collection);
-    for (let start = 0; start < own.length; start += ROWS_A_STATEMENT) {
-      const batch = own.slice(start, start + ROWS_A_STATEMENT);
-      const replaced = batch.filter(({ before }) => before).map(({ id }) => id);
-      if (replaced.length > 0) await tx.deleteFrom(collection).where("id", "in", replaced).execute();
-      const rows = batch.flatMap(({ after }) => (after ? [rowOf(collection, after, familyId, version)] : []));
-      if (rows.length === 0) continue;
-      // Rules see one family, so an id that another family uses shows only here.
-      const insert = tx
-        .insertInto(collection)
-        .values(rows)
-        .onConflict((conflict) => conflict.doNothing());
-      if (Number((await insert.executeTakeFirstOrThrow()).numInsertedOrUpdatedRows) < rows.length)
-        refuse("id_in_use");
+/** Both databases limit the values in one statement. */
+export function inStatements<T>(items: T[]): T[][] {
+  return Array.from({ length: Math.ceil(items.length / ROWS_A_STATEMENT) }, (_, at) =>
+    items.slice(at * ROWS_A_STATEMENT, (at + 1) * ROWS_A_STATEMENT),
+  );
+}
+
+async function insertNew(tx: Tx, collection: Collection, rows: RecordRow[]): Promise<void> {
+  const insert = tx
+    .insertInto(collection)
+    .values(rows)
+    .onConflict((conflict) => conflict.doNothing());
+  // Rules see one family, so an id that another family uses shows only here.
+  if (Number((await insert.executeTakeFirstOrThrow()).numInsertedOrUpdatedRows) < rows.length)
+    refuse("id_in_use");
+}
+
+async function overwrite(tx: Tx, collection: Collection, rows: RecordRow[]): Promise<void> {
+  const { familyId, id, ...others } = rows[0] as RecordRow;
+  const columns = Object.fromEntries(
+    Object.keys(others).map((column) => [column, sql.ref<string>(`excluded.${column}`)]),
+  );
+  await tx
+    .insertInto(collection)
+    .values(rows)
+    .onConflict((conflict) => conflict.columns(["familyId", "id"]).doUpdateSet(columns))
+    .execute();
+}
+
+/** A few statements for each collection, however many families there are. */
+export async function storeChanges(tx: Tx, families: FamilyChanges[]): Promise<void> {
+  const byCollection: Partial<Record<Collection, { added: RecordRow[]; altered: RecordRow[] }>> = {};
+  for (const { familyId, version, changes } of families) {
+    const removed: Partial<Record<Collection, string[]>> = {};
+    for (const { collection, id, before, after } of changes) {
+      const { added, altered } = (byCollection[collection] ??= { added: [], altered: [] });
+      if (after) (before ? altered : added).push(rowOf(collection, after, familyId, version));
+      else (removed[collection] ??= []).push(id);
     }
+    for (const [collection, all] of Object.entries(removed))
+      for (const ids of inStatements(all))
+        await tx
+          .deleteFrom(collection as Collection)
+          .where("familyId", "=", familyId)
+          .where("id", "in", ids)
+          .execute();
+  }
+  for (const [collection, { added, altered }] of Object.entries(byCollection)) {
+    for (const rows of inStatements(added)) await insertNew(tx, collection as Collection, rows);
+    for (const rows of inStatements(altered)) await overwrite(tx, collection as Collection, rows);
   }
 }

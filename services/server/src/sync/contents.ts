@@ -12,11 +12,14 @@ import {
   SNAPSHOT_LEDGER_ROWS,
   snapshotWindow,
   type SyncReply,
+  type Transaction,
   type Where,
 } from "@pocket/rules";
+import { sql } from "kysely";
 
 import type { Tx } from "../db/tables.ts";
-import { findRecords, type RecordQuery, recordsOf, selectRecords } from "../store/records.ts";
+import { ledgerPage } from "../history/ledger-page.ts";
+import { findRecords, recordsOf, selectRecords } from "../store/records.ts";
 
 export type Contents = Pick<SyncReply, "reset" | "applied" | "removed" | "changes">;
 
@@ -28,10 +31,6 @@ export function seenBy<C extends Collection>(
   return records.flatMap((record) => asSeenBy(member, collection, record) ?? []);
 }
 
-export function newestRows(query: RecordQuery, count: number): Promise<RecordTypes["transactions"][]> {
-  return recordsOf<"transactions">(query.orderBy("date", "desc").orderBy("seq", "desc").limit(count));
-}
-
 /** A window around today, so that its cost does not grow with history. */
 export async function snapshot(tx: Tx, member: Member, today: Day): Promise<Contents> {
   const { familyId } = member;
@@ -40,10 +39,9 @@ export async function snapshot(tx: Tx, member: Member, today: Day): Promise<Cont
     seenBy(member, collection, await findRecords(tx, familyId, collection, where));
 
   const balances = await visible("balances");
-  const ledgers = balances.map(({ childId }) =>
-    newestRows(selectRecords(tx, familyId, "transactions", { childId }), SNAPSHOT_LEDGER_ROWS),
-  );
-  const transactions = (await Promise.all(ledgers)).flat();
+  const transactions: Transaction[] = [];
+  for (const { childId } of balances)
+    transactions.push(...(await ledgerPage(tx, familyId, childId, {}, SNAPSHOT_LEDGER_ROWS)).items);
   const undecided = await recordsOf<"occurrences">(
     selectRecords(tx, familyId, "occurrences").where("undecided", "=", "yes"),
   );
@@ -72,25 +70,27 @@ export async function snapshot(tx: Tx, member: Member, today: Day): Promise<Cont
   return { reset: true, applied: keys.map(({ key }) => key), removed: [], changes };
 }
 
+// One statement for all that changed, since every write is followed by a delta for each waiting device.
+const CHANGED_RECORDS = COLLECTIONS.map(
+  (collection) =>
+    `select '${collection}' as kind, data from ${collection} where "familyId" = (select "familyId" from asked) and version > (select since from asked)`,
+).join(" union all ");
+
 export async function delta(tx: Tx, member: Member, since: number): Promise<Contents> {
-  const changes: Record<Collection, unknown[]> = emptyLists();
-  for (const collection of COLLECTIONS) {
-    const changed = await recordsOf(
-      selectRecords(tx, member.familyId, collection).where("version", ">", since),
-    );
-    changes[collection] = seenBy(member, collection, changed);
+  const { rows } = await sql<{ kind: Collection | "applied" | "removed"; data: string }>`
+    with asked as (select cast(${member.familyId} as text) as "familyId", cast(${since} as integer) as since)
+    ${sql.raw(CHANGED_RECORDS)}
+    union all select 'applied', key from "commandKeys" where "memberId" = ${member.id} and version > ${since}
+    union all select 'removed', collection || ' ' || id from removals where "memberId" = ${member.id} and version > ${since}`.execute(
+    tx,
+  );
+  const contents: Contents = { reset: false, applied: [], removed: [], changes: emptyLists() };
+  for (const { kind, data } of rows) {
+    if (kind === "applied") contents.applied.push(data);
+    else if (kind === "removed") {
+      const [collection, id] = data.split(" ") as [Collection, string];
+      contents.removed.push({ collection, id });
+    } else (contents.changes[kind] as unknown[]).push(...seenBy(member, kind, [JSON.parse(data)]));
   }
-  const keys = await tx
-    .selectFrom("commandKeys")
-    .select("key")
-    .where("memberId", "=", member.id)
-    .where("version", ">", since)
-    .execute();
-  const removed = await tx
-    .selectFrom("removals")
-    .select(["collection", "id"])
-    .where("memberId", "=", member.id)
-    .where("version", ">", since)
-    .execute();
-  return { reset: false, applied: keys.map(({ key }) => key), removed, changes: changes as RecordLists };
+  return contents;
 }

@@ -1,60 +1,109 @@
 import { randomUUID } from "node:crypto";
+import { setTimeout as sleep } from "node:timers/promises";
 
-import { AxiosError, type AxiosAdapter, getAdapter } from "axios";
+import type { Scope } from "@pocket/rules";
+import axios, { type AxiosAdapter, AxiosError } from "axios";
+import type { InjectOptions } from "fastify";
 import pg from "pg";
 
-import { buildApp } from "../app.ts";
-import { type Database, openPostgres, openSqlite } from "../db/database.ts";
+import { type AppOptions, buildApp } from "../app.ts";
+import type { Database } from "../db/database.ts";
+import { openPostgres } from "../db/postgres.ts";
+import { openSqlite } from "../db/sqlite.ts";
+import { writeFamily } from "../family/write.ts";
 import { payDueFamilies } from "../payday/clock.ts";
-import { checkLocalReceipt } from "../services.ts";
+import { checkLocalReceipt, type Services } from "../services.ts";
 
 export * from "./family.ts";
+export * from "./long-history.ts";
+export { backUp, restore } from "../operator/backup.ts";
+export { DEMO, liveSampleFamily } from "../demo/sample-family.ts";
+export { openSqlite } from "../db/sqlite.ts";
+export { storeChanges } from "../store/records.ts";
+export { nextDueAt } from "../payday/zones.ts";
 
 export interface TestServer {
   url: string;
-  /** For a client. It obeys `network`. */
+  /** For a client, without a socket. It obeys `network`. */
   adapter: AxiosAdapter;
   network: { offline: boolean; losesReplies: boolean };
-  /** Moves the server's clock, and lets the payday clock tick. */
-  setTime(instant: string): Promise<void>;
+  database: Database;
+  /** Moves the server's clock. Unless `ticks` is false, the payday clock then ticks. */
+  setTime(instant: string, ticks?: boolean): Promise<void>;
+  /** Starts a new server on the same database. */
+  restart(): Promise<void>;
+  /** Changes a family's records past the commands, to plant a fault or a long history. */
+  tamper(familyId: string, rule: (scope: Scope) => unknown): Promise<unknown>;
   close(): Promise<void>;
 }
 
-async function freshDatabase(postgresUrl: string): Promise<Database> {
+export interface TestServerOptions extends AppOptions, Pick<Services, "sendMail"> {
+  now: string;
+  postgresUrl?: string;
+  file?: string;
+}
+
+/** The address of a new, empty database on the same PostgreSQL server. */
+export async function freshPostgres(postgresUrl: string): Promise<string> {
   const name = `test_${randomUUID().replaceAll("-", "")}`;
   const admin = new pg.Pool({ connectionString: postgresUrl });
   await admin.query(`create database ${name}`).finally(() => admin.end());
-  return openPostgres(Object.assign(new URL(postgresUrl), { pathname: name }).href);
+  return Object.assign(new URL(postgresUrl), { pathname: name }).href;
 }
 
-/** The real server on a throw-away database (in memory, unless `postgresUrl` is given), with a clock that stands still. */
-export async function startTestServer(options: {
-  now: string;
-  postgresUrl?: string;
-  webRoot?: string;
-}): Promise<TestServer> {
+/** The real server on a throw-away database (in memory, unless another is named), with a clock that stands still. */
+export async function startTestServer({
+  postgresUrl,
+  file = ":memory:",
+  sendMail,
+  ...options
+}: TestServerOptions): Promise<TestServer> {
   let now = new Date(options.now);
-  const database = await (options.postgresUrl ? freshDatabase(options.postgresUrl) : openSqlite(":memory:"));
-  const services = { database, now: () => now, checkReceipt: checkLocalReceipt };
-  const app = await buildApp(services, { webRoot: options.webRoot, logs: true });
+  const database = await (postgresUrl ? openPostgres(await freshPostgres(postgresUrl)) : openSqlite(file));
+  const services = { database, now: () => now, checkReceipt: checkLocalReceipt, sendMail };
   const network = { offline: false, losesReplies: false };
+  let app = await buildApp(services, { logs: true, ...options });
+  const url = await app.listen({ port: 0, host: "127.0.0.1" });
+
+  async function stop(): Promise<void> {
+    const closed = app.close();
+    app.server.closeAllConnections();
+    await closed;
+  }
+
   return {
-    url: await app.listen({ port: 0, host: "127.0.0.1" }),
+    url,
     network,
+    database,
     async adapter(config) {
-      const response = network.offline ? undefined : await getAdapter("http")({ ...config, proxy: false });
-      if (!response || network.losesReplies) throw new AxiosError("Network Error", AxiosError.ERR_NETWORK);
-      return response;
+      const request = {
+        method: config.method as "GET",
+        url: axios.getUri({ ...config, baseURL: "" }),
+        headers: config.headers.toJSON(true),
+        body: config.data,
+      };
+      const reply = network.offline ? undefined : await app.inject(request as InjectOptions);
+      if (!reply || network.losesReplies) throw new AxiosError("Network Error", AxiosError.ERR_NETWORK);
+      return {
+        status: reply.statusCode,
+        statusText: reply.statusMessage,
+        headers: {},
+        data: reply.body,
+        config,
+      };
     },
-    setTime(instant) {
+    async setTime(instant, ticks = true) {
       now = new Date(instant);
-      return payDueFamilies(services, (error) => app.log.error(error));
+      if (ticks) await payDueFamilies(services, (error) => app.log.error(error));
     },
-    async close() {
-      const closed = app.close();
-      app.server.closeAllConnections();
-      await closed;
-      await database.close();
+    async restart() {
+      await stop();
+      // Callers must see their old connections end before they send again.
+      await sleep(20);
+      app = await buildApp(services, { logs: true, ...options });
+      await app.listen({ port: Number(new URL(url).port), host: "127.0.0.1" });
     },
+    tamper: (familyId, rule) => writeFamily(services, familyId, ({ apply }) => apply(rule)),
+    close: () => stop().then(() => database.close()),
   };
 }

@@ -1,4 +1,4 @@
-import { useAccount, useBalance, useCommand, useToday } from "@pocket/client";
+import { useAccount, useBalance, useCommand, useNameOf, useToday } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
 import { totalMinor } from "@pocket/rules";
 import { AmountField, ChipChoice, TextField } from "@pocket/ui";
@@ -7,24 +7,27 @@ import type { ReactElement } from "react";
 
 import { FormScreen } from "../../forms/FormScreen.tsx";
 import { useCommandForm } from "../../forms/use-command-form.ts";
+import { useSaveLabel } from "../../forms/use-save-label.ts";
 import type { ScreenProps } from "../../navigation/routes.ts";
 
-const KINDS = ["opening", "cash", "count", "plus", "minus"] as const;
+const KINDS = ["cash", "count", "opening", "plus", "minus"] as const;
 
 export function AdjustmentScreen({ route }: ScreenProps<"Adjustment">): ReactElement {
-  const { childId } = route.params;
+  const { childId, takeOffMinor, note = "" } = route.params;
   const t = useText();
+  const format = useFormat();
   const today = useToday();
   const account = useAccount();
   const navigation = useNavigation();
   const recordEntry = useCommand("recordEntry");
   const recordCount = useCommand("recordCount");
   const balance = useBalance(childId);
+  const usualKind = balance.rowCount === 0 ? "opening" : "cash";
   const form = useCommandForm({
     initial: {
-      kind: (balance.rowCount === 0 ? "opening" : "cash") as (typeof KINDS)[number],
-      amountMinor: "",
-      note: "",
+      kind: (takeOffMinor ? "minus" : usualKind) as (typeof KINDS)[number],
+      amountMinor: takeOffMinor ? format.editableAmount(takeOffMinor) : "",
+      note,
     },
     fieldFor: { totalMinor: "amountMinor" },
     save({ kind, note }, amount) {
@@ -35,31 +38,54 @@ export function AdjustmentScreen({ route }: ScreenProps<"Adjustment">): ReactEle
           totalMinor: amount("amountMinor"),
           expect: { totalMinor: totalMinor(balance) },
         });
-      const amountMinor = amount("amountMinor") * (kind === "cash" || kind === "minus" ? -1 : 1);
       return recordEntry({
         ...entry,
         type: "adjustment",
         date: today,
-        amountMinor,
+        amountMinor: changeOf(amount("amountMinor")),
         kind: kind === "opening" || kind === "cash" ? kind : null,
       });
     },
     onSaved: () => navigation.goBack(),
   });
+  const { kind } = form.values;
+  const isFree = kind === "plus" || kind === "minus";
+  function changeOf(typedMinor: number): number {
+    if (kind === "count") return typedMinor - totalMinor(balance);
+    return kind === "cash" || kind === "minus" ? -typedMinor : typedMinor;
+  }
+  const understood = form.amountOf("amountMinor");
+  const hint =
+    understood === undefined
+      ? t(kind === "count" ? "ledger.totalNow" : "ledger.availableNow", {
+          amount: format.money(kind === "count" ? totalMinor(balance) : balance.availableMinor),
+        })
+      : t("ledger.availableAfter", { amount: format.money(balance.availableMinor + changeOf(understood)) });
   const kinds = KINDS.map((value) => ({
     value,
     label: value === "plus" || value === "minus" ? t(`ledger.${value}`) : t(`terms.lines.${value}`),
   }));
   return (
-    <FormScreen form={form} title={t("ledger.adjust")} submitLabel={t("common.save")}>
-      <ChipChoice label={t("ledger.kind")} options={kinds} {...form.field("kind")} />
+    <FormScreen
+      form={form}
+      title={t("ledger.adjust")}
+      subtitle={useNameOf()(childId)}
+      submitLabel={useSaveLabel(understood)}
+    >
+      <ChipChoice
+        label={t("ledger.kind")}
+        hint={t(`ledger.kindHints.${isFree ? "free" : kind}`)}
+        options={kinds}
+        {...form.field("kind")}
+      />
       <AmountField
         big
-        label={t(form.values.kind === "count" ? "ledger.counted" : "ledger.amount")}
-        currency={useFormat().currencySign}
+        label={t(kind === "count" ? "ledger.counted" : "ledger.amount")}
+        hint={hint}
+        currency={format.currencySign}
         {...form.field("amountMinor")}
       />
-      <TextField label={t("ledger.why")} {...form.field("note")} />
+      <TextField label={t(isFree ? "ledger.why" : "ledger.note")} {...form.field("note")} />
     </FormScreen>
   );
 }

@@ -1,10 +1,14 @@
-import { useLiveGoals } from "@pocket/client";
+import { useGoals } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
-import { AmountField, ChipChoice, DateField, Segments, SwitchRow } from "@pocket/ui";
+import { latest } from "@pocket/rules";
+import { AmountField, Chip, ChipChoice, DateField, List, Section, Segments, SwitchRow } from "@pocket/ui";
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import type { CommandForm } from "../../forms/use-command-form.ts";
 import type { AllowanceValues } from "./allowance-values.ts";
+
+const SAVING_KINDS = ["percent", "fixed"] as const;
 
 export function AllowanceExtras({
   form,
@@ -15,22 +19,23 @@ export function AllowanceExtras({
 }): ReactElement {
   const t = useText();
   const format = useFormat();
+  const navigation = useNavigation();
   const { values, field } = form;
-  const goals = useLiveGoals(childId).map(({ id, name }) => ({ value: id, label: name }));
-  const kinds = (["percent", "fixed"] as const).map((value) => ({ value, label: t(`allowance.${value}`) }));
+  const goals = useGoals(childId).live.map(({ id, name }) => ({ value: id, label: name }));
+  const toggleSaving = (saves: boolean): void =>
+    form.set({ saves, goalId: values.goalId || (goals[0]?.value ?? "") });
   return (
-    <>
-      <SwitchRow
-        label={t("allowance.plannedPause")}
-        value={values.hasPause}
-        onChange={(hasPause) => form.set({ hasPause })}
-      />
-      {values.hasPause && (
-        <>
+    <Section title={t("allowance.options")}>
+      <List>
+        <SwitchRow label={t("allowance.paused")} hint={t("allowance.pausedHint")} {...field("paused")} />
+        <SwitchRow label={t("allowance.plannedPause")} {...field("hasPause")}>
           <DateField
             label={t("allowance.from")}
             text={format.day(values.pauseFrom)}
             {...field("pauseFrom")}
+            onChange={(pauseFrom) =>
+              form.set({ pauseFrom, pauseUntil: latest(pauseFrom, values.pauseUntil) })
+            }
           />
           <DateField
             label={t("allowance.until")}
@@ -38,33 +43,40 @@ export function AllowanceExtras({
             text={format.day(values.pauseUntil)}
             {...field("pauseUntil")}
           />
-        </>
-      )}
-      <AmountField label={t("allowance.raise")} currency={format.currencySign} {...field("raise")} />
-      {values.raise !== "" && (
-        <DateField
-          label={t("allowance.raiseOn")}
-          text={format.dayAndMonth(values.raiseOn)}
-          {...field("raiseOn")}
-        />
-      )}
-      {goals.length > 0 && (
-        <ChipChoice
+        </SwitchRow>
+        <SwitchRow label={t("allowance.raise")} hint={t("allowance.raiseHint")} {...field("hasRaise")}>
+          <AmountField label={t("allowance.raiseBy")} currency={format.currencySign} {...field("raise")} />
+          <DateField
+            label={t("allowance.raiseOn")}
+            text={format.dayAndMonth(values.raiseOn)}
+            {...field("raiseOn")}
+          />
+        </SwitchRow>
+        <SwitchRow
           label={t("allowance.saving")}
-          options={[{ value: "", label: t("allowance.noSaving") }, ...goals]}
-          {...field("goalId")}
-        />
-      )}
-      {values.goalId !== "" && (
-        <>
-          <Segments label={t("allowance.saving")} options={kinds} {...field("savingKind")} />
+          hint={t("allowance.savingHint")}
+          value={values.saves}
+          onChange={toggleSaving}
+        >
+          <ChipChoice label={t("allowance.savingFor")} options={goals} {...field("goalId")}>
+            <Chip
+              icon="add"
+              label={t("goals.add")}
+              onPress={() => navigation.navigate("GoalEditor", { childId })}
+            />
+          </ChipChoice>
+          <Segments
+            label={t("allowance.saving")}
+            options={SAVING_KINDS.map((value) => ({ value, label: t(`allowance.${value}`) }))}
+            {...field("savingKind")}
+          />
           <AmountField
-            label={t(`allowance.${values.savingKind}`)}
+            label={t("allowance.savingShare")}
             currency={values.savingKind === "fixed" ? format.currencySign : "%"}
             {...field("saving")}
           />
-        </>
-      )}
-    </>
+        </SwitchRow>
+      </List>
+    </Section>
   );
 }

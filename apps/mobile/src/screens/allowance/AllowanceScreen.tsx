@@ -1,34 +1,17 @@
-import { useAllowance, useCommand, useToday } from "@pocket/client";
+import { useAllowance, useBalance, useCommand, useNameOf, useToday } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
-import {
-  earliestAllowanceStart,
-  FREQUENCIES,
-  previewAllowance,
-  startAfterPaidPeriod,
-  type Day,
-} from "@pocket/rules";
-import {
-  AmountField,
-  ChipChoice,
-  DateField,
-  List,
-  ListRow,
-  Notice,
-  Section,
-  Segments,
-  SwitchRow,
-} from "@pocket/ui";
+import { type Payday, previewAllowance } from "@pocket/rules";
+import { AmountField, List, ListRow, Notice, Section, Text } from "@pocket/ui";
 import { useNavigation } from "@react-navigation/native";
-import { useState, type ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 
 import { FormScreen } from "../../forms/FormScreen.tsx";
 import { useCommandForm } from "../../forms/use-command-form.ts";
 import type { ScreenProps } from "../../navigation/routes.ts";
-import { useWeekdayOptions } from "../../parts/weekdays.ts";
+import { paydayWords } from "../../parts/sentences.ts";
 import { allowanceInput, allowanceValues } from "./allowance-values.ts";
 import { AllowanceExtras } from "./AllowanceExtras.tsx";
-
-const MONTH_DAYS = Array.from({ length: 28 }, (_, index) => ({ value: index + 1, label: String(index + 1) }));
+import { PaydayFields } from "./PaydayFields.tsx";
 
 export function AllowanceScreen({ route }: ScreenProps<"Allowance">): ReactElement {
   const { childId } = route.params;
@@ -36,106 +19,87 @@ export function AllowanceScreen({ route }: ScreenProps<"Allowance">): ReactEleme
   const format = useFormat();
   const today = useToday();
   const navigation = useNavigation();
-  const weekdays = useWeekdayOptions();
   const setAllowance = useCommand("setAllowance");
   const [current] = useState(useAllowance(childId));
   const expect = { revision: current?.revision ?? null, lastPaidFor: current?.lastPaidFor ?? null };
   const form = useCommandForm({
     initial: allowanceValues(current, today, format),
-    fieldFor: { "plannedPause.until": "pauseUntil" },
+    fieldFor: { "plannedPause.until": "pauseUntil", "saving.goalId": "goalId" },
     save: (values, amount) => setAllowance({ ...allowanceInput(childId, values, amount), expect }),
     onSaved: () => navigation.goBack(),
   });
-  const { values } = form;
-  const [movedStart, setMovedStart] = useState<Day>();
-  const changePayday = (change: Partial<typeof values>): void => {
-    const startDate = startAfterPaidPeriod(current, { ...values, ...change }, today);
-    setMovedStart(startDate ?? movedStart);
-    form.set({ ...change, startDate: startDate ?? values.startDate });
-  };
-  const amountMinor = form.amountOf("amountMinor") ?? 0;
-  const { paidNow, upcoming } = previewAllowance(
-    current,
-    allowanceInput(childId, values, (name) => form.amountOf(name) ?? 0),
-    today,
-    format.currency,
-  );
+  const input = allowanceInput(childId, form.values, (name) => form.amountOf(name) ?? 0);
+  const { paidNow, upcoming } =
+    input.amountMinor > 0
+      ? previewAllowance(current, input, today, format.currency)
+      : { paidNow: [], upcoming: [] };
+  const name = useNameOf()(childId);
+  const sentence = t("allowance.sentence", {
+    name,
+    amount: format.money(input.amountMinor),
+    rhythm: paydayWords(form.values, t, format),
+  });
+
   return (
     <FormScreen
       long
       form={form}
       title={t("allowance.title")}
+      subtitle={name}
       submitLabel={t("common.save")}
       footer={
-        amountMinor > 0 &&
-        paidNow.length > 0 && (
-          <Notice
-            tone="positive"
-            message={[...new Set(paidNow.map((payday) => payday.amountMinor))]
-              .map((each) =>
-                t("allowance.paysNow", {
-                  times: paidNow.filter((payday) => payday.amountMinor === each).length,
-                  amount: format.money(each),
-                }),
-              )
-              .join(" + ")}
-          />
-        )
+        <>
+          {input.amountMinor > 0 && (
+            <Text variant="label" center testID="rule">
+              {input.paused ? t("allowance.pausedSentence") : sentence}
+            </Text>
+          )}
+          <PaidNow childId={childId} paydays={paidNow} />
+        </>
       }
     >
       <AmountField
         big
+        autoFocus={!current}
         label={t("ledger.amount")}
         currency={format.currencySign}
         {...form.field("amountMinor")}
       />
-      <Segments
-        label={t("allowance.frequency")}
-        options={FREQUENCIES.map((value) => ({ value, label: t(`allowance.${value}`) }))}
-        value={values.frequency}
-        onChange={(frequency) => changePayday({ frequency })}
-      />
-      {values.frequency === "monthly" ? (
-        <ChipChoice
-          label={t("allowance.payday")}
-          options={MONTH_DAYS}
-          value={values.monthDay}
-          onChange={(monthDay) => changePayday({ monthDay })}
-        />
-      ) : (
-        <ChipChoice
-          label={t("allowance.payday")}
-          options={weekdays}
-          value={values.weekday}
-          onChange={(weekday) => changePayday({ weekday })}
-        />
-      )}
-      <DateField
-        label={t("allowance.start")}
-        min={earliestAllowanceStart(today)}
-        text={format.day(values.startDate)}
-        hint={movedStart === values.startDate ? t("allowance.startMoved") : undefined}
-        {...form.field("startDate")}
-      />
-      <SwitchRow
-        label={t("allowance.paused")}
-        value={values.paused}
-        onChange={(paused) => form.set({ paused })}
-      />
-      <AllowanceExtras form={form} childId={childId} />
+      <PaydayFields form={form} current={current} />
       {upcoming.length > 0 && (
         <Section title={t("allowance.upcoming")}>
           <List>
             {upcoming.map((payday) => (
               <ListRow
                 key={payday.date}
+                testID="upcoming"
                 title={format.longDay(payday.date)}
                 value={format.money(payday.amountMinor)}
+                valueTone="positive"
               />
             ))}
           </List>
         </Section>
       )}
+      <AllowanceExtras form={form} childId={childId} />
     </FormScreen>
+  );
+}
+
+function PaidNow({ childId, paydays }: { childId: string; paydays: Payday[] }): ReactElement | null {
+  const t = useText();
+  const format = useFormat();
+  const { openedOn = "" } = useBalance(childId);
+  if (paydays.length === 0) return null;
+  const amounts = paydays.map(({ amountMinor }) => amountMinor);
+  const sums = [...new Set(amounts)]
+    .map((each) => `${amounts.filter((other) => other === each).length} × ${format.money(each)}`)
+    .join(" + ");
+  const count = paydays.filter(({ date }) => date <= openedOn).length;
+  const paysNow = t("allowance.paysNow", { sums });
+  return count > 0 ? (
+    <Notice tone="warning" title={paysNow} message={t("allowance.beforeOpening", { count })} />
+  ) : (
+    <Notice tone="positive" message={paysNow} />
   );
 }

@@ -1,11 +1,12 @@
 import type { Formats } from "@pocket/i18n";
 import {
-  dayInYear,
+  A_LEAP_YEAR,
   type Allowance,
   type AllowanceInput,
+  type Day,
+  dayInYear,
   dayOfMonth,
   plusDays,
-  type Day,
 } from "@pocket/rules";
 
 /** The editor's fields. Amounts are held as typed. */
@@ -16,8 +17,10 @@ export interface AllowanceValues extends Pick<Allowance, "frequency" | "startDat
   hasPause: boolean;
   pauseFrom: Day;
   pauseUntil: Day;
+  hasRaise: boolean;
   raise: string;
   raiseOn: Day;
+  saves: boolean;
   goalId: string;
   savingKind: "percent" | "fixed";
   saving: string;
@@ -28,7 +31,9 @@ export function allowanceValues(
   today: Day,
   format: Formats,
 ): AllowanceValues {
-  const { raise, saving, plannedPause } = current ?? {};
+  const { raise, saving } = current ?? {};
+  const plannedPause =
+    current?.plannedPause && current.plannedPause.until >= today ? current.plannedPause : undefined;
   const isFixed = saving !== undefined && "amountMinor" in saving;
   return {
     amountMinor: current ? format.editableAmount(current.amountMinor) : "",
@@ -37,11 +42,15 @@ export function allowanceValues(
     monthDay: current?.monthDay ?? 1,
     startDate: current?.startDate ?? today,
     paused: current?.paused ?? false,
-    hasPause: !!plannedPause && plannedPause.until >= today,
+    hasPause: !!plannedPause,
     pauseFrom: plannedPause?.from ?? plusDays(today, 1),
     pauseUntil: plannedPause?.until ?? plusDays(today, 14),
     raise: raise ? format.editableAmount(raise.amountMinor) : "",
-    raiseOn: raise ? dayInYear(Number(today.slice(0, 4)), raise.month, raise.day) : today,
+    hasRaise: !!raise,
+    raiseOn: raise
+      ? dayInYear(raise.day === 29 ? A_LEAP_YEAR : Number(today.slice(0, 4)), raise.month, raise.day)
+      : today,
+    saves: !!saving,
     goalId: saving?.goalId ?? "",
     savingKind: isFixed ? "fixed" : "percent",
     saving: isFixed ? format.editableAmount(saving.amountMinor) : String(saving?.percent ?? 10),
@@ -57,7 +66,7 @@ export function allowanceInput(
   const saving = (): AllowanceInput["saving"] =>
     values.savingKind === "fixed"
       ? { goalId, amountMinor: amount("saving") }
-      : { goalId, percent: Number(values.saving.replace("%", "")) };
+      : { goalId, percent: /^\s*\d+\s*%?\s*$/.test(values.saving) ? parseInt(values.saving) : 0 };
   return {
     childId,
     frequency,
@@ -67,9 +76,9 @@ export function allowanceInput(
     paused,
     amountMinor: amount("amountMinor"),
     plannedPause: values.hasPause ? { from: values.pauseFrom, until: values.pauseUntil } : null,
-    raise: values.raise.trim()
+    raise: values.hasRaise
       ? { amountMinor: amount("raise"), month: Number(raiseOn.slice(5, 7)), day: dayOfMonth(raiseOn) }
       : null,
-    saving: goalId ? saving() : null,
+    saving: values.saves ? saving() : null,
   };
 }

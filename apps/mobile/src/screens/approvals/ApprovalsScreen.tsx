@@ -1,49 +1,121 @@
-import { useCommand, useNameOf, useToday, useUndecided } from "@pocket/client";
+import { useChildren, useToday, useUndecided } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
-import { asShown } from "@pocket/rules";
-import { EmptyState } from "@pocket/ui";
-import type { ReactElement } from "react";
+import type { Occurrence } from "@pocket/rules";
+import { Button, Checkbox, EmptyState, List, ListRow, Notice, Section, Text } from "@pocket/ui";
+import { useNavigation } from "@react-navigation/native";
+import { type ReactElement, useState } from "react";
 
-import { DecisionCard } from "./DecisionCard.tsx";
+import { DecisionSheet } from "../../parts/DecisionSheet.tsx";
+import { RequestCard } from "../../parts/RequestCard.tsx";
+import { useApprove } from "../../parts/use-approve.ts";
 import { Screen } from "../../shell/Screen.tsx";
-import { useReport } from "../../shell/refusals.tsx";
+import { ProposalCard } from "./ProposalCard.tsx";
 
 export function ApprovalsScreen(): ReactElement {
   const t = useText();
   const format = useFormat();
-  const report = useReport();
+  const navigation = useNavigation();
   const today = useToday();
-  const nameOf = useNameOf();
-  const approve = useCommand("approveOccurrence");
-  const reject = useCommand("rejectOccurrence");
-  const accept = useCommand("acceptProposal");
-  const decline = useCommand("declineProposal");
-  const { done, proposals } = useUndecided();
+  const approve = useApprove();
+  const { done, requests, proposals, count } = useUndecided();
+  const [leftOut, setLeftOut] = useState<string[]>([]);
+  const [deciding, setDeciding] = useState<Occurrence>();
+  const [isBusy, setBusy] = useState(false);
+  const chosen = done.filter(({ id }) => !leftOut.includes(id));
+  const sumMinor = chosen.reduce((sum, { rewardMinor }) => sum + rewardMinor, 0);
+  const approveChosen = (): void => {
+    setBusy(true);
+    void approve(chosen).finally(() => setBusy(false));
+  };
+  const label = [
+    t("approvals.approveCount", { count: chosen.length }),
+    sumMinor > 0 && format.money(sumMinor),
+  ]
+    .filter(Boolean)
+    .join(" · ");
+
   return (
-    <Screen title={t("approvals.title")}>
-      {done.length + proposals.length === 0 && (
-        <EmptyState icon="checkAll" tone="positive" title={t("approvals.empty")} />
+    <Screen
+      title={t("approvals.title")}
+      footer={
+        done.length > 0 && (
+          <Button
+            variant="positive"
+            icon="checkAll"
+            label={label}
+            busy={isBusy}
+            disabled={chosen.length === 0}
+            onPress={approveChosen}
+          />
+        )
+      }
+    >
+      {count === 0 && (
+        <EmptyState
+          icon="checkAll"
+          tone="positive"
+          title={t("approvals.empty")}
+          message={t("approvals.emptyBody")}
+        />
       )}
-      {done.map((each) => (
-        <DecisionCard
-          key={each.id}
-          title={each.title}
-          rewardMinor={each.rewardMinor}
-          about={`${nameOf(each.childId)} · ${format.relativeDay(each.date, today)}`}
-          onApprove={() => report(approve(asShown(each)))}
-          onReject={(reason) => report(reject({ ...asShown(each), reason }))}
-        />
-      ))}
-      {proposals.map(({ id, revision, title, rewardMinor, childId, repeat }) => (
-        <DecisionCard
-          key={id}
-          title={title}
-          rewardMinor={rewardMinor}
-          about={[nameOf(childId), t("approvals.proposal"), t(`chores.repeats.${repeat}`)].join(" · ")}
-          onApprove={() => report(accept({ id, expect: { revision } }))}
-          onReject={(reason) => report(decline({ id, reason, expect: { revision } }))}
-        />
-      ))}
+      {done.length > 0 && (
+        <Text variant="caption" tone="muted" className="px-1">
+          {t("approvals.hint")}
+        </Text>
+      )}
+      {useChildren().map(({ id: childId, displayName: name, deletionAskedAt }) => {
+        const own = <Item extends { childId?: string }>(items: Item[]): Item[] =>
+          items.filter((item) => item.childId === childId);
+        if (own([...done, ...requests, ...proposals]).length === 0 && !deletionAskedAt) return null;
+        return (
+          <Section key={childId} title={name}>
+            {own(done).length > 0 && (
+              <List>
+                {own(done).map((each) => (
+                  <ListRow
+                    key={each.id}
+                    chevron
+                    title={each.title}
+                    subtitle={format.relativeDay(each.date, today)}
+                    value={each.rewardMinor > 0 ? format.money(each.rewardMinor) : undefined}
+                    valueTone="positive"
+                    leading={
+                      <Checkbox
+                        hideLabel
+                        label={`${each.title}, ${format.relativeDay(each.date, today)}`}
+                        value={!leftOut.includes(each.id)}
+                        onChange={(isChosen) =>
+                          setLeftOut(
+                            isChosen ? leftOut.filter((id) => id !== each.id) : [...leftOut, each.id],
+                          )
+                        }
+                      />
+                    }
+                    onPress={() => setDeciding(each)}
+                  />
+                ))}
+              </List>
+            )}
+            {own(requests).map((each) => (
+              <RequestCard key={each.id} occurrence={each} />
+            ))}
+            {own(proposals).map((each) => (
+              <ProposalCard key={each.id} chore={each} />
+            ))}
+            {deletionAskedAt && (
+              <Notice
+                tone="warning"
+                message={t("news.deletionAsked", { name })}
+                action={{
+                  label: t("shell.show"),
+                  onPress: () => navigation.navigate("Member", { id: childId }),
+                }}
+              />
+            )}
+          </Section>
+        );
+      })}
+      {deciding && <DecisionSheet occurrence={deciding} onClose={() => setDeciding(undefined)} />}
     </Screen>
   );
 }

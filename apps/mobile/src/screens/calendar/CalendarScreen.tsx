@@ -1,46 +1,74 @@
-import { useIsParent, useOccurrencesByDay, useToday } from "@pocket/client";
-import { useFormat, useText } from "@pocket/i18n";
-import { monthOf, monthRange } from "@pocket/rules";
-import { AddRow, List, Section, Text } from "@pocket/ui";
+import { useIsParent, useToday } from "@pocket/client";
+import { useText } from "@pocket/i18n";
+import type { Day } from "@pocket/rules";
+import { ChipChoice, type IconActionProps, Segments } from "@pocket/ui";
 import { useNavigation } from "@react-navigation/native";
-import { useState, type ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
-import { OccurrenceRow } from "../../parts/OccurrenceRow.tsx";
-import { MonthGrid } from "./MonthGrid.tsx";
-import { useWhenSubscribed } from "../paywall/paywall.tsx";
-import { FetchState } from "../../shell/FetchState.tsx";
+import { useChildOptions } from "../../parts/people.ts";
 import { Screen } from "../../shell/Screen.tsx";
-import { MonthStepper } from "../../parts/MonthStepper.tsx";
+import { useWhenSubscribed } from "../paywall/paywall.tsx";
+import { MonthView } from "./MonthView.tsx";
+import type { PlanViewProps } from "./use-plan.ts";
+import { WeekView } from "./WeekView.tsx";
+
+const VIEWS = ["month", "week"] as const;
+const EVERYONE = "";
 
 export function CalendarScreen(): ReactElement {
   const t = useText();
-  const format = useFormat();
   const navigation = useNavigation();
-  const [day, setDay] = useState(useToday());
-  const month = monthOf(day);
-  const { byDay, ...fetching } = useOccurrencesByDay(monthRange(month));
-  const chores = byDay.get(day) ?? [];
-  const add = useWhenSubscribed()(() => navigation.navigate("ChoreEditor", { date: day }));
+  const whenSubscribed = useWhenSubscribed();
+  const isParent = useIsParent();
+  const today = useToday();
+  const children = useChildOptions();
+  const [view, setView] = useState<(typeof VIEWS)[number]>("month");
+  const [chosenDay, setChosenDay] = useState<Day>();
+  const [chosenChild, setChosenChild] = useState(EVERYONE);
+  const childId = children.find(({ value }) => value === chosenChild)?.value;
+  const day = chosenDay ?? today;
+  const plan: PlanViewProps = {
+    day,
+    childId,
+    onChoose: (chosen) => setChosenDay(chosen === today ? undefined : chosen),
+    onAdd: (date) =>
+      whenSubscribed(() =>
+        children.length > 0
+          ? navigation.navigate("ChoreEditor", { date, childId })
+          : navigation.navigate("ChildEditor"),
+      )(),
+  };
+  const actions: (IconActionProps | false)[] = [
+    day !== today && { icon: "today", label: t("calendar.toToday"), onPress: () => setChosenDay(undefined) },
+    isParent &&
+      children.length > 0 && {
+        icon: "away",
+        label: t("away.title"),
+        onPress: () => navigation.navigate("Away"),
+      },
+    { icon: "list", label: t("chores.all"), onPress: () => navigation.navigate("Chores") },
+  ];
   return (
-    <Screen title={t("common.tabs.calendar")}>
+    <Screen title={t("common.tabs.calendar")} actions={actions.filter((action) => action !== false)}>
       <View className="gap-2">
-        <MonthStepper month={month} onChange={(next) => setDay(`${next}-01`)} />
-        <MonthGrid month={month} byDay={byDay} chosen={day} onChoose={setDay} />
-      </View>
-      <FetchState {...fetching} />
-      <Section title={format.longDay(day)}>
-        {chores.length > 0 ? (
-          <List>
-            {chores.map((each) => (
-              <OccurrenceRow key={each.id} occurrence={each} />
-            ))}
-          </List>
-        ) : (
-          <Text tone="muted">{t("calendar.nothing")}</Text>
+        <Segments
+          label={t("calendar.view")}
+          options={VIEWS.map((value) => ({ value, label: t(`calendar.${value}`) }))}
+          value={view}
+          onChange={setView}
+        />
+        {children.length > 1 && (
+          <ChipChoice
+            hideLabel
+            label={t("chores.who")}
+            options={[{ value: EVERYONE, label: t("common.all") }, ...children]}
+            value={childId ?? EVERYONE}
+            onChange={setChosenChild}
+          />
         )}
-        <AddRow label={t(useIsParent() ? "chores.add" : "chores.propose")} onPress={add} />
-      </Section>
+      </View>
+      {view === "month" ? <MonthView {...plan} /> : <WeekView {...plan} />}
     </Screen>
   );
 }

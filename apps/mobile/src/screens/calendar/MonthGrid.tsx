@@ -1,63 +1,75 @@
 import { useToday } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
-import {
-  dayOfMonth,
-  daysOf,
-  monthRange,
-  weekStart,
-  type Day,
-  type Occurrence,
-  type Month,
-} from "@pocket/rules";
-import { tones } from "@pocket/theme";
-import { Text, Touchable } from "@pocket/ui";
+import { type Day, daysBetween, type OccurrenceStatus, weekStart } from "@pocket/rules";
+import { colors, tones } from "@pocket/theme";
+import { Icon, Text, Touchable } from "@pocket/ui";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { STATUS_LOOKS } from "../../parts/looks.ts";
 import { useWeekdayOptions } from "../../parts/weekdays.ts";
+import type { DayPlan } from "./use-plan.ts";
 
-interface MonthGridProps {
-  month: Month;
-  byDay: Map<Day, Occurrence[]>;
+// What needs a look comes first, since a day has room for three marks.
+const MARK_ORDER: OccurrenceStatus[] = ["done", "rejected", "open", "missed", "approved", "skipped"];
+const MOST_MARKS = 3;
+
+export function MonthGrid({
+  days,
+  chosen,
+  onChoose,
+}: {
+  days: DayPlan[];
   chosen: Day;
   onChoose: (day: Day) => void;
-}
-
-export function MonthGrid({ month, byDay, chosen, onChoose }: MonthGridProps): ReactElement {
+}): ReactElement {
   const t = useText();
   const format = useFormat();
   const today = useToday();
-  const { from, until } = monthRange(month);
+  const first = days[0]?.day ?? chosen;
+  const blanks = daysBetween(weekStart(first, format.firstWeekday), first);
+  const words = t("terms.statuses", { returnObjects: true });
+  const paydayWord = t("allowance.payday");
   return (
-    <View className="flex-row flex-wrap">
+    <View className="-mx-4 flex-row flex-wrap">
       {useWeekdayOptions().map(({ value, label }) => (
         <Text key={value} variant="tiny" tone="muted" center className="w-[14.28%] pb-1">
           {label}
         </Text>
       ))}
-      {daysOf({ from: weekStart(from, format.firstWeekday), until }).map((day) => {
-        if (day < from) return <View key={day} className="w-[14.28%]" />;
-        const statuses = [...new Set(byDay.get(day)?.map(({ status }) => status))];
-        const label = [format.longDay(day), ...statuses.map((status) => t(`terms.statuses.${status}`))].join(
-          ", ",
-        );
+      <View style={{ width: `${blanks * 14.28}%` }} />
+      {days.map(({ day, occurrences, paydays }, at) => {
+        const statuses = MARK_ORDER.filter((status) => occurrences.some((each) => each.status === status));
+        const isPayday = paydays.length > 0;
+        const label = [
+          format.longDay(day),
+          isPayday && paydayWord,
+          ...statuses.map((status) => words[status]),
+        ]
+          .filter(Boolean)
+          .join(", ");
         return (
           <Touchable
-            key={day}
+            key={at}
             label={label}
             onPress={() => onChoose(day)}
-            className={`w-[14.28%] items-center justify-center gap-0.5 rounded-field ${day === chosen ? "bg-primary-tint" : ""}`}
+            className={`h-13 w-[14.28%] items-center rounded-field border-[1.5px] pt-1 ${day === chosen ? "border-primary bg-field" : "border-transparent"}`}
           >
-            <Text variant={day === today ? "strong" : "body"} tone={day === today ? "primary" : "ink"}>
-              {dayOfMonth(day)}
+            <Text
+              variant={day === today ? "strong" : "body"}
+              tone={day === today ? "primary" : "ink"}
+              maxFontSizeMultiplier={1.3}
+            >
+              {at + 1}
             </Text>
-            <View className="h-1.5 flex-row gap-0.5">
-              {statuses.map((status) => (
-                <View
+            <View className="flex-row">
+              {isPayday && <Icon name="cash" size={14} color={colors.income} />}
+              {statuses.slice(0, MOST_MARKS - Number(isPayday)).map((status) => (
+                <Icon
                   key={status}
-                  className="h-1.5 w-1.5 rounded-full"
-                  style={{ backgroundColor: tones[STATUS_LOOKS[status].tone].mark }}
+                  name={STATUS_LOOKS[status].icon}
+                  size={13}
+                  color={tones[STATUS_LOOKS[status].tone].strong}
                 />
               ))}
             </View>

@@ -1,9 +1,9 @@
-import { useAccount, useChildren, useCommand, useRecord } from "@pocket/client";
-import { useText } from "@pocket/i18n";
-import { memberColors } from "@pocket/theme";
-import { ColorPicker, TextField } from "@pocket/ui";
+import { useAccount, useChildren, useRecord, useSession, useToday } from "@pocket/client";
+import { useFormat, useText } from "@pocket/i18n";
+import { colors, memberColors } from "@pocket/theme";
+import { AmountField, Button, ColorPicker, TextField } from "@pocket/ui";
 import { StackActions, useNavigation } from "@react-navigation/native";
-import { useState, type ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 
 import { FormScreen } from "../../forms/FormScreen.tsx";
 import { useCommandForm } from "../../forms/use-command-form.ts";
@@ -11,22 +11,40 @@ import type { ScreenProps } from "../../navigation/routes.ts";
 
 export function ChildEditorScreen({ route }: ScreenProps<"ChildEditor">): ReactElement {
   const t = useText();
+  const format = useFormat();
+  const today = useToday();
   const account = useAccount();
+  const session = useSession();
   const navigation = useNavigation();
-  const addChild = useCommand("addChild");
-  const editChild = useCommand("editChild");
-  const child = useRecord("members", route.params.id);
+  const children = useChildren();
+  const child = useRecord("members", route.params?.id);
   const [id] = useState(() => child?.id ?? account.newId());
-  const nextColor = memberColors[useChildren().length % memberColors.length] as string;
+  const [isFirst] = useState(children.length === 0);
+  const freeColor =
+    memberColors.find((color) => !children.some((each) => each.color === color)) ?? colors.primary;
   const form = useCommandForm({
     initial: {
       displayName: child?.displayName ?? "",
       birthYear: String(child?.birthYear ?? ""),
-      color: child?.color ?? nextColor,
+      color: child?.color ?? freeColor,
+      opening: "",
     },
-    save(values) {
+    async save({ opening: _, ...values }, amount) {
+      const amountMinor = amount("opening", 0);
       const input = { ...values, id, birthYear: values.birthYear.trim() ? Number(values.birthYear) : null };
-      return child ? editChild(input) : addChild({ ...input, joinCode: account.newJoinCode() });
+      const isKnown = children.some((each) => each.id === id);
+      const saved = await (isKnown
+        ? session.submit("editChild", input)
+        : session.submit("addChild", { ...input, joinCode: account.newJoinCode() }));
+      if (!saved.ok || amountMinor === 0) return saved;
+      return session.submit("recordEntry", {
+        id: account.newId(),
+        childId: id,
+        type: "adjustment",
+        kind: "opening",
+        amountMinor,
+        date: today,
+      });
     },
     onSaved: () =>
       child ? navigation.goBack() : navigation.dispatch(StackActions.replace("Member", { id })),
@@ -37,13 +55,22 @@ export function ChildEditorScreen({ route }: ScreenProps<"ChildEditor">): ReactE
       title={child?.displayName ?? t("account.addChild")}
       submitLabel={t("common.save")}
     >
-      <TextField label={t("account.name")} {...form.field("displayName")} />
+      <TextField label={t("account.name")} autoCapitalize="words" {...form.field("displayName")} />
       <TextField label={t("account.birthYear")} inputMode="numeric" {...form.field("birthYear")} />
       <ColorPicker
         label={t("account.color")}
         nameOf={(color) => t(`account.colors.${color}`)}
         {...form.field("color")}
       />
+      {!child && (
+        <AmountField
+          label={t("account.opening")}
+          hint={t("ledger.kindHints.opening")}
+          currency={format.currencySign}
+          {...form.field("opening")}
+        />
+      )}
+      {isFirst && <Button variant="quiet" label={t("common.later")} onPress={() => navigation.goBack()} />}
     </FormScreen>
   );
 }

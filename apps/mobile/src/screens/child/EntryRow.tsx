@@ -1,39 +1,40 @@
-import { useIsPending, useMe, useToday } from "@pocket/client";
+import { useIsPending } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
-import { lineOf, undoObstacle, type ListedEntry, type Transaction } from "@pocket/rules";
-import { ListRow } from "@pocket/ui";
-import type { ReactElement } from "react";
+import { isGoalMove, lineOf, type ListedEntry } from "@pocket/rules";
+import { ListRow, ListSlice } from "@pocket/ui";
+import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 
 import { LINE_ICONS } from "../../parts/looks.ts";
 
-export function EntryRow({
-  entry,
-  onUndo,
-}: {
-  entry: ListedEntry;
-  onUndo: (row: Transaction) => void;
-}): ReactElement {
-  const { row, reversal, balanceAfterMinor } = entry;
+export const EntryRow = memo(function EntryRow({
+  row,
+  reversal,
+  balanceAfterMinor,
+  first,
+  last,
+}: ListedEntry & { first: boolean; last: boolean }) {
   const t = useText();
   const format = useFormat();
-  const today = useToday();
-  const me = useMe();
+  const navigation = useNavigation();
   const line = lineOf(row);
-  const isIncome = row.amountMinor > 0;
+  const kind = t(`terms.lines.${line}`);
+  const isIncome = row.amountMinor > 0 && !isGoalMove(row);
   return (
-    <ListRow
-      icon={LINE_ICONS[line]}
-      tone={isIncome ? "positive" : "primary"}
-      title={row.note ?? t(`terms.lines.${line}`)}
-      subtitle={[format.relativeDay(row.date, today), row.note && t(`terms.lines.${line}`)]
-        .filter(Boolean)
-        .join(" · ")}
-      value={format.signedMoney(row.amountMinor)}
-      valueTone={isIncome ? "positive" : "ink"}
-      valueNote={balanceAfterMinor === undefined ? undefined : format.money(balanceAfterMinor)}
-      struck={!!reversal}
-      pending={useIsPending("transactions", reversal?.id ?? row.id)}
-      onPress={reversal || undoObstacle(row, me, today) ? undefined : () => onUndo(row)}
-    />
+    <ListSlice first={first} last={last}>
+      <ListRow
+        testID="entry"
+        icon={LINE_ICONS[line]}
+        tone={isIncome ? "positive" : isGoalMove(row) ? "info" : "primary"}
+        title={row.note ?? kind}
+        subtitle={reversal ? t("ledger.undone") : row.note && kind}
+        value={format.signedMoney(row.amountMinor)}
+        valueTone={isIncome ? "positive" : "ink"}
+        valueNote={balanceAfterMinor === undefined ? undefined : format.money(balanceAfterMinor)}
+        struck={!!reversal}
+        pending={useIsPending("transactions", reversal?.id ?? row.id)}
+        onPress={() => navigation.navigate("EntryDetail", { id: row.id })}
+      />
+    </ListSlice>
   );
-}
+});

@@ -1,135 +1,144 @@
-import { useAccount, useChildren, useCommand, useIsParent, useRecord, useToday } from "@pocket/client";
-import { useFormat, useText } from "@pocket/i18n";
-import { REPEATS, weekdayOf, type Repeat, type Assignment } from "@pocket/rules";
 import {
-  AmountField,
-  ChipChoice,
-  ChipMultiChoice,
-  DateField,
-  Segments,
-  showToast,
-  TextField,
-} from "@pocket/ui";
+  DONE,
+  type Outcome,
+  useAccount,
+  useChildren,
+  useCommand,
+  useIsParent,
+  useRecord,
+  useSession,
+  useSessionState,
+  useToday,
+} from "@pocket/client";
+import { useFormat, useText } from "@pocket/i18n";
+import { type Chore, type ChoreFields, currentOccurrence } from "@pocket/rules";
+import { Button, ConfirmDialog, showToast, TextField } from "@pocket/ui";
 import { useNavigation } from "@react-navigation/native";
-import { useState, type ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 
 import { FormScreen } from "../../forms/FormScreen.tsx";
 import { useCommandForm } from "../../forms/use-command-form.ts";
 import type { ScreenProps } from "../../navigation/routes.ts";
-import { ConfirmButton } from "../../parts/ConfirmButton.tsx";
-import { useWeekdayOptions } from "../../parts/weekdays.ts";
 import { useReport } from "../../shell/refusals.tsx";
+import { choresOf, choreValues } from "./chore-values.ts";
+import { ChorePreview } from "./ChorePreview.tsx";
+import { WhatFields } from "./WhatFields.tsx";
+import { WhenFields } from "./WhenFields.tsx";
+import { WhoFields } from "./WhoFields.tsx";
 
 export function ChoreEditorScreen({ route }: ScreenProps<"ChoreEditor">): ReactElement {
   const t = useText();
   const format = useFormat();
   const report = useReport();
   const today = useToday();
-  const account = useAccount();
   const navigation = useNavigation();
-  const addChore = useCommand("addChore");
-  const editChore = useCommand("editChore");
-  const deleteChore = useCommand("deleteChore");
   const isParent = useIsParent();
-  const weekdays = useWeekdayOptions();
-  const children = useChildren().map(({ id, displayName, color }) => ({
-    value: id,
-    label: displayName,
-    avatar: { name: displayName, color },
-  }));
+  const children = useChildren();
+  const deleteChore = useCommand("deleteChore");
   const [chore] = useState(useRecord("chores", route.params.id));
-  const dueDate = chore?.dueDate ?? route.params.date ?? today;
+  const current = useSessionState(
+    ({ records }) => chore && currentOccurrence(chore, records.occurrences.values(), today),
+  );
+  const [asking, setAsking] = useState<"save" | "delete">();
+  const onlyChild = route.params.childId ?? (children.length === 1 ? children[0]?.id : undefined);
+  const saveChores = useSaveChores(chore);
+
   const form = useCommandForm({
-    initial: {
-      title: chore?.title ?? "",
-      rewardMinor: chore?.rewardMinor ? format.editableAmount(chore.rewardMinor) : "",
-      childIds: chore?.childIds ?? (children.length === 1 ? children.map(({ value }) => value) : []),
-      sharing: (chore?.assignment === "grabs" ? "grabs" : "turns") as Assignment,
-      repeat: (chore?.repeat ?? "none") as Repeat,
-      weekdays: chore?.weekdays.length ? chore.weekdays : [weekdayOf(dueDate)],
-      dueDate,
-      note: chore?.note ?? "",
-    },
+    initial: choreValues(
+      chore,
+      { dueDate: route.params.date ?? today, childIds: onlyChild ? [onlyChild] : [] },
+      format,
+    ),
     fieldFor: { childId: "childIds" },
-    save({ sharing, ...values }, amount) {
-      const assignment = values.childIds.length > 1 ? sharing : "one";
-      const fields = {
-        ...values,
-        assignment,
-        childId: values.childIds[0],
-        rewardMinor: amount("rewardMinor", 0),
-      };
-      // A one-off chore is its only occurrence, so an edit that left that alone would change nothing.
-      return chore
-        ? editChore({
-            ...fields,
-            id: chore.id,
-            includeCurrent: chore.repeat === "none",
-            expect: { revision: chore.revision },
-          })
-        : addChore({ ...fields, id: account.newId() });
-    },
+    // A one-off chore that was missed has nothing else for an edit to reach.
+    save: (values, amount) =>
+      saveChores(
+        choresOf(values, () => amount("rewardMinor")),
+        current ? values.includeCurrent : chore?.repeat === "none",
+      ),
     onSaved() {
       if (!isParent) showToast({ message: t("chores.proposed") });
       navigation.goBack();
     },
   });
-  const { childIds, repeat } = form.values;
+
+  async function answer(includeCurrent: boolean): Promise<void> {
+    setAsking(undefined);
+    if (asking === "save") {
+      form.set({ includeCurrent });
+      form.submit();
+    } else if (
+      chore &&
+      (await report(deleteChore({ id: chore.id, includeCurrent, expect: { revision: chore.revision } })))
+    ) {
+      form.abandon();
+      navigation.goBack();
+    }
+  }
+
+  const isProposal = chore?.state === "proposed";
+  const deleteLabel = t(isProposal ? "chores.withdraw" : "chores.delete");
+  const day = current && format.relativeDay(current.date, today);
   return (
     <FormScreen
       long
-      form={form}
-      title={chore?.title ?? t(isParent ? "chores.add" : "chores.propose")}
-      submitLabel={t("common.save")}
+      form={current ? { ...form, submit: () => setAsking("save") } : form}
+      title={t(chore ? "chores.edit" : isParent ? "chores.add" : "chores.propose")}
+      submitLabel={t(!isParent ? "chores.send" : isProposal ? "approvals.accept" : "common.save")}
     >
-      <TextField label={t("chores.title")} {...form.field("title")} />
-      <AmountField label={t("chores.reward")} currency={format.currencySign} {...form.field("rewardMinor")} />
-      {isParent && (
-        <ChipMultiChoice
-          label={t("chores.who")}
-          options={children}
-          values={childIds}
-          {...form.field("childIds")}
-        />
-      )}
-      {childIds.length > 1 && (
-        <Segments<Assignment>
-          label={t("chores.sharing")}
-          options={[
-            { value: "turns", label: t("chores.turns") },
-            { value: "grabs", label: t("chores.grabs") },
-          ]}
-          {...form.field("sharing")}
-        />
-      )}
-      <ChipChoice
-        label={t("chores.repeat")}
-        options={REPEATS.map((value) => ({ value, label: t(`chores.repeats.${value}`) }))}
-        {...form.field("repeat")}
-      />
-      {repeat === "weekly" && (
-        <ChipMultiChoice
-          label={t("chores.weekdays")}
-          options={weekdays}
-          values={form.values.weekdays}
-          {...form.field("weekdays")}
-        />
-      )}
-      <DateField
-        label={t("chores.due")}
-        text={format.relativeDay(form.values.dueDate, today)}
-        {...form.field("dueDate")}
-      />
+      <WhatFields form={form} suggests={!chore} />
+      {isParent && <WhoFields form={form} isNew={!chore} />}
+      <WhenFields form={form} />
       <TextField label={t("ledger.note")} {...form.field("note")} />
-      {chore && (
-        <ConfirmButton
-          label={t("chores.delete")}
-          message={t("chores.deleteBody")}
-          onConfirm={async () =>
-            (await report(deleteChore({ id: chore.id, includeCurrent: true }))) && navigation.goBack()
+      <ChorePreview values={form.values} chore={chore} />
+      {chore && !(isProposal && isParent) && (
+        <Button variant="quietDanger" label={deleteLabel} onPress={() => setAsking("delete")} />
+      )}
+      {asking && (
+        <ConfirmDialog
+          visible
+          danger={asking === "delete"}
+          title={asking === "save" ? t("chores.includeTitle") : deleteLabel}
+          message={[
+            asking === "delete" && !isProposal && t("chores.deleteBody"),
+            current && t("chores.stillOpen", { day }),
+          ]
+            .filter(Boolean)
+            .join(" ")}
+          confirmLabel={
+            current ? t(asking === "save" ? "chores.changeItToo" : "chores.deleteItToo") : deleteLabel
           }
+          alternative={current && { label: t("chores.leaveIt"), onPress: () => answer(false) }}
+          onConfirm={() => answer(!!current)}
+          onClose={() => setAsking(undefined)}
         />
       )}
     </FormScreen>
   );
+}
+
+/** Adds the chores, or changes `edited`. A parent's change to a proposal accepts it. */
+function useSaveChores(
+  edited: Chore | undefined,
+): (chores: ChoreFields[], includeCurrent: boolean) => Promise<Outcome> {
+  const session = useSession();
+  const account = useAccount();
+  const accepts = useIsParent() && edited?.state === "proposed";
+  // After a refusal part of the way through, saving again must not add the first children's chores twice.
+  const [added] = useState(() => new Set<ChoreFields["childId"]>());
+  return async (chores, includeCurrent) => {
+    for (const fields of chores.filter(({ childId }) => !added.has(childId))) {
+      const outcome = await (edited
+        ? session.submit(accepts ? "acceptProposal" : "editChore", {
+            ...fields,
+            id: edited.id,
+            includeCurrent,
+            expect: { revision: edited.revision },
+          })
+        : session.submit("addChore", { ...fields, id: account.newId() }));
+      if (!outcome.ok) return outcome;
+      added.add(fields.childId);
+    }
+    return DONE;
+  };
 }

@@ -1,16 +1,22 @@
 import { useAccount } from "@pocket/client";
 import { regionalDefaults } from "@pocket/device";
 import { useFormat, useText } from "@pocket/i18n";
-import { Button, TextField } from "@pocket/ui";
+import { Button, FieldFrame, TextField } from "@pocket/ui";
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
+import { View } from "react-native";
 
 import { FormScreen } from "../../forms/FormScreen.tsx";
 import { useCommandForm } from "../../forms/use-command-form.ts";
+import { ConfirmButton } from "../../parts/ConfirmButton.tsx";
 import { LanguageChoice } from "../../parts/LanguageChoice.tsx";
+import { useReport } from "../../shell/refusals.tsx";
 
 export function CreateFamilyScreen(): ReactElement {
   const t = useText();
+  const report = useReport();
   const account = useAccount();
+  const navigation = useNavigation();
   const { locale, currency } = useFormat();
   const form = useCommandForm({
     initial: { name: "", currency },
@@ -20,9 +26,29 @@ export function CreateFamilyScreen(): ReactElement {
   return (
     <FormScreen form={form} title={t("account.createFamily")} submitLabel={t("account.createFamily")}>
       <TextField label={t("account.familyName")} {...form.field("name")} />
-      <TextField label={t("account.currency")} autoCapitalize="characters" {...form.field("currency")} />
-      <LanguageChoice onChange={(chosen) => account.chooseLocale(chosen)} />
-      <Button variant="quiet" label={t("settings.signOut")} onPress={() => account.signOut()} />
+      <TextField
+        label={t("account.currency")}
+        hint={t("account.currencyHint")}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        {...form.field("currency")}
+      />
+      <FieldFrame label={t("account.language")}>
+        <LanguageChoice onChange={(chosen) => account.chooseLocale(chosen)} />
+      </FieldFrame>
+      <View>
+        <Button
+          variant="outline"
+          label={t("account.haveInvitation")}
+          onPress={() => navigation.navigate("JoinFamily")}
+        />
+        <Button variant="quiet" label={t("settings.signOut")} onPress={() => account.signOut()} />
+        <ConfirmButton
+          label={t("settings.deleteMyData")}
+          message={t("settings.deleteAccountBody")}
+          onConfirm={() => report(account.deleteAccount())}
+        />
+      </View>
     </FormScreen>
   );
 }

@@ -1,73 +1,66 @@
-import { useAccount, useCommand, useIsParent, useToday } from "@pocket/client";
+import { useAccount, useBalance, useCommand, useIsParent, useNameOf, useToday } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
-import { CATEGORIES, type Category } from "@pocket/rules";
-import { AmountField, BubblePicker, DateField, SwitchRow, TextField } from "@pocket/ui";
+import type { EntryType } from "@pocket/rules";
+import { Segments } from "@pocket/ui";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { FormScreen } from "../../forms/FormScreen.tsx";
 import { useCommandForm } from "../../forms/use-command-form.ts";
+import { useSaveLabel } from "../../forms/use-save-label.ts";
 import type { ScreenProps } from "../../navigation/routes.ts";
-import { LINE_ICONS } from "../../parts/looks.ts";
+import { EntryFields, type EntryValues } from "./EntryFields.tsx";
+
+const TYPES = ["spend", "deposit"] as const;
 
 export function EntryScreen({ route }: ScreenProps<"Entry">): ReactElement {
-  const { childId, type } = route.params;
+  const { childId } = route.params;
   const t = useText();
   const format = useFormat();
-  const today = useToday();
   const account = useAccount();
   const navigation = useNavigation();
+  const isParent = useIsParent();
   const recordEntry = useCommand("recordEntry");
-  const form = useCommandForm({
-    initial: { amountMinor: "", category: "other" as Category, note: "", date: today, advance: false },
-    save: (values, amount) =>
+  const form = useCommandForm<EntryValues>({
+    initial: {
+      type: route.params.type,
+      amountMinor: "",
+      category: "other",
+      note: "",
+      date: useToday(),
+      advance: false,
+    },
+    save: ({ type, ...values }, amount) =>
       recordEntry({
         ...values,
         id: account.newId(),
         childId,
-        type,
-        amountMinor: amount("amountMinor") * (type === "spend" ? -1 : 1),
+        ...(type === "spend"
+          ? { type, amountMinor: -amount("amountMinor") }
+          : { type: "deposit", amountMinor: amount("amountMinor") }),
       }),
     onSaved: () => navigation.goBack(),
   });
-  const understood = form.amountOf("amountMinor");
-  const offersAdvance =
-    useIsParent() && (form.values.advance || form.refusal?.code === "insufficient_balance");
-  const categories = CATEGORIES.map((value) => ({
-    value,
-    label: t(`terms.lines.${value}`),
-    icon: LINE_ICONS[value],
-  }));
+  const { type } = form.values;
+  const name = useNameOf()(childId);
   return (
     <FormScreen
       form={form}
-      title={t(`terms.lines.${type}`)}
-      submitLabel={understood ? t("ledger.save", { amount: format.money(understood) }) : t("common.save")}
+      title={isParent ? name : t("terms.lines.spend")}
+      submitLabel={useSaveLabel(form.amountOf("amountMinor"))}
     >
-      <AmountField
-        big
-        autoFocus
-        label={t("ledger.amount")}
-        currency={format.currencySign}
-        {...form.field("amountMinor")}
-      />
-      {offersAdvance && (
-        <SwitchRow
-          label={t("ledger.advance")}
-          value={form.values.advance}
-          onChange={(advance) => form.set({ advance, amountMinor: form.values.amountMinor })}
+      {isParent && (
+        <Segments<EntryType>
+          label={t("ledger.columns.kind")}
+          options={TYPES.map((value) => ({ value, label: t(`terms.lines.${value}`) }))}
+          value={type}
+          onChange={(type) => form.set({ type, amountMinor: form.values.amountMinor })}
         />
       )}
-      {type === "spend" && (
-        <BubblePicker label={t("ledger.category")} options={categories} {...form.field("category")} />
-      )}
-      <DateField
-        label={t("ledger.date")}
-        max={today}
-        text={format.relativeDay(form.values.date, today)}
-        {...form.field("date")}
+      <EntryFields
+        form={form}
+        hint={t("ledger.availableNow", { amount: format.money(useBalance(childId).availableMinor) })}
       />
-      <TextField label={t("ledger.note")} {...form.field("note")} />
     </FormScreen>
   );
 }

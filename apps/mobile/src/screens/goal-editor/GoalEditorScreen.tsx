@@ -1,37 +1,64 @@
-import { useAccount, useCommand } from "@pocket/client";
+import { useAccount, useRecord, useSession } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
-import { AmountField, TextField } from "@pocket/ui";
+import { AmountField, Card, TextField } from "@pocket/ui";
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 
 import { FormScreen } from "../../forms/FormScreen.tsx";
 import { useCommandForm } from "../../forms/use-command-form.ts";
+import { useSaveLabel } from "../../forms/use-save-label.ts";
 import type { ScreenProps } from "../../navigation/routes.ts";
+import { ConfirmButton } from "../../parts/ConfirmButton.tsx";
+import { GoalProgress } from "../../parts/GoalProgress.tsx";
+import { useReport } from "../../shell/refusals.tsx";
 
 export function GoalEditorScreen({ route }: ScreenProps<"GoalEditor">): ReactElement {
   const t = useText();
+  const format = useFormat();
+  const report = useReport();
   const account = useAccount();
+  const session = useSession();
   const navigation = useNavigation();
-  const addGoal = useCommand("addGoal");
+  const [goal] = useState(useRecord("goals", route.params.id));
   const form = useCommandForm({
-    initial: { name: "", targetMinor: "" },
-    save: ({ name }, amount) =>
-      addGoal({
-        id: account.newId(),
-        childId: route.params.childId,
-        name,
-        targetMinor: amount("targetMinor"),
-      }),
+    initial: { name: goal?.name ?? "", targetMinor: goal ? format.editableAmount(goal.targetMinor) : "" },
+    save({ name }, amount) {
+      const fields = { name, targetMinor: amount("targetMinor") };
+      return goal
+        ? session.submit("editGoal", {
+            ...fields,
+            id: goal.id,
+            expect: { name: goal.name, targetMinor: goal.targetMinor },
+          })
+        : session.submit("addGoal", { ...fields, id: account.newId(), childId: route.params.childId });
+    },
     onSaved: () => navigation.goBack(),
   });
+  async function remove(id: string): Promise<void> {
+    if (!(await report(session.submit("deleteGoal", { id })))) return;
+    form.abandon();
+    navigation.goBack();
+  }
   return (
-    <FormScreen form={form} title={t("goals.add")} submitLabel={t("common.save")}>
-      <TextField label={t("account.name")} {...form.field("name")} />
-      <AmountField
-        label={t("goals.target")}
-        currency={useFormat().currencySign}
-        {...form.field("targetMinor")}
-      />
+    <FormScreen
+      form={form}
+      title={goal?.name ?? t("goals.add")}
+      submitLabel={useSaveLabel(form.amountOf("targetMinor"))}
+    >
+      {goal && (
+        <Card>
+          <GoalProgress goal={goal} />
+        </Card>
+      )}
+      <TextField autoFocus={!goal} label={t("goals.name")} {...form.field("name")} />
+      <AmountField label={t("goals.target")} currency={format.currencySign} {...form.field("targetMinor")} />
+      {goal && (
+        <ConfirmButton
+          label={t("goals.delete")}
+          message={t("goals.deleteBody")}
+          onConfirm={() => remove(goal.id)}
+        />
+      )}
     </FormScreen>
   );
 }

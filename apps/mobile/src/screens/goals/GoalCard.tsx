@@ -1,74 +1,68 @@
-import { useCommand } from "@pocket/client";
+import { useIsPending } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
-import type { Goal } from "@pocket/rules";
-import { AmountField, Button, Card, ProgressBar, Segments, Sheet, StatusTag, Text } from "@pocket/ui";
-import { useState, type ReactElement } from "react";
+import { type Goal, stillNeededMinor } from "@pocket/rules";
+import { Button, type ButtonProps, Card, IconAction, IconBubble, StatusTag, Text } from "@pocket/ui";
+import { useNavigation } from "@react-navigation/native";
+import { type ReactElement, useState } from "react";
+import { View } from "react-native";
 
-import { SubmitButton } from "../../forms/SubmitButton.tsx";
-import { useCommandForm } from "../../forms/use-command-form.ts";
-import { ConfirmButton } from "../../parts/ConfirmButton.tsx";
+import { GoalProgress } from "../../parts/GoalProgress.tsx";
 import { useWhenSubscribed } from "../paywall/paywall.tsx";
-import { useReport } from "../../shell/refusals.tsx";
+import { GoalMoneySheet, PurchaseSheet } from "./goal-sheets.tsx";
 
 export function GoalCard({ goal }: { goal: Goal }): ReactElement {
-  const { id, name, savedMinor, targetMinor, status } = goal;
+  const { id, childId, name, savedMinor, status } = goal;
   const t = useText();
   const format = useFormat();
-  const report = useReport();
-  const moveGoalMoney = useCommand("moveGoalMoney");
-  const buyGoal = useCommand("buyGoal");
-  const deleteGoal = useCommand("deleteGoal");
-  const [isMoving, setMoving] = useState(false);
-  const form = useCommandForm({
-    initial: { amountMinor: "", direction: 1 },
-    save: ({ direction }, amount) => moveGoalMoney({ id, amountMinor: direction * amount("amountMinor") }),
-    onSaved: () => setMoving(false),
-  });
-  const startMoving = useWhenSubscribed()(() => {
-    form.set({ amountMinor: "" });
-    setMoving(true);
-  });
-  const directions = [
-    { value: 1, label: t("goals.in") },
-    { value: -1, label: t("goals.out") },
-  ];
+  const navigation = useNavigation();
+  const whenSubscribed = useWhenSubscribed();
+  const [sheet, setSheet] = useState<"in" | "out" | "bought">();
+  const isAchieved = status === "achieved";
+  const inSheet = { goal, onClose: () => setSheet(undefined) };
+  const button = (opens: NonNullable<typeof sheet>, variant: ButtonProps["variant"]): ReactElement => (
+    <Button
+      size="small"
+      className="grow"
+      variant={variant}
+      label={t(`goals.${opens}`)}
+      spokenLabel={`${t(`goals.${opens}`)}: ${name}`}
+      onPress={whenSubscribed(() => setSheet(opens))}
+    />
+  );
   return (
     <Card>
-      <Text variant="heading">{name}</Text>
-      <ProgressBar label={name} value={savedMinor} max={targetMinor} />
-      <Text tone="muted">
-        {t("goals.progress", { saved: format.money(savedMinor), target: format.money(targetMinor) })}
-      </Text>
-      {status === "achieved" && (
-        <>
-          <StatusTag icon="trophy" tone="positive" label={t("goals.achieved")} />
-          <Button
-            variant="positive"
-            label={t("goals.bought")}
-            onPress={() => report(buyGoal({ id, expect: { savedMinor } }))}
-          />
-        </>
-      )}
-      <Button variant="outline" label={t("goals.move")} onPress={startMoving} />
-      <ConfirmButton
-        label={t("common.delete")}
-        message={t("goals.deleteBody")}
-        onConfirm={() => report(deleteGoal({ id }))}
-      />
-      <Sheet
-        visible={isMoving}
-        title={name}
-        onClose={() => setMoving(false)}
-        footer={<SubmitButton form={form} label={t("common.save")} />}
-      >
-        <Segments label={t("goals.move")} options={directions} {...form.field("direction")} />
-        <AmountField
-          big
-          label={t("ledger.amount")}
-          currency={format.currencySign}
-          {...form.field("amountMinor")}
+      <View className="flex-row items-center gap-3">
+        <IconBubble
+          icon={isAchieved ? "trophy" : "goal"}
+          tone={isAchieved ? "positive" : "primary"}
+          filled={isAchieved}
         />
-      </Sheet>
+        <View className="flex-1">
+          <Text variant="strong">{name}</Text>
+          <Text variant="label" tone={isAchieved ? "positive" : "muted"}>
+            {isAchieved
+              ? t("goals.achieved")
+              : t("goals.toGo", { amount: format.money(stillNeededMinor(goal)) })}
+          </Text>
+        </View>
+        <IconAction
+          bare
+          icon="edit"
+          label={`${t("common.edit")}: ${name}`}
+          onPress={whenSubscribed(() => navigation.navigate("GoalEditor", { childId, id }))}
+        />
+      </View>
+      <GoalProgress goal={goal} />
+      {useIsPending("goals", id) && <StatusTag icon="pending" tone="info" label={t("common.pending")} />}
+      <View className="flex-row flex-wrap gap-2">
+        {savedMinor > 0 && button("out", "outline")}
+        {isAchieved ? button("bought", "positive") : button("in", "primary")}
+      </View>
+      {sheet === "bought" ? (
+        <PurchaseSheet {...inSheet} />
+      ) : (
+        sheet && <GoalMoneySheet {...inSheet} way={sheet} />
+      )}
     </Card>
   );
 }

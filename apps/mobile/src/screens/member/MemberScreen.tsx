@@ -1,16 +1,18 @@
-import { useAccount, useCommand, useOwnFamily, useRecord } from "@pocket/client";
-import { canShare, copyText, shareText } from "@pocket/device";
+import { useAccount, useAllowance, useRecord, useSession } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
-import { codeFor } from "@pocket/rules";
-import { Button, Card, List, ListRow, showToast, Text } from "@pocket/ui";
-import { useNavigation } from "@react-navigation/native";
+import { List, ListRow, Notice } from "@pocket/ui";
+import { StackActions, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
+import { View } from "react-native";
 
 import type { ScreenProps } from "../../navigation/routes.ts";
+import { CodeCard } from "../../parts/CodeCard.tsx";
 import { ConfirmButton } from "../../parts/ConfirmButton.tsx";
+import { useLiveCode } from "../../parts/use-live-code.ts";
 import { Gone } from "../../shell/Gone.tsx";
-import { Screen } from "../../shell/Screen.tsx";
 import { useReport } from "../../shell/refusals.tsx";
+import { Screen } from "../../shell/Screen.tsx";
+import { useWhenSubscribed } from "../paywall/paywall.tsx";
 
 export function MemberScreen({ route }: ScreenProps<"Member">): ReactElement {
   const { id } = route.params;
@@ -18,62 +20,84 @@ export function MemberScreen({ route }: ScreenProps<"Member">): ReactElement {
   const format = useFormat();
   const report = useReport();
   const account = useAccount();
+  const session = useSession();
   const navigation = useNavigation();
-  const renewJoinCode = useCommand("renewJoinCode");
-  const resetPin = useCommand("resetPin");
-  const deleteChild = useCommand("deleteChild");
+  const whenSubscribed = useWhenSubscribed();
   const child = useRecord("members", id);
-  const invitation = codeFor(useOwnFamily(), id);
+  const invitation = useLiveCode(id);
+  const hasAllowance = useAllowance(id) !== undefined;
   if (!child) return <Gone />;
+  const name = child.displayName;
   const withNewCode = (): { id: string; joinCode: string } => ({ id, joinCode: account.newJoinCode() });
   return (
     <Screen
-      title={child.displayName}
+      title={name}
       actions={[
-        { icon: "edit", label: t("common.edit"), onPress: () => navigation.navigate("ChildEditor", { id }) },
+        {
+          icon: "edit",
+          label: t("common.edit"),
+          onPress: whenSubscribed(() => navigation.navigate("ChildEditor", { id })),
+        },
       ]}
     >
+      {child.deletionAskedAt && (
+        <Notice
+          tone="warning"
+          message={t("news.deletionAsked", { name })}
+          action={{
+            label: t("approvals.decline"),
+            onPress: () => report(session.submit("dropDeletionRequest", { id })),
+          }}
+        />
+      )}
       {invitation && (
-        <Card>
-          <Text variant="overline" tone="muted" center>
-            {t("account.code")}
-          </Text>
-          <Text variant="balance" center selectable testID="join-code">
-            {invitation.code.replace(/^.{4}/, "$&-")}
-          </Text>
-          <Text tone="muted" center>
-            {t("account.codeHint", { moment: format.moment(invitation.expiresAt) })}
-          </Text>
-          <Button
-            icon="copy"
-            label={t("account.copy")}
-            onPress={() => copyText(invitation.code).then(() => showToast({ message: t("account.copied") }))}
-          />
-          {canShare && (
-            <Button
-              variant="outline"
-              icon="share"
-              label={t("account.share")}
-              onPress={() => shareText(invitation.code)}
-            />
-          )}
-        </Card>
+        <CodeCard
+          code={invitation.code}
+          title={t("account.code")}
+          hint={t("account.codeHint", { name, moment: format.moment(invitation.expiresAt) })}
+        />
       )}
       <List>
+        {!hasAllowance && (
+          <ListRow
+            chevron
+            icon="payday"
+            tone="positive"
+            title={t("allowance.set")}
+            onPress={whenSubscribed(() => navigation.navigate("Allowance", { childId: id }))}
+          />
+        )}
         <ListRow
           icon="retry"
           title={t("account.newCode")}
-          onPress={() => report(renewJoinCode(withNewCode()))}
+          subtitle={t("account.newCodeHint")}
+          onPress={() => report(session.submit("renewJoinCode", withNewCode()))}
         />
-        {child.hasPin && (
-          <ListRow icon="key" title={t("account.resetPin")} onPress={() => report(resetPin(withNewCode()))} />
-        )}
       </List>
-      <ConfirmButton
-        label={t("settings.deleteChild")}
-        message={t("settings.deleteWarning")}
-        onConfirm={async () => (await report(deleteChild({ id }))) && navigation.goBack()}
-      />
+      <View>
+        {child.hasPin && (
+          <>
+            <ConfirmButton
+              label={t("account.resetPin")}
+              message={t("account.resetPinBody", { name })}
+              onConfirm={() => report(session.submit("resetPin", withNewCode()))}
+            />
+            <ConfirmButton
+              label={t("settings.signOutDevices")}
+              message={t("settings.signOutChildBody", { name })}
+              onConfirm={() => report(session.submit("signOutDevices", { id }), t("settings.signedOut"))}
+            />
+          </>
+        )}
+        <ConfirmButton
+          label={t("settings.deleteChild")}
+          message={t("settings.deleteChildBody", { name })}
+          onConfirm={async () =>
+            (await report(session.submit("deleteChild", { id }))) &&
+            navigation.dispatch(StackActions.popToTop())
+          }
+        />
+      </View>
     </Screen>
   );
 }

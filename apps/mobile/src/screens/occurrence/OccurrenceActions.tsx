@@ -1,69 +1,106 @@
-import { useSession, useChildren, useIsParent, useMe, useToday } from "@pocket/client";
-import { useFormat, useText } from "@pocket/i18n";
-import { asShown, availableActions, type Occurrence } from "@pocket/rules";
-import { Button, ChipChoice, DateField } from "@pocket/ui";
-import type { ReactElement } from "react";
-import { View } from "react-native";
+import { useIsParent, useMe, useSession, useToday } from "@pocket/client";
+import { useText } from "@pocket/i18n";
+import { asShown, availableActions, type Occurrence, type OccurrenceAction } from "@pocket/rules";
+import { Button, List, ListRow } from "@pocket/ui";
+import { type ReactElement, useState } from "react";
 
+import { DecisionSheet } from "../../parts/DecisionSheet.tsx";
+import { useChildOptions } from "../../parts/people.ts";
+import { useApprove } from "../../parts/use-approve.ts";
+import { useFinish } from "../../parts/use-finish.ts";
 import { useReport } from "../../shell/refusals.tsx";
+import { useWhenSubscribed } from "../paywall/paywall.tsx";
+import { AskSheet, HandOverSheet, MoveSheet } from "./plan-sheets.tsx";
 
 const ONE_TAP = {
-  claim: "claimOccurrence",
-  done: "markDone",
-  approve: "approveOccurrence",
-  takeBack: "takeBackDone",
-  giveBack: "giveBackOccurrence",
-  undoApproval: "undoApproval",
-  skip: "skipOccurrence",
-  unskip: "unskipOccurrence",
+  takeBack: ["takeBackDone", "undo"],
+  undoApproval: ["undoApproval", "undo"],
+  giveBack: ["giveBackOccurrence", "grab"],
+  skip: ["skipOccurrence", "skip"],
+  unskip: ["unskipOccurrence", "retry"],
 } as const;
-const NEED_A_CHILD = ["claim", "done", "approve"];
 
 export function OccurrenceActions({ occurrence }: { occurrence: Occurrence }): ReactElement {
   const t = useText();
-  const format = useFormat();
   const report = useReport();
-  const today = useToday();
   const session = useSession();
-  const children = useChildren();
-  const available = availableActions(occurrence, useMe(), today);
-  const lacksChild = useIsParent() && !occurrence.childId;
-  const shown = asShown(occurrence);
-  const taps = (Object.keys(ONE_TAP) as (keyof typeof ONE_TAP)[]).filter(
-    (action) => available.includes(action) && !(lacksChild && NEED_A_CHILD.includes(action)),
-  );
-  const others = children
-    .filter(({ id }) => id !== occurrence.childId)
-    .map(({ id, displayName }) => ({ value: id, label: displayName }));
+  const approve = useApprove();
+  const finish = useFinish();
+  const whenSubscribed = useWhenSubscribed();
+  const isParent = useIsParent();
+  const others = useChildOptions().filter(({ value }) => value !== occurrence.childId);
+  const available = availableActions(occurrence, useMe(), useToday());
+  const can = (action: OccurrenceAction): boolean => available.includes(action);
+  const [sheet, setSheet] = useState<"decide" | "move" | "handOver" | "ask">();
+  const open = (name: typeof sheet): (() => void) => whenSubscribed(() => setSheet(name));
+  const inSheet = { occurrence, onClose: () => setSheet(undefined) };
+  const { childId, status, request } = occurrence;
+  const canApprove = can("approve") && !!childId;
+
+  const rows = [
+    canApprove && (
+      <ListRow
+        key="decide"
+        icon="edit"
+        title={t(can("reject") ? "approvals.rejectOrChange" : "approvals.changeReward")}
+        onPress={open("decide")}
+      />
+    ),
+    isParent && childId && can("done") && (
+      <ListRow key="done" icon="check" title={t("chores.onlyDone")} onPress={() => finish(occurrence)} />
+    ),
+    can("move") && <ListRow key="move" icon="move" title={t("chores.move")} onPress={open("move")} />,
+    can("handOver") && others.length > 0 && (
+      <ListRow
+        key="handOver"
+        icon="swap"
+        title={t(childId ? "chores.handOver" : "chores.giveTo")}
+        onPress={open("handOver")}
+      />
+    ),
+    can("ask") && !request && <ListRow key="ask" icon="move" title={t("chores.ask")} onPress={open("ask")} />,
+    ...(Object.keys(ONE_TAP) as (keyof typeof ONE_TAP)[])
+      .filter(can)
+      .map((action) => (
+        <ListRow
+          key={action}
+          icon={ONE_TAP[action][1]}
+          title={t(`chores.actions.${action}`)}
+          onPress={() => report(session.submit(ONE_TAP[action][0], asShown(occurrence)))}
+        />
+      )),
+  ].filter(Boolean);
+
   return (
     <>
-      <View className="gap-2">
-        {taps.map((action) => (
-          <Button
-            key={action}
-            variant={NEED_A_CHILD.includes(action) ? "positive" : "outline"}
-            label={t(`chores.actions.${action}`)}
-            onPress={() => report(session.submit(ONE_TAP[action], shown))}
-          />
-        ))}
-      </View>
-      {available.includes("move") && (
-        <DateField
-          label={t("chores.move")}
-          min={today}
-          value={occurrence.date}
-          text={format.relativeDay(occurrence.date, today)}
-          onChange={(date) => report(session.submit("moveOccurrence", { ...shown, date }))}
+      {canApprove && (
+        <Button
+          variant="positive"
+          icon="check"
+          label={t("approvals.approve")}
+          onPress={() => approve([occurrence])}
         />
       )}
-      {available.includes("handOver") && others.length > 0 && (
-        <ChipChoice
-          label={t("chores.handOver")}
-          options={others}
-          value={undefined}
-          onChange={(childId) => report(session.submit("handOverOccurrence", { ...shown, childId }))}
+      {!isParent && can("claim") && (
+        <Button
+          icon="grab"
+          label={t("chores.actions.claim")}
+          onPress={() => report(session.submit("claimOccurrence", asShown(occurrence)))}
         />
       )}
+      {!isParent && childId && can("done") && (
+        <Button
+          variant="positive"
+          icon="check"
+          label={t(status === "rejected" ? "chores.tryAgain" : "chores.actions.done")}
+          onPress={() => finish(occurrence)}
+        />
+      )}
+      {rows.length > 0 && <List>{rows}</List>}
+      {sheet === "decide" && <DecisionSheet {...inSheet} />}
+      {sheet === "handOver" && <HandOverSheet {...inSheet} options={others} />}
+      {sheet === "move" && <MoveSheet {...inSheet} />}
+      {sheet === "ask" && <AskSheet {...inSheet} />}
     </>
   );
 }

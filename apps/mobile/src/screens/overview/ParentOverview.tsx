@@ -1,13 +1,24 @@
-import { useChildren, useOwnFamily, useUndecided } from "@pocket/client";
+import {
+  useAllowance,
+  useChildren,
+  useOccurrencesByDay,
+  useOwnFamily,
+  useToday,
+  useUndecided,
+} from "@pocket/client";
 import { useText } from "@pocket/i18n";
-import { Avatar, Card, EmptyState, Text } from "@pocket/ui";
+import type { Member } from "@pocket/rules";
+import { Avatar, Card, EmptyState, List, ListRow, Section, StatusTag, Text } from "@pocket/ui";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { BalanceFigures } from "../../parts/BalanceFigures.tsx";
-import { useWhenSubscribed } from "../paywall/paywall.tsx";
+import { AvailableFigure, MonthFigures } from "../../parts/BalanceFigures.tsx";
+import { OccurrenceList } from "../../parts/OccurrenceList.tsx";
+import { PaydayLine } from "../../parts/PaydayLine.tsx";
+import { personOf } from "../../parts/people.ts";
 import { Screen } from "../../shell/Screen.tsx";
+import { useWhenSubscribed } from "../paywall/paywall.tsx";
 
 export function ParentOverview(): ReactElement {
   const t = useText();
@@ -15,11 +26,12 @@ export function ParentOverview(): ReactElement {
   const children = useChildren();
   const { count } = useUndecided();
   const addChild = useWhenSubscribed()(() => navigation.navigate("ChildEditor", {}));
+  const openApprovals = (): void => navigation.navigate("Approvals");
   const label = count > 0 ? `${t("approvals.title")}, ${count}` : t("approvals.title");
   return (
     <Screen
       title={useOwnFamily().name}
-      actions={[{ icon: "approvals", count, label, onPress: () => navigation.navigate("Approvals") }]}
+      actions={[{ icon: "approvals", count, label, onPress: openApprovals }]}
     >
       {children.length === 0 && (
         <EmptyState
@@ -29,17 +41,67 @@ export function ParentOverview(): ReactElement {
           action={{ label: t("account.addChild"), onPress: addChild }}
         />
       )}
-      {children.map(({ id, displayName, color }) => (
-        <Card key={id} label={displayName} onPress={() => navigation.navigate("Child", { childId: id })}>
-          <View className="flex-row items-center gap-3">
-            <Avatar name={displayName} color={color} />
-            <Text variant="heading" className="flex-1">
-              {displayName}
-            </Text>
-          </View>
-          <BalanceFigures childId={id} />
-        </Card>
+      {count > 0 && (
+        <List>
+          <ListRow
+            chevron
+            icon="waiting"
+            tone="warning"
+            title={t("approvals.waiting", { count })}
+            onPress={openApprovals}
+          />
+        </List>
+      )}
+      {children.map((child) => (
+        <ChildCard key={child.id} child={child} />
       ))}
+      <TodaysChores />
     </Screen>
+  );
+}
+
+function ChildCard({ child }: { child: Member }): ReactElement {
+  const t = useText();
+  const navigation = useNavigation();
+  const { id: childId, displayName } = child;
+  const allowance = useAllowance(childId);
+  const { done, requests, proposals } = useUndecided();
+  const count = [...done, ...requests, ...proposals].filter((each) => each.childId === childId).length;
+  return (
+    <Card label={displayName} onPress={() => navigation.navigate("Child", { childId })}>
+      <View className="flex-row flex-wrap items-center gap-3">
+        <Avatar {...personOf(child)} />
+        <Text variant="heading" className="shrink grow basis-24">
+          {displayName}
+        </Text>
+        {count > 0 && (
+          <View>
+            <StatusTag icon="waiting" tone="warning" label={t("approvals.toDecide", { count })} />
+          </View>
+        )}
+      </View>
+      <AvailableFigure childId={childId} />
+      <MonthFigures childId={childId} />
+      {allowance ? (
+        <PaydayLine allowance={allowance} />
+      ) : (
+        <Text variant="caption" tone="muted">
+          {t("allowance.none")}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+/** So that a parent can tick for a child who has no phone. */
+function TodaysChores(): ReactElement | null {
+  const t = useText();
+  const today = useToday();
+  const chores = useOccurrencesByDay({ from: today, until: today }).byDay.get(today) ?? [];
+  if (chores.length === 0) return null;
+  return (
+    <Section title={t("chores.today")}>
+      <OccurrenceList occurrences={chores} />
+    </Section>
   );
 }

@@ -1,73 +1,70 @@
-import { useAccount, useChildren, useCommand, useIsParent, useMe, useOwnFamily } from "@pocket/client";
-import { useFormat, useText } from "@pocket/i18n";
-import { AddRow, List, ListRow, Section, SwitchRow } from "@pocket/ui";
+import { useAccount, useCommand, useMe, useSessionState } from "@pocket/client";
+import { useText } from "@pocket/i18n";
+import { isParent } from "@pocket/rules";
+import { List, ListRow, Section, SwitchRow } from "@pocket/ui";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
+import { View } from "react-native";
 
 import { ConfirmButton } from "../../parts/ConfirmButton.tsx";
 import { LanguageChoice } from "../../parts/LanguageChoice.tsx";
-import { useOpenPaywall, useWhenSubscribed } from "../paywall/paywall.tsx";
-import { Screen } from "../../shell/Screen.tsx";
+import { personOf } from "../../parts/people.ts";
 import { useReport } from "../../shell/refusals.tsx";
+import { Screen } from "../../shell/Screen.tsx";
+import { DeleteData } from "./DeleteData.tsx";
+import { FamilySettings } from "./FamilySettings.tsx";
 
 export function SettingsScreen(): ReactElement {
   const t = useText();
-  const format = useFormat();
   const report = useReport();
   const account = useAccount();
   const navigation = useNavigation();
   const editMyself = useCommand("editMyself");
-  const deleteFamily = useCommand("deleteFamily");
   const me = useMe();
-  const children = useChildren();
-  const openPaywall = useOpenPaywall();
-  const addChild = useWhenSubscribed()(() => navigation.navigate("ChildEditor", {}));
-  const { subscriptionStatus, trialEndsAt } = useOwnFamily();
+  const unsent = useSessionState(
+    ({ queue }) => queue.filter(({ state }) => state !== "sent" && state !== "refused").length,
+  );
+  const signOutBody = [
+    unsent > 0 && t("settings.unsentLost", { count: unsent }),
+    !isParent(me) && t("settings.signOutAsChild"),
+  ];
   return (
-    <Screen title={t("common.tabs.settings")} subtitle={me.displayName}>
+    <Screen title={t("common.tabs.settings")}>
+      <List>
+        <ListRow
+          avatar={personOf(me)}
+          title={me.displayName}
+          subtitle={isParent(me) ? t("settings.account") : undefined}
+          chevron={isParent(me)}
+          onPress={isParent(me) ? () => navigation.navigate("Account") : undefined}
+        />
+        <SwitchRow
+          label={t("settings.notifications")}
+          hint={t("settings.notificationsHint")}
+          value={me.notifications}
+          onChange={(notifications) => report(editMyself({ notifications }))}
+        />
+        {!isParent(me) && (
+          <ListRow
+            icon="switchPerson"
+            title={t("settings.switchChild")}
+            subtitle={t("settings.switchChildHint")}
+            onPress={() => account.stepAside()}
+          />
+        )}
+      </List>
       <Section title={t("account.language")}>
         <LanguageChoice onChange={(locale) => report(editMyself({ locale }))} />
       </Section>
-      {useIsParent() && (
-        <Section title={t("settings.members")}>
-          <List>
-            {children.map(({ id, displayName: name, color }) => (
-              <ListRow
-                key={id}
-                chevron
-                title={name}
-                avatar={{ name, color }}
-                onPress={() => navigation.navigate("Member", { id })}
-              />
-            ))}
-            <ListRow
-              chevron
-              icon="subscription"
-              title={t("paywall.title")}
-              subtitle={t(`settings.${subscriptionStatus}`, { moment: format.moment(trialEndsAt) })}
-              onPress={openPaywall}
-            />
-          </List>
-          <AddRow label={t("account.addChild")} onPress={addChild} />
-        </Section>
-      )}
-      <SwitchRow
-        label={t("settings.notifications")}
-        value={me.notifications}
-        onChange={(notifications) => report(editMyself({ notifications }))}
-      />
-      <ConfirmButton
-        label={t("settings.signOut")}
-        message={t("settings.signOutWarning")}
-        onConfirm={() => account.signOut()}
-      />
-      {me.role === "parent" && (
+      <FamilySettings />
+      <View>
+        <DeleteData />
         <ConfirmButton
-          label={t("settings.deleteFamily")}
-          message={t("settings.deleteWarning")}
-          onConfirm={() => report(deleteFamily({}))}
+          label={t("settings.signOut")}
+          message={signOutBody.filter(Boolean).join(" ")}
+          onConfirm={() => account.signOut()}
         />
-      )}
+      </View>
     </Screen>
   );
 }

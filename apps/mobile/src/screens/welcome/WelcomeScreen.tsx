@@ -7,6 +7,7 @@ import { View } from "react-native";
 
 import { LanguageChoice } from "../../parts/LanguageChoice.tsx";
 import { Screen } from "../../shell/Screen.tsx";
+import { Profiles } from "./Profiles.tsx";
 
 export function WelcomeScreen(): ReactElement {
   const t = useText();
@@ -23,6 +24,7 @@ export function WelcomeScreen(): ReactElement {
           {t("account.tagline")}
         </Text>
       </View>
+      <Profiles />
       <View className="gap-2">
         <Button
           label={t("account.signUp")}
@@ -31,7 +33,7 @@ export function WelcomeScreen(): ReactElement {
         <Button
           variant="outline"
           label={t("account.child")}
-          onPress={() => navigation.navigate("SignIn", { mode: "join" })}
+          onPress={() => navigation.navigate("JoinCode")}
         />
         <Button
           variant="quiet"

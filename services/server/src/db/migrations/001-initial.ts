@@ -1,24 +1,32 @@
-import type { Kysely } from "kysely";
+import { type Kysely, sql } from "kysely";
 
-// A record is stored whole as JSON, beside the fields that queries name. Each inner list is an index.
-const RECORD_TABLES: Record<string, string[][]> = {
-  families: [],
-  members: [["role"]],
-  allowances: [["childId"]],
-  chores: [["state", "childId"]],
-  occurrences: [
-    ["status", "date"],
-    ["date"],
-    ["choreId", "date"],
-    ["originalDate"],
-    ["undecided"],
-    ["childId"],
-  ],
-  absences: [["until", "childId"]],
-  transactions: [["childId", "date", "seq"]],
-  goals: [["status", "childId"]],
-  totals: [["month", "childId"]],
-  balances: [["childId"]],
+import type { DialectName } from "../migrate.ts";
+
+// A record is stored whole as JSON, beside the fields that queries name.
+const RECORD_TABLES: Record<string, { columns: string[]; indexes: string[][] }> = {
+  families: { columns: [], indexes: [] },
+  members: { columns: ["role"], indexes: [] },
+  allowances: { columns: ["childId"], indexes: [] },
+  balances: { columns: ["childId"], indexes: [] },
+  chores: { columns: ["state", "childId"], indexes: [["version"], ["state"]] },
+  absences: { columns: ["until", "childId"], indexes: [] },
+  goals: { columns: ["status", "childId"], indexes: [] },
+  totals: { columns: ["month", "childId"], indexes: [["version"], ["month"]] },
+  occurrences: {
+    columns: ["status", "date", "choreId", "originalDate", "undecided", "childId"],
+    indexes: [
+      ["version"],
+      ["status", "date"],
+      ["date"],
+      ["choreId", "date"],
+      ["originalDate"],
+      ["undecided"],
+    ],
+  },
+  transactions: {
+    columns: ["childId", "date", "seq", "refId", "type", "category", "search"],
+    indexes: [["version"], ["childId", "date", "seq"]],
+  },
 };
 
 /** Each plain table's primary key, and its other columns. */
@@ -27,6 +35,7 @@ const PLAIN_TABLES: Record<string, [string[], string[]]> = {
   accounts: [["id"], ["email", "displayName", "passwordHash"]],
   pins: [["memberId"], ["pinHash"]],
   tokens: [["hash"], ["memberId"]],
+  tickets: [["hash"], ["memberId", "subject", "expiresAt"]],
   codes: [["code"], ["familyId", "wrongPins"]],
   commandKeys: [
     ["memberId", "key"],
@@ -36,34 +45,48 @@ const PLAIN_TABLES: Record<string, [string[], string[]]> = {
   tries: [["subject"], ["count", "since"]],
 };
 
+// A payday rewrites these for thousands of families at once. Kept in the order of their keys, they share pages.
+const KEPT_IN_KEY_ORDER = ["clocks", "families", "members", "allowances", "balances", "goals", "totals"];
 const INTEGERS = ["version", "resetVersion", "seq", "wrongPins", "count"];
-const typeOf = (column: string): "integer" | "text" => (INTEGERS.includes(column) ? "integer" : "text");
 
-export async function up({ schema }: Kysely<unknown>): Promise<void> {
+export async function up({ schema }: Kysely<unknown>, dialect: DialectName): Promise<void> {
   const create = (table: string, key: string[], columns: string[]): Promise<void> =>
-    [...new Set([...key, ...columns])]
-      .reduce((built, column) => built.addColumn(column, typeOf(column)), schema.createTable(table))
+    [...key, ...columns]
+      .reduce(
+        (built, column) => built.addColumn(column, INTEGERS.includes(column) ? "integer" : "text"),
+        schema.createTable(table),
+      )
       .addPrimaryKeyConstraint(`${table}_key`, key as never[])
+      .$call((built) =>
+        dialect === "sqlite" && KEPT_IN_KEY_ORDER.includes(table)
+          ? built.modifyEnd(sql`without rowid`)
+          : built,
+      )
       .execute();
-  const index = (table: string, columns: string[], isUnique = false): Promise<void> => {
-    const built = schema
+  const index = (table: string, ...columns: string[]) =>
+    schema
       .createIndex([table, ...columns].join("_"))
       .on(table)
       .columns(columns);
-    return (isUnique ? built.unique() : built).execute();
-  };
 
-  for (const [table, indexes] of Object.entries(RECORD_TABLES)) {
-    const ledgerColumns = table === "transactions" ? ["refId", "type", "category", "search"] : [];
-    await create(table, ["id"], ["familyId", "version", ...indexes.flat(), ...ledgerColumns, "data"]);
-    for (const columns of [["version"], ...indexes]) await index(table, ["familyId", ...columns]);
+  for (const [table, { columns, indexes }] of Object.entries(RECORD_TABLES)) {
+    await create(table, ["familyId", "id"], ["version", ...columns, "data"]);
+    for (const indexed of indexes) await index(table, "familyId", ...indexed).execute();
   }
   for (const [table, [key, columns]] of Object.entries(PLAIN_TABLES)) await create(table, key, columns);
-  await index("transactions", ["refId"], true);
-  await index("accounts", ["email"], true);
-  await index("clocks", ["dueAt"]);
-  await index("tokens", ["memberId"]);
-  await index("codes", ["familyId"]);
-  await index("commandKeys", ["memberId", "version"]);
-  await index("removals", ["memberId", "version"]);
+
+  for (const built of [
+    // Ids that clients choose are unique among all families.
+    ...["families", "members", "chores", "goals"].map((table) => index(table, "id").unique()),
+    index("transactions", "id").unique().where(sql.ref("refId"), "is", null),
+    index("transactions", "familyId", "refId").unique().where(sql.ref("refId"), "is not", null),
+    index("accounts", "email").unique(),
+    index("clocks", "dueAt", "familyId"),
+    index("tokens", "memberId"),
+    index("codes", "familyId"),
+    index("commandKeys", "memberId", "version"),
+    index("removals", "memberId", "version"),
+    index("tries", "since"),
+  ])
+    await built.execute();
 }

@@ -1,0 +1,31 @@
+import { type ButtonProps, Sheet } from "@pocket/ui";
+import type { ReactElement, ReactNode } from "react";
+
+import { SubmitButton } from "./SubmitButton.tsx";
+import type { FormStatus } from "./use-command-form.ts";
+
+interface FormSheetProps {
+  title: string;
+  form: FormStatus;
+  submit: Omit<ButtonProps, "onPress">;
+  /** Under the main button. */
+  footer?: ReactNode;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A small form over the screen. Mount it to open it, so that it always starts fresh. */
+export function FormSheet({ form, submit, footer, ...sheet }: FormSheetProps): ReactElement {
+  return (
+    <Sheet
+      visible
+      {...sheet}
+      footer={
+        <>
+          <SubmitButton form={form} {...submit} />
+          {footer}
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,19 @@
+import { useFormat, useText } from "@pocket/i18n";
+import type { Goal } from "@pocket/rules";
+import { ProgressBar, Text } from "@pocket/ui";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+export function GoalProgress({ goal }: { goal: Goal }): ReactElement {
+  const t = useText();
+  const format = useFormat();
+  const { name, savedMinor, targetMinor } = goal;
+  return (
+    <View className="gap-1.5">
+      <ProgressBar label={name} value={savedMinor} max={targetMinor} />
+      <Text variant="caption" tone="muted">
+        {t("goals.progress", { saved: format.money(savedMinor), target: format.money(targetMinor) })}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,26 @@
+import type { Formats, Translate } from "@pocket/i18n";
+import { dayOfMonth, type PaydayRule, type Schedule } from "@pocket/rules";
+
+/** "Every Monday", "Every second Monday" or "On day 12 of each month". */
+export function paydayWords(
+  { frequency, weekday = 1, monthDay }: PaydayRule,
+  t: Translate,
+  format: Formats,
+): string {
+  return t(`allowance.rhythm.${frequency}`, { weekday: format.weekday(weekday, "long"), day: monthDay });
+}
+
+export function scheduleWords(
+  { repeat, weekdays, everyWeeks, dueDate, endDate }: Schedule,
+  t: Translate,
+  format: Formats,
+): string {
+  const days = weekdays.map((weekday) => format.weekday(weekday, "short")).join(", ");
+  const rhythm = {
+    none: () => format.shortDay(dueDate),
+    daily: () => t("chores.repeats.daily"),
+    weekly: () => (everyWeeks === 2 ? t("chores.everySecondWeekOn", { days }) : days),
+    monthly: () => t("chores.monthlyOn", { day: dayOfMonth(dueDate) }),
+  }[repeat]();
+  return endDate ? t("chores.untilDay", { rhythm, day: format.day(endDate) }) : rhythm;
+}

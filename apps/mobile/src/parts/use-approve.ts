@@ -1,0 +1,32 @@
+import { useCommand } from "@pocket/client";
+import { useText } from "@pocket/i18n";
+import { asShown, type Occurrence } from "@pocket/rules";
+import { showToast } from "@pocket/ui";
+
+import { useReport } from "../shell/refusals.tsx";
+
+/** Says that these were approved, and offers to undo it. */
+export function useApprovalToast(): (approved: Occurrence[]) => void {
+  const t = useText();
+  const report = useReport();
+  const undoApproval = useCommand("undoApproval");
+  return (approved) =>
+    showToast({
+      message: t("approvals.approved", { count: approved.length }),
+      action: {
+        label: t("common.undo"),
+        onPress: () => approved.forEach(({ id }) => void report(undoApproval({ id }))),
+      },
+    });
+}
+
+/** Approves occurrences as they are shown. It stops at a refusal, which it reports. */
+export function useApprove(): (occurrences: Occurrence[]) => Promise<void> {
+  const report = useReport();
+  const announce = useApprovalToast();
+  const approve = useCommand("approveOccurrence");
+  return async (occurrences) => {
+    for (const each of occurrences) if (!(await report(approve(asShown(each))))) return;
+    announce(occurrences);
+  };
+}

@@ -1,0 +1,59 @@
+import type { Formats } from "@pocket/i18n";
+import { type Chore, type ChoreFields, type Day, plusMonths, weekdayOf } from "@pocket/rules";
+
+/** The editor's fields. The reward is held as typed. */
+export interface ChoreValues extends Pick<
+  Chore,
+  "title" | "childIds" | "turnBy" | "repeat" | "weekdays" | "everyWeeks" | "dueDate" | "needsApproval"
+> {
+  isPaid: boolean;
+  rewardMinor: string;
+  /** How several children share it. "each" makes one chore a child. */
+  sharing: "each" | "turns" | "grabs";
+  ends: boolean;
+  endDate: Day;
+  note: string;
+  includeCurrent: boolean;
+}
+
+export function choreValues(
+  chore: Chore | undefined,
+  defaults: Pick<Chore, "dueDate" | "childIds">,
+  format: Formats,
+): ChoreValues {
+  const { dueDate, childIds } = chore ?? defaults;
+  return {
+    title: chore?.title ?? "",
+    isPaid: !!chore?.rewardMinor,
+    rewardMinor: chore?.rewardMinor ? format.editableAmount(chore.rewardMinor) : "",
+    needsApproval: chore?.needsApproval ?? true,
+    childIds,
+    sharing: chore?.assignment === "grabs" ? "grabs" : "turns",
+    turnBy: chore?.turnBy ?? "occurrence",
+    repeat: chore?.repeat ?? "none",
+    weekdays: chore?.weekdays.length ? chore.weekdays : [weekdayOf(dueDate)],
+    everyWeeks: chore?.everyWeeks ?? 1,
+    dueDate,
+    ends: !!chore?.endDate,
+    endDate: chore?.endDate ?? plusMonths(dueDate, 1),
+    note: chore?.note ?? "",
+    includeCurrent: false,
+  };
+}
+
+/** The chores that the values describe: one, unless each child gets their own. */
+export function choresOf(
+  { sharing, childIds, isPaid, ends, ...values }: ChoreValues,
+  rewardMinor: () => number,
+): ChoreFields[] {
+  const fields = {
+    ...values,
+    rewardMinor: isPaid ? rewardMinor() : 0,
+    needsApproval: isPaid || values.needsApproval,
+    endDate: ends ? values.endDate : null,
+  };
+  if (childIds.length > 1 && sharing !== "each") return [{ ...fields, assignment: sharing, childIds }];
+  return childIds.length > 0
+    ? childIds.map((childId) => ({ ...fields, assignment: "one", childId }))
+    : [{ ...fields, assignment: "turns", childIds }];
+}

@@ -1,0 +1,83 @@
+import { useIsPending, useMe, useNameOf, useOlderRecord, useRecord, useToday } from "@pocket/client";
+import { useFormat, useText } from "@pocket/i18n";
+import { isGoalMove, lineOf, reversalId, type Transaction, undoObstacle } from "@pocket/rules";
+import { IconBubble, List, ListRow, StatusTag, Text } from "@pocket/ui";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import type { ScreenProps } from "../../navigation/routes.ts";
+import { LINE_ICONS } from "../../parts/looks.ts";
+import { Gone } from "../../shell/Gone.tsx";
+import { Screen } from "../../shell/Screen.tsx";
+import { EntryActions } from "./EntryActions.tsx";
+import { EntryLinks } from "./EntryLinks.tsx";
+
+export function EntryDetailScreen({ route }: ScreenProps<"EntryDetail">): ReactElement {
+  const { record, ...fetching } = useOlderRecord("transactions", route.params.id);
+  return record ? <EntryDetail row={record} /> : <Gone fetching={fetching} />;
+}
+
+function EntryDetail({ row }: { row: Transaction }): ReactElement {
+  const t = useText();
+  const format = useFormat();
+  const nameOf = useNameOf();
+  const reversal = useRecord("transactions", reversalId(row.id));
+  const isPending = useIsPending("transactions", reversal?.id ?? row.id);
+  const obstacle = undoObstacle(row, useMe(), useToday());
+  const line = lineOf(row);
+  const isIncome = row.amountMinor > 0 && !isGoalMove(row);
+  const who = ({ createdBy }: Transaction): string => nameOf(createdBy) ?? t("common.formerMember");
+  return (
+    <Screen
+      title={t(`terms.lines.${line}`)}
+      subtitle={nameOf(row.childId)}
+      footer={!reversal && !obstacle && <EntryActions row={row} />}
+    >
+      <View className="items-center gap-1">
+        <IconBubble icon={LINE_ICONS[line]} tone={isIncome ? "positive" : "primary"} size={64} />
+        <Text
+          variant="balance"
+          center
+          struck={!!reversal}
+          tone={reversal ? "muted" : isIncome ? "positive" : "ink"}
+        >
+          {format.signedMoney(row.amountMinor)}
+        </Text>
+        {!!row.note && (
+          <Text variant="strong" center selectable>
+            {row.note}
+          </Text>
+        )}
+        <Text tone="muted" center>
+          {format.day(row.date)}
+        </Text>
+        {isPending && (
+          <View>
+            <StatusTag icon="pending" tone="info" label={t("common.pending")} />
+          </View>
+        )}
+      </View>
+      <EntryLinks row={row} />
+      <List>
+        <ListRow
+          icon="person"
+          tone="neutral"
+          title={
+            row.createdBy
+              ? t(row.correctsId ? "ledger.correctedBy" : "ledger.recordedBy", { name: who(row) })
+              : t("ledger.automatic")
+          }
+          subtitle={format.moment(row.createdAt)}
+        />
+        {reversal && (
+          <ListRow
+            icon="undo"
+            tone="neutral"
+            title={t("ledger.undoneBy", { name: who(reversal) })}
+            subtitle={format.moment(reversal.createdAt)}
+          />
+        )}
+      </List>
+    </Screen>
+  );
+}

@@ -1,0 +1,66 @@
+import assert from "node:assert/strict";
+
+import AxeBuilder from "@axe-core/playwright";
+
+import { inBrowser, TODAY } from "../support/scenario.ts";
+import { tour } from "../support/tour.ts";
+
+/** Runs in the page: what is cut off or sticks out, controls too small for a thumb, and keys in place of words. */
+function layoutFaults() {
+  const root = [...document.querySelectorAll("[aria-modal]")].at(-1) ?? document.body;
+  const shown = (selector) =>
+    [...root.querySelectorAll(selector)].filter(
+      (element) => element.checkVisibility() && !element.closest("[aria-hidden=true]"),
+    );
+  const scrollsSideways = (element) =>
+    element &&
+    (/auto|scroll/.test(getComputedStyle(element).overflowX) || scrollsSideways(element.parentElement));
+  const texts = shown("[dir=auto]");
+  return [
+    ...texts
+      .filter(
+        (text) =>
+          text.scrollWidth > text.clientWidth + 1 ||
+          (text.getBoundingClientRect().right > innerWidth + 1 && !scrollsSideways(text)),
+      )
+      .map((text) => `clipped: ${text.textContent}`),
+    ...texts
+      .filter((text) => /\{\{|undefined|NaN|^[a-z]+\.[a-z]\w+/.test(text.textContent))
+      .map((text) => `untranslated: ${text.textContent}`),
+    ...shown("button, a, input, [role=radio], [role=checkbox], [role=switch]")
+      .filter((control) => Math.min(control.offsetWidth, control.offsetHeight) < 44)
+      .map((control) => `small: ${control.ariaLabel ?? control.textContent}`),
+  ];
+}
+
+const NOW = `${TODAY}T10:00:00Z`;
+const [locale = "de", width = "320", variant = "long"] = process.env.TOUR?.split(",") ?? [];
+
+inBrowser(
+  `every screen passes axe, fits and has thumb-sized controls (${locale}, ${width} wide)`,
+  async ({ server, open }) => {
+    const faults = [];
+    async function visit(name, { page }) {
+      await page.waitForTimeout(300);
+      await page.screenshot({ path: `test-results/${locale}-${width}/${name}.png` });
+      const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+      const serious = violations.filter(({ impact }) => impact === "serious" || impact === "critical");
+      faults.push(
+        ...[
+          ...serious.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 150)}`),
+          ...(await page.evaluate(`(function (__name) { return (${layoutFaults})(); })((each) => each)`)),
+        ].map((fault) => `${name}: ${fault}`),
+      );
+    }
+    const viewport = { width: Number(width), height: Number(process.env.TOUR_HEIGHT ?? 844) };
+    await tour({
+      server,
+      now: NOW,
+      locale,
+      visit,
+      hasLongNames: variant === "long",
+      open: (member, options) => open(member, { viewport, ...options }),
+    });
+    assert.deepEqual([...new Set(faults)], []);
+  },
+);

@@ -1,0 +1,107 @@
+import { execFileSync } from "node:child_process";
+import { join } from "node:path";
+
+import { chromium, expect } from "@playwright/test";
+
+import { ROOT } from "./processes.ts";
+
+export const webRoot = join(ROOT, "services/server/dist/web");
+
+export function launchChromium() {
+  const executablePath =
+    process.env.CHROMIUM ?? execFileSync("which", ["chromium"], { encoding: "utf8" }).trim();
+  return chromium.launch({ executablePath, args: ["--no-proxy-server"] });
+}
+
+/** A page, with the few things that a person does on one. */
+export class Device {
+  readonly errors: string[] = [];
+
+  constructor(readonly page) {
+    page.setDefaultTimeout(15_000);
+    page.on("pageerror", (error) => this.errors.push(String(error.stack)));
+  }
+
+  /** A new browser profile. With `member`, it is signed in as them already. */
+  static async open(browser, url, member?, options = {}) {
+    const localStorage = member && [
+      {
+        name: "pocket.1.setup",
+        value: JSON.stringify({ profiles: [{ memberId: member.id, displayName: "" }], activeId: member.id }),
+      },
+      { name: `pocket.1.credentials.${member.id}`, value: JSON.stringify({ token: member.token }) },
+    ];
+    const context = await browser.newContext({
+      viewport: { width: 390, height: 844 },
+      locale: "en-GB",
+      timezoneId: "Europe/Copenhagen",
+      serviceWorkers: "block",
+      storageState: { cookies: [], origins: member ? [{ origin: url, localStorage }] : [] },
+      ...options,
+    });
+    const device = new Device(await context.newPage());
+    await device.page.goto(url);
+    return device;
+  }
+
+  /** A text names a control by its beginning. */
+  control(role, name) {
+    const pattern =
+      typeof name === "string" ? new RegExp(`^${name.replace(/[.*+?^${}()|[\]\\]/g, "\\$&")}`) : name;
+    return this.page.getByRole(role, { name: pattern }).last();
+  }
+
+  async press(...names) {
+    for (const name of names) await this.control("button", name).click();
+  }
+
+  choose(name, role = "radio") {
+    return this.control(role, name).click();
+  }
+
+  tab(name) {
+    return this.page.getByRole("tablist").getByText(name).click();
+  }
+
+  async type(fields) {
+    for (const [label, text] of Object.entries(fields))
+      await this.page
+        .getByLabel(label, { exact: true })
+        .and(this.page.locator("input:visible"))
+        .last()
+        .fill(text);
+  }
+
+  text(text) {
+    return this.page.getByText(text).filter({ visible: true });
+  }
+
+  async shows(...texts) {
+    for (const text of texts) await patiently(this.text(text).first()).toBeVisible();
+  }
+
+  lacks(text) {
+    return patiently(this.text(text)).toHaveCount(0);
+  }
+
+  all(testId) {
+    return this.page.getByTestId(testId).filter({ visible: true });
+  }
+
+  /** Each element with the test id contains its text, in order, and there are no others. */
+  lists(testId, ...texts) {
+    return patiently(this.all(testId)).toHaveText(
+      texts.map((text) => (typeof text === "string" ? new RegExp(text) : text)),
+    );
+  }
+
+  hasBalance(...amounts) {
+    return this.lists("balance", ...amounts.map((amount) => `(^|\\s)${amount.replace(".", "\\.")}(\\s|$)`));
+  }
+
+  setOffline(isOffline) {
+    return this.page.context().setOffline(isOffline);
+  }
+}
+
+const patiently = expect.configure({ timeout: 15_000 });

@@ -1,0 +1,55 @@
+/// <reference types="node" />
+import { randomBytes, randomUUID } from "node:crypto";
+
+import { type ClientOptions, PocketClient } from "../client.ts";
+import type { Device } from "../device.ts";
+import type { Session } from "../session/session.ts";
+
+export interface MemoryDevice extends Device {
+  values: Map<string, string>;
+  /** A longer value is refused, as on a full or limited storage. */
+  largestValue: number;
+}
+
+export function memoryDevice(now = Date.now): MemoryDevice {
+  const [values, secrets] = [new Map<string, string>(), new Map<string, string>()];
+  const device: MemoryDevice = {
+    values,
+    largestValue: Infinity,
+    storage: {
+      keys: async () => [...values.keys()],
+      read: async (keys) => keys.map((key) => values.get(key) ?? null),
+      async write(key, value) {
+        if (value.length > device.largestValue) throw new Error("The storage is full.");
+        values.set(key, value);
+      },
+      remove: async (keys) => keys.forEach((key) => values.delete(key)),
+      watch: () => () => {},
+    },
+    secrets: {
+      read: async (key) => secrets.get(key) ?? null,
+      write: async (key, value) => void secrets.set(key, value),
+      remove: async (key) => void secrets.delete(key),
+    },
+    watchConnection: () => () => {},
+    exclusively: (_lock, _signal, work) => work(),
+    randomUuid: randomUUID,
+    randomBytes,
+    now,
+  };
+  return device;
+}
+
+/** Starts the app on a device, and signs the member in if one is given. Nothing is sent until the caller asks. */
+export async function launch(
+  options: ClientOptions,
+  member?: { id: string; token: string },
+): Promise<Session> {
+  const client = new PocketClient({ stepByStep: true, ...options });
+  await client.start();
+  if (member) await client.admit({ memberId: member.id, token: member.token });
+  const { session } = client.state;
+  if (!session) throw new Error("Nobody is signed in on this device.");
+  if (member) await session.catchUp();
+  return session;
+}

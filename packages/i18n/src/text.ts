@@ -1,0 +1,3 @@
+// The part that needs no React, for the server.
+export { formatsFor } from "./formats.ts";
+export { translatorFor } from "./translator.ts";

@@ -1,0 +1,165 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+
+import { AVA, BEN, CARL, Household, MIA } from "../testing/household.ts";
+import { previewChore } from "./form.ts";
+import { occurrenceId } from "./occurrence.ts";
+
+const NAMES = { [AVA]: "A", [BEN]: "B", [CARL]: "C" };
+const TURNS = { assignment: "turns", childId: undefined, childIds: [AVA, BEN] };
+
+function planned(fields, today = "2026-10-05", by = MIA) {
+  const home = new Household(today);
+  const id = home.must(
+    "addChore",
+    { title: "Dishes", rewardMinor: 500, repeat: "daily", dueDate: today, childId: AVA, ...fields },
+    by,
+  );
+  const plan = () => home.all("occurrences").sort((a, b) => a.originalDate.localeCompare(b.originalDate));
+  const holders = (count) =>
+    plan()
+      .slice(0, count)
+      .map(({ childId, status }) => (status === "skipped" ? "-" : (NAMES[childId] ?? "?")))
+      .join("");
+  return { home, id, plan, holders, on: (day) => ({ id: occurrenceId(id, day) }) };
+}
+
+test("a Tuesday and Thursday chore that starts on a Monday begins on the Tuesday", () => {
+  assert.deepEqual(
+    planned({ repeat: "weekly", weekdays: [4, 2] })
+      .plan()
+      .slice(0, 2)
+      .map(({ date }) => date),
+    ["2026-10-06", "2026-10-08"],
+  );
+});
+
+test("the plan reaches 60 days ahead, and open becomes missed on the seventh day", () => {
+  const { home, plan } = planned({});
+  assert.equal(plan().at(-1).date, "2026-12-04");
+  home.goTo("2026-10-12");
+  assert.deepEqual(
+    [plan()[0].status, plan()[1].status, plan().at(-1).date, plan().length],
+    ["missed", "open", "2026-12-11", 68],
+  );
+});
+
+test("turns follow the dates, whoever did or missed what", () => {
+  const { home, holders, on } = planned(TURNS);
+  home.goTo("2026-10-06");
+  home.must("markDone", on("2026-10-05"), AVA);
+  home.must("markDone", on("2026-10-06"), BEN);
+  assert.equal(holders(6), "ABABAB");
+  assert.equal(planned({ ...TURNS, turnBy: "week" }, "2026-10-09").holders(12), "AAABBBBBBBAA");
+});
+
+test("the preview names the days and children that saving plans", () => {
+  const fields = {
+    ...TURNS,
+    title: "Dishes",
+    rewardMinor: 0,
+    repeat: "weekly",
+    weekdays: [2, 6],
+    everyWeeks: 2,
+    dueDate: "2026-10-07",
+  };
+  assert.deepEqual(
+    previewChore(fields, "2026-10-05", 4),
+    planned(fields)
+      .plan()
+      .slice(0, 4)
+      .map(({ date, childId }) => ({ date, childId })),
+  );
+});
+
+test("an edit reaches today's occurrence only on request, and never one that is done", () => {
+  const { home, id, plan, on } = planned({});
+  const rewards = () =>
+    plan()
+      .slice(0, 2)
+      .map(({ rewardMinor }) => rewardMinor);
+  home.must("editChore", { id, rewardMinor: 600 });
+  assert.deepEqual(rewards(), [500, 600]);
+  home.must("editChore", { id, rewardMinor: 700, includeCurrent: true });
+  home.must("markDone", on("2026-10-05"), AVA);
+  home.must("editChore", { id, rewardMinor: 800, includeCurrent: true });
+  assert.deepEqual(rewards(), [700, 800]);
+  home.must("deleteChore", { id, includeCurrent: true });
+  assert.deepEqual(
+    plan().map(({ status }) => status),
+    ["done"],
+  );
+});
+
+test("skips, moves and hand-overs survive edits, and bring no second occurrence", () => {
+  const { home, id, plan, holders, on } = planned({});
+  home.must("skipOccurrence", on("2026-10-06"));
+  home.must("moveOccurrence", { ...on("2026-10-07"), date: "2026-10-10" });
+  home.must("handOverOccurrence", { ...on("2026-10-08"), childId: CARL });
+  home.must("editChore", { id, repeat: "weekly", weekdays: [1] });
+  home.must("editChore", { id, repeat: "daily", childId: BEN });
+  assert.deepEqual([holders(5), plan()[2].date, plan().length], ["A-BCB", "2026-10-10", 61]);
+});
+
+test("away skips a child's own chores, passes their turns on, and can be taken back", () => {
+  const away = { childIds: [AVA], from: "2026-10-06", until: "2026-10-08" };
+  for (const [fields, during, after] of [
+    [{}, "A---A", "AAAAA"],
+    [TURNS, "ABBBA", "ABABA"],
+  ]) {
+    const { home, holders } = planned(fields);
+    home.must("addAbsence", away);
+    assert.equal(holders(5), during);
+    home.must("deleteAbsence", { id: home.all("absences")[0].id });
+    assert.equal(holders(5), after);
+  }
+});
+
+test("away in the past clears missed occurrences, and away far ahead reaches those made later", () => {
+  const { home, plan } = planned({});
+  home.must("addAbsence", { childIds: [AVA], from: "2026-12-10", until: "2026-12-10" });
+  home.goTo("2026-10-20");
+  home.must("addAbsence", { childIds: [AVA], from: "2026-10-01", until: "2026-10-05" });
+  assert.deepEqual(
+    plan()
+      .filter(({ status }) => status === "skipped")
+      .map(({ date }) => date),
+    ["2026-10-05", "2026-12-10"],
+  );
+});
+
+test("a chore up for grabs is claimed from the day before, and can be given back", () => {
+  const { home, holders, on } = planned({ ...TURNS, assignment: "grabs" });
+  assert.equal(home.run("claimOccurrence", on("2026-10-07"), BEN).code, "claim_too_early");
+  home.must("claimOccurrence", on("2026-10-06"), BEN);
+  assert.deepEqual(home.run("claimOccurrence", on("2026-10-06"), AVA), {
+    code: "already_claimed",
+    details: { by: BEN },
+  });
+  assert.equal(holders(3), "?B?");
+  home.must("giveBackOccurrence", on("2026-10-06"), BEN);
+  assert.equal(holders(3), "???");
+});
+
+test("a proposal plans nothing until a parent accepts it, at the price they set", () => {
+  const { home, id, plan } = planned({ repeat: "none" }, "2026-10-05", AVA);
+  assert.deepEqual([plan(), home.all("chores")[0].active], [[], false]);
+  home.must("editChore", { id, rewardMinor: 9000 }, AVA);
+  assert.equal(home.run("acceptProposal", { id, expect: { revision: 1 } }).code, "stale");
+  home.must("acceptProposal", { id, rewardMinor: 300 });
+  assert.deepEqual(
+    plan().map(({ rewardMinor }) => rewardMinor),
+    [300],
+  );
+  assert.equal(home.run("editChore", { id, rewardMinor: 9000 }, AVA).code, "parents_only");
+});
+
+test("only an unpaid chore can do without approval", () => {
+  const { home, id, plan, on } = planned({ rewardMinor: 0, needsApproval: false });
+  home.must("markDone", on("2026-10-05"), AVA);
+  assert.deepEqual([plan()[0].status, home.all("transactions")], ["approved", []]);
+  assert.equal(
+    home.run("editChore", { id, rewardMinor: 100, needsApproval: false }).code,
+    "paid_needs_approval",
+  );
+});

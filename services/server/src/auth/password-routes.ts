@@ -1,0 +1,59 @@
+import { randomBytes } from "node:crypto";
+
+import { verify } from "@node-rs/argon2";
+import { translatorFor } from "@pocket/i18n/text";
+import { ACCOUNT_INPUTS, drawJoinCode, groupedCode, refuse, refuseField } from "@pocket/rules";
+import type { FastifyInstance } from "fastify";
+
+import { read } from "../http/input.ts";
+import type { Services } from "../services.ts";
+import { findAccount, setPassword } from "./accounts.ts";
+import { findTicket, issueTicket } from "./tickets.ts";
+import { issueToken, requireCaller } from "./tokens.ts";
+import { codeLimits, countTry, limitTries, passwordLimits } from "./tries.ts";
+
+const RESET_MINUTES = 30;
+const RESET = "password";
+
+export function passwordRoutes(app: FastifyInstance, services: Services): void {
+  app.post("/auth/password", async (request) => {
+    const { memberId, tokenHash } = await requireCaller(services, request);
+    const { email, passwordHash } = (await findAccount(services, "id", memberId)) ?? refuse("parents_only");
+    const { currentPassword, password } = read(ACCOUNT_INPUTS.changePassword, request.body);
+    await limitTries(services, passwordLimits(email, request.ip), "wrong_password", async () => {
+      if (!(await verify(passwordHash, currentPassword))) refuseField("currentPassword", "wrong_password");
+    });
+    await setPassword(services, email, password, tokenHash);
+    return { ok: true };
+  });
+
+  app.post("/auth/reset-code", async ({ body, ip, log }) => {
+    const { email, locale = "en" } = read(ACCOUNT_INPUTS.askForReset, body);
+    const sendMail = services.sendMail ?? refuse("mail_unavailable");
+    await countTry(services, { [`mail/${email}`]: 3, [`mails/${ip}`]: 10 });
+    const account = await findAccount(services, "email", email);
+    if (!account) return { ok: true };
+    const code = drawJoinCode(randomBytes);
+    await issueTicket(services, code + email, { memberId: account.id, subject: RESET }, RESET_MINUTES);
+    const t = translatorFor(locale);
+    const text = t("account.resetMail", { code: groupedCode(code), minutes: RESET_MINUTES });
+    await sendMail({ to: email, subject: t("account.resetSubject"), text }).catch(
+      (error: NodeJS.ErrnoException) => {
+        log.error({ code: error.code }, "mail failed");
+        refuse("mail_unavailable");
+      },
+    );
+    return { ok: true };
+  });
+
+  app.post("/auth/reset", async ({ body, ip }) => {
+    const { email, code, password } = read(ACCOUNT_INPUTS.resetPassword, body);
+    const limits = { ...codeLimits(ip), [`reset/${email}`]: 100 };
+    const { memberId } = await limitTries(services, limits, "wrong_reset_code", async () => {
+      const ticket = await findTicket(services, code + email);
+      return ticket?.subject === RESET ? ticket : refuseField("code", "wrong_reset_code");
+    });
+    await setPassword(services, email, password);
+    return services.database.write((tx) => issueToken(tx, memberId));
+  });
+}

@@ -1,0 +1,30 @@
+import { type Kysely, Migrator, sql } from "kysely";
+
+import * as initial from "./migrations/001-initial.ts";
+import type { Tables } from "./tables.ts";
+
+export type DialectName = "sqlite" | "postgres";
+
+const MIGRATIONS = { "001-initial": initial };
+
+/** The newest migration. A backup names it, so that an older release can refuse what it does not know. */
+export const SCHEMA_NAMES = Object.keys(MIGRATIONS);
+
+/** Only reads, so that data from a newer release stays untouched. */
+export async function requireKnownSchema(db: Kysely<Tables>): Promise<void> {
+  const tables = await db.introspection.getTables({ withInternalKyselyTables: true });
+  if (!tables.some(({ name }) => name === "kysely_migration")) return;
+  const { rows } = await sql<{ name: string }>`select name from kysely_migration`.execute(db);
+  if (rows.some(({ name }) => !SCHEMA_NAMES.includes(name)))
+    throw new Error("it was written by a newer release of Pocket Money. Upgrade this server.");
+}
+
+export async function migrate(db: Kysely<Tables>, dialect: DialectName): Promise<void> {
+  const migrations = Object.entries(MIGRATIONS).map(([name, { up }]) => [
+    name,
+    { up: (tx: Kysely<unknown>) => up(tx, dialect) },
+  ]);
+  const provider = { getMigrations: async () => Object.fromEntries(migrations) };
+  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  if (error) throw error;
+}

@@ -1,0 +1,81 @@
+import { readFileSync } from "node:fs";
+import { isIP } from "node:net";
+import { homedir } from "node:os";
+import { resolve } from "node:path";
+
+import type { AppOptions } from "../app.ts";
+
+export interface Settings extends Pick<AppOptions, "tls" | "trustProxy" | "allowsPlainHttp"> {
+  port: number;
+  host: string;
+  dataDir: string;
+  databaseUrl?: string;
+  smtp?: { url: string; from: string };
+}
+
+type Environment = Record<string, string | undefined>;
+
+function fail(message: string): never {
+  throw new Error(message);
+}
+
+function readPem(name: string, path?: string): Buffer {
+  try {
+    return readFileSync(path ?? fail("it is not set"));
+  } catch (error) {
+    return fail(`TLS needs ${name}, which cannot be read: ${(error as Error).message}.`);
+  }
+}
+
+/** The value is left out of the message, since it may hold a password. */
+function requireScheme(name: string, url: string | undefined, ...schemes: string[]): void {
+  if (url && !(URL.canParse(url) && schemes.includes(new URL(url).protocol.slice(0, -1))))
+    fail(`${name} must be an address that starts with ${schemes[0]}://.`);
+}
+
+function readProxy(value = "false"): Settings["trustProxy"] {
+  if (/^(false|no|0)$/i.test(value)) return undefined;
+  if (/^(true|yes|1)$/i.test(value)) return true;
+  const addresses = value.split(/[\s,;]+/);
+  const isAddress = (text: string): boolean =>
+    /^(loopback|linklocal|uniquelocal)$/.test(text) || isIP(text.replace(/\/\d+$/, "")) > 0;
+  return addresses.every(isAddress)
+    ? addresses.join()
+    : fail(`TRUST_PROXY must be your proxy's IP address or range, or "true", not "${value}".`);
+}
+
+/** Throws one line that names the setting at fault. A blank setting counts as unset. */
+export function readSettings(environment: Environment): Settings {
+  const set: Environment = Object.fromEntries(
+    Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]),
+  );
+  const {
+    PORT = "4280",
+    HOST = "localhost",
+    DATA_DIR = "~/.pocket-money",
+    DATABASE_URL,
+    SMTP_URL,
+    MAIL_FROM,
+    TLS_CERT,
+    TLS_KEY,
+  } = set;
+  if (!/^\d+$/.test(PORT) || Number(PORT) > 65535)
+    fail(`PORT must be a number from 0 to 65535, not "${PORT}".`);
+  requireScheme("DATABASE_URL", DATABASE_URL, "postgres", "postgresql");
+  requireScheme("SMTP_URL", SMTP_URL, "smtp", "smtps");
+  const tls =
+    TLS_CERT || TLS_KEY
+      ? { cert: readPem("TLS_CERT", TLS_CERT), key: readPem("TLS_KEY", TLS_KEY) }
+      : undefined;
+  return {
+    port: Number(PORT),
+    host: HOST,
+    dataDir: resolve(DATA_DIR.replace(/^~(?=\/|$)/, homedir())),
+    databaseUrl: DATABASE_URL,
+    smtp: SMTP_URL
+      ? { url: SMTP_URL, from: MAIL_FROM ?? `pocket-money@${new URL(SMTP_URL).hostname}` }
+      : undefined,
+    tls,
+    trustProxy: readProxy(set.TRUST_PROXY),
+  };
+}
