@@ -85,7 +85,7 @@ export class Device {
   }
 
   all(testId) {
-    return this.page.getByTestId(testId).filter({ visible: true });
+    return this.page.locator(`[data-testid=${testId}]:visible:not([aria-hidden=true] *)`);
   }
 
   /** Each element with the test id contains its text, in order, and there are no others. */

@@ -73,9 +73,9 @@ export async function tour({ server, open, now, locale, visit, hasLongNames = fa
   device = await open(mia);
   await tab("overview", "parent");
   await into(t("approvals.title"), "approvals", () => sheet(/Feed the rabbit.*\d/, "decision"));
-  await into(/^Ava.*\d.*\d.*\d.*\d.*\d.*\d.*\d.*\d.*\d.*\d.*\d.*\d/, "child", async () => {
+  await into(new RegExp(`^Ava.*${t("overview.available")}`, "i"), "child", async () => {
     await into(t("ledger.addSpend"), "entry");
-    await into(new RegExp(`^${t("allowance.title")} .*30`), "allowance");
+    await into(new RegExp(`^${t("allowance.title")} [^+]*30`), "allowance");
     await into(t("ledger.statement"), "statement", async () => {
       await device.press(t("calendar.previous"));
       await see("statement-earlier");

@@ -5,20 +5,32 @@ import { FigureTile, StatusTag, Text } from "@pocket/ui";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-export function AvailableFigure({ childId }: { childId: string }): ReactElement {
+export function AvailableFigure({
+  childId,
+  withSaved,
+}: {
+  childId: string;
+  withSaved?: boolean;
+}): ReactElement {
   const t = useText();
-  const { availableMinor } = useBalance(childId);
+  const format = useFormat();
+  const { availableMinor, savedMinor } = useBalance(childId);
   return (
     <View className="gap-0.5">
       <Text variant="overline" tone="muted">
         {t("overview.available")}
       </Text>
       <Text variant="balance" testID="balance" tone={availableMinor < 0 ? "danger" : "ink"}>
-        {useFormat().money(availableMinor)}
+        {format.money(availableMinor)}
       </Text>
       {availableMinor < 0 && (
         <Text variant="caption" tone="muted">
           {t("overview.owed")}
+        </Text>
+      )}
+      {withSaved && (
+        <Text variant="label" tone="muted">
+          {t("overview.savedToo", { amount: format.money(savedMinor) })}
         </Text>
       )}
       {useIsPending("balances", childId) && (
@@ -28,7 +40,7 @@ export function AvailableFigure({ childId }: { childId: string }): ReactElement 
   );
 }
 
-/** What came and went this month, and what the goals hold. */
+/** What came and went this month. */
 export function MonthFigures({ childId }: { childId: string }): ReactElement {
   const t = useText();
   const format = useFormat();
@@ -43,7 +55,6 @@ export function MonthFigures({ childId }: { childId: string }): ReactElement {
         value={format.money(totals?.earnedMinor ?? 0)}
       />
       <FigureTile label={inMonth(t("overview.spent"))} value={format.money(totals?.spentMinor ?? 0)} />
-      <FigureTile label={t("overview.saved")} value={format.money(useBalance(childId).savedMinor)} />
     </View>
   );
 }

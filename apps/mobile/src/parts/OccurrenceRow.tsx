@@ -1,15 +1,18 @@
 import { useCommand, useIsParent, useIsPending, useMe, useRecord, useToday } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
 import { asShown, availableActions, isParent, type Occurrence } from "@pocket/rules";
-import { type Action, Button, IconAction, ListRow } from "@pocket/ui";
+import { type Action, Button, ListRow } from "@pocket/ui";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
+import { useWindowDimensions } from "react-native";
 
 import { useReport } from "../shell/refusals.tsx";
 import { STATUS_LOOKS } from "./looks.ts";
 import { personOf } from "./people.ts";
 import { useApprove } from "./use-approve.ts";
 import { useFinish } from "./use-finish.ts";
+
+const ROOM_FOR_A_PICTURE = 375;
 
 /** An occurrence with the one thing that the member would most likely do to it. */
 export function OccurrenceRow({
@@ -27,34 +30,36 @@ export function OccurrenceRow({
   const { id, childId, title, status, rewardMinor, reason, note, date, request } = occurrence;
   const holder = useRecord("members", childId);
   const facts = [
-    holder ? isParent && holder.displayName : t("chores.grabs"),
+    isParent && (holder?.displayName ?? t("chores.grabs")),
+    !isParent && !holder && !showsDay && t("chores.grabs"),
     showsDay && date !== today && format.relativeDay(date, today),
     rewardMinor > 0 && format.money(rewardMinor),
     request && t("chores.events.ask"),
-    reason ? t("common.quoted", { text: reason }) : note,
   ];
+  const lines = [facts.filter(Boolean).join(" · "), reason ? t("common.quoted", { text: reason }) : note];
   const action = useMainAction(occurrence);
+  const hasPicture = useWindowDimensions().width >= ROOM_FOR_A_PICTURE && isParent;
+  // A child's big Done says by itself that the chore is open.
+  const isPlainlyOpen = !isParent && status === "open" && action;
   return (
     <ListRow
+      testID="occurrence"
       title={title}
-      subtitle={facts.filter(Boolean).join(" · ")}
-      avatar={isParent && holder ? personOf(holder) : undefined}
-      icon={isParent ? "grab" : undefined}
-      status={{ ...STATUS_LOOKS[status], label: t(`terms.statuses.${status}`) }}
+      subtitle={lines.filter(Boolean).join("\n")}
+      avatar={hasPicture && holder ? personOf(holder) : undefined}
+      icon={hasPicture ? "grab" : undefined}
+      status={isPlainlyOpen ? undefined : { ...STATUS_LOOKS[status], label: t(`terms.statuses.${status}`) }}
       pending={useIsPending("occurrences", id)}
       onPress={() => navigation.navigate("Occurrence", { id })}
       trailing={
-        action &&
-        (isParent ? (
-          <IconAction icon="check" label={`${action.label}: ${title}`} onPress={action.onPress} />
-        ) : (
+        action && (
           <Button
-            size={status === "open" && childId ? "large" : "small"}
-            variant={childId ? "positive" : "outline"}
+            size={isPlainlyOpen && childId ? "large" : "small"}
+            variant={(isParent ? status === "done" : childId) ? "positive" : "outline"}
             spokenLabel={`${action.label}: ${title}`}
             {...action}
           />
-        ))
+        )
       }
     />
   );

@@ -21,11 +21,10 @@ import type { Outcome } from "../outcome.ts";
 import { recordKey } from "../queue/replay.ts";
 import { useSession, useSessionState } from "./providers.tsx";
 
-function inOrderOfCreation(
-  a: { createdAt: string; id: string },
-  b: { createdAt: string; id: string },
-): number {
-  return a.createdAt + a.id < b.createdAt + b.id ? -1 : 1;
+function inOrderOfCreation(a: Member | Goal, b: Member | Goal): number {
+  const key = (each: Member | Goal): string =>
+    each.createdAt + ("name" in each ? each.name : each.displayName) + each.id;
+  return key(a) < key(b) ? -1 : 1;
 }
 
 /** Runs one operation of the command table. */

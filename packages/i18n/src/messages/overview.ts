@@ -13,6 +13,7 @@ export const overview = inThreeLanguages({
     history: "My money",
     total: "Total",
     owed: "The next money pays this back first.",
+    savedToo: "and {{amount}} in goals",
   },
   de: {
     firstChild: "Füge dein erstes Kind hinzu",
@@ -26,6 +27,7 @@ export const overview = inThreeLanguages({
     history: "Mein Geld",
     total: "Gesamt",
     owed: "Das nächste Geld gleicht das zuerst aus.",
+    savedToo: "und {{amount}} in Zielen",
   },
   da: {
     firstChild: "Tilføj dit første barn",
@@ -39,5 +41,6 @@ export const overview = inThreeLanguages({
     history: "Mine penge",
     total: "I alt",
     owed: "De næste penge betaler først dette tilbage.",
+    savedToo: "og {{amount}} i mål",
   },
 });

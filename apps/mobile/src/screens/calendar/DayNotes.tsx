@@ -17,7 +17,7 @@ export function DayNotes({ plan: { paydays, away } }: { plan: DayPlan }): ReactE
       {paydays.map(({ childId, amountMinor }) => (
         <StatusTag
           key={childId}
-          icon="payday"
+          icon="cash"
           tone="positive"
           label={t("calendar.payday", { name: nameOf(childId), amount: format.money(amountMinor) })}
         />

@@ -69,6 +69,7 @@ function PlanEntry({ occurrence }: { occurrence: Occurrence }): ReactElement {
     .join(" · ");
   return (
     <Touchable
+      namedByContent
       label={`${title}, ${facts}`}
       onPress={() => navigation.navigate("Occurrence", { id })}
       className="flex-row items-center gap-2.5 rounded-field px-3 py-2"

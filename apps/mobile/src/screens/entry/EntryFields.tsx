@@ -28,7 +28,7 @@ export function EntryFields({ form, hint }: { form: CommandForm<EntryValues>; hi
 
   const days = DAYS_BACK.map((back) => plusDays(today, -back)).map((value, back) => ({
     value,
-    label: back < 2 ? format.relativeDay(value, today) : format.weekday(weekdayOf(value), "long"),
+    label: back < 2 ? format.relativeDay(value, today) : format.weekday(weekdayOf(value), "short"),
   }));
   const isEarlier = !days.some(({ value }) => value === date);
   return (

@@ -1,11 +1,11 @@
-import { useAccount, useAllowance, useClientState, useMe } from "@pocket/client";
+import { useAccount, useAllowance, useBalance, useClientState, useMe } from "@pocket/client";
 import { useText } from "@pocket/i18n";
 import { Button, Card, Section } from "@pocket/ui";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { AvailableFigure, MonthFigures } from "../../parts/BalanceFigures.tsx";
+import { AvailableFigure } from "../../parts/BalanceFigures.tsx";
 import { PaydayLine } from "../../parts/PaydayLine.tsx";
 import { Screen } from "../../shell/Screen.tsx";
 import { useWhenSubscribed } from "../paywall/paywall.tsx";
@@ -31,7 +31,7 @@ export function ChildOverview(): ReactElement {
       }
     >
       <Card>
-        <AvailableFigure childId={childId} />
+        <AvailableFigure withSaved={useBalance(childId).savedMinor > 0} childId={childId} />
         {allowance && <PaydayLine allowance={allowance} />}
         <View className="flex-row flex-wrap gap-2">
           <Button size="small" className="grow" icon="spend" label={t("ledger.addSpend")} onPress={spend} />
@@ -48,7 +48,6 @@ export function ChildOverview(): ReactElement {
       <Proposals />
       <Section title={t("overview.chart")}>
         <Card>
-          <MonthFigures childId={childId} />
           <HalfYearChart childId={childId} />
         </Card>
       </Section>

@@ -1,12 +1,13 @@
 import {
   useAllowance,
+  useBalance,
   useChildren,
   useOccurrencesByDay,
   useOwnFamily,
   useToday,
   useUndecided,
 } from "@pocket/client";
-import { useText } from "@pocket/i18n";
+import { useFormat, useText } from "@pocket/i18n";
 import type { Member } from "@pocket/rules";
 import { Avatar, Card, EmptyState, List, ListRow, Section, StatusTag, Text } from "@pocket/ui";
 import { useNavigation } from "@react-navigation/native";
@@ -68,7 +69,11 @@ function ChildCard({ child }: { child: Member }): ReactElement {
   const { done, requests, proposals } = useUndecided();
   const count = [...done, ...requests, ...proposals].filter((each) => each.childId === childId).length;
   return (
-    <Card label={displayName} onPress={() => navigation.navigate("Child", { childId })}>
+    <Card
+      testID="child"
+      label={[displayName, useFormat().money(useBalance(childId).availableMinor)].join(", ")}
+      onPress={() => navigation.navigate("Child", { childId })}
+    >
       <View className="flex-row flex-wrap items-center gap-3">
         <Avatar {...personOf(child)} />
         <Text variant="heading" className="shrink grow basis-24">
@@ -80,7 +85,7 @@ function ChildCard({ child }: { child: Member }): ReactElement {
           </View>
         )}
       </View>
-      <AvailableFigure childId={childId} />
+      <AvailableFigure withSaved childId={childId} />
       <MonthFigures childId={childId} />
       {allowance ? (
         <PaydayLine allowance={allowance} />
