@@ -3,6 +3,7 @@ packages:
   - packages/*
   - services/*
   - e2e
+  - bench
 
 catalog:
   "@expo/dom-webview": ~57.0.1

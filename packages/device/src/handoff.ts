@@ -1,5 +1,5 @@
 import { setStringAsync } from "expo-clipboard";
-import { NotificationFeedbackType, notificationAsync } from "expo-haptics";
+import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { Linking, Share } from "react-native";
 
 export const canShare = true;

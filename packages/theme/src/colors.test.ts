@@ -1,7 +1,9 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+
 import { colord, extend } from "colord";
 import a11y from "colord/plugins/a11y";
+
 import { colors, memberColors, textColorOn, tones } from "./colors.ts";
 
 extend([a11y]);

@@ -2,10 +2,10 @@ import { randomUUID } from "node:crypto";
 
 import compress from "@fastify/compress";
 import cors from "@fastify/cors";
-import helmet from "@fastify/helmet";
 import staticFiles from "@fastify/static";
 import { LIMITS, refuse } from "@pocket/rules";
 import Fastify, { type FastifyInstance } from "fastify";
+import helmet from "helmet";
 
 import { accountRoutes } from "./auth/account-routes.ts";
 import { joinRoutes } from "./auth/join-routes.ts";
@@ -54,7 +54,8 @@ export async function buildApp(
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(async () => refuse("not_found"));
 
-  await app.register(helmet, { contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } });
+  const secure = helmet({ contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } });
+  app.addHook("onRequest", (request, reply, done) => secure(request.raw, reply.raw, () => done()));
   // Tokens travel in a header and never in a cookie, so another origin gains nothing.
   await app.register(cors, { methods: ["GET", "POST", "PUT", "PATCH", "DELETE"] });
   app.addHook("onRequest", async ({ protocol, ip }, reply) => {

@@ -1,5 +1,5 @@
 import { LANGUAGE_NAMES, useFormat, useText } from "@pocket/i18n";
-import { LOCALES, type Locale } from "@pocket/rules";
+import { type Locale, LOCALES } from "@pocket/rules";
 import { Segments } from "@pocket/ui";
 import type { ReactElement } from "react";
 

@@ -1,5 +1,6 @@
 import {
   type Day,
+  dayIn,
   dayOfMonth,
   type DayRange,
   daysBetween,
@@ -7,7 +8,6 @@ import {
   earliest,
   latest,
   monthOf,
-  dayIn,
   monthsBetween,
   plusDays,
   weekdayOf,

@@ -1,4 +1,4 @@
-import { monthOf, type Month } from "../time/days.ts";
+import { type Month, monthOf } from "../time/days.ts";
 import type { Balance, Line, MonthTotals, Transaction } from "./records.ts";
 
 export const EARNING_LINES = ["allowance", "reward", "deposit"] as const satisfies Line[];

@@ -1,9 +1,9 @@
+import { UTCDateMini } from "@date-fns/utc/date/mini";
 import { addDays } from "date-fns/addDays";
 import { addMonths } from "date-fns/addMonths";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { getDaysInMonth } from "date-fns/getDaysInMonth";
 import { getISODay } from "date-fns/getISODay";
-import { UTCDateMini } from "@date-fns/utc/date/mini";
 
 /** A calendar date as `YYYY-MM-DD`. Days compare and sort as plain strings. */
 export type Day = string;
@@ -33,18 +33,32 @@ export function localDateOfDay(day: Day): Date {
   return new Date(Number(day.slice(0, 4)), Number(day.slice(5, 7)) - 1, dayOfMonth(day), 12);
 }
 
-export function plusDays(day: Day, count: number): Day {
-  return dayOfLocalDate(addDays(toDate(day), count));
+const ANSWERS_KEPT = 5000;
+
+/** Plans and paydays ask the same few questions thousands of times, and making dates is their main cost. */
+function remembering<Other, Answer>(compute: (day: Day, other: Other) => Answer): typeof compute {
+  const answers = new Map<string, Answer>();
+  return (day, other) => {
+    const question = `${day} ${other}`;
+    const known = answers.get(question);
+    if (known !== undefined) return known;
+    if (answers.size >= ANSWERS_KEPT) answers.clear();
+    const answer = compute(day, other);
+    answers.set(question, answer);
+    return answer;
+  };
 }
+
+export const plusDays = remembering((day, count: number): Day => dayOfLocalDate(addDays(toDate(day), count)));
 
 /** A day that the target month lacks becomes that month's last. */
 export function plusMonths(day: Day, count: number): Day {
   return dayOfLocalDate(addMonths(toDate(day), count));
 }
 
-export function daysBetween(from: Day, to: Day): number {
-  return differenceInCalendarDays(toDate(to), toDate(from));
-}
+export const daysBetween = remembering((from, to: Day): number =>
+  differenceInCalendarDays(toDate(to), toDate(from)),
+);
 
 export function monthsBetween(from: Day | Month, to: Day | Month): number {
   const ordinal = (day: string): number => Number(day.slice(0, 4)) * 12 + Number(day.slice(5, 7));
@@ -52,9 +66,7 @@ export function monthsBetween(from: Day | Month, to: Day | Month): number {
 }
 
 /** Monday is 1 and Sunday is 7. */
-export function weekdayOf(day: Day): number {
-  return getISODay(toDate(day));
-}
+export const weekdayOf = remembering<void, number>((day) => getISODay(toDate(day)));
 
 export function dayOfMonth(day: Day): number {
   return Number(day.slice(8));

@@ -1,6 +1,7 @@
-import { textColorOn, tones, type Tone } from "@pocket/theme";
+import { textColorOn, type Tone, tones } from "@pocket/theme";
 import type { ReactElement } from "react";
 import { View } from "react-native";
+
 import { Icon, type IconName } from "./Icon.tsx";
 import { Text } from "./Text.tsx";
 

@@ -3,6 +3,7 @@
 import createIconSet from "@expo/vector-icons/createIconSet";
 import { colors } from "@pocket/theme";
 import type { ReactElement } from "react";
+
 import glyphs from "../../assets/glyphs.json";
 import font from "../../assets/pocket-icons.ttf";
 

@@ -1,4 +1,4 @@
-import { colors, tones, typeScale, type TextVariant, type Tone } from "@pocket/theme";
+import { colors, type TextVariant, type Tone, tones, typeScale } from "@pocket/theme";
 import type { ReactElement } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 

@@ -2,6 +2,7 @@ import { Alegreya_800ExtraBold } from "@expo-google-fonts/alegreya/800ExtraBold"
 import { NunitoSans_500Medium } from "@expo-google-fonts/nunito-sans/500Medium";
 import { NunitoSans_700Bold } from "@expo-google-fonts/nunito-sans/700Bold";
 import { useFonts } from "expo-font";
+
 import { iconFont } from "./Icon.tsx";
 
 const FACES = { Alegreya_800ExtraBold, NunitoSans_500Medium, NunitoSans_700Bold, ...iconFont };

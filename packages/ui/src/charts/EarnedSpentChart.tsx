@@ -1,8 +1,9 @@
 import { colors } from "@pocket/theme";
 import { scaleLinear } from "d3-scale";
-import { useState, type ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import Svg, { Rect } from "react-native-svg";
+
 import { Text } from "../base/Text.tsx";
 import { Touchable } from "../base/Touchable.tsx";
 import { LegendItem } from "./LegendItem.tsx";

@@ -1,4 +1,4 @@
-import { tones, type Tone } from "@pocket/theme";
+import { type Tone, tones } from "@pocket/theme";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 

@@ -1,6 +1,7 @@
 import { colors } from "@pocket/theme";
 import type { ReactElement } from "react";
 import { ActivityIndicator } from "react-native";
+
 import { Icon, type IconName } from "../base/Icon.tsx";
 import { Text } from "../base/Text.tsx";
 import { Touchable } from "../base/Touchable.tsx";

@@ -1,6 +1,7 @@
 import { colors, shadows } from "@pocket/theme";
 import type { ReactElement } from "react";
 import { View } from "react-native";
+
 import { Icon, type IconName } from "../base/Icon.tsx";
 import { CountBadge } from "../base/Tags.tsx";
 import { Text } from "../base/Text.tsx";

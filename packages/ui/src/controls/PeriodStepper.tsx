@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
+
 import { Text } from "../base/Text.tsx";
-import { IconAction, type Action } from "./IconButtons.tsx";
+import { type Action, IconAction } from "./IconButtons.tsx";
 
 type Step = Action & { disabled?: boolean };
 

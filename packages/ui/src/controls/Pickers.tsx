@@ -1,6 +1,7 @@
-import { colors, memberPalette, type MemberColorName, type Tone } from "@pocket/theme";
+import { colors, type MemberColorName, memberPalette, type Tone } from "@pocket/theme";
 import type { ReactElement } from "react";
 import { View } from "react-native";
+
 import { IconBubble } from "../base/Bubbles.tsx";
 import { Icon, type IconName } from "../base/Icon.tsx";
 import { Text } from "../base/Text.tsx";

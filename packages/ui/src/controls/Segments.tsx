@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
+
 import { Text } from "../base/Text.tsx";
 import { Touchable } from "../base/Touchable.tsx";
 

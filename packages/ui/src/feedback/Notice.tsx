@@ -1,11 +1,12 @@
 import { tones } from "@pocket/theme";
 import type { ReactElement } from "react";
 import { View } from "react-native";
+
 import { Icon, type IconName } from "../base/Icon.tsx";
 import { useLabels } from "../base/labels.ts";
 import { Text } from "../base/Text.tsx";
 import { Touchable } from "../base/Touchable.tsx";
-import { IconAction, type Action } from "../controls/IconButtons.tsx";
+import { type Action, IconAction } from "../controls/IconButtons.tsx";
 
 const ICONS = { info: "info", positive: "approved", warning: "warning", danger: "error" } as const;
 

@@ -1,6 +1,7 @@
 import { colors, type Tone } from "@pocket/theme";
 import type { ReactElement } from "react";
 import { ActivityIndicator, View } from "react-native";
+
 import { IconBubble } from "../base/Bubbles.tsx";
 import type { IconName } from "../base/Icon.tsx";
 import { useLabels } from "../base/labels.ts";

@@ -2,6 +2,7 @@ import { shadows } from "@pocket/theme";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+
 import { Notice } from "./Notice.tsx";
 import { hideToast, useHostedToast } from "./toast-store.ts";
 

@@ -1,5 +1,6 @@
 import { useEffect, useId, useSyncExternalStore } from "react";
 import { AccessibilityInfo } from "react-native";
+
 import type { NoticeProps } from "./Notice.tsx";
 
 export type Toast = Pick<NoticeProps, "message" | "tone" | "icon" | "action">;

@@ -1,10 +1,11 @@
 import { colors, fonts } from "@pocket/theme";
 import type { ReactElement } from "react";
 import { TextInput, View } from "react-native";
+
 import { Text } from "../base/Text.tsx";
 import { FieldFrame } from "./FieldFrame.tsx";
 import { TextField } from "./TextField.tsx";
-import { useInput, type InputProps } from "./use-input.ts";
+import { type InputProps, useInput } from "./use-input.ts";
 
 const KEYPAD = { inputMode: "decimal", autoComplete: "off", autoCorrect: false, placeholder: "0" } as const;
 const BIG = { fontFamily: fonts.bold, fontSize: 40, color: colors.ink, textAlign: "center" } as const;

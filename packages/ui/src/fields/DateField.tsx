@@ -1,5 +1,6 @@
 import { colors } from "@pocket/theme";
 import type { ReactElement } from "react";
+
 import { Icon } from "../base/Icon.tsx";
 import { Text } from "../base/Text.tsx";
 import { ChipFace, chipFrame } from "../controls/Chips.tsx";

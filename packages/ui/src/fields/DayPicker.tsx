@@ -1,8 +1,9 @@
 import { dayOfLocalDate, localDateOfDay } from "@pocket/rules";
 import { colors } from "@pocket/theme";
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
-import { useState, type ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { Platform } from "react-native";
+
 import { useLabels } from "../base/labels.ts";
 import { Touchable } from "../base/Touchable.tsx";
 import { Button } from "../controls/Button.tsx";

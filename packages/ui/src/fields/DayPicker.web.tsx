@@ -1,5 +1,6 @@
-import { useState, type CSSProperties, type ReactElement } from "react";
+import { type CSSProperties, type ReactElement, useState } from "react";
 import { View } from "react-native";
+
 import type { DayPickerProps } from "./day-picker-props.ts";
 
 const COVER: CSSProperties = {

@@ -1,6 +1,7 @@
 import { colors } from "@pocket/theme";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
+
 import { Icon } from "../base/Icon.tsx";
 import { Text } from "../base/Text.tsx";
 

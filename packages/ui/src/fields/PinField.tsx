@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
+
 import { fieldBox, FieldFrame } from "./FieldFrame.tsx";
-import { useInput, type InputProps } from "./use-input.ts";
+import { type InputProps, useInput } from "./use-input.ts";
 
 // iOS sends no touches to a view that is fully transparent.
 const UNSEEN = { opacity: 0.02, color: "transparent", fontSize: 16 };

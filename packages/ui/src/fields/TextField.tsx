@@ -1,12 +1,13 @@
 import { colors, fonts } from "@pocket/theme";
-import { useState, type ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { TextInput, View } from "react-native";
+
 import { Icon, type IconName } from "../base/Icon.tsx";
 import { useLabels } from "../base/labels.ts";
 import { Text } from "../base/Text.tsx";
 import { IconAction } from "../controls/IconButtons.tsx";
 import { fieldBox, FieldFrame } from "./FieldFrame.tsx";
-import { useInput, type InputProps } from "./use-input.ts";
+import { type InputProps, useInput } from "./use-input.ts";
 
 const TYPED = { fontFamily: fonts.regular, fontSize: 16, color: colors.ink };
 

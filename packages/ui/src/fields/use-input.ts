@@ -1,6 +1,7 @@
 import { colors } from "@pocket/theme";
-import { useId, useState, type Ref } from "react";
+import { type Ref, useId, useState } from "react";
 import type { TextInput, TextInputProps } from "react-native";
+
 import type { FieldText } from "./FieldFrame.tsx";
 
 export interface InputProps

@@ -1,6 +1,7 @@
 import { colors, shadows, type Tone } from "@pocket/theme";
 import { Children, isValidElement, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
+
 import { Avatar, IconBubble, type Person } from "../base/Bubbles.tsx";
 import { Icon, type IconName } from "../base/Icon.tsx";
 import { useLabels } from "../base/labels.ts";

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from "react";
 import { BackHandler, KeyboardAvoidingView, Platform, Pressable, useWindowDimensions } from "react-native";
 import Modal from "react-native-modal";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+
 import { useReducedMotion } from "../base/motion.ts";
 import { ToastHost } from "../feedback/Toast.tsx";
 

@@ -2,9 +2,10 @@ import { space } from "@pocket/theme";
 import type { ReactElement, ReactNode } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+
 import { useLabels } from "../base/labels.ts";
 import { Text } from "../base/Text.tsx";
-import { FloatingAdd, IconAction, type Action, type IconActionProps } from "../controls/IconButtons.tsx";
+import { type Action, FloatingAdd, IconAction, type IconActionProps } from "../controls/IconButtons.tsx";
 
 const COLUMN = "w-full max-w-column self-center";
 const ROOM_FOR_FLOATING_BUTTON = 88;

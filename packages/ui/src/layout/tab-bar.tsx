@@ -1,7 +1,8 @@
 import { colors, fonts } from "@pocket/theme";
 import type { ReactElement } from "react";
-import { View, type TextStyle, type ViewStyle } from "react-native";
+import { type TextStyle, View, type ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+
 import { Icon, type IconName } from "../base/Icon.tsx";
 
 interface TabBarOptions {

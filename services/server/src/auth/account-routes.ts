@@ -8,7 +8,7 @@ import { eraseAccount } from "../family/effects.ts";
 import { read } from "../http/input.ts";
 import { dateInZone, nextDueAt, readZone } from "../payday/zones.ts";
 import type { Services } from "../services.ts";
-import { storeChanges } from "../store/records.ts";
+import { storeChanges } from "../store/changes.ts";
 import { findAccount, requireAccountWithoutFamily } from "./accounts.ts";
 import { issueToken, requireCaller } from "./tokens.ts";
 import { limitTries, passwordLimits } from "./tries.ts";

@@ -3,6 +3,7 @@ import { createHash, randomBytes } from "node:crypto";
 import { type Member, refuse, type SignedIn } from "@pocket/rules";
 import type { FastifyRequest } from "fastify";
 
+import { runPrepared } from "../db/prepared.ts";
 import type { Tx } from "../db/tables.ts";
 import type { Services } from "../services.ts";
 
@@ -30,24 +31,25 @@ export async function issueToken(tx: Tx, memberId: string): Promise<SignedIn> {
   return { token, memberId };
 }
 
-export async function requireCaller({ database }: Services, { headers }: FastifyRequest): Promise<Caller> {
-  const tokenHash = sha256(
-    /^bearer (.+)$/i.exec(headers.authorization ?? "")?.[1] ?? refuse("unauthenticated"),
-  );
-  const row = await database.read((tx) =>
+export function tokenHashOf({ headers }: FastifyRequest): string {
+  return sha256(/^bearer (.+)$/i.exec(headers.authorization ?? "")?.[1] ?? refuse("unauthenticated"));
+}
+
+export async function callerWith(tx: Tx, tokenHash: string): Promise<Caller> {
+  const { rows } = await runPrepared(tx, "caller", [tokenHash], () =>
     tx
       .selectFrom("tokens")
       .leftJoin("members", "members.id", "tokens.memberId")
       .select(["tokens.memberId", "members.data"])
       .where("tokens.hash", "=", tokenHash)
-      .executeTakeFirst(),
+      .compile(),
   );
-  if (!row) refuse("unauthenticated");
-  return {
-    memberId: row.memberId ?? refuse("deleted"),
-    tokenHash,
-    member: row.data ? JSON.parse(row.data) : undefined,
-  };
+  const { memberId, data } = rows[0] ?? refuse("unauthenticated");
+  return { memberId: memberId ?? refuse("deleted"), tokenHash, member: data ? JSON.parse(data) : undefined };
+}
+
+export function requireCaller({ database }: Services, request: FastifyRequest): Promise<Caller> {
+  return database.read((tx) => callerWith(tx, tokenHashOf(request)));
 }
 
 export async function requireMember(services: Services, request: FastifyRequest): Promise<Member> {

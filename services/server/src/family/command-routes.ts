@@ -18,6 +18,7 @@ import type { FastifyInstance, FastifyRequest } from "fastify";
 
 import { requireMember, sha256 } from "../auth/tokens.ts";
 import { codeLimits, limitTries } from "../auth/tries.ts";
+import { runPrepared } from "../db/prepared.ts";
 import { read, readPathId } from "../http/input.ts";
 import { readZone } from "../payday/zones.ts";
 import type { Services } from "../services.ts";
@@ -43,12 +44,15 @@ async function perform(services: Services, name: CommandName, request: FastifyRe
 
   const write = (): Promise<unknown> =>
     writeFamily(services, familyId, async ({ tx, version, apply }) => {
-      const { numInsertedOrUpdatedRows } = await tx
-        .insertInto("commandKeys")
-        .values({ memberId, key: sentKey, requestHash, version })
-        .onConflict((conflict) => conflict.doNothing())
-        .executeTakeFirstOrThrow();
-      if (!numInsertedOrUpdatedRows) {
+      const row = { memberId, key: sentKey, requestHash, version };
+      const { numAffectedRows } = await runPrepared(tx, "command key", Object.values(row), () =>
+        tx
+          .insertInto("commandKeys")
+          .values(row)
+          .onConflict((conflict) => conflict.doNothing())
+          .compile(),
+      );
+      if (!numAffectedRows) {
         const earlier = await tx
           .selectFrom("commandKeys")
           .select("requestHash")

@@ -2,7 +2,8 @@ import { type Change, changesAudience, type Draft, type Instant, losesSight } fr
 
 import type { Tx } from "../db/tables.ts";
 import { nextDueAt } from "../payday/zones.ts";
-import { type FamilyChanges, findRecords, inStatements, storeChanges } from "../store/records.ts";
+import { type FamilyChanges, inStatements, storeChanges } from "../store/changes.ts";
+import { findRecords } from "../store/records.ts";
 import { applyEffect } from "./effects.ts";
 
 export interface FamilyDraft {

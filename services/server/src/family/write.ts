@@ -1,5 +1,7 @@
 import { bringUpToToday, refuse, type Scope } from "@pocket/rules";
+import { sql } from "kysely";
 
+import { runPrepared } from "../db/prepared.ts";
 import type { Tables, Tx } from "../db/tables.ts";
 import { dateInZone } from "../payday/zones.ts";
 import type { Services } from "../services.ts";
@@ -16,13 +18,16 @@ export interface FamilyWrite {
 /** Raising a family's version locks it, on both databases. Those that are due are then brought up to today. */
 async function lockAndCatchUp(tx: Tx, familyIds: string[], moment: Date): Promise<Tables["clocks"][]> {
   const now = moment.toISOString();
-  const clocks = await tx
-    .updateTable("clocks")
-    .set((row) => ({ version: row("version", "+", 1) }))
-    .where("familyId", "in", familyIds)
-    .returningAll()
-    .execute();
+  const { rows: clocks } = await runPrepared(tx, `lock ${familyIds.length}`, familyIds, () =>
+    tx
+      .updateTable("clocks")
+      .set({ version: sql`version + 1` })
+      .where("familyId", "in", familyIds)
+      .returningAll()
+      .compile(),
+  );
   const due = clocks.filter(({ dueAt }) => dueAt <= now);
+  if (due.length === 0) return clocks;
   const loader = new Loader(
     tx,
     due.map(({ familyId }) => familyId),

@@ -1,7 +1,7 @@
 import { type Collection, Draft, type RecordTypes, type Source, type Where } from "@pocket/rules";
 
 import type { Tx } from "../db/tables.ts";
-import { selectRecords } from "./records.ts";
+import { findRows } from "./records.ts";
 
 // A family has a dozen of these at most, so asking for one loads them all.
 const LOADED_WHOLE: Collection[] = ["families", "members", "allowances", "balances"];
@@ -56,9 +56,7 @@ export class Loader {
     if (answer) return (answer.get(familyId) ?? []) as RecordTypes[C][];
     throw new NotLoaded(async () => {
       const byFamily = new Map<string, AnyRecord[]>();
-      for (const row of await selectRecords(this.tx, this.familyIds, collection, where)
-        .select("familyId")
-        .execute()) {
+      for (const row of await findRows(this.tx, this.familyIds, collection, where)) {
         const record: AnyRecord = JSON.parse(row.data);
         if (!byFamily.get(row.familyId)?.push(record)) byFamily.set(row.familyId, [record]);
         if (!LOADED_WHOLE.includes(collection)) this.byId.set(row.familyId + collection + record.id, record);

@@ -17,6 +17,7 @@ import {
 } from "@pocket/rules";
 import { sql } from "kysely";
 
+import { runPrepared } from "../db/prepared.ts";
 import type { Tx } from "../db/tables.ts";
 import { ledgerPage } from "../history/ledger-page.ts";
 import { findRecords, recordsOf, selectRecords } from "../store/records.ts";
@@ -70,19 +71,21 @@ export async function snapshot(tx: Tx, member: Member, today: Day): Promise<Cont
   return { reset: true, applied: keys.map(({ key }) => key), removed: [], changes };
 }
 
-// One statement for all that changed, since every write is followed by a delta for each waiting device.
 const CHANGED_RECORDS = COLLECTIONS.map(
   (collection) =>
-    `select '${collection}' as kind, data from ${collection} where "familyId" = (select "familyId" from asked) and version > (select since from asked)`,
+    `select '${collection}' as kind, data from asked cross join ${collection} where "familyId" = family and version > since`,
 ).join(" union all ");
 
+/** One statement for all that changed, since every write is followed by a delta for each waiting device. */
 export async function delta(tx: Tx, member: Member, since: number): Promise<Contents> {
-  const { rows } = await sql<{ kind: Collection | "applied" | "removed"; data: string }>`
-    with asked as (select cast(${member.familyId} as text) as "familyId", cast(${since} as integer) as since)
+  const { rows } = await runPrepared(tx, "delta", [member.familyId, member.id, since], () =>
+    sql<{ kind: Collection | "applied" | "removed"; data: string }>`
+    with asked as not materialized (select cast(${member.familyId} as text) as family, cast(${member.id} as text) as reader, cast(${since} as integer) as since)
     ${sql.raw(CHANGED_RECORDS)}
-    union all select 'applied', key from "commandKeys" where "memberId" = ${member.id} and version > ${since}
-    union all select 'removed', collection || ' ' || id from removals where "memberId" = ${member.id} and version > ${since}`.execute(
-    tx,
+    union all select 'applied', key from asked cross join "commandKeys" where "memberId" = reader and version > since
+    union all select 'removed', collection || ' ' || id from asked cross join removals where "memberId" = reader and version > since`.compile(
+      tx,
+    ),
   );
   const contents: Contents = { reset: false, applied: [], removed: [], changes: emptyLists() };
   for (const { kind, data } of rows) {

@@ -1,6 +1,7 @@
 import { emptyLists, type Family, type Instant, type Member, refuse, type SyncReply } from "@pocket/rules";
 
-import type { Caller } from "../auth/tokens.ts";
+import { callerWith } from "../auth/tokens.ts";
+import { runPrepared } from "../db/prepared.ts";
 import type { Tx } from "../db/tables.ts";
 import { catchUpFamilies } from "../family/write.ts";
 import { dateInZone, endOfDay } from "../payday/zones.ts";
@@ -11,19 +12,46 @@ const NO_FAMILY_CURSOR = "none";
 // From further behind, a snapshot is smaller than what has changed, and its size is bounded.
 const MOST_VERSIONS_A_DELTA = 1000;
 
+/** A reply, with the name under which the caller's next change is announced. */
+interface Reading {
+  topic: string;
+  reply: SyncReply;
+}
+
 function nothing(reset: boolean): Contents {
   return { reset, applied: [], removed: [], changes: emptyLists() };
 }
 
-async function familyReply(tx: Tx, member: Member, since: string, now: Instant): Promise<SyncReply | "due"> {
-  const clock =
-    (await tx
+function withoutFamily(memberId: string, since: string, now: Instant): SyncReply {
+  const today = dateInZone("UTC", Date.parse(now));
+  const todayEndsAt = endOfDay({ today, timeZone: "UTC" });
+  return {
+    ...nothing(since !== NO_FAMILY_CURSOR),
+    cursor: NO_FAMILY_CURSOR,
+    today,
+    now,
+    todayEndsAt,
+    memberId,
+  };
+}
+
+/** Nothing, when the family must be brought up to today first. */
+async function familyReply(
+  tx: Tx,
+  member: Member,
+  since: string,
+  now: Instant,
+): Promise<SyncReply | undefined> {
+  const { rows } = await runPrepared(tx, "clock", [member.familyId], () =>
+    tx
       .selectFrom("clocks")
       .innerJoin("families", "families.familyId", "clocks.familyId")
       .select(["clocks.version", "clocks.resetVersion", "clocks.dueAt", "data"])
       .where("clocks.familyId", "=", member.familyId)
-      .executeTakeFirst()) ?? refuse("deleted");
-  if (clock.dueAt <= now) return "due";
+      .compile(),
+  );
+  const clock = rows[0] ?? refuse("deleted");
+  if (clock.dueAt <= now) return undefined;
   const family: Family = JSON.parse(clock.data);
   const version = Number(/^v(\d+)$/.exec(since)?.[1]);
   const canContinue =
@@ -34,33 +62,29 @@ async function familyReply(tx: Tx, member: Member, since: string, now: Instant):
       ? nothing(false)
       : await (canContinue ? delta(tx, member, version) : snapshot(tx, member, family.today));
   return {
-    ...contents,
     cursor: `v${clock.version}`,
     today: family.today,
     now,
     todayEndsAt: endOfDay(family),
     memberId: member.id,
+    ...contents,
   };
 }
 
-/** What the caller lacks after the cursor `since`, from one consistent read. */
-export async function syncReply(services: Services, caller: Caller, since = ""): Promise<SyncReply> {
-  const { member, memberId } = caller;
+/** What the token's holder lacks after the cursor `since`. The token is checked in the same consistent read. */
+export async function readSync(services: Services, tokenHash: string, since: string): Promise<Reading> {
   const now = services.now().toISOString();
-  if (!member) {
-    const today = dateInZone("UTC", Date.parse(now));
-    const todayEndsAt = endOfDay({ today, timeZone: "UTC" });
-    return {
-      ...nothing(since !== NO_FAMILY_CURSOR),
-      cursor: NO_FAMILY_CURSOR,
-      today,
-      now,
-      todayEndsAt,
-      memberId,
-    };
-  }
-  const reply = await services.database.read((tx) => familyReply(tx, member, since, now));
-  if (reply !== "due") return reply;
-  await catchUpFamilies(services, [member.familyId]);
-  return syncReply(services, caller, since);
+  const { topic, reply } = await services.database.read(async (tx) => {
+    const { member, memberId } = await callerWith(tx, tokenHash);
+    return member
+      ? { topic: member.familyId, reply: await familyReply(tx, member, since, now) }
+      : { topic: memberId, reply: withoutFamily(memberId, since, now) };
+  });
+  if (reply) return { topic, reply };
+  await catchUpFamilies(services, [topic]);
+  return readSync(services, tokenHash, since);
+}
+
+export function hasNews({ reset, applied, removed, changes }: SyncReply): boolean {
+  return reset || [applied, removed, ...Object.values(changes)].some(({ length }) => length > 0);
 }

@@ -1,43 +1,58 @@
 import { LONGEST_SYNC_WAIT_SECONDS } from "@pocket/rules";
 import type { FastifyInstance } from "fastify";
+import { LRUCache } from "lru-cache";
 import * as z from "zod/mini";
 
-import { requireCaller } from "../auth/tokens.ts";
+import { tokenHashOf } from "../auth/tokens.ts";
 import { read } from "../http/input.ts";
 import type { Services } from "../services.ts";
-import { syncReply } from "./reply.ts";
+import { hasNews, readSync } from "./reply.ts";
 
 export const syncQuery = z.object({
-  since: z.optional(z.string()),
+  since: z._default(z.string(), ""),
   wait: z._default(z.coerce.number().check(z.gte(0)), 0),
 });
 
 export function syncRoutes(app: FastifyInstance, services: Services): void {
   const { changes } = services.database;
+  // A wrong or missing guess costs one more read, and nothing else.
+  const lastTopics = new LRUCache<string, string>({ max: 20_000 });
   const waits = new Set<() => void>();
   app.addHook("preClose", async () => waits.forEach((end) => end()));
 
   app.get("/sync", async (request, response) => {
-    const caller = await requireCaller(services, request);
+    const tokenHash = tokenHashOf(request);
     const { since, wait } = read(syncQuery, request.query);
-    if (wait === 0) return syncReply(services, caller, since);
+    if (wait === 0) return (await readSync(services, tokenHash, since)).reply;
 
-    let end = (): void => {};
-    const ended = new Promise<void>((resolve) => (end = resolve));
-    const topic = caller.member?.familyId ?? caller.memberId;
+    let isOver = false;
+    let wake = (): void => {};
+    const end = (): void => {
+      isOver = true;
+      wake();
+    };
     const timer = setTimeout(end, Math.min(wait, LONGEST_SYNC_WAIT_SECONDS) * 1000);
-    // Listening starts before the read, so that a change between the two is not missed.
-    changes.on(topic, end);
     response.raw.once("close", end);
     waits.add(end);
     try {
-      const reply = await syncReply(services, caller, since);
-      if (reply.cursor !== since) return reply;
-      await ended;
-      return await syncReply(services, await requireCaller(services, request), since);
+      // A change that the caller may not see moves the cursor on, and the wait continues.
+      for (let cursor = since; ;) {
+        const heardOn = lastTopics.get(tokenHash) ?? "";
+        const woken = new Promise<void>((resolve) => (wake = resolve));
+        // Listening starts before the read, so that a change between the two is not missed.
+        changes.on(heardOn, wake);
+        try {
+          const { topic, reply } = await readSync(services, tokenHash, cursor);
+          lastTopics.set(tokenHash, topic);
+          if (isOver || hasNews(reply)) return reply;
+          cursor = reply.cursor;
+          if (topic === heardOn) await woken;
+        } finally {
+          changes.off(heardOn, wake);
+        }
+      }
     } finally {
       clearTimeout(timer);
-      changes.off(topic, end);
       waits.delete(end);
     }
   });

@@ -19,7 +19,8 @@ export * from "./long-history.ts";
 export { backUp, restore } from "../operator/backup.ts";
 export { DEMO, liveSampleFamily } from "../demo/sample-family.ts";
 export { openSqlite } from "../db/sqlite.ts";
-export { storeChanges } from "../store/records.ts";
+export { issueToken } from "../auth/tokens.ts";
+export { storeChanges } from "../store/changes.ts";
 export { nextDueAt } from "../payday/zones.ts";
 
 export interface TestServer {

@@ -1,0 +1,29 @@
+import { isDeepStrictEqual } from "node:util";
+
+import { CompiledQuery, type QueryResult } from "kysely";
+import { LRUCache } from "lru-cache";
+
+import type { Tx } from "./tables.ts";
+
+const texts = new LRUCache<string, string>({ max: 500 });
+
+/**
+ * Building a query costs more than running it, so each `shape` on a hot path is built once. `parameters` are its
+ * values in the order of the SQL, which is checked then.
+ */
+export function runPrepared<Row>(
+  tx: Tx,
+  shape: string,
+  parameters: unknown[],
+  build: () => CompiledQuery<Row>,
+): Promise<QueryResult<Row>> {
+  const key = tx.getExecutor().adapter.constructor.name + shape;
+  let text = texts.get(key);
+  if (text === undefined) {
+    const built = build();
+    if (!isDeepStrictEqual(built.parameters, parameters))
+      throw new Error(`The parameters of "${shape}" are out of order.`);
+    texts.set(key, (text = built.sql));
+  }
+  return tx.executeQuery<Row>(CompiledQuery.raw(text, parameters));
+}

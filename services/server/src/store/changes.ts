@@ -1,0 +1,118 @@
+import {
+  awaitsDecision,
+  type Change,
+  type Collection,
+  type RecordTypes,
+  refuse,
+  searchForm,
+} from "@pocket/rules";
+import { sql } from "kysely";
+
+import { runPrepared } from "../db/prepared.ts";
+import type { RecordRow, Tx } from "../db/tables.ts";
+
+const ROWS_A_STATEMENT = 500;
+
+/** The fields that queries name, which have columns beside the record's JSON. */
+const QUERIED: {
+  [C in Collection]: (record: RecordTypes[C]) => Record<string, string | number | undefined>;
+} = {
+  families: () => ({}),
+  members: ({ role }) => ({ role }),
+  allowances: ({ childId }) => ({ childId }),
+  balances: ({ childId }) => ({ childId }),
+  chores: ({ state, childId }) => ({ state, childId }),
+  absences: ({ until, childId }) => ({ until, childId }),
+  goals: ({ status, childId }) => ({ status, childId }),
+  totals: ({ month, childId }) => ({ month, childId }),
+  occurrences(record) {
+    const { status, date, choreId, originalDate, childId } = record;
+    return {
+      status,
+      date,
+      choreId,
+      originalDate,
+      childId,
+      undecided: awaitsDecision(record) ? "yes" : undefined,
+    };
+  },
+  transactions({ childId, date, seq, refId, type, category, note }) {
+    return { childId, date, seq, refId, type, category, search: note && searchForm(note) };
+  },
+};
+
+/** What one transaction changes in one family. */
+export interface FamilyChanges {
+  familyId: string;
+  version: number;
+  changes: Change[];
+}
+
+function rowOf<C extends Collection>(
+  collection: C,
+  record: RecordTypes[C],
+  familyId: string,
+  version: number,
+): RecordRow {
+  const row: RecordRow = { familyId, id: record.id, version, data: JSON.stringify(record) };
+  const queried = QUERIED[collection](record);
+  for (const column in queried) row[column] = queried[column] ?? null;
+  return row;
+}
+
+/** Both databases limit the values in one statement. */
+export function inStatements<T>(items: T[]): T[][] {
+  const batches: T[][] = [];
+  for (let at = 0; at < items.length; at += ROWS_A_STATEMENT)
+    batches.push(items.slice(at, at + ROWS_A_STATEMENT));
+  return batches;
+}
+
+async function write(tx: Tx, collection: Collection, rows: RecordRow[], areNew: boolean): Promise<void> {
+  const values: unknown[] = [];
+  for (const row of rows) values.push(...Object.values(row));
+  const { numAffectedRows } = await runPrepared(
+    tx,
+    `write ${collection} ${rows.length} ${areNew}`,
+    values,
+    () => {
+      const { familyId, id, ...others } = rows[0] as RecordRow;
+      const columns = Object.fromEntries(
+        Object.keys(others).map((column) => [column, sql.ref<string>(`excluded.${column}`)]),
+      );
+      return tx
+        .insertInto(collection)
+        .values(rows)
+        .onConflict((conflict) =>
+          areNew ? conflict.doNothing() : conflict.columns(["familyId", "id"]).doUpdateSet(columns),
+        )
+        .compile();
+    },
+  );
+  // Rules see one family, so an id that another family uses shows only here.
+  if (Number(numAffectedRows) < rows.length) refuse("id_in_use");
+}
+
+/** A few statements for each collection, however many families there are. */
+export async function storeChanges(tx: Tx, families: FamilyChanges[]): Promise<void> {
+  const byCollection: Partial<Record<Collection, { added: RecordRow[]; altered: RecordRow[] }>> = {};
+  for (const { familyId, version, changes } of families) {
+    const removed: Partial<Record<Collection, string[]>> = {};
+    for (const { collection, id, before, after } of changes) {
+      const { added, altered } = (byCollection[collection] ??= { added: [], altered: [] });
+      if (after) (before ? altered : added).push(rowOf(collection, after, familyId, version));
+      else (removed[collection] ??= []).push(id);
+    }
+    for (const [collection, all] of Object.entries(removed))
+      for (const ids of inStatements(all))
+        await tx
+          .deleteFrom(collection as Collection)
+          .where("familyId", "=", familyId)
+          .where("id", "in", ids)
+          .execute();
+  }
+  for (const [collection, { added, altered }] of Object.entries(byCollection)) {
+    for (const rows of inStatements(added)) await write(tx, collection as Collection, rows, true);
+    for (const rows of inStatements(altered)) await write(tx, collection as Collection, rows, false);
+  }
+}
