@@ -66,3 +66,13 @@ export function losesSight<C extends Collection>(viewer: Viewer, change: Change<
   const { collection, before, after } = change;
   return !!before && canSee(viewer, collection, before) && !(after && canSee(viewer, collection, after));
 }
+
+/** The only children whom the changes concern. Nothing, when they concern everyone. */
+export function childrenConcerned(changes: readonly Change[]): string[] | undefined {
+  const audiencesOf = <C extends Collection>({ collection, before, after }: Change<C>): Audience[] =>
+    [before, after].map((record) => (record ? AUDIENCES[collection](record) : "nobody"));
+  const audiences = changes.flatMap(audiencesOf);
+  return audiences.includes("everyone")
+    ? undefined
+    : [...new Set(audiences.flatMap((each) => (typeof each === "string" ? [] : each)))];
+}

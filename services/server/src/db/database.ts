@@ -10,9 +10,10 @@ export interface Database {
   write<T>(work: Work<T>): Promise<T>;
   /** One consistent read. */
   read<T>(work: Work<T>): Promise<T>;
-  /** Emits a family's id as the event's name, on every server. */
+  /** Emits what is announced, on every server, with a family's id as the event's name. */
   changes: EventEmitter;
-  announce(familyIds: string[]): Promise<void>;
+  /** With `childIds`, nothing has changed for the other children. */
+  announce(familyIds: string[], childIds?: string[]): Promise<void>;
   /** Leaves nothing of deleted rows in SQLite's files. */
   scrub(): Promise<void>;
   close(): Promise<void>;

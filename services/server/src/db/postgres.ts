@@ -23,14 +23,17 @@ export async function openPostgres(connectionString: string): Promise<Database> 
   await migrate(db, "postgres");
 
   const changes = new EventEmitter().setMaxListeners(0);
-  const wake = (topics: (string | symbol)[]): void =>
-    topics.forEach((topic) => topic !== "error" && changes.emit(topic));
+  const wake = (topics: (string | symbol)[], childIds?: string[]): void =>
+    topics.forEach((topic) => topic !== "error" && changes.emit(topic, childIds));
   let isOpen = true;
   let listener = new pg.Client();
   const listen = async (): Promise<void> => {
     if (!isOpen) return;
     listener = new pg.Client({ connectionString });
-    listener.on("error", ignore).on("notification", ({ payload = "" }) => wake(payload.split(",")));
+    listener.on("error", ignore).on("notification", ({ payload = "" }) => {
+      const { familyIds, childIds } = JSON.parse(payload);
+      wake(familyIds, childIds);
+    });
     listener.once("end", () => setTimeout(listen, RELISTEN_MS).unref());
     await listener
       .connect()
@@ -45,8 +48,8 @@ export async function openPostgres(connectionString: string): Promise<Database> 
     write: (work) => db.transaction().execute(work),
     read: (work) => db.transaction().setIsolationLevel("repeatable read").execute(work),
     changes,
-    announce: async (familyIds) =>
-      void (await sql`select pg_notify(${CHANNEL}, ${familyIds.join()})`.execute(db)),
+    announce: async (familyIds, childIds) =>
+      void (await sql`select pg_notify(${CHANNEL}, ${JSON.stringify({ familyIds, childIds })})`.execute(db)),
     scrub: async () => {},
     async close() {
       isOpen = false;

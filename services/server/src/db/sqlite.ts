@@ -9,7 +9,7 @@ import type { Database, Work } from "./database.ts";
 import { migrate, requireKnownSchema } from "./migrate.ts";
 import type { Tables } from "./tables.ts";
 
-interface WaitingWrite {
+interface Waiting {
   work: Work<unknown>;
   resolve(result: unknown): void;
   reject(error: unknown): void;
@@ -39,29 +39,48 @@ export async function openSqlite(file: string): Promise<Database> {
     });
   }
 
-  /** Writes that arrive together share one flush to disk. A savepoint lets each fail alone. */
-  async function commitTogether(writes: WaitingWrite[]): Promise<void> {
+  /** A savepoint lets one write fail alone. */
+  async function alone(work: Work<unknown>): Promise<unknown> {
+    run("savepoint one");
+    try {
+      return await work(db);
+    } catch (error) {
+      if (sqlite.inTransaction) run("rollback to one");
+      throw error;
+    } finally {
+      if (sqlite.inTransaction) run("release one");
+    }
+  }
+
+  async function runTogether(kind: "deferred" | "immediate", group: Waiting[]): Promise<void> {
     const answers: (() => void)[] = [];
     try {
-      await transaction("immediate", async (tx) => {
-        for (const { work, resolve, reject } of writes) {
-          run("savepoint one");
+      await transaction(kind, async () => {
+        for (const { work, resolve, reject } of group) {
           try {
-            const result = await work(tx);
+            const result = await (kind === "immediate" ? alone(work) : work(db));
             answers.push(() => resolve(result));
           } catch (error) {
             // A full disk ends the whole transaction.
             if (!sqlite.inTransaction) throw error;
-            run("rollback to one");
             answers.push(() => reject(error));
           }
-          run("release one");
         }
       });
       for (const answer of answers) answer();
     } catch (error) {
-      for (const { reject } of writes) reject(error);
+      for (const { reject } of group) reject(error);
     }
+  }
+
+  /** Work that arrives together shares one transaction, and so one lock and one flush to disk. */
+  function inGroups(kind: "deferred" | "immediate"): Database["write"] {
+    const waiting: Waiting[] = [];
+    return <T>(work: Work<T>) =>
+      new Promise<T>((resolve, reject) => {
+        if (waiting.push({ work, resolve, reject }) === 1)
+          setImmediate(() => void runTogether(kind, waiting.splice(0)));
+      });
   }
 
   try {
@@ -79,17 +98,13 @@ export async function openSqlite(file: string): Promise<Database> {
     throw error;
   }
 
-  const waiting: WaitingWrite[] = [];
   const changes = new EventEmitter().setMaxListeners(0);
   return {
-    write: <T>(work: Work<T>) =>
-      new Promise<T>((resolve, reject) => {
-        if (waiting.push({ work, resolve, reject }) === 1)
-          setImmediate(() => void commitTogether(waiting.splice(0)));
-      }),
-    read: (work) => transaction("deferred", work),
+    write: inGroups("immediate"),
+    read: inGroups("deferred"),
     changes,
-    announce: async (familyIds) => familyIds.forEach((familyId) => changes.emit(familyId)),
+    announce: async (familyIds, childIds) =>
+      familyIds.forEach((familyId) => changes.emit(familyId, childIds)),
     scrub: () => inTurn(async () => void sqlite.pragma("wal_checkpoint(truncate)")),
     close: () => inTurn(() => db.destroy()),
   };

@@ -1,4 +1,4 @@
-import { bringUpToToday, refuse, type Scope } from "@pocket/rules";
+import { bringUpToToday, childrenConcerned, type Draft, refuse, type Scope } from "@pocket/rules";
 import { sql } from "kysely";
 
 import { runPrepared } from "../db/prepared.ts";
@@ -57,22 +57,29 @@ export async function writeFamily<T>(
   familyId: string,
   work: (write: FamilyWrite) => Promise<T>,
 ): Promise<T> {
-  let hasErased = false;
+  const drafts: Draft[] = [];
+  let wasDue = false;
   const outcome = await database.write(async (tx) => {
     const moment = now();
-    const { version } = (await lockAndCatchUp(tx, [familyId], moment))[0] ?? refuse("deleted");
+    const { version, dueAt } = (await lockAndCatchUp(tx, [familyId], moment))[0] ?? refuse("deleted");
+    wasDue = dueAt <= moment.toISOString();
     const apply: FamilyWrite["apply"] = async (rule) => {
       const { draft, result } = await new Loader(tx, [familyId]).run(familyId, (draft) => {
         const family = draft.require("families", familyId);
         return rule({ draft, family, today: family.today, now: moment.toISOString() });
       });
       await storeDrafts(tx, [{ familyId, version, draft }]);
-      hasErased ||= draft.effects.some(({ kind }) => kind === "eraseMember" || kind === "eraseFamily");
+      drafts.push(draft);
       return result;
     };
     return work({ tx, version, apply });
   });
-  if (hasErased) await database.scrub();
-  await database.announce([familyId]);
+  const effects = drafts.flatMap((draft) => draft.effects);
+  if (effects.some(({ kind }) => kind === "eraseMember" || kind === "eraseFamily")) await database.scrub();
+  const concernsAll = wasDue || effects.length > 0;
+  await database.announce(
+    [familyId],
+    concernsAll ? undefined : childrenConcerned(drafts.flatMap((draft) => draft.changes())),
+  );
   return outcome;
 }

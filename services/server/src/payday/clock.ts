@@ -1,3 +1,5 @@
+import { setImmediate } from "node:timers/promises";
+
 import { sql } from "kysely";
 
 import { isDatabaseDown } from "../db/database.ts";
@@ -5,7 +7,7 @@ import { catchUpFamilies } from "../family/write.ts";
 import type { Services } from "../services.ts";
 
 // Small enough for requests to get their turn between two batches.
-const FAMILIES_A_BATCH = 100;
+const FAMILIES_A_BATCH = 150;
 
 /** Brings every family that is due up to today. One family's failure stops no other. */
 export async function payDueFamilies(services: Services, onError: (error: unknown) => void): Promise<void> {
@@ -31,5 +33,7 @@ export async function payDueFamilies(services: Services, onError: (error: unknow
       if (isDatabaseDown(error)) throw error;
       for (const familyId of familyIds) await catchUpFamilies(services, [familyId]).catch(onError);
     });
+    // Writes that arrived meanwhile are committed first, and do not wait for the next batch too.
+    await setImmediate();
   }
 }

@@ -1,4 +1,12 @@
-import { emptyLists, type Family, type Instant, type Member, refuse, type SyncReply } from "@pocket/rules";
+import {
+  emptyLists,
+  type Family,
+  type Instant,
+  isParent,
+  type Member,
+  refuse,
+  type SyncReply,
+} from "@pocket/rules";
 
 import { callerWith } from "../auth/tokens.ts";
 import { runPrepared } from "../db/prepared.ts";
@@ -12,10 +20,10 @@ const NO_FAMILY_CURSOR = "none";
 // From further behind, a snapshot is smaller than what has changed, and its size is bounded.
 const MOST_VERSIONS_A_DELTA = 1000;
 
-/** A reply, with the name under which the caller's next change is announced. */
-interface Reading {
+/** Under which name a caller's next change is announced, and which child they are if they are one. */
+export interface Interest {
   topic: string;
-  reply: SyncReply;
+  childId?: string;
 }
 
 function nothing(reset: boolean): Contents {
@@ -72,16 +80,23 @@ async function familyReply(
 }
 
 /** What the token's holder lacks after the cursor `since`. The token is checked in the same consistent read. */
-export async function readSync(services: Services, tokenHash: string, since: string): Promise<Reading> {
+export async function readSync(
+  services: Services,
+  tokenHash: string,
+  since: string,
+): Promise<Interest & { reply: SyncReply }> {
   const now = services.now().toISOString();
-  const { topic, reply } = await services.database.read(async (tx) => {
+  const { reply, ...interest } = await services.database.read(async (tx) => {
     const { member, memberId } = await callerWith(tx, tokenHash);
-    return member
-      ? { topic: member.familyId, reply: await familyReply(tx, member, since, now) }
-      : { topic: memberId, reply: withoutFamily(memberId, since, now) };
+    if (!member) return { topic: memberId, reply: withoutFamily(memberId, since, now) };
+    return {
+      topic: member.familyId,
+      childId: isParent(member) ? undefined : memberId,
+      reply: await familyReply(tx, member, since, now),
+    };
   });
-  if (reply) return { topic, reply };
-  await catchUpFamilies(services, [topic]);
+  if (reply) return { ...interest, reply };
+  await catchUpFamilies(services, [interest.topic]);
   return readSync(services, tokenHash, since);
 }
 

@@ -6,7 +6,7 @@ import * as z from "zod/mini";
 import { tokenHashOf } from "../auth/tokens.ts";
 import { read } from "../http/input.ts";
 import type { Services } from "../services.ts";
-import { hasNews, readSync } from "./reply.ts";
+import { hasNews, type Interest, readSync } from "./reply.ts";
 
 export const syncQuery = z.object({
   since: z._default(z.string(), ""),
@@ -15,8 +15,8 @@ export const syncQuery = z.object({
 
 export function syncRoutes(app: FastifyInstance, services: Services): void {
   const { changes } = services.database;
-  // A wrong or missing guess costs one more read, and nothing else.
-  const lastTopics = new LRUCache<string, string>({ max: 20_000 });
+  // By token, from its last sync. Where that is missing or out of date, it costs one more read.
+  const interests = new LRUCache<string, Interest>({ max: 20_000 });
   const waits = new Set<() => void>();
   app.addHook("preClose", async () => waits.forEach((end) => end()));
 
@@ -35,20 +35,21 @@ export function syncRoutes(app: FastifyInstance, services: Services): void {
     response.raw.once("close", end);
     waits.add(end);
     try {
-      // A change that the caller may not see moves the cursor on, and the wait continues.
       for (let cursor = since; ;) {
-        const heardOn = lastTopics.get(tokenHash) ?? "";
+        const { topic, childId } = interests.get(tokenHash) ?? { topic: "" };
         const woken = new Promise<void>((resolve) => (wake = resolve));
+        const hear = (childIds?: string[]): unknown =>
+          (!childId || !childIds || childIds.includes(childId)) && wake();
         // Listening starts before the read, so that a change between the two is not missed.
-        changes.on(heardOn, wake);
+        changes.on(topic, hear);
         try {
-          const { topic, reply } = await readSync(services, tokenHash, cursor);
-          lastTopics.set(tokenHash, topic);
+          const { reply, ...interest } = await readSync(services, tokenHash, cursor);
+          interests.set(tokenHash, interest);
           if (isOver || hasNews(reply)) return reply;
           cursor = reply.cursor;
-          if (topic === heardOn) await woken;
+          if (interest.topic === topic) await woken;
         } finally {
-          changes.off(heardOn, wake);
+          changes.off(topic, hear);
         }
       }
     } finally {

@@ -49,7 +49,8 @@ const PLAIN_TABLES: Record<string, [string[], string[]]> = {
 const KEPT_IN_KEY_ORDER = ["clocks", "families", "members", "allowances", "balances", "goals", "totals"];
 const INTEGERS = ["version", "resetVersion", "seq", "wrongPins", "count"];
 
-export async function up({ schema }: Kysely<unknown>, dialect: DialectName): Promise<void> {
+export async function up(db: Kysely<unknown>, dialect: DialectName): Promise<void> {
+  const { schema } = db;
   const create = (table: string, key: string[], columns: string[]): Promise<void> =>
     [...key, ...columns]
       .reduce(
@@ -89,4 +90,14 @@ export async function up({ schema }: Kysely<unknown>, dialect: DialectName): Pro
     index("tries", "since"),
   ])
     await built.execute();
+  if (dialect === "sqlite") await Promise.all(tellPlanner(db));
+}
+
+/** Without these figures SQLite walks all of a family's months in place of using the index. */
+function tellPlanner(db: Kysely<unknown>): Promise<unknown>[] {
+  return [
+    sql`analyze sqlite_schema`,
+    sql`insert into sqlite_stat1 values ('totals', 'totals', '90000 300 1'), ('totals', 'totals_familyId_month', '90000 300 2'), ('totals', 'totals_familyId_version', '90000 300 1')`,
+    sql`analyze sqlite_schema`,
+  ].map((statement) => statement.execute(db));
 }
