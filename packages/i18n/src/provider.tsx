@@ -6,7 +6,7 @@ import { type Formats, formatsFor } from "./formats.ts";
 import { type NameOf, refusalText } from "./refusal-text.ts";
 import { i18n, type Translate } from "./translator.ts";
 
-const FormatsContext = createContext<Formats | undefined>(undefined);
+const LanguageContext = createContext<{ formats: Formats; t: Translate } | undefined>(undefined);
 
 export function LanguageProvider(props: {
   locale: Locale;
@@ -15,18 +15,27 @@ export function LanguageProvider(props: {
   children: ReactNode;
 }): ReactElement {
   const { locale, currency, region } = props;
-  const formats = useMemo(() => formatsFor(locale, currency, region), [locale, currency, region]);
-  return <FormatsContext value={formats}>{props.children}</FormatsContext>;
+  // Once for the whole app, since the hook is too costly for every row of a list.
+  const { t } = useTranslation(undefined, { i18n, lng: locale });
+  const language = useMemo(
+    () => ({ t, formats: formatsFor(locale, currency, region) }),
+    [t, locale, currency, region],
+  );
+  return <LanguageContext value={language}>{props.children}</LanguageContext>;
+}
+
+function useLanguage(): { formats: Formats; t: Translate } {
+  const language = useContext(LanguageContext);
+  if (!language) throw new Error("This hook needs a LanguageProvider.");
+  return language;
 }
 
 export function useFormat(): Formats {
-  const formats = useContext(FormatsContext);
-  if (!formats) throw new Error("This hook needs a LanguageProvider.");
-  return formats;
+  return useLanguage().formats;
 }
 
 export function useText(): Translate {
-  return useTranslation(undefined, { i18n, lng: useFormat().locale }).t;
+  return useLanguage().t;
 }
 
 export function useRefusalText(nameOf: NameOf): (refusal: Refusal) => string {

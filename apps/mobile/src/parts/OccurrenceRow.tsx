@@ -3,7 +3,7 @@ import { useFormat, useText } from "@pocket/i18n";
 import { asShown, availableActions, isParent, type Occurrence } from "@pocket/rules";
 import { type Action, Button, ListRow } from "@pocket/ui";
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useWindowDimensions } from "react-native";
 
 import { useReport } from "../shell/refusals.tsx";
@@ -15,7 +15,7 @@ import { useFinish } from "./use-finish.ts";
 const ROOM_FOR_A_PICTURE = 375;
 
 /** An occurrence with the one thing that the member would most likely do to it. */
-export function OccurrenceRow({
+export const OccurrenceRow = memo(function OccurrenceRow({
   occurrence,
   showsDay,
 }: {
@@ -63,7 +63,7 @@ export function OccurrenceRow({
       }
     />
   );
-}
+});
 
 function useMainAction(occurrence: Occurrence): Action | undefined {
   const t = useText();

@@ -97,6 +97,11 @@ export function weekStart(day: Day, firstWeekday = 1): Day {
   return plusDays(day, -((weekdayOf(day) - firstWeekday + 7) % 7));
 }
 
+export function weekOf(day: Day, firstWeekday: number): DayRange {
+  const from = weekStart(day, firstWeekday);
+  return { from, until: plusDays(from, 6) };
+}
+
 export function daysOf({ from, until }: DayRange): Day[] {
   return Array.from({ length: Math.max(0, daysBetween(from, until) + 1) }, (_, index) =>
     plusDays(from, index),

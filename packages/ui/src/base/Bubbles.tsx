@@ -1,5 +1,5 @@
 import { textColorOn, type Tone, tones } from "@pocket/theme";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { Icon, type IconName } from "./Icon.tsx";
@@ -14,14 +14,19 @@ export interface IconBubbleProps {
   filled?: boolean;
 }
 
-export function IconBubble({ icon, tone = "primary", size = 38, filled }: IconBubbleProps): ReactElement {
+export const IconBubble = memo(function IconBubble({
+  icon,
+  tone = "primary",
+  size = 38,
+  filled,
+}: IconBubbleProps): ReactElement {
   const { strong, tint, onTint } = tones[tone];
   return (
     <View className={ROUND} style={{ width: size, height: size, backgroundColor: filled ? strong : tint }}>
       <Icon name={icon} size={Math.round(size * 0.54)} color={filled ? textColorOn(strong) : onTint} />
     </View>
   );
-}
+});
 
 export interface Person {
   name: string;
@@ -29,7 +34,11 @@ export interface Person {
 }
 
 /** Hidden from screen readers, so the name must be said beside it. */
-export function Avatar({ name, color, size = 38 }: Person & { size?: number }): ReactElement {
+export const Avatar = memo(function Avatar({
+  name,
+  color,
+  size = 38,
+}: Person & { size?: number }): ReactElement {
   const [initial = ""] = name.trim().normalize();
   const fontSize = Math.max(12, Math.round(size * 0.44));
   return (
@@ -40,7 +49,7 @@ export function Avatar({ name, color, size = 38 }: Person & { size?: number }): 
         style={{ color: textColorOn(color), fontSize, lineHeight: Math.round(fontSize * 1.35) }}
       >
         {initial.toUpperCase()}
-      </Text>
+      </Text>{" "}
     </View>
   );
-}
+});

@@ -2,7 +2,7 @@
 /// <reference path="./assets.d.ts" />
 import createIconSet from "@expo/vector-icons/createIconSet";
 import { colors } from "@pocket/theme";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 
 import glyphs from "../../assets/glyphs.json";
 import font from "../../assets/pocket-icons.ttf";
@@ -20,6 +20,6 @@ export interface IconProps {
 }
 
 /** Decoration only: the control or text beside it carries the meaning. */
-export function Icon({ name, size = 22, color = colors.ink }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ name, size = 22, color = colors.ink }: IconProps): ReactElement {
   return <Glyph aria-hidden name={name} size={size} color={color} />;
-}
+});

@@ -1,5 +1,5 @@
 import { type Tone, tones } from "@pocket/theme";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { Icon, type IconName } from "./Icon.tsx";
@@ -11,7 +11,7 @@ export interface StatusTagProps {
   tone: Tone;
 }
 
-export function StatusTag({ label, icon, tone }: StatusTagProps): ReactElement {
+export const StatusTag = memo(function StatusTag({ label, icon, tone }: StatusTagProps): ReactElement {
   const { tint, onTint } = tones[tone];
   return (
     <View
@@ -24,7 +24,7 @@ export function StatusTag({ label, icon, tone }: StatusTagProps): ReactElement {
       </Text>
     </View>
   );
-}
+});
 
 /** Shows nothing at zero. */
 export function CountBadge({ count }: { count: number }): ReactElement | null {

@@ -1,6 +1,6 @@
 import { colors, type TextVariant, type Tone, tones, typeScale } from "@pocket/theme";
 import type { ReactElement } from "react";
-import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 
 export type TextTone = "ink" | "muted" | "white" | Exclude<Tone, "neutral">;
 
@@ -11,9 +11,18 @@ export interface TextProps extends NativeTextProps {
   struck?: boolean;
 }
 
-function colorOf(tone: TextTone): string {
-  return tone === "ink" || tone === "muted" || tone === "white" ? colors[tone] : tones[tone].strong;
-}
+// Declared styles become CSS classes in a browser. Inline ones are worked out again at every render.
+const TYPES = StyleSheet.create(typeScale);
+const INKS = StyleSheet.create({
+  ...Object.fromEntries(Object.entries(tones).map(([name, { strong }]) => [name, { color: strong }])),
+  ink: { color: colors.ink },
+  muted: { color: colors.muted },
+  white: { color: colors.white },
+} as Record<TextTone, { color: string }>);
+const MARKS = StyleSheet.create({
+  center: { textAlign: "center" },
+  struck: { textDecorationLine: "line-through" },
+});
 
 /** Size and colour come from `variant` and `tone`; `className` is for layout. */
 export function Text({
@@ -24,18 +33,11 @@ export function Text({
   style,
   ...rest
 }: TextProps): ReactElement {
-  const type = typeScale[variant];
   return (
     <NativeText
       android_hyphenationFrequency="normal"
-      maxFontSizeMultiplier={type.fontSize > 24 ? 1.5 : undefined}
-      style={[
-        type,
-        { color: colorOf(tone) },
-        center && { textAlign: "center" },
-        struck && { textDecorationLine: "line-through" },
-        style,
-      ]}
+      maxFontSizeMultiplier={typeScale[variant].fontSize > 24 ? 1.5 : undefined}
+      style={[TYPES[variant], INKS[tone], center && MARKS.center, struck && MARKS.struck, style]}
       {...rest}
     />
   );

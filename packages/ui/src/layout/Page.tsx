@@ -1,5 +1,5 @@
 import { space } from "@pocket/theme";
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useDeferredValue } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -42,6 +42,8 @@ export function Page({
   ...header
 }: PageProps): ReactElement {
   const { top, bottom, left, right } = useSafeAreaInsets();
+  // The heading answers a tap at once. The body follows in a render that other taps can interrupt.
+  const hasBody = useDeferredValue(true, false);
   return (
     <View
       role="main"
@@ -53,7 +55,7 @@ export function Page({
         <Heading {...header} />
         {!!banner && <View className={`${COLUMN} gap-2 px-gutter`}>{banner}</View>}
         <View className="flex-1">
-          {scroll ? (
+          {!hasBody ? null : scroll ? (
             <ScrollView
               tabIndex={0}
               keyboardShouldPersistTaps="handled"
@@ -75,7 +77,7 @@ export function Page({
             </View>
           )}
         </View>
-        {!!footer && (
+        {!!footer && hasBody && (
           <View className="border-t border-line">
             <View className={`${COLUMN} gap-2 px-gutter py-3`}>{footer}</View>
           </View>

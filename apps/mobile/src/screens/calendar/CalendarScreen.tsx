@@ -1,16 +1,16 @@
 import { useIsParent, useToday } from "@pocket/client";
-import { useText } from "@pocket/i18n";
-import type { Day } from "@pocket/rules";
-import { ChipChoice, type IconActionProps, Segments } from "@pocket/ui";
+import { useFormat, useText } from "@pocket/i18n";
+import { type Day, monthOf, plusDays, weekOf } from "@pocket/rules";
+import { ChipChoice, type IconActionProps, PeriodStepper, Segments } from "@pocket/ui";
 import { useNavigation } from "@react-navigation/native";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useCallback, useDeferredValue, useMemo, useState } from "react";
 import { View } from "react-native";
 
+import { MonthStepper } from "../../parts/MonthStepper.tsx";
 import { useChildOptions } from "../../parts/people.ts";
 import { Screen } from "../../shell/Screen.tsx";
 import { useWhenSubscribed } from "../paywall/paywall.tsx";
 import { MonthView } from "./MonthView.tsx";
-import type { PlanViewProps } from "./use-plan.ts";
 import { WeekView } from "./WeekView.tsx";
 
 const VIEWS = ["month", "week"] as const;
@@ -18,6 +18,7 @@ const EVERYONE = "";
 
 export function CalendarScreen(): ReactElement {
   const t = useText();
+  const format = useFormat();
   const navigation = useNavigation();
   const whenSubscribed = useWhenSubscribed();
   const isParent = useIsParent();
@@ -28,17 +29,24 @@ export function CalendarScreen(): ReactElement {
   const [chosenChild, setChosenChild] = useState(EVERYONE);
   const childId = children.find(({ value }) => value === chosenChild)?.value;
   const day = chosenDay ?? today;
-  const plan: PlanViewProps = {
-    day,
-    childId,
-    onChoose: (chosen) => setChosenDay(chosen === today ? undefined : chosen),
-    onAdd: (date) =>
+  const onChoose = useCallback((chosen: Day) => setChosenDay(chosen === today ? undefined : chosen), [today]);
+  const hasChildren = children.length > 0;
+  const onAdd = useCallback(
+    (date: Day) =>
       whenSubscribed(() =>
-        children.length > 0
+        hasChildren
           ? navigation.navigate("ChoreEditor", { date, childId })
           : navigation.navigate("ChildEditor"),
       )(),
-  };
+    [whenSubscribed, hasChildren, navigation, childId],
+  );
+  // The controls answer a tap at once, and the plan follows.
+  const plan = useDeferredValue(
+    useMemo(() => {
+      const PlanView = view === "month" ? MonthView : WeekView;
+      return <PlanView day={day} childId={childId} onChoose={onChoose} onAdd={onAdd} />;
+    }, [view, day, childId, onChoose, onAdd]),
+  );
   const actions: (IconActionProps | false)[] = [
     day !== today && { icon: "today", label: t("calendar.toToday"), onPress: () => setChosenDay(undefined) },
     isParent &&
@@ -67,8 +75,22 @@ export function CalendarScreen(): ReactElement {
             onChange={setChosenChild}
           />
         )}
+        <View className="pt-2">
+          {view === "month" ? (
+            <MonthStepper
+              month={monthOf(day)}
+              onChange={(next) => onChoose(next === monthOf(today) ? today : `${next}-01`)}
+            />
+          ) : (
+            <PeriodStepper
+              title={format.range(weekOf(day, format.firstWeekday))}
+              previous={{ label: t("calendar.previousWeek"), onPress: () => onChoose(plusDays(day, -7)) }}
+              next={{ label: t("calendar.nextWeek"), onPress: () => onChoose(plusDays(day, 7)) }}
+            />
+          )}
+        </View>
       </View>
-      {view === "month" ? <MonthView {...plan} /> : <WeekView {...plan} />}
+      {plan}
     </Screen>
   );
 }

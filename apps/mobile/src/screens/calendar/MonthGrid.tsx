@@ -1,9 +1,9 @@
 import { useToday } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
 import { type Day, daysBetween, type OccurrenceStatus, weekStart } from "@pocket/rules";
-import { colors, tones } from "@pocket/theme";
-import { Icon, Text, Touchable } from "@pocket/ui";
-import type { ReactElement } from "react";
+import { type Tone, tones } from "@pocket/theme";
+import { Icon, type IconName, Text, Touchable } from "@pocket/ui";
+import { memo, type ReactElement, useMemo } from "react";
 import { View } from "react-native";
 
 import { STATUS_LOOKS } from "../../parts/looks.ts";
@@ -28,10 +28,12 @@ export function MonthGrid({
   const today = useToday();
   const first = days[0]?.day ?? chosen;
   const blanks = daysBetween(weekStart(first, format.firstWeekday), first);
-  const words = t("terms.statuses", { returnObjects: true });
-  const paydayWord = t("allowance.payday");
+  const words = useMemo(
+    () => ({ ...t("terms.statuses", { returnObjects: true }), payday: t("allowance.payday") }),
+    [t],
+  );
   return (
-    <View className="-mx-4 flex-row flex-wrap">
+    <View className="-mx-4 -mt-2 flex-row flex-wrap">
       {useWeekdayOptions().map(({ value, label }) => (
         <Text key={value} variant="tiny" tone="muted" center className="w-[14.28%] pb-1">
           {label}
@@ -39,15 +41,11 @@ export function MonthGrid({
       ))}
       <View style={{ width: `${blanks * 14.28}%` }} />
       {days.map(({ day, occurrences, paydays }, at) => {
-        const statuses = MARK_ORDER.filter((status) => occurrences.some((each) => each.status === status));
-        const isPayday = paydays.length > 0;
-        const label = [
-          format.longDay(day),
-          isPayday && paydayWord,
-          ...statuses.map((status) => words[status]),
-        ]
-          .filter(Boolean)
-          .join(", ");
+        const marks: Mark[] = MARK_ORDER.filter((status) =>
+          occurrences.some((each) => each.status === status),
+        );
+        if (paydays.length > 0) marks.unshift("payday");
+        const label = [format.longDay(day), ...marks.map((mark) => words[mark])].join(", ");
         return (
           <Touchable
             key={at}
@@ -55,27 +53,51 @@ export function MonthGrid({
             onPress={() => onChoose(day)}
             className={`h-13 w-[14.28%] items-center rounded-field border-[1.5px] pt-1 ${day === chosen ? "border-primary bg-field" : "border-transparent"}`}
           >
-            <Text
-              variant={day === today ? "strong" : "body"}
-              tone={day === today ? "primary" : "ink"}
-              maxFontSizeMultiplier={1.3}
-            >
-              {at + 1}
-            </Text>
-            <View className="flex-row">
-              {isPayday && <Icon name="cash" size={14} color={colors.income} />}
-              {statuses.slice(0, MOST_MARKS - Number(isPayday)).map((status) => (
-                <Icon
-                  key={status}
-                  name={STATUS_LOOKS[status].icon}
-                  size={13}
-                  color={tones[STATUS_LOOKS[status].tone].strong}
-                />
-              ))}
-            </View>
+            <DayFace number={at + 1} isToday={day === today} marks={marks.slice(0, MOST_MARKS).join()} />
           </Touchable>
         );
       })}
     </View>
   );
 }
+
+type Mark = OccurrenceStatus | "payday";
+const MARK_LOOKS: Record<Mark, { icon: IconName; tone: Tone }> = {
+  ...STATUS_LOOKS,
+  payday: { icon: "cash", tone: "positive" },
+};
+
+/** Its marks come as one string, so that most faces need no new render when the month changes. */
+const DayFace = memo(function DayFace({
+  number,
+  isToday,
+  marks,
+}: {
+  number: number;
+  isToday: boolean;
+  marks: string;
+}) {
+  return (
+    <>
+      <Text
+        variant={isToday ? "strong" : "body"}
+        tone={isToday ? "primary" : "ink"}
+        maxFontSizeMultiplier={1.3}
+      >
+        {number}
+      </Text>
+      {marks !== "" && (
+        <View className="flex-row">
+          {(marks.split(",") as Mark[]).map((mark) => (
+            <Icon
+              key={mark}
+              name={MARK_LOOKS[mark].icon}
+              size={13}
+              color={tones[MARK_LOOKS[mark].tone].strong}
+            />
+          ))}
+        </View>
+      )}
+    </>
+  );
+});

@@ -3,9 +3,7 @@ import { useFormat, useText } from "@pocket/i18n";
 import { dayOfMonth, DAYS_PLANNED_AHEAD, monthOf, monthRange, plusDays } from "@pocket/rules";
 import { AddRow, Section, Text } from "@pocket/ui";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 
-import { MonthStepper } from "../../parts/MonthStepper.tsx";
 import { OccurrenceList } from "../../parts/OccurrenceList.tsx";
 import { FetchState } from "../../shell/FetchState.tsx";
 import { DayNotes } from "./DayNotes.tsx";
@@ -22,13 +20,7 @@ export function MonthView({ day, childId, onChoose, onAdd }: PlanViewProps): Rea
   const isUnplanned = day > plusDays(today, DAYS_PLANNED_AHEAD);
   return (
     <>
-      <View className="gap-2">
-        <MonthStepper
-          month={month}
-          onChange={(next) => onChoose(next === monthOf(today) ? today : `${next}-01`)}
-        />
-        <MonthGrid days={days} chosen={day} onChoose={onChoose} />
-      </View>
+      <MonthGrid days={days} chosen={day} onChoose={onChoose} />
       <FetchState {...fetching} />
       <Section title={format.longDay(day)}>
         <DayNotes plan={plan} />

@@ -1,7 +1,7 @@
 import { useChildren, useOccurrencesByDay } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
-import { type DayRange, plusDays, tallyChores, weekStart } from "@pocket/rules";
-import { Avatar, Card, PeriodStepper, ProgressBar, Text } from "@pocket/ui";
+import { type DayRange, tallyChores, weekOf } from "@pocket/rules";
+import { Avatar, Card, ProgressBar, Text } from "@pocket/ui";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
@@ -10,19 +10,12 @@ import { FetchState } from "../../shell/FetchState.tsx";
 import { type PlanViewProps, usePlan } from "./use-plan.ts";
 import { WeekDay } from "./WeekDay.tsx";
 
-export function WeekView({ day, childId, onChoose, onAdd }: PlanViewProps): ReactElement {
-  const t = useText();
+export function WeekView({ day, childId, onAdd }: PlanViewProps): ReactElement {
   const format = useFormat();
-  const from = weekStart(day, format.firstWeekday);
-  const week = { from, until: plusDays(from, 6) };
+  const week = weekOf(day, format.firstWeekday);
   const { days, ...fetching } = usePlan(week, childId);
   return (
     <>
-      <PeriodStepper
-        title={format.range(week)}
-        previous={{ label: t("calendar.previousWeek"), onPress: () => onChoose(plusDays(day, -7)) }}
-        next={{ label: t("calendar.nextWeek"), onPress: () => onChoose(plusDays(day, 7)) }}
-      />
       <FetchState {...fetching} />
       <Shares week={week} />
       <View className="gap-4">

@@ -3,7 +3,7 @@ import { useFormat, useText } from "@pocket/i18n";
 import { totalMinor } from "@pocket/rules";
 import { AddRow, Button, Card, FigureTile, IconBubble, List, ListRow, Text, Touchable } from "@pocket/ui";
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { AvailableFigure } from "../../parts/BalanceFigures.tsx";
@@ -12,7 +12,7 @@ import { paydayWords } from "../../parts/sentences.ts";
 import { useWhenSubscribed } from "../paywall/paywall.tsx";
 
 /** What a child has, with their allowance and goals. */
-export function ChildSummary({ childId }: { childId: string }): ReactElement {
+export const ChildSummary = memo(function ChildSummary({ childId }: { childId: string }): ReactElement {
   const t = useText();
   const format = useFormat();
   const navigation = useNavigation();
@@ -83,4 +83,4 @@ export function ChildSummary({ childId }: { childId: string }): ReactElement {
       )}
     </>
   );
-}
+});

@@ -48,9 +48,9 @@ export function LedgerList({
       data={items}
       renderItem={renderItem}
       initialNumToRender={6}
-      maxToRenderPerBatch={4}
+      maxToRenderPerBatch={2}
       updateCellsBatchingPeriod={16}
-      windowSize={5}
+      windowSize={4}
       contentContainerStyle={pageListStyle}
       keyboardShouldPersistTaps="handled"
       onEndReached={hasMore ? showMore : undefined}

@@ -11,7 +11,7 @@ import { useFormat, useText } from "@pocket/i18n";
 import type { Member } from "@pocket/rules";
 import { Avatar, Card, EmptyState, List, ListRow, Section, StatusTag, Text } from "@pocket/ui";
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { AvailableFigure, MonthFigures } from "../../parts/BalanceFigures.tsx";
@@ -25,7 +25,7 @@ export function ParentOverview(): ReactElement {
   const t = useText();
   const navigation = useNavigation();
   const children = useChildren();
-  const { count } = useUndecided();
+  const { done, requests, proposals, count } = useUndecided();
   const addChild = useWhenSubscribed()(() => navigation.navigate("ChildEditor", {}));
   const openApprovals = (): void => navigation.navigate("Approvals");
   const label = count > 0 ? `${t("approvals.title")}, ${count}` : t("approvals.title");
@@ -54,20 +54,24 @@ export function ParentOverview(): ReactElement {
         </List>
       )}
       {children.map((child) => (
-        <ChildCard key={child.id} child={child} />
+        <ChildCard
+          key={child.id}
+          child={child}
+          count={[...done, ...requests, ...proposals].filter(({ childId }) => childId === child.id).length}
+        />
       ))}
       <TodaysChores />
     </Screen>
   );
 }
 
-function ChildCard({ child }: { child: Member }): ReactElement {
+/** `count` is how many of the child's things wait for a decision. */
+const ChildCard = memo(function ChildCard({ child, count }: { child: Member; count: number }): ReactElement {
   const t = useText();
   const navigation = useNavigation();
   const { id: childId, displayName } = child;
   const allowance = useAllowance(childId);
-  const { done, requests, proposals } = useUndecided();
-  const count = [...done, ...requests, ...proposals].filter((each) => each.childId === childId).length;
+
   return (
     <Card
       testID="child"
@@ -96,7 +100,7 @@ function ChildCard({ child }: { child: Member }): ReactElement {
       )}
     </Card>
   );
-}
+});
 
 /** So that a parent can tick for a child who has no phone. */
 function TodaysChores(): ReactElement | null {
