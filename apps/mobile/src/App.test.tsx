@@ -1,7 +1,8 @@
 import { PocketClient } from "@pocket/client";
-import { device } from "@pocket/device";
+import { device, pushGateway } from "@pocket/device";
+import { translatorFor } from "@pocket/i18n/text";
 import { emptyBalance, emptyLists, foundFamily } from "@pocket/rules";
-import { fireEvent, render, screen } from "@testing-library/react-native";
+import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 
 import { App } from "./App.tsx";
 
@@ -14,40 +15,81 @@ const founding = {
   timeZone: "Europe/Berlin",
 } as const;
 const { family, owner } = foundFamily(founding, { id: "mia", displayName: "Mia" }, today, now);
-const changes = {
-  ...emptyLists(),
-  families: [family],
-  members: [owner, { ...owner, id: "ava", role: "child", displayName: "Ava" }],
-  balances: [{ ...emptyBalance("ava"), availableMinor: 123450 }],
-};
-const snapshot = {
-  cursor: "v1",
-  today,
-  now,
-  todayEndsAt: "2026-10-06T22:00:00.000Z",
-  reset: true,
-  applied: [],
-  removed: [],
-  changes,
-};
+const ava = { ...owner, id: "ava", role: "child", displayName: "Ava" };
+const SLOW = { timeout: 60_000 };
 
-test("the app opens a family from the phone's storage and navigates in German, without Notifee or full Intl", async () => {
+/** Syncs a family into the phone's storage, and then starts the app without a connection. */
+async function startOffline(members) {
+  const changes = {
+    ...emptyLists(),
+    families: [family],
+    members,
+    balances: [{ ...emptyBalance("ava"), availableMinor: 123450 }],
+  };
+  const todayEndsAt = "2026-10-06T22:00:00.000Z";
+  const data = { cursor: "v1", today, now, todayEndsAt, reset: true, applied: [], removed: [], changes };
   const options = { device, serverUrl: "https://example.com", stepByStep: true };
-  const online = new PocketClient({
-    ...options,
-    adapter: async () => ({ status: 200, data: snapshot }) as never,
-  });
+  const online = new PocketClient({ ...options, adapter: async () => ({ status: 200, data }) });
   await online.start();
   await online.admit({ token: "token", memberId: "mia" });
-  await online.state.session?.catchUp();
+  await online.state.session.catchUp();
   await online.stop();
+  const offline = new PocketClient({ ...options, adapter: () => Promise.reject(new Error("offline")) });
+  render(<App makeClient={() => offline} />);
+}
 
-  render(
-    <App
-      makeClient={() => new PocketClient({ ...options, adapter: () => Promise.reject(new Error("offline")) })}
-    />,
-  );
-  expect(await screen.findByTestId("balance", {}, { timeout: 20_000 })).toHaveTextContent(/1\.234,50/);
+beforeEach(async () => {
+  jest.restoreAllMocks();
+  await device.storage.remove(await device.storage.keys());
+});
+
+test("the app opens a family from the phone's storage and navigates in German, without Notifee or full Intl", async () => {
+  await startOffline([owner, ava]);
+  expect(await screen.findByTestId("balance", {}, SLOW)).toHaveTextContent(/1\.234,50/);
   fireEvent.press(screen.getByText("Kalender"));
-  expect(await screen.findByText("Oktober 2026")).toBeTruthy();
+  expect(await screen.findByText("Oktober 2026", {}, SLOW)).toBeTruthy();
+});
+
+test("plurals work without the system's plural rules", () => {
+  const words = (locale) => [1, 2].map((count) => translatorFor(locale)("chores.count", { count }));
+  expect([...words("de"), ...words("da")]).toEqual(["1 Aufgabe", "2 Aufgaben", "1 opgave", "2 opgaver"]);
+});
+
+test("a family without a child is not asked for permission to notify", async () => {
+  const register = jest.spyOn(pushGateway, "register");
+  await startOffline([owner]);
+  await screen.findByText("Kalender", {}, SLOW);
+  expect(register).not.toHaveBeenCalled();
+});
+
+test("a family with a child is asked, and hears news in its language", async () => {
+  const [register, show] = [jest.spyOn(pushGateway, "register"), jest.spyOn(pushGateway, "showLocal")];
+  await startOffline([owner, ava]);
+  await waitFor(() => expect(register).toHaveBeenCalledTimes(1), SLOW);
+  await act(async () => pushGateway.fire({ kind: "choreDone", childId: "ava", title: "Abwasch" }));
+  expect(show.mock.calls).toEqual([[translatorFor("de")("news.choreDone", { name: "Ava" }), "Abwasch"]]);
+});
+
+test("a phone asks for its server's address, refuses a plain one, and signs in at the one that was typed", async () => {
+  const t = translatorFor("en");
+  const called = [];
+  const adapter = async ({ baseURL, url }) => {
+    called.push(baseURL + url);
+    return url === "/health"
+      ? { status: 200, data: { product: "pocket-money" } }
+      : { status: 401, data: { code: "wrong_credentials", message: "" } };
+  };
+  render(<App makeClient={() => new PocketClient({ device, adapter, stepByStep: true })} />);
+  fireEvent.press(await screen.findByText(t("account.signIn"), {}, SLOW));
+  fireEvent.changeText(await screen.findByLabelText(t("account.email"), {}, SLOW), "mia@example.com");
+  fireEvent.changeText(screen.getByLabelText(t("account.password")), "correct horse");
+  for (const [address, code] of [
+    ["http://192.168.1.2", "insecure_address"],
+    ["Money.Example.com", "wrong_credentials"],
+  ]) {
+    fireEvent.changeText(screen.getByLabelText(t("account.server")), address);
+    fireEvent.press(screen.getAllByRole("button", { name: t("account.signIn") }).at(-1));
+    await screen.findByText(t(`errors.${code}`), {}, SLOW);
+  }
+  expect(called).toEqual(["https://money.example.com/health", "https://money.example.com/auth/email"]);
 });

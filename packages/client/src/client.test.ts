@@ -253,3 +253,9 @@ test("a server's address is read as people type it, and plain HTTP is only for t
     assert.equal(value ?? refusals[0].code, expected);
   }
 });
+
+test("a release build does not use a plain address that it was built with", () => {
+  const options = { device: memoryDevice(), serverUrl: "http://192.168.1.2:4280" };
+  assert.equal(new PocketClient(options).serverUrl, undefined);
+  assert.equal(new PocketClient({ ...options, allowsPlainHttp: true }).serverUrl, options.serverUrl);
+});

@@ -11,6 +11,7 @@ import {
   writeCredentials,
   writeSetup,
 } from "./account/profiles.ts";
+import { readServerAddress } from "./account/server-address.ts";
 import { Api } from "./api.ts";
 import type { Device } from "./device.ts";
 import { Session } from "./session/session.ts";
@@ -57,7 +58,10 @@ export class PocketClient {
   }
 
   get serverUrl(): string | undefined {
-    return this.state.serverUrl ?? this.options.serverUrl;
+    const { serverUrl = "", allowsPlainHttp = false } = this.options;
+    // A build's own address is held to the same rule as a typed one.
+    const builtIn = readServerAddress(serverUrl, allowsPlainHttp);
+    return this.state.serverUrl ?? (builtIn.ok ? builtIn.value : undefined);
   }
 
   /** Opens the last member's session from storage, without waiting for the network. */

@@ -7,6 +7,7 @@ import type { Session } from "../session/session.ts";
 
 export interface MemoryDevice extends Device {
   values: Map<string, string>;
+  secretValues: Map<string, string>;
   /** A longer value is refused, as on a full or limited storage. */
   largestValue: number;
 }
@@ -15,6 +16,7 @@ export function memoryDevice(now = Date.now): MemoryDevice {
   const [values, secrets] = [new Map<string, string>(), new Map<string, string>()];
   const device: MemoryDevice = {
     values,
+    secretValues: secrets,
     largestValue: Infinity,
     storage: {
       keys: async () => [...values.keys()],
