@@ -5,7 +5,7 @@ import AxeBuilder from "@axe-core/playwright";
 import { inBrowser, TODAY } from "../support/scenario.ts";
 import { tour } from "../support/tour.ts";
 
-/** Runs in the page: what is cut off or sticks out, controls too small for a thumb, and keys in place of words. */
+/** Runs in the page: what is cut off, split or sticks out, controls too small for a thumb, and keys in place of words. */
 function layoutFaults() {
   const root = [...document.querySelectorAll("[aria-modal]")].at(-1) ?? document.body;
   const shown = (selector) =>
@@ -16,7 +16,15 @@ function layoutFaults() {
     element &&
     (/auto|scroll/.test(getComputedStyle(element).overflowX) || scrollsSideways(element.parentElement));
   const texts = shown("[dir=auto]");
+  const splitWords = (node) =>
+    [...(node.data ?? "").matchAll(/(?<!\p{L})\p{L}{2,12}(?!\p{L})/gu)].filter(({ 0: word, index }) => {
+      const range = new Range();
+      range.setStart(node, index);
+      range.setEnd(node, index + word.length);
+      return new Set([...range.getClientRects()].map(({ top }) => top)).size > 1;
+    });
   return [
+    ...texts.flatMap((text) => [...text.childNodes].flatMap(splitWords)).map(([word]) => `split: ${word}`),
     ...texts
       .filter(
         (text) =>
@@ -33,6 +41,23 @@ function layoutFaults() {
   ];
 }
 
+/** Runs in the page. A phone's large-text setting scales type, and the room that rows keep for it. */
+function enlargeText() {
+  const scale = (owners, size) => {
+    for (const { style } of owners)
+      if (style?.getPropertyValue(size).endsWith("px"))
+        style.setProperty(size, `calc(${style.getPropertyValue(size)} * 1.35)`);
+  };
+  const rules = [...document.styleSheets].flatMap((sheet) => [...sheet.cssRules]);
+  for (const size of ["font-size", "line-height"]) scale(rules, size);
+  scale(document.querySelectorAll("[style]"), "flex-basis");
+}
+
+/** tsx wraps inner functions in a helper that the page lacks. */
+function runIn(page, script) {
+  return page.evaluate(`((__name) => (${script})())((each) => each)`);
+}
+
 const NOW = `${TODAY}T10:00:00Z`;
 const [locale = "de", width = "320", variant = "long"] = process.env.TOUR?.split(",") ?? [];
 
@@ -41,6 +66,7 @@ inBrowser(
   async ({ server, open }) => {
     const faults = [];
     async function visit(name, { page }) {
+      if (variant === "large") await runIn(page, enlargeText);
       await page.waitForTimeout(300);
       await page.screenshot({ path: `test-results/${locale}-${width}/${name}.png` });
       const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
@@ -48,7 +74,7 @@ inBrowser(
       faults.push(
         ...[
           ...serious.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 150)}`),
-          ...(await page.evaluate(`(function (__name) { return (${layoutFaults})(); })((each) => each)`)),
+          ...(await runIn(page, layoutFaults)),
         ].map((fault) => `${name}: ${fault}`),
       );
     }

@@ -10,7 +10,7 @@ import { wishOf } from "./wishes.ts";
 
 const DAY_MS = 86_400_000;
 const START = "2026-10-06";
-export const DAYS = 90;
+const DAYS = 90;
 const STEPS_A_DAY = 4;
 
 async function foundWorld(seed, plantedFault) {

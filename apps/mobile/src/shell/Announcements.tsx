@@ -7,12 +7,7 @@ import { useEffect, useEffectEvent } from "react";
 import { useExplain } from "./refusals.tsx";
 import { useNotificationPermission } from "./use-notification-permission.ts";
 
-export function wordsFor(
-  news: News,
-  t: Translate,
-  format: Formats,
-  name: string,
-): [title: string, body: string] {
+function wordsFor(news: News, t: Translate, format: Formats, name: string): [title: string, body: string] {
   switch (news.kind) {
     case "choreDone":
     case "changeAsked":

@@ -21,7 +21,6 @@ export const allowance = inThreeLanguages({
     raise: "Yearly raise",
     raiseOn: "Every year on",
     saving: "Save automatically",
-    noSaving: "Nothing",
     percent: "Percent",
     fixed: "Fixed amount",
     rhythm: {
@@ -72,7 +71,6 @@ export const allowance = inThreeLanguages({
     raise: "Jährliche Erhöhung",
     raiseOn: "Jedes Jahr am",
     saving: "Automatisch sparen",
-    noSaving: "Nichts",
     percent: "Prozent",
     fixed: "Fester Betrag",
     rhythm: {
@@ -125,7 +123,6 @@ export const allowance = inThreeLanguages({
     raise: "Årlig stigning",
     raiseOn: "Hvert år den",
     saving: "Spar automatisk op",
-    noSaving: "Ingenting",
     percent: "Procent",
     fixed: "Fast beløb",
     rhythm: {

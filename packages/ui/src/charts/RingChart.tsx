@@ -53,7 +53,8 @@ export function RingChart({ label, slices, format }: RingChartProps): ReactEleme
             {label}
           </Text>
           <Text variant="strong" center maxFontSizeMultiplier={1.3}>
-            {format(total)}
+            {/* A long amount may break before its currency, and not within it. */}
+            {format(total).replace("\u00a0", " ")}
           </Text>
         </View>
       </View>

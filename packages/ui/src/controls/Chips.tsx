@@ -26,8 +26,9 @@ type Face = Pick<ChipProps, "label" | "icon" | "avatar" | "selected">;
 
 const fillOf = (selected?: boolean): string =>
   selected ? "border-primary bg-primary" : "border-line bg-surface";
+// Seven thumb-sized targets reach into the gutter of a narrow phone.
 const rowOf = (inSevens?: boolean): string =>
-  `flex-row flex-wrap ${inSevens ? "-mx-4 justify-center" : "gap-2"}`;
+  `flex-row flex-wrap ${inSevens ? "w-[310px] min-w-full self-center" : "gap-2"}`;
 
 export function chipFrame({ avatar, selected }: Face): string {
   return `min-h-target max-w-full flex-row items-center justify-center gap-2 rounded-full border-[1.5px] py-1 pr-3.5 ${avatar ? "pl-1.5" : "pl-3.5"} ${fillOf(selected)}`;

@@ -19,7 +19,7 @@ export function Segments<Value extends string | number>({
   onChange,
 }: SegmentsProps<Value>): ReactElement {
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row rounded-group bg-line/60 p-0.5">
+    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap rounded-group bg-line/60 p-0.5">
       {options.map((option) => {
         const chosen = option.value === value;
         return (
@@ -29,7 +29,7 @@ export function Segments<Value extends string | number>({
             label={option.label}
             checked={chosen}
             onPress={() => onChange(option.value)}
-            className={`shrink grow justify-center rounded-group border px-2.5 py-1 ${chosen ? "border-line bg-field" : "border-transparent"}`}
+            className={`max-w-full grow justify-center rounded-group border px-1 py-1 ${chosen ? "border-line bg-field" : "border-transparent"}`}
           >
             <Text variant="label" tone={chosen ? "primary" : "muted"} center>
               {option.label}

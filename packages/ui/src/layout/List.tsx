@@ -1,6 +1,6 @@
 import { colors, shadows, type Tone } from "@pocket/theme";
 import { Children, isValidElement, type ReactElement, type ReactNode } from "react";
-import { View } from "react-native";
+import { PixelRatio, View } from "react-native";
 
 import { Avatar, IconBubble, type Person } from "../base/Bubbles.tsx";
 import { Icon, type IconName } from "../base/Icon.tsx";
@@ -9,7 +9,10 @@ import { StatusTag, type StatusTagProps } from "../base/Tags.tsx";
 import { Text, type TextTone } from "../base/Text.tsx";
 import { Touchable } from "../base/Touchable.tsx";
 
-export function Divider(): ReactElement {
+// Room for a long word. With less, the value moves under the title.
+const ROOM_FOR_TITLE = { flexBasis: 100 * PixelRatio.getFontScale() };
+
+function Divider(): ReactElement {
   return <View className="mx-4 h-px bg-line/70" />;
 }
 
@@ -77,7 +80,7 @@ export function ListRow(row: ListRowProps): ReactElement {
     <>
       {row.avatar ? <Avatar {...row.avatar} /> : row.icon && <IconBubble icon={row.icon} tone={row.tone} />}
       <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-3">
-        <View className="shrink grow basis-20">
+        <View className="shrink grow" style={ROOM_FOR_TITLE}>
           <Text variant="strong" tone={struck ? "muted" : row.titleTone} struck={struck}>
             {title}
           </Text>

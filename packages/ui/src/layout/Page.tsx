@@ -1,4 +1,4 @@
-import { space } from "@pocket/theme";
+import { space, type TextVariant } from "@pocket/theme";
 import { type ReactElement, type ReactNode, useDeferredValue } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -87,6 +87,10 @@ export function Page({
   );
 }
 
+function sizeFor({ length }: string): TextVariant {
+  return length > 28 ? "strong" : length > 13 ? "heading" : "title";
+}
+
 function Heading({
   title,
   subtitle,
@@ -100,7 +104,7 @@ function Heading({
       {onBack && <IconAction icon="back" label={labels.back} onPress={onBack} />}
       <View className={`flex-1 ${onBack ? "pl-1" : ""}`}>
         {!!title && (
-          <Text role="heading" aria-level={1} variant={onBack && title.length > 14 ? "heading" : "title"}>
+          <Text role="heading" aria-level={1} variant={sizeFor(title)}>
             {title}
           </Text>
         )}

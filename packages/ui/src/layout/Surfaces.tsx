@@ -16,17 +16,17 @@ export interface SectionProps {
 export function Section({ title, trailing, action, children }: SectionProps): ReactElement {
   return (
     <View className="gap-2.5">
-      <View className="flex-row items-center gap-3 px-1">
-        <Text role="heading" aria-level={2} variant="overline" tone="muted" className="flex-1">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-1">
+        <Text role="heading" aria-level={2} variant="overline" tone="muted" className="max-w-full">
           {title}
         </Text>
         {!!trailing && (
-          <Text variant="label" tone="muted" className="max-w-[50%]">
+          <Text variant="label" tone="muted" className="max-w-full">
             {trailing}
           </Text>
         )}
         {action && (
-          <Touchable className="-my-3 max-w-[50%] items-end justify-center" {...action}>
+          <Touchable className="-my-3 max-w-full items-end justify-center" {...action}>
             <Text variant="label" tone="primary">
               {action.label}
             </Text>

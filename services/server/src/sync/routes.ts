@@ -48,6 +48,8 @@ export function syncRoutes(app: FastifyInstance, services: Services): void {
           if (isOver || hasNews(reply)) return reply;
           cursor = reply.cursor;
           if (interest.topic === topic) await woken;
+          // The device has hung up, so nobody would read another answer.
+          if (request.raw.socket.destroyed) return reply;
         } finally {
           changes.off(topic, hear);
         }

@@ -45,7 +45,7 @@ export interface TestServerOptions extends AppOptions, Pick<Services, "sendMail"
 }
 
 /** The address of a new, empty database on the same PostgreSQL server. */
-export async function freshPostgres(postgresUrl: string): Promise<string> {
+async function freshPostgres(postgresUrl: string): Promise<string> {
   const name = `test_${randomUUID().replaceAll("-", "")}`;
   const admin = new pg.Pool({ connectionString: postgresUrl });
   await admin.query(`create database ${name}`).finally(() => admin.end());
