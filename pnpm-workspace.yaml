@@ -35,6 +35,7 @@ catalog:
   tsx: ^4.20.0
   typescript: 6.0.3
   zod: 4.7.3
+  zustand: ^5.0.0
 
 onlyBuiltDependencies:
   - better-sqlite3

@@ -14,6 +14,7 @@ module.exports = {
     package: APP_ID,
     adaptiveIcon: { foregroundImage: "./assets/mark.png", backgroundColor: PAGE },
   },
+  experiments: { reactCompiler: true },
   web: { output: "single", favicon: "./assets/icon.png", themeColor: PAGE },
   plugins: [
     "expo-font",

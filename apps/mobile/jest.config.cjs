@@ -1,5 +1,6 @@
 const { dependencies } = require("./package.json");
 
+const SOURCES = "\\.[jt]sx?$";
 const SHIPPED_AS_MODULES = [
   "(jest-)?react-native",
   "@react-native",
@@ -24,14 +25,16 @@ const singleCopies = Object.keys(dependencies)
   .map((name) => [`^${name}($|/.*)`, `<rootDir>/node_modules/${name}$1`]);
 
 function project(platform) {
-  const preset = require(`jest-expo/${platform}/jest-preset`);
+  const [babel, { caller }] = require(`jest-expo/${platform}/jest-preset`).transform[SOURCES];
+  // As in the bundle, components go through the React Compiler.
+  const compile = [babel, { caller: { ...caller, supportsReactCompiler: true } }];
   return {
     preset: `jest-expo/${platform}`,
     displayName: platform,
     testMatch: ["<rootDir>/src/**/*.test.{ts,tsx}"],
     setupFiles: ["<rootDir>/src/testing/phone.ts"],
     moduleNameMapper: Object.fromEntries(singleCopies),
-    transform: { "\\.mjs$": preset.transform["\\.[jt]sx?$"] },
+    transform: { "/node_modules/.*\\.(m?js|[jt]sx?)$": [babel, { caller }], [SOURCES]: compile },
     transformIgnorePatterns: [`/node_modules/(?!\\.pnpm|${SHIPPED_AS_MODULES.join("|")})`],
   };
 }

@@ -56,7 +56,8 @@ export default typescript.config(
   {
     files: ["{apps,packages}/**/*.{ts,tsx}"],
     plugins: { "react-hooks": reactHooks },
-    rules: { "react-hooks/rules-of-hooks": "error", "react-hooks/exhaustive-deps": "error" },
+    // These include the React Compiler's rules, without which it would silently skip a component.
+    rules: { ...reactHooks.configs.recommended.rules, "react-hooks/exhaustive-deps": "error" },
   },
   {
     files: ["apps/*/src/**", "packages/ui/src/**"],

@@ -8,6 +8,7 @@ import {
   type Path,
   type PathValue,
   useForm,
+  useFormState,
   useWatch,
 } from "react-hook-form";
 
@@ -67,6 +68,7 @@ export function useCommandForm<Values extends FieldValues, Result = void>(
   const explain = useExplain();
   const form = useForm<Values>({ defaultValues: initial as DefaultValues<Values> });
   const values = useWatch({ control: form.control }) as Values;
+  const { isSubmitting, isDirty } = useFormState({ control: form.control });
   const [refusals, setRefusals] = useState<Refusal[]>([]);
   const progress = useRef<"editing" | "saving" | "saved">("editing");
 
@@ -96,7 +98,7 @@ export function useCommandForm<Values extends FieldValues, Result = void>(
     }
   };
 
-  const submit = form.handleSubmit(async (typed) => {
+  const saveOnce = async (typed: Values): Promise<void> => {
     // A second tap must not record the same thing again, neither during the save nor while the screen leaves.
     if (progress.current !== "editing") return;
     progress.current = "saving";
@@ -105,7 +107,7 @@ export function useCommandForm<Values extends FieldValues, Result = void>(
     if (!outcome.ok) return;
     progress.current = "saved";
     onSaved?.(outcome.value, typed);
-  });
+  };
 
   const errorAt = (place: string | undefined): string | undefined => {
     const refusal = refusals.find((each) => placeOf(each) === place);
@@ -125,9 +127,9 @@ export function useCommandForm<Values extends FieldValues, Result = void>(
       return read.ok ? read.amountMinor : undefined;
     },
     abandon: () => void (progress.current = "saved"),
-    submit: () => void submit(),
-    isBusy: form.formState.isSubmitting,
-    isDirty: form.formState.isDirty,
+    submit: () => void form.handleSubmit(saveOnce)(),
+    isBusy: isSubmitting,
+    isDirty,
     wasSaved: () => progress.current === "saved",
     problem: errorAt(undefined),
     hasFieldError: refusals.some(placeOf),

@@ -10,7 +10,8 @@ import { Platform } from "react-native";
 export function Language(props: { locale?: Locale; currency?: string; children: ReactNode }): ReactElement {
   const [defaults] = useState(regionalDefaults);
   const chosen = useClientState((state) => state.locale);
-  const { locale = chosen ?? supportedLocale(defaults.languageCode), currency = defaults.currency } = props;
+  const locale = props.locale ?? chosen ?? supportedLocale(defaults.languageCode);
+  const currency = props.currency ?? defaults.currency;
   useEffect(() => {
     // Screen readers and hyphenation follow it.
     if (Platform.OS === "web") document.documentElement.lang = locale;

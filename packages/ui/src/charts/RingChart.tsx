@@ -22,14 +22,11 @@ export interface RingChartProps {
 }
 
 export function RingChart({ label, slices, format }: RingChartProps): ReactElement {
-  let total = 0;
-  const arcs = slices
-    .filter(({ value }) => value > 0)
-    .map((slice) => {
-      const start = total;
-      total += slice.value;
-      return { ...slice, start };
-    });
+  const shown = slices.filter(({ value }) => value > 0);
+  const sumOfFirst = (count: number): number =>
+    shown.slice(0, count).reduce((sum, { value }) => sum + value, 0);
+  const arcs = shown.map((slice, at) => ({ ...slice, start: sumOfFirst(at) }));
+  const total = sumOfFirst(shown.length);
   const lengthOf = scaleLinear([0, total], [0, ROUND]);
   const gap = arcs.length > 1 ? 3 : 0;
   return (

@@ -1,6 +1,7 @@
 import { colors, memberPalette } from "@pocket/theme";
-import { type ReactElement, useEffect, useRef, useState, useSyncExternalStore } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { Animated, Easing, Platform, View } from "react-native";
+import { createStore, useStore } from "zustand";
 
 import { useReducedMotion } from "../base/motion.ts";
 
@@ -21,44 +22,31 @@ const CONFETTI = Array.from({ length: 24 }, (_, index) => {
   };
 });
 
-let bursts = 0;
-const listeners = new Set<() => void>();
-
-function subscribe(listener: () => void): () => void {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-}
+const bursts = createStore(() => ({ begun: 0, ended: 0 }));
 
 /** Bursts confetti over the whole screen. */
 export function celebrate(): void {
-  bursts++;
-  listeners.forEach((listener) => listener());
+  bursts.setState(({ begun }) => ({ begun: begun + 1 }));
 }
 
 export function CelebrationHost(): ReactElement | null {
-  const burst = useSyncExternalStore(subscribe, () => bursts);
-  const reducedMotion = useReducedMotion();
-  const [progress] = useState(() => new Animated.Value(0));
-  const [playing, setPlaying] = useState(false);
-  const seen = useRef(burst);
+  const { begun, ended } = useStore(bursts);
+  return useReducedMotion() || begun === ended ? null : <Burst key={begun} number={begun} />;
+}
 
+function Burst({ number }: { number: number }): ReactElement {
+  const [progress] = useState(() => new Animated.Value(0));
   useEffect(() => {
-    const rose = burst > seen.current && !reducedMotion;
-    seen.current = burst;
-    setPlaying(rose);
-    if (!rose) return;
-    progress.setValue(0);
     const animation = Animated.timing(progress, {
       toValue: 1,
       duration: 1000,
       easing: Easing.out(Easing.quad),
       useNativeDriver: Platform.OS !== "web",
     });
-    animation.start(({ finished }) => finished && setPlaying(false));
+    animation.start(() => bursts.setState({ ended: number }));
     return () => animation.stop();
-  }, [burst, progress, reducedMotion]);
+  }, [number, progress]);
 
-  if (!playing) return null;
   const through = (outputRange: number[] | string[]) =>
     progress.interpolate({ inputRange: [0, 0.7, 1], outputRange });
   return (
