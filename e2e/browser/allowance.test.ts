@@ -70,3 +70,25 @@ inBrowser(
     await expect(mia.page.getByRole("radio", { name: /^\d+$/ })).toHaveCount(28);
   },
 );
+
+inBrowser(
+  "a pause made offline holds although a payday passes before it arrives",
+  async ({ server, open, owner, parent, ava }) => {
+    await perform(parent, "setAllowance", {
+      childId: ava.id,
+      amountMinor: 2000,
+      frequency: "weekly",
+      weekday: 3,
+      startDate: TODAY,
+    });
+    const [mia, child] = [await open(owner), await open(ava)];
+    await mia.press("Ava", /^Allowance.*every Wednesday/);
+    await mia.setOffline(true);
+    await mia.choose("Paused", "switch");
+    await mia.press("Save");
+    await server.setTime("2026-10-07T10:00:00Z");
+    await child.hasBalance("20.00");
+    await mia.setOffline(false);
+    await child.shows("The allowance is paused");
+  },
+);

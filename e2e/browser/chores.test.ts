@@ -107,7 +107,7 @@ inBrowser(
     const [mia, child] = [await open(owner), await open(ava)];
     await mia.press(/^Dishes/, "Edit chore");
     await mia.type({ Reward: "20" });
-    await mia.press("Save", "Change it too");
+    await mia.press("Save", "Change that day too");
     await child.lists("occurrence", /20\.00/);
 
     await child.press(/^Dishes/, "Ask to move or skip", "Send to parents");
@@ -130,7 +130,8 @@ inBrowser(
     await mia.press("Add chore", "Make your bed", "Save");
     await mia.shows("Pick a child");
     for (const name of ["Ava", "Ben"]) await mia.choose(name, "checkbox");
-    await mia.choose("Each of them");
+    await mia.shows("Every child gets their own chore.");
+    await mia.lacks("Taking turns");
     await mia.press("Save");
     await mia.lists("occurrence", "bed", "bed");
     await mia.lacks(/^Pending$/);
@@ -143,5 +144,17 @@ inBrowser(
     await later.lists("occurrence", /Ben.*Missed/);
     await later.choose("Week");
     await later.shows("Oct 4 – Oct 10");
+  },
+);
+
+inBrowser(
+  "a parent approves an unclaimed job for a child without a phone, in one tap",
+  async ({ open, owner, parent, ava, addChild }) => {
+    const ben = await addChild("Ben");
+    await plan(parent, ava, { assignment: "grabs", childIds: [ava.id, ben.id] });
+    const mia = await open(owner);
+    await mia.press(/^Dishes/, "Approve for Ben", "Back");
+    await mia.lacks(/^Pending$/);
+    await mia.hasBalance("0.00", "15.00");
   },
 );

@@ -7,7 +7,7 @@ export type FamilyRoutes = {
   Queue: undefined;
   Child: { childId: string; filter?: LedgerFilter };
   Entry: { childId: string; type: "spend" | "deposit" };
-  EntryDetail: { id: string };
+  EntryDetail: { id: string; isUndone?: boolean };
   Correction: { id: string };
   Adjustment: { childId: string; takeOffMinor?: number; note?: string };
   Statement: { childId: string };

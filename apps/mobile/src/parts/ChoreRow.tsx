@@ -6,6 +6,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { useWhenSubscribed } from "../screens/paywall/paywall.tsx";
+import { chorePicture } from "./chore-picture.ts";
 import { STATUS_LOOKS } from "./looks.ts";
 import { scheduleWords } from "./sentences.ts";
 
@@ -47,7 +48,7 @@ export function ChoreRow({ chore }: { chore: Chore }): ReactElement {
   const canEdit = isParent(me) || state === "proposed";
   return (
     <ListRow
-      icon={isOwnProposal || state === "proposed" ? "idea" : "chore"}
+      icon={isOwnProposal || state === "proposed" ? "idea" : chorePicture(title)}
       title={title}
       subtitle={facts.filter(Boolean).join(" · ")}
       value={rewardMinor > 0 ? format.money(rewardMinor) : undefined}

@@ -7,6 +7,7 @@ import { memo, type ReactElement } from "react";
 import { useWindowDimensions } from "react-native";
 
 import { useReport } from "../shell/refusals.tsx";
+import { chorePicture } from "./chore-picture.ts";
 import { STATUS_LOOKS } from "./looks.ts";
 import { personOf } from "./people.ts";
 import { useApprove } from "./use-approve.ts";
@@ -38,7 +39,8 @@ export const OccurrenceRow = memo(function OccurrenceRow({
   ];
   const lines = [facts.filter(Boolean).join(" · "), reason ? t("common.quoted", { text: reason }) : note];
   const action = useMainAction(occurrence);
-  const hasPicture = useWindowDimensions().width >= ROOM_FOR_A_PICTURE && isParent;
+  const { width, fontScale } = useWindowDimensions();
+  const hasPicture = width >= ROOM_FOR_A_PICTURE * fontScale;
   // A child's big Done says by itself that the chore is open.
   const isPlainlyOpen = !isParent && status === "open" && action;
   return (
@@ -46,8 +48,8 @@ export const OccurrenceRow = memo(function OccurrenceRow({
       testID="occurrence"
       title={title}
       subtitle={lines.filter(Boolean).join("\n")}
-      avatar={hasPicture && holder ? personOf(holder) : undefined}
-      icon={hasPicture ? "grab" : undefined}
+      avatar={hasPicture && isParent && holder ? personOf(holder) : undefined}
+      icon={hasPicture ? chorePicture(title) : undefined}
       status={isPlainlyOpen ? undefined : { ...STATUS_LOOKS[status], label: t(`terms.statuses.${status}`) }}
       pending={useIsPending("occurrences", id)}
       onPress={() => navigation.navigate("Occurrence", { id })}

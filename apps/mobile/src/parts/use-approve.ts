@@ -20,13 +20,13 @@ export function useApprovalToast(): (approved: Occurrence[]) => void {
     });
 }
 
-/** Approves occurrences as they are shown. It stops at a refusal, which it reports. */
-export function useApprove(): (occurrences: Occurrence[]) => Promise<void> {
+/** Approves occurrences as they are shown, and stops at a refusal. `childId` names who did one that nobody has claimed. */
+export function useApprove(): (occurrences: Occurrence[], childId?: string) => Promise<void> {
   const report = useReport();
   const announce = useApprovalToast();
   const approve = useCommand("approveOccurrence");
-  return async (occurrences) => {
-    for (const each of occurrences) if (!(await report(approve(asShown(each))))) return;
+  return async (occurrences, childId) => {
+    for (const each of occurrences) if (!(await report(approve({ ...asShown(each), childId })))) return;
     announce(occurrences);
   };
 }

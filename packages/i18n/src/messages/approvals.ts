@@ -27,6 +27,7 @@ export const approvals = inThreeLanguages({
     decline: "Decline",
     accept: "Accept",
     change: "Change",
+    approveFor: "Approve for {{name}}",
   },
   de: {
     title: "Freigaben",
@@ -54,6 +55,7 @@ export const approvals = inThreeLanguages({
     decline: "Ablehnen",
     accept: "Annehmen",
     change: "Ändern",
+    approveFor: "Für {{name}} bestätigen",
   },
   da: {
     title: "Godkendelser",
@@ -81,5 +83,6 @@ export const approvals = inThreeLanguages({
     decline: "Afslå",
     accept: "Acceptér",
     change: "Ret",
+    approveFor: "Godkend for {{name}}",
   },
 });

@@ -79,7 +79,7 @@ export const ledger = inThreeLanguages({
   },
   de: {
     addSpend: "Ausgabe eintragen",
-    addDeposit: "Einzahlen",
+    addDeposit: "Einzahlung",
     amount: "Betrag",
     category: "Kategorie",
     note: "Notiz (optional)",

@@ -136,7 +136,7 @@ export function ListRow(row: ListRowProps): ReactElement {
           {content}
         </View>
       )}
-      {trailing}
+      {!!trailing && <View className="py-2">{trailing}</View>}
     </View>
   );
 }

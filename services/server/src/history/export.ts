@@ -26,9 +26,13 @@ const COLUMNS = [
   "remark",
 ] as const;
 
-/** An invisible word joiner keeps a spreadsheet from reading text as a formula, a number or a date. */
+// What a spreadsheet would take for a formula, a number, a date ("May 5", "kr 20") or a truth value.
+const READS_AS_A_VALUE =
+  /^[^\p{L}\p{Extended_Pictographic}]|^\p{L}{1,9}[ ./-]*\d[\d ,./:-]*$|^(true|false|wahr|falsch|sand|falsk)$/iu;
+
+/** An invisible word joiner keeps such a text as it was typed. */
 function asText(text = ""): string {
-  return /^[^\p{L}\p{Extended_Pictographic}]/u.test(text) ? `\u2060${text}` : text;
+  return READS_AS_A_VALUE.test(text) ? `\u2060${text}` : text;
 }
 
 /** The whole ledger as it stood at the start, newest first. Each page is its own read, so nothing waits for a slow download. */

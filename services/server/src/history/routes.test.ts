@@ -57,7 +57,7 @@ onBothDatabases(
 onBothDatabases(
   "an export holds every row, sums to the balance, and keeps notes as text",
   async ({ server, parent, ava }) => {
-    const notes = ['Æbler; "süß"', "=1+1", "@a", "-2", "007", "two\nlines"];
+    const notes = ['Æbler; "süß"', "=1+1", "@a", "-2", "007", "May 5", "Wahr", "two\nlines"];
     await times(120, (at) =>
       perform(parent, "recordEntry", entry(ava, "deposit", 1001 + at, { note: notes[at] })),
     );
@@ -81,7 +81,7 @@ onBothDatabases(
       const written = rows.map((row) => row[2]).filter(Boolean);
       assert.deepEqual(written.map((note) => note.replace("\u2060", "")).sort(), [...notes].sort());
       assert.deepEqual(
-        written.filter((note) => /^[=+\-@\d]/.test(note)),
+        written.filter((note) => /^([=+\-@\d]|May|Wahr)/.test(note)),
         [],
       );
     }

@@ -9,6 +9,7 @@ import { FormScreen } from "../../forms/FormScreen.tsx";
 import { useCommandForm } from "../../forms/use-command-form.ts";
 import { useSaveLabel } from "../../forms/use-save-label.ts";
 import type { ScreenProps } from "../../navigation/routes.ts";
+import { EntryDayChoice } from "../../parts/EntryDayChoice.tsx";
 
 const KINDS = ["cash", "count", "opening", "plus", "minus"] as const;
 
@@ -28,9 +29,10 @@ export function AdjustmentScreen({ route }: ScreenProps<"Adjustment">): ReactEle
       kind: (takeOffMinor ? "minus" : usualKind) as (typeof KINDS)[number],
       amountMinor: takeOffMinor ? format.editableAmount(takeOffMinor) : "",
       note,
+      date: today,
     },
     fieldFor: { totalMinor: "amountMinor" },
-    save({ kind, note }, amount) {
+    save({ kind, note, date }, amount) {
       const entry = { id: account.newId(), childId, note };
       if (kind === "count")
         return recordCount({
@@ -41,7 +43,7 @@ export function AdjustmentScreen({ route }: ScreenProps<"Adjustment">): ReactEle
       return recordEntry({
         ...entry,
         type: "adjustment",
-        date: today,
+        date,
         amountMinor: changeOf(amount("amountMinor")),
         kind: kind === "opening" || kind === "cash" ? kind : null,
       });
@@ -86,6 +88,7 @@ export function AdjustmentScreen({ route }: ScreenProps<"Adjustment">): ReactEle
         {...form.field("amountMinor")}
       />
       <TextField label={t(isFree ? "ledger.why" : "ledger.note")} {...form.field("note")} />
+      {kind !== "count" && <EntryDayChoice {...form.field("date")} />}
     </FormScreen>
   );
 }

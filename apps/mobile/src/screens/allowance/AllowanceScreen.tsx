@@ -9,7 +9,7 @@ import { FormScreen } from "../../forms/FormScreen.tsx";
 import { useCommandForm } from "../../forms/use-command-form.ts";
 import type { ScreenProps } from "../../navigation/routes.ts";
 import { paydayWords } from "../../parts/sentences.ts";
-import { allowanceInput, allowanceValues } from "./allowance-values.ts";
+import { allowanceInput, allowanceValues, differsInPauseAlone } from "./allowance-values.ts";
 import { AllowanceExtras } from "./AllowanceExtras.tsx";
 import { PaydayFields } from "./PaydayFields.tsx";
 
@@ -20,12 +20,18 @@ export function AllowanceScreen({ route }: ScreenProps<"Allowance">): ReactEleme
   const today = useToday();
   const navigation = useNavigation();
   const setAllowance = useCommand("setAllowance");
+  const pauseAllowance = useCommand("pauseAllowance");
   const [current] = useState(useAllowance(childId));
   const expect = { revision: current?.revision ?? null, lastPaidFor: current?.lastPaidFor ?? null };
+  const [initial] = useState(() => allowanceValues(current, today, format));
   const form = useCommandForm({
-    initial: allowanceValues(current, today, format),
+    initial,
     fieldFor: { "plannedPause.until": "pauseUntil", "saving.goalId": "goalId" },
-    save: (values, amount) => setAllowance({ ...allowanceInput(childId, values, amount), expect }),
+    // A pause by itself overwrites nothing, so it holds even when a payday or an edit reaches the server first.
+    save: (values, amount) =>
+      current && differsInPauseAlone(initial, values)
+        ? pauseAllowance({ childId, paused: values.paused })
+        : setAllowance({ ...allowanceInput(childId, values, amount), expect }),
     onSaved: () => navigation.goBack(),
   });
   const input = allowanceInput(childId, form.values, (name) => form.amountOf(name) ?? 0);

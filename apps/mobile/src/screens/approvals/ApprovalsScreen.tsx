@@ -1,7 +1,7 @@
-import { useChildren, useToday, useUndecided } from "@pocket/client";
+import { useChildren, useUndecided } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
 import type { Occurrence } from "@pocket/rules";
-import { Button, Checkbox, EmptyState, List, ListRow, Notice, Section, Text } from "@pocket/ui";
+import { Button, EmptyState, Notice, Section, Text } from "@pocket/ui";
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 
@@ -9,13 +9,13 @@ import { DecisionSheet } from "../../parts/DecisionSheet.tsx";
 import { RequestCard } from "../../parts/RequestCard.tsx";
 import { useApprove } from "../../parts/use-approve.ts";
 import { Screen } from "../../shell/Screen.tsx";
+import { DoneChores } from "./DoneChores.tsx";
 import { ProposalCard } from "./ProposalCard.tsx";
 
 export function ApprovalsScreen(): ReactElement {
   const t = useText();
   const format = useFormat();
   const navigation = useNavigation();
-  const today = useToday();
   const approve = useApprove();
   const { done, requests, proposals, count } = useUndecided();
   const [leftOut, setLeftOut] = useState<string[]>([]);
@@ -23,6 +23,8 @@ export function ApprovalsScreen(): ReactElement {
   const [isBusy, setBusy] = useState(false);
   const chosen = done.filter(({ id }) => !leftOut.includes(id));
   const sumMinor = chosen.reduce((sum, { rewardMinor }) => sum + rewardMinor, 0);
+  const choose = (id: string, isChosen: boolean): void =>
+    setLeftOut((ids) => (isChosen ? ids.filter((other) => other !== id) : [...ids, id]));
   const approveChosen = (): void => {
     setBusy(true);
     void approve(chosen).finally(() => setBusy(false));
@@ -70,31 +72,7 @@ export function ApprovalsScreen(): ReactElement {
         return (
           <Section key={childId} title={name}>
             {own(done).length > 0 && (
-              <List>
-                {own(done).map((each) => (
-                  <ListRow
-                    key={each.id}
-                    chevron
-                    title={each.title}
-                    subtitle={format.relativeDay(each.date, today)}
-                    value={each.rewardMinor > 0 ? format.money(each.rewardMinor) : undefined}
-                    valueTone="positive"
-                    leading={
-                      <Checkbox
-                        hideLabel
-                        label={`${each.title}, ${format.relativeDay(each.date, today)}`}
-                        value={!leftOut.includes(each.id)}
-                        onChange={(isChosen) =>
-                          setLeftOut(
-                            isChosen ? leftOut.filter((id) => id !== each.id) : [...leftOut, each.id],
-                          )
-                        }
-                      />
-                    }
-                    onPress={() => setDeciding(each)}
-                  />
-                ))}
-              </List>
+              <DoneChores done={own(done)} leftOut={leftOut} onChoose={choose} onOpen={setDeciding} />
             )}
             {own(requests).map((each) => (
               <RequestCard key={each.id} occurrence={each} />

@@ -78,7 +78,7 @@ export function ChoreEditorScreen({ route }: ScreenProps<"ChoreEditor">): ReactE
 
   const isProposal = chore?.state === "proposed";
   const deleteLabel = t(isProposal ? "chores.withdraw" : "chores.delete");
-  const day = current && format.relativeDay(current.date, today);
+  const day = current && format.longDay(current.date);
   return (
     <FormScreen
       long
@@ -87,8 +87,8 @@ export function ChoreEditorScreen({ route }: ScreenProps<"ChoreEditor">): ReactE
       submitLabel={t(!isParent ? "chores.send" : isProposal ? "approvals.accept" : "common.save")}
     >
       <WhatFields form={form} suggests={!chore} />
-      {isParent && <WhoFields form={form} isNew={!chore} />}
       <WhenFields form={form} />
+      {isParent && <WhoFields form={form} />}
       <TextField label={t("ledger.note")} {...form.field("note")} />
       <ChorePreview values={form.values} chore={chore} />
       {chore && !(isProposal && isParent) && (
@@ -108,7 +108,12 @@ export function ChoreEditorScreen({ route }: ScreenProps<"ChoreEditor">): ReactE
           confirmLabel={
             current ? t(asking === "save" ? "chores.changeItToo" : "chores.deleteItToo") : deleteLabel
           }
-          alternative={current && { label: t("chores.leaveIt"), onPress: () => answer(false) }}
+          alternative={
+            current && {
+              label: t(asking === "save" ? "chores.leaveIt" : "chores.deleteButIt"),
+              onPress: () => answer(false),
+            }
+          }
           onConfirm={() => answer(!!current)}
           onClose={() => setAsking(undefined)}
         />

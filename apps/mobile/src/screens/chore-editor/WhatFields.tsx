@@ -1,27 +1,13 @@
 import { useIsParent } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
 import { space } from "@pocket/theme";
-import { AmountField, Chip, type IconName, List, SwitchRow, TextField } from "@pocket/ui";
+import { AmountField, Chip, List, SwitchRow, TextField } from "@pocket/ui";
 import type { ReactElement } from "react";
 import { ScrollView, View } from "react-native";
 
 import type { CommandForm } from "../../forms/use-command-form.ts";
+import { chorePicture } from "../../parts/chore-picture.ts";
 import type { ChoreValues } from "./chore-values.ts";
-
-const SUGGESTIONS = {
-  dishwasher: "dishes",
-  table: "dishes",
-  room: "chore",
-  bed: "bed",
-  rubbish: "delete",
-  vacuum: "chore",
-  laundry: "laundry",
-  pet: "pet",
-  dog: "pet",
-  plants: "plant",
-  reading: "book",
-  car: "car",
-} as const satisfies Record<string, IconName>;
 
 export function WhatFields({
   form,
@@ -46,10 +32,14 @@ export function WhatFields({
             style={{ marginHorizontal: -space.gutter }}
             contentContainerStyle={{ gap: 8, paddingHorizontal: space.gutter }}
           >
-            {Object.entries(SUGGESTIONS).map(([name, icon]) => {
-              const title = t(`chores.suggestions.${name as keyof typeof SUGGESTIONS}`);
-              return <Chip key={name} icon={icon} label={title} onPress={() => form.set({ title })} />;
-            })}
+            {Object.values(t("chores.suggestions", { returnObjects: true })).map((title) => (
+              <Chip
+                key={title}
+                icon={chorePicture(title)}
+                label={title}
+                onPress={() => form.set({ title })}
+              />
+            ))}
           </ScrollView>
         )}
       </View>

@@ -5,20 +5,17 @@ import type { ReactElement } from "react";
 
 import type { CommandForm } from "../../forms/use-command-form.ts";
 import { useChildOptions } from "../../parts/people.ts";
-import type { ChoreValues } from "./chore-values.ts";
+import { type ChoreValues, sharingsOf } from "./chore-values.ts";
 
-const SHARINGS = ["turns", "each", "grabs"] as const;
 const TURNS_BY = ["occurrence", "week"] as const;
 
-export function WhoFields({ form, isNew }: { form: CommandForm<ChoreValues>; isNew: boolean }): ReactElement {
+export function WhoFields({ form }: { form: CommandForm<ChoreValues> }): ReactElement {
   const t = useText();
   const nameOf = useNameOf();
-  const { childIds, sharing, repeat } = form.values;
+  const { childIds, repeat } = form.values;
+  const { offered, chosen: sharing } = sharingsOf(form.values);
   const isShared = childIds.length > 1;
-  const sharings = SHARINGS.filter((value) => isNew || value !== "each").map((value) => ({
-    value,
-    label: t(`chores.${value}`),
-  }));
+  const sharings = offered.map((value) => ({ value, label: t(`chores.${value}`) }));
   return (
     <>
       <ChipMultiChoice
@@ -33,6 +30,7 @@ export function WhoFields({ form, isNew }: { form: CommandForm<ChoreValues>; isN
           hint={t(`chores.sharingHints.${sharing}`, { order: childIds.map(nameOf).join(", ") })}
           options={sharings}
           {...form.field("sharing")}
+          value={sharing}
         />
       )}
       {isShared && sharing === "turns" && (repeat === "daily" || repeat === "weekly") && (

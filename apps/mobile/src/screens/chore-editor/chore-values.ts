@@ -1,6 +1,10 @@
 import type { Formats } from "@pocket/i18n";
 import { type Chore, type ChoreFields, type Day, plusMonths, weekdayOf } from "@pocket/rules";
 
+/** How several children share a chore. "each" makes one chore a child. */
+const SHARINGS = ["turns", "each", "grabs"] as const;
+type Sharing = (typeof SHARINGS)[number];
+
 /** The editor's fields. The reward is held as typed. */
 export interface ChoreValues extends Pick<
   Chore,
@@ -8,8 +12,8 @@ export interface ChoreValues extends Pick<
 > {
   isPaid: boolean;
   rewardMinor: string;
-  /** How several children share it. "each" makes one chore a child. */
-  sharing: "each" | "turns" | "grabs";
+  sharing: Sharing;
+  isNew: boolean;
   ends: boolean;
   endDate: Day;
   note: string;
@@ -29,6 +33,7 @@ export function choreValues(
     needsApproval: chore?.needsApproval ?? true,
     childIds,
     sharing: chore?.assignment === "grabs" ? "grabs" : "turns",
+    isNew: !chore,
     turnBy: chore?.turnBy ?? "occurrence",
     repeat: chore?.repeat ?? "none",
     weekdays: chore?.weekdays.length ? chore.weekdays : [weekdayOf(dueDate)],
@@ -41,11 +46,18 @@ export function choreValues(
   };
 }
 
+/** What happens once has no turns, and a chore that exists cannot become several. */
+export function sharingsOf({ sharing, repeat, isNew }: ChoreValues): { offered: Sharing[]; chosen: Sharing } {
+  const offered = SHARINGS.filter(
+    (each) => (each !== "turns" || repeat !== "none") && (each !== "each" || isNew),
+  );
+  return { offered, chosen: offered.includes(sharing) ? sharing : (offered[0] ?? "grabs") };
+}
+
 /** The chores that the values describe: one, unless each child gets their own. */
-export function choresOf(
-  { sharing, childIds, isPaid, ends, ...values }: ChoreValues,
-  rewardMinor: () => number,
-): ChoreFields[] {
+export function choresOf(values: ChoreValues, rewardMinor: () => number): ChoreFields[] {
+  const { childIds, isPaid, ends } = values;
+  const sharing = sharingsOf(values).chosen;
   const fields = {
     ...values,
     rewardMinor: isPaid ? rewardMinor() : 0,

@@ -13,7 +13,10 @@ import { EntryActions } from "./EntryActions.tsx";
 import { EntryLinks } from "./EntryLinks.tsx";
 
 export function EntryDetailScreen({ route }: ScreenProps<"EntryDetail">): ReactElement {
-  const { record, ...fetching } = useOlderRecord("transactions", route.params.id);
+  const { id, isUndone } = route.params;
+  const { record, ...fetching } = useOlderRecord("transactions", id);
+  // A row that is fetched by itself comes without the one that undid it.
+  useOlderRecord("transactions", isUndone ? reversalId(id) : undefined);
   return record ? <EntryDetail row={record} /> : <Gone fetching={fetching} />;
 }
 

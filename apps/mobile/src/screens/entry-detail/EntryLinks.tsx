@@ -18,7 +18,8 @@ export function EntryLinks({ row }: { row: Transaction }): ReactElement | null {
   const { childId, type, date, periodFrom, occurrenceId, correctsId } = row;
   const linked = useOlderRecord("transactions", row.linkedId).record;
   const goal = useRecord("goals", row.goalId);
-  const open = (id: string) => (): void => navigation.dispatch(StackActions.push("EntryDetail", { id }));
+  const open = (id: string, isUndone?: boolean) => (): void =>
+    navigation.dispatch(StackActions.push("EntryDetail", { id, isUndone }));
   const links = [
     type === "allowance" && (
       <ListRow
@@ -68,7 +69,7 @@ export function EntryLinks({ row }: { row: Transaction }): ReactElement | null {
         chevron
         icon="history"
         title={t("ledger.toOriginal")}
-        onPress={open(correctsId)}
+        onPress={open(correctsId, true)}
       />
     ),
   ].filter(Boolean);

@@ -34,8 +34,10 @@ export function OccurrenceActions({ occurrence }: { occurrence: Occurrence }): R
   const [sheet, setSheet] = useState<"decide" | "move" | "handOver" | "ask">();
   const open = (name: typeof sheet): (() => void) => whenSubscribed(() => setSheet(name));
   const inSheet = { occurrence, onClose: () => setSheet(undefined) };
-  const { childId, status, request } = occurrence;
+  const { childId, status, request, offeredTo } = occurrence;
   const canApprove = can("approve") && !!childId;
+
+  const possibleDoers = can("approve") ? others.filter(({ value }) => offeredTo?.includes(value)) : [];
 
   const rows = [
     canApprove && (
@@ -81,6 +83,15 @@ export function OccurrenceActions({ occurrence }: { occurrence: Occurrence }): R
           onPress={() => approve([occurrence])}
         />
       )}
+      {possibleDoers.map(({ value, label: name }) => (
+        <Button
+          key={value}
+          variant="positive"
+          icon="check"
+          label={t("approvals.approveFor", { name })}
+          onPress={() => approve([occurrence], value)}
+        />
+      ))}
       {!isParent && can("claim") && (
         <Button
           icon="grab"

@@ -55,8 +55,13 @@ export function HandOverSheet({
     onSaved: onClose,
   });
   return (
-    <FormSheet title={occurrence.title} form={form} submit={{ label: t("common.save") }} onClose={onClose}>
-      <ChipChoice label={t("chores.who")} options={options} {...form.field("childId")} />
+    <FormSheet
+      title={t(occurrence.childId ? "chores.handOver" : "chores.giveTo")}
+      form={form}
+      submit={{ label: t("common.save") }}
+      onClose={onClose}
+    >
+      <ChipChoice label={t("chores.whoThisTime")} options={options} {...form.field("childId")} />
     </FormSheet>
   );
 }

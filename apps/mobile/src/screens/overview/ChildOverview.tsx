@@ -1,16 +1,16 @@
 import { useAccount, useAllowance, useBalance, useClientState, useMe } from "@pocket/client";
 import { useText } from "@pocket/i18n";
-import { Button, Card, Section } from "@pocket/ui";
+import { Button, Card } from "@pocket/ui";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { AvailableFigure } from "../../parts/BalanceFigures.tsx";
+import { HalfYearChart } from "../../parts/HalfYearChart.tsx";
 import { PaydayLine } from "../../parts/PaydayLine.tsx";
 import { Screen } from "../../shell/Screen.tsx";
 import { useWhenSubscribed } from "../paywall/paywall.tsx";
 import { ChildsDay } from "./ChildsDay.tsx";
-import { HalfYearChart } from "./HalfYearChart.tsx";
 import { Proposals } from "./Proposals.tsx";
 
 export function ChildOverview(): ReactElement {
@@ -46,11 +46,7 @@ export function ChildOverview(): ReactElement {
       </Card>
       <ChildsDay />
       <Proposals />
-      <Section title={t("overview.chart")}>
-        <Card>
-          <HalfYearChart childId={childId} />
-        </Card>
-      </Section>
+      <HalfYearChart childId={childId} />
     </Screen>
   );
 }

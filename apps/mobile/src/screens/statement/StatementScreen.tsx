@@ -14,6 +14,7 @@ import { StackActions, useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 
 import type { ScreenProps } from "../../navigation/routes.ts";
+import { HalfYearChart } from "../../parts/HalfYearChart.tsx";
 import { LINE_ICONS } from "../../parts/looks.ts";
 import { MonthStepper } from "../../parts/MonthStepper.tsx";
 import { FetchState } from "../../shell/FetchState.tsx";
@@ -113,6 +114,7 @@ export function StatementScreen({ route }: ScreenProps<"Statement">): ReactEleme
           </List>
         </>
       )}
+      {month === thisMonth && <HalfYearChart childId={childId} />}
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { useRecords, useToday } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
 import { monthOf, shiftMonth, totalsId } from "@pocket/rules";
-import { EarnedSpentChart } from "@pocket/ui";
+import { Card, EarnedSpentChart, Section } from "@pocket/ui";
 import type { ReactElement } from "react";
 
 const MONTHS_BACK = [5, 4, 3, 2, 1, 0];
@@ -22,12 +22,16 @@ export function HalfYearChart({ childId }: { childId: string }): ReactElement {
     };
   });
   return (
-    <EarnedSpentChart
-      label={t("overview.chart")}
-      months={months}
-      earnedLabel={t("overview.earned")}
-      spentLabel={t("overview.spent")}
-      format={format.money}
-    />
+    <Section title={t("overview.chart")}>
+      <Card>
+        <EarnedSpentChart
+          label={t("overview.chart")}
+          months={months}
+          earnedLabel={t("overview.earned")}
+          spentLabel={t("overview.spent")}
+          format={format.money}
+        />
+      </Card>
+    </Section>
   );
 }
