@@ -92,7 +92,7 @@ inBrowser(
     await tom.press(/^Approve ·/, "Back");
     await tom.lacks(/^Pending$/);
     await mia.setOffline(false);
-    await mia.shows("Tom has already approved this.");
+    await mia.shows("Not saved: Approve · Ava · Dishes", "Tom has already approved this.");
     for (const device of [mia, tom]) await device.hasBalance("10.00");
     await mia.press("Show", "Dismiss");
     await mia.shows("All saved");

@@ -20,7 +20,7 @@ inBrowser(
     await tom.shows("Delete my data");
     await tom.lacks("Delete family");
     await mia.press("Remove co-parent", "Remove co-parent");
-    await tom.shows("Create account");
+    await tom.shows("This profile has been deleted.", "Create account");
     await expect.poll(() => storedKeys(tom)).toEqual(["pocket.1.setup"]);
   },
 );

@@ -36,6 +36,8 @@ export interface ClientOptions {
 export interface ClientState extends Setup {
   isStarted: boolean;
   session?: Session;
+  /** Why the server ended the last session, until the next one opens. */
+  endedBy?: "unauthenticated" | "deleted";
 }
 
 /** Who is signed in on this device, and whose session is open. */
@@ -117,7 +119,7 @@ export class PocketClient {
   }
 
   private async writeAndFollow(change: (setup: Setup) => Partial<Setup>): Promise<void> {
-    const { isStarted, session, ...current } = this.state;
+    const { isStarted, session, endedBy, ...current } = this.state;
     const setup = { ...current, ...change(current) };
     // With a full storage the change still holds until the app restarts.
     await writeSetup(this.options.device, setup).catch(() => undefined);
@@ -143,7 +145,10 @@ export class PocketClient {
     if (!credentials) return undefined;
     const emit = (event: SessionEvent): void => {
       const isActive = memberId === this.state.activeId;
-      if (event.type === "revoked") void this.forget(memberId, event.deleted);
+      if (event.type === "revoked") {
+        if (isActive) this.store.setState({ endedBy: event.code });
+        void this.forget(memberId, event.code === "deleted");
+      }
       // Deleting a child resets everyone's sync, and their profile may rest on this tablet.
       if (event.type === "snapshot" && isActive) void this.visitRestingProfiles();
       if (isActive) for (const listener of this.listeners) listener(event);
@@ -154,6 +159,7 @@ export class PocketClient {
 
   private activate(session: Session): void {
     const { memberId } = session;
+    this.store.setState({ endedBy: undefined });
     session.store.subscribe(({ records }, before) => {
       const member = records.members.get(memberId);
       if (!member || member === before.records.members.get(memberId)) return;

@@ -11,6 +11,6 @@ export * from "./hooks/providers.tsx";
 export * from "./hooks/records.ts";
 export * from "./outcome.ts";
 export * from "./queue/queued-command.ts";
-export type { News } from "./session/news.ts";
+export { isTrialsLastDay, type News } from "./session/news.ts";
 export type { Session } from "./session/session.ts";
 export type { SessionEvent, SessionState } from "./session/state.ts";

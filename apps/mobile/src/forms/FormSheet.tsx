@@ -19,6 +19,7 @@ export function FormSheet({ form, submit, footer, ...sheet }: FormSheetProps): R
   return (
     <Sheet
       visible
+      holdsInput={form.isDirty}
       {...sheet}
       footer={
         <>

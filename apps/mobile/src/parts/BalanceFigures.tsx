@@ -1,7 +1,7 @@
 import { useBalance, useIsPending, useRecord, useToday } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
 import { monthOf, totalsId } from "@pocket/rules";
-import { FigureTile, StatusTag, Text } from "@pocket/ui";
+import { FigureTile, PendingTag, Text } from "@pocket/ui";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
@@ -33,9 +33,7 @@ export function AvailableFigure({
           {t("overview.savedToo", { amount: format.money(savedMinor) })}
         </Text>
       )}
-      {useIsPending("balances", childId) && (
-        <StatusTag icon="pending" tone="info" label={t("common.pending")} />
-      )}
+      {useIsPending("balances", childId) && <PendingTag />}
     </View>
   );
 }

@@ -1,13 +1,19 @@
+import { useClient, useIsPending, useOwnFamily } from "@pocket/client";
 import { canShare, copyText, shareText } from "@pocket/device";
 import { useText } from "@pocket/i18n";
 import { groupedCode } from "@pocket/rules";
-import { Button, Card, showToast, Text } from "@pocket/ui";
+import { Button, Card, showToast, PendingTag, Text } from "@pocket/ui";
 import type { ReactElement } from "react";
+import { View } from "react-native";
 
 /** A join code or an invitation, to read out, copy or share. */
 export function CodeCard({ code, title, hint }: { code: string; title: string; hint: string }): ReactElement {
   const t = useText();
+  const { serverUrl } = useClient();
+  // A code works only once the server has it.
+  const isPending = useIsPending("families", useOwnFamily().id);
   const shown = groupedCode(code);
+  const address = `${t("account.server")}: ${serverUrl}`;
   return (
     <Card>
       <Text variant="overline" tone="muted" center>
@@ -16,8 +22,16 @@ export function CodeCard({ code, title, hint }: { code: string; title: string; h
       <Text variant="balance" center selectable testID="join-code">
         {shown}
       </Text>
+      {isPending && (
+        <View className="self-center">
+          <PendingTag />
+        </View>
+      )}
       <Text tone="muted" center>
         {hint}
+      </Text>
+      <Text variant="caption" tone="muted" center selectable>
+        {address}
       </Text>
       <Button
         icon="copy"
@@ -25,7 +39,12 @@ export function CodeCard({ code, title, hint }: { code: string; title: string; h
         onPress={() => copyText(shown).then(() => showToast({ message: t("account.copied") }))}
       />
       {canShare && (
-        <Button variant="outline" icon="share" label={t("account.share")} onPress={() => shareText(shown)} />
+        <Button
+          variant="outline"
+          icon="share"
+          label={t("account.share")}
+          onPress={() => shareText(`${title}: ${shown}\n${address}`)}
+        />
       )}
     </Card>
   );

@@ -1,9 +1,10 @@
-import { type News, useMe, useNameOf, useSessionEvents } from "@pocket/client";
+import { type News, useMe, useNameOf, useSession, useSessionEvents } from "@pocket/client";
 import { pushGateway } from "@pocket/device";
 import { type Formats, type Translate, useFormat, useText } from "@pocket/i18n";
 import { showToast } from "@pocket/ui";
 import { useEffect, useEffectEvent } from "react";
 
+import { writeWords } from "../parts/write-words.ts";
 import { useExplain } from "./refusals.tsx";
 import { useNotificationPermission } from "./use-notification-permission.ts";
 
@@ -36,13 +37,20 @@ export function Announcements(): null {
   const t = useText();
   const format = useFormat();
   const explain = useExplain();
+  const { store } = useSession();
   const nameOf = useNameOf();
   const { notifications, pushEndpoint } = useMe();
   useNotificationPermission(notifications, pushEndpoint);
 
   useSessionEvents((event) => {
     if (event.type === "news") pushGateway.fire(event.news);
-    if (event.type === "refused") showToast({ tone: "danger", message: explain(event.refusal) });
+    if (event.type !== "refused") return;
+    const { title, particulars } = writeWords(event.command, store.getState().records, t, format);
+    showToast({
+      tone: "danger",
+      title: t("shell.refusedWrite", { write: [title, ...particulars.slice(0, 2)].join(" · ") }),
+      message: explain(event.refusal),
+    });
   });
 
   const announce = useEffectEvent((news: News) => {

@@ -2,8 +2,9 @@ import { useClientState } from "@pocket/client";
 import { regionalDefaults } from "@pocket/device";
 import { LanguageProvider, supportedLocale, useText } from "@pocket/i18n";
 import type { Locale } from "@pocket/rules";
-import { UiProvider } from "@pocket/ui";
+import { ErrorState, Page, UiProvider } from "@pocket/ui";
 import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from "react";
+import { ErrorBoundary, type FallbackProps } from "react-error-boundary";
 import { Platform } from "react-native";
 
 /** Without a member's language and a family's currency, the device's are used. */
@@ -39,5 +40,18 @@ function LabelledUi({ children }: { children: ReactNode }): ReactElement {
     }),
     [t],
   );
-  return <UiProvider labels={labels}>{children}</UiProvider>;
+  return (
+    <UiProvider labels={labels}>
+      <ErrorBoundary FallbackComponent={Fault}>{children}</ErrorBoundary>
+    </UiProvider>
+  );
+}
+
+function Fault({ resetErrorBoundary }: FallbackProps): ReactElement {
+  const t = useText();
+  return (
+    <Page>
+      <ErrorState title={t("shell.fault")} message={t("shell.faultBody")} onRetry={resetErrorBoundary} />
+    </Page>
+  );
 }

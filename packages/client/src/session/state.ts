@@ -22,7 +22,7 @@ export type SessionEvent =
   | { type: "subscriptionNeeded" }
   | { type: "news"; news: News }
   | { type: "snapshot" }
-  | { type: "revoked"; deleted: boolean };
+  | { type: "revoked"; code: "unauthenticated" | "deleted" };
 
 /** What the parts of one member's session share. */
 export class SessionContext {
@@ -74,7 +74,6 @@ export class SessionContext {
     const online = answer.ok || answer.status !== 0;
     if (online !== this.state.online) this.store.setState({ online });
     const code = answer.ok ? undefined : answer.refusals[0].code;
-    if (code === "unauthenticated" || code === "deleted")
-      this.emit({ type: "revoked", deleted: code === "deleted" });
+    if (code === "unauthenticated" || code === "deleted") this.emit({ type: "revoked", code });
   }
 }

@@ -2,7 +2,7 @@ import { inThreeLanguages } from "./languages.ts";
 
 export const errors = inThreeLanguages({
   en: {
-    unauthenticated: "Please sign in again.",
+    unauthenticated: "This device was signed out. Please sign in again.",
     deleted: "This profile has been deleted.",
     wrong_credentials: "The email or password is wrong.",
     wrong_password: "The password is wrong.",
@@ -104,7 +104,7 @@ export const errors = inThreeLanguages({
     goal_required: "Pick a goal, or make one.",
   },
   de: {
-    unauthenticated: "Bitte melde dich neu an.",
+    unauthenticated: "Dieses Gerät wurde abgemeldet. Bitte melde dich neu an.",
     deleted: "Dieses Profil wurde gelöscht.",
     wrong_credentials: "E-Mail oder Passwort ist falsch.",
     wrong_password: "Das Passwort ist falsch.",
@@ -208,7 +208,7 @@ export const errors = inThreeLanguages({
     goal_required: "Wähle ein Ziel oder lege eins an.",
   },
   da: {
-    unauthenticated: "Log ind igen.",
+    unauthenticated: "Denne enhed er blevet logget ud. Log ind igen.",
     deleted: "Profilen er slettet.",
     wrong_credentials: "E-mail eller adgangskode er forkert.",
     wrong_password: "Adgangskoden er forkert.",

@@ -11,7 +11,6 @@ import { ledger } from "./ledger.ts";
 import { news } from "./news.ts";
 import { overview } from "./overview.ts";
 import { paywall } from "./paywall.ts";
-import { queue } from "./queue.ts";
 import { settings } from "./settings.ts";
 import { shell } from "./shell.ts";
 import { terms } from "./terms.ts";
@@ -30,7 +29,6 @@ export const AREAS = {
   news,
   overview,
   paywall,
-  queue,
   settings,
   shell,
   terms,

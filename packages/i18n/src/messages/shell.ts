@@ -30,6 +30,9 @@ export const shell = inThreeLanguages({
     },
     setAside: "Set aside",
     dismiss: "Dismiss",
+    refusedWrite: "Not saved: {{write}}",
+    fault: "Something went wrong",
+    faultBody: "Everything that you saved is safe.",
   },
   de: {
     offline: "Du bist offline",
@@ -60,6 +63,9 @@ export const shell = inThreeLanguages({
     },
     setAside: "Zurückstellen",
     dismiss: "Entfernen",
+    refusedWrite: "Nicht gespeichert: {{write}}",
+    fault: "Etwas ist schiefgegangen",
+    faultBody: "Alles Gespeicherte ist sicher.",
   },
   da: {
     offline: "Du er offline",
@@ -90,5 +96,8 @@ export const shell = inThreeLanguages({
     },
     setAside: "Læg til side",
     dismiss: "Fjern",
+    refusedWrite: "Ikke gemt: {{write}}",
+    fault: "Noget gik galt",
+    faultBody: "Alt, hvad du har gemt, er i behold.",
   },
 });

@@ -3,6 +3,7 @@ import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { Icon, type IconName } from "./Icon.tsx";
+import { useLabels } from "./labels.ts";
 import { Text } from "./Text.tsx";
 
 export interface StatusTagProps {
@@ -25,6 +26,11 @@ export const StatusTag = memo(function StatusTag({ label, icon, tone }: StatusTa
     </View>
   );
 });
+
+/** Marks what the server has not confirmed yet. */
+export function PendingTag(): ReactElement {
+  return <StatusTag icon="pending" tone="info" label={useLabels().pending} />;
+}
 
 /** Shows nothing at zero. */
 export function CountBadge({ count }: { count: number }): ReactElement | null {

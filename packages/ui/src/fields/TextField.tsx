@@ -10,6 +10,7 @@ import { fieldBox, FieldFrame } from "./FieldFrame.tsx";
 import { type InputProps, useInput } from "./use-input.ts";
 
 const TYPED = { fontFamily: fonts.regular, fontSize: 16, color: colors.ink };
+const LOCKED = { backgroundColor: colors.track };
 
 export interface TextFieldProps extends InputProps {
   password?: boolean;
@@ -23,7 +24,7 @@ export function TextField({ password, icon, suffix, ...props }: TextFieldProps):
   const { frame, input, focused } = useInput(props);
   return (
     <FieldFrame {...frame}>
-      <View className={fieldBox(focused, frame.error)}>
+      <View className={fieldBox(focused, frame.error)} style={props.readOnly && LOCKED}>
         {icon && (
           <View className="-mr-2 pl-3.5">
             <Icon name={icon} color={colors.muted} />

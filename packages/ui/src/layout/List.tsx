@@ -5,7 +5,7 @@ import { PixelRatio, View } from "react-native";
 import { Avatar, IconBubble, type Person } from "../base/Bubbles.tsx";
 import { Icon, type IconName } from "../base/Icon.tsx";
 import { useLabels } from "../base/labels.ts";
-import { StatusTag, type StatusTagProps } from "../base/Tags.tsx";
+import { PendingTag, StatusTag, type StatusTagProps } from "../base/Tags.tsx";
 import { Text, type TextTone } from "../base/Text.tsx";
 import { Touchable } from "../base/Touchable.tsx";
 
@@ -92,7 +92,7 @@ export function ListRow(row: ListRowProps): ReactElement {
           {(status || pending) && (
             <View className="flex-row flex-wrap gap-1 pt-1">
               {status && <StatusTag {...status} />}
-              {pending && <StatusTag icon="pending" tone="info" label={labels.pending} />}
+              {pending && <PendingTag />}
             </View>
           )}
         </View>

@@ -14,8 +14,8 @@ export interface OverlayProps {
   visible: boolean;
   title: string;
   onClose: () => void;
-  /** Called once it has left the screen. iOS can open the next overlay only then. */
-  onHidden?: () => void;
+  /** A stray tap beside it must not lose what was typed. */
+  holdsInput?: boolean;
   children?: ReactNode;
 }
 
@@ -23,7 +23,7 @@ export function Overlay({
   visible,
   title,
   onClose,
-  onHidden,
+  holdsInput,
   place,
   children,
 }: OverlayProps & { place: "bottom" | "center" }): ReactElement {
@@ -37,7 +37,7 @@ export function Overlay({
     <Modal
       {...passedOn}
       isVisible={visible}
-      onModalHide={() => onHidden?.()}
+
       onBackButtonPress={onClose}
       animationIn={slides ? "slideInUp" : "fadeIn"}
       animationOut={slides ? "slideOutDown" : "fadeOut"}
@@ -49,7 +49,7 @@ export function Overlay({
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={onClose}
+          onPress={holdsInput ? undefined : onClose}
           style={{ flex: 1, backgroundColor: colors.ink }}
         />
       }

@@ -1,6 +1,6 @@
-import { space, type TextVariant } from "@pocket/theme";
+import { space, type TextVariant, typeScale } from "@pocket/theme";
 import { type ReactElement, type ReactNode, useDeferredValue } from "react";
-import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useLabels } from "../base/labels.ts";
@@ -9,6 +9,7 @@ import { type Action, FloatingAdd, IconAction, type IconActionProps } from "../c
 
 const COLUMN = "w-full max-w-column self-center";
 const ROOM_FOR_FLOATING_BUTTON = 88;
+const LETTER_WIDTH_EM = 0.53;
 
 /** The `contentContainerStyle` of a list that fills a page with `scroll={false}`. */
 export const pageListStyle = { paddingHorizontal: space.gutter, paddingBottom: ROOM_FOR_FLOATING_BUTTON };
@@ -87,8 +88,13 @@ export function Page({
   );
 }
 
-function sizeFor({ length }: string): TextVariant {
-  return length > 28 ? "strong" : length > 13 ? "heading" : "title";
+/** A title stays large while it fits one line beside the buttons, and medium while it fits two. */
+function useTitleSize({ length }: string, buttons: number): TextVariant {
+  const { width, fontScale } = useWindowDimensions();
+  const room = Math.min(width, space.column) - 2 * space.gutter - buttons * (space.target + 8);
+  const linesAs = (variant: TextVariant): number =>
+    (length * typeScale[variant].fontSize * fontScale * LETTER_WIDTH_EM) / room;
+  return linesAs("title") <= 1 ? "title" : linesAs("heading") <= 2 ? "heading" : "strong";
 }
 
 function Heading({
@@ -98,13 +104,14 @@ function Heading({
   actions = [],
 }: Pick<PageProps, "title" | "subtitle" | "onBack" | "actions">): ReactElement | null {
   const labels = useLabels();
+  const size = useTitleSize(title ?? "", actions.length + (onBack ? 1 : 0));
   if (!title && !onBack && actions.length === 0) return null;
   return (
     <View className={`${COLUMN} min-h-17 flex-row items-center gap-2 px-gutter pb-2 pt-4`}>
       {onBack && <IconAction icon="back" label={labels.back} onPress={onBack} />}
       <View className={`flex-1 ${onBack ? "pl-1" : ""}`}>
         {!!title && (
-          <Text role="heading" aria-level={1} variant={sizeFor(title)}>
+          <Text role="heading" aria-level={1} variant={size}>
             {title}
           </Text>
         )}

@@ -9,6 +9,7 @@ import { View } from "react-native";
 import { FormScreen } from "../../forms/FormScreen.tsx";
 import { useCommandForm } from "../../forms/use-command-form.ts";
 import { ConfirmButton } from "../../parts/ConfirmButton.tsx";
+import { CurrencyField } from "../../parts/CurrencyField.tsx";
 import { LanguageChoice } from "../../parts/LanguageChoice.tsx";
 import { useReport } from "../../shell/refusals.tsx";
 
@@ -26,13 +27,7 @@ export function CreateFamilyScreen(): ReactElement {
   return (
     <FormScreen form={form} title={t("account.createFamily")} submitLabel={t("account.createFamily")}>
       <TextField label={t("account.familyName")} {...form.field("name")} />
-      <TextField
-        label={t("account.currency")}
-        hint={t("account.currencyHint")}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        {...form.field("currency")}
-      />
+      <CurrencyField {...form.field("currency")} />
       <FieldFrame label={t("account.language")}>
         <LanguageChoice onChange={(chosen) => account.chooseLocale(chosen)} />
       </FieldFrame>

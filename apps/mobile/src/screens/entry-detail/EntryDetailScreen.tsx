@@ -1,7 +1,7 @@
 import { useIsPending, useMe, useNameOf, useOlderRecord, useRecord, useToday } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
 import { isGoalMove, lineOf, reversalId, type Transaction, undoObstacle } from "@pocket/rules";
-import { IconBubble, List, ListRow, StatusTag, Text } from "@pocket/ui";
+import { IconBubble, List, ListRow, PendingTag, Text } from "@pocket/ui";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
@@ -56,7 +56,7 @@ function EntryDetail({ row }: { row: Transaction }): ReactElement {
         </Text>
         {isPending && (
           <View>
-            <StatusTag icon="pending" tone="info" label={t("common.pending")} />
+            <PendingTag />
           </View>
         )}
       </View>

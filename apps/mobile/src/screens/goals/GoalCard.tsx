@@ -1,7 +1,7 @@
 import { useIsPending } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
 import { type Goal, stillNeededMinor } from "@pocket/rules";
-import { Button, type ButtonProps, Card, IconAction, IconBubble, StatusTag, Text } from "@pocket/ui";
+import { Button, type ButtonProps, Card, IconAction, IconBubble, PendingTag, Text } from "@pocket/ui";
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
@@ -53,7 +53,7 @@ export function GoalCard({ goal }: { goal: Goal }): ReactElement {
         />
       </View>
       <GoalProgress goal={goal} />
-      {useIsPending("goals", id) && <StatusTag icon="pending" tone="info" label={t("common.pending")} />}
+      {useIsPending("goals", id) && <PendingTag />}
       <View className="flex-row flex-wrap gap-2">
         {savedMinor > 0 && button("out", "outline")}
         {isAchieved ? button("bought", "positive") : button("in", "primary")}

@@ -12,6 +12,7 @@ import { Screen } from "../../shell/Screen.tsx";
 import { useWhenSubscribed } from "../paywall/paywall.tsx";
 import { ChildsDay } from "./ChildsDay.tsx";
 import { Proposals } from "./Proposals.tsx";
+import { SubscriptionNotice } from "./SubscriptionNotice.tsx";
 
 export function ChildOverview(): ReactElement {
   const t = useText();
@@ -30,6 +31,7 @@ export function ChildOverview(): ReactElement {
           : []
       }
     >
+      <SubscriptionNotice />
       <Card>
         <AvailableFigure withSaved={useBalance(childId).savedMinor > 0} childId={childId} />
         {allowance && <PaydayLine allowance={allowance} />}

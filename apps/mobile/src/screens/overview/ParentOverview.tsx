@@ -20,6 +20,7 @@ import { PaydayLine } from "../../parts/PaydayLine.tsx";
 import { personOf } from "../../parts/people.ts";
 import { Screen } from "../../shell/Screen.tsx";
 import { useWhenSubscribed } from "../paywall/paywall.tsx";
+import { SubscriptionNotice } from "./SubscriptionNotice.tsx";
 
 export function ParentOverview(): ReactElement {
   const t = useText();
@@ -34,6 +35,7 @@ export function ParentOverview(): ReactElement {
       title={useOwnFamily().name}
       actions={[{ icon: "approvals", count, label, onPress: openApprovals }]}
     >
+      <SubscriptionNotice />
       {children.length === 0 && (
         <EmptyState
           icon="addPerson"

@@ -19,11 +19,7 @@ export function PaywallSheet({ visible, onClose }: { visible: boolean; onClose: 
         <EmptyState
           icon="subscription"
           title={role === "child" ? t("paywall.askAParent") : t("paywall.askOwner", { name: owner })}
-          message={
-            isExpired
-              ? t(role === "child" ? "paywall.expiredForChild" : "paywall.expired")
-              : t("paywall.ownerOnly")
-          }
+          message={t(isExpired ? "paywall.expired" : "paywall.ownerOnly")}
         />
       )}
     </Sheet>

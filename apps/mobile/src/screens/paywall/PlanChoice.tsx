@@ -29,10 +29,11 @@ export function PlanChoice({ onSubscribed }: { onSubscribed: () => void }): Reac
     },
   });
   const restore = async (): Promise<void> => {
-    if (await report(restorePlan(session, billing), t("paywall.restored"))) onSubscribed();
+    if (await report(restorePlan(session, billing), t("paywall.subscribed"))) onSubscribed();
   };
   const plan = plans.find(({ id }) => id === form.values.planId);
-
+  const isActive = family.subscriptionStatus === "active";
+  const isCurrent = isActive && family.planId === plan?.id;
   return (
     <>
       <Text tone="muted">
@@ -55,7 +56,11 @@ export function PlanChoice({ onSubscribed }: { onSubscribed: () => void }): Reac
       {!billing.charges && <Notice message={t("paywall.chargesNothing")} />}
       {!isOnline && <Notice tone="warning" icon="offline" message={t("paywall.offline")} />}
       <View className="gap-1">
-        <SubmitButton form={form} label={t("paywall.subscribe")} disabled={!isOnline || !plan} />
+        <SubmitButton
+          form={form}
+          label={t(isCurrent ? "paywall.current" : isActive ? "paywall.switch" : "paywall.subscribe")}
+          disabled={!isOnline || !plan || isCurrent}
+        />
         <Button
           variant="quiet"
           label={t("paywall.restore")}

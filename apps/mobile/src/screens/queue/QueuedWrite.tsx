@@ -7,20 +7,13 @@ import {
   useToday,
 } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
-import { commandNamed } from "@pocket/rules";
 import { Button, Card, StatusTag, type StatusTagProps, Text } from "@pocket/ui";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import { writeWords } from "../../parts/write-words.ts";
 import { useExplain } from "../../shell/refusals.tsx";
 import { useOpenPaywall } from "../paywall/paywall.tsx";
-
-type Recognisable = Partial<
-  Record<"id" | "childId" | "title" | "name" | "displayName" | "note" | "reason", string>
-> &
-  Partial<Record<"amountMinor" | "rewardMinor" | "targetMinor" | "totalMinor", number>>;
-
-const SUBJECTS = ["transactions", "occurrences", "chores", "absences", "goals"] as const;
 
 const LOOKS: Record<QueuedCommand["state"], Omit<StatusTagProps, "label">> = {
   waiting: { icon: "pending", tone: "info" },
@@ -30,27 +23,6 @@ const LOOKS: Record<QueuedCommand["state"], Omit<StatusTagProps, "label">> = {
   refused: { icon: "error", tone: "danger" },
 };
 
-/** What was typed, and whom it concerns: enough to recognise the write and to enter it again. */
-function useParticulars({ input }: QueuedCommand): string {
-  const format = useFormat();
-  const { id = "", childId = id, ...typed } = input as Recognisable;
-  const subject = useSessionState(
-    ({ records }) =>
-      records.occurrences.get(id)?.title ?? records.chores.get(id)?.title ?? records.goals.get(id)?.name,
-  );
-  const child = useSessionState(({ records }) => records.members.get(childId)?.displayName);
-  const amountMinor = typed.amountMinor ?? typed.rewardMinor ?? typed.targetMinor ?? typed.totalMinor;
-  const amount = amountMinor && format.money(amountMinor);
-  const particulars = [
-    typed.displayName ?? child,
-    typed.title ?? typed.name ?? subject,
-    amount,
-    typed.note,
-    typed.reason,
-  ];
-  return particulars.filter(Boolean).join(" · ");
-}
-
 export function QueuedWrite({ write }: { write: QueuedCommand }): ReactElement {
   const t = useText();
   const format = useFormat();
@@ -58,18 +30,15 @@ export function QueuedWrite({ write }: { write: QueuedCommand }): ReactElement {
   const today = useToday();
   const openPaywall = useOpenPaywall();
   const { outbox } = useSession();
-  const particulars = useParticulars(write);
-  const { id, name, state, refusal, madeOn } = write;
+  const records = useSessionState((session) => session.records);
+  const { title, particulars } = writeWords(write, records, t, format);
+  const { id, state, refusal, madeOn } = write;
   return (
     <Card>
       <View className="gap-0.5">
-        <Text variant="strong">
-          {t(
-            `queue.${SUBJECTS.find((subject) => commandNamed(name).path.startsWith(`/${subject}`)) ?? "family"}`,
-          )}
-        </Text>
+        <Text variant="strong">{title}</Text>
         <Text variant="caption" tone="muted">
-          {[format.relativeDay(madeOn, today), particulars].filter(Boolean).join(" · ")}
+          {[format.relativeDay(madeOn, today), ...particulars].join(" · ")}
         </Text>
       </View>
       <StatusTag

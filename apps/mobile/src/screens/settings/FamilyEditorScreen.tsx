@@ -7,6 +7,7 @@ import type { ReactElement } from "react";
 
 import { FormScreen } from "../../forms/FormScreen.tsx";
 import { useCommandForm } from "../../forms/use-command-form.ts";
+import { CurrencyField } from "../../parts/CurrencyField.tsx";
 
 export function FamilyEditorScreen(): ReactElement {
   const t = useText();
@@ -23,13 +24,7 @@ export function FamilyEditorScreen(): ReactElement {
   return (
     <FormScreen form={form} title={t("settings.members")} submitLabel={t("common.save")}>
       <TextField label={t("account.familyName")} {...form.field("name")} />
-      <TextField
-        label={t("account.currency")}
-        autoCapitalize="characters"
-        readOnly={isCurrencyFixed}
-        hint={t(isCurrencyFixed ? "errors.currency_fixed" : "account.currencyHint")}
-        {...form.field("currency")}
-      />
+      <CurrencyField isFixed={isCurrencyFixed} {...form.field("currency")} />
       <TextField
         label={t("settings.timeZone")}
         hint={t("settings.timeZoneHint")}

@@ -1,6 +1,6 @@
-import { useAccount } from "@pocket/client";
+import { useAccount, useClientState } from "@pocket/client";
 import { useText } from "@pocket/i18n";
-import { Button, Text, WelcomeArt } from "@pocket/ui";
+import { Button, Notice, Text, WelcomeArt } from "@pocket/ui";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { View } from "react-native";
@@ -13,6 +13,7 @@ export function WelcomeScreen(): ReactElement {
   const t = useText();
   const navigation = useNavigation();
   const account = useAccount();
+  const endedBy = useClientState((state) => state.endedBy);
   return (
     <Screen>
       <View className="grow items-center justify-center gap-2 pt-6">
@@ -24,6 +25,7 @@ export function WelcomeScreen(): ReactElement {
           {t("account.tagline")}
         </Text>
       </View>
+      {endedBy && <Notice message={t(`errors.${endedBy}`)} />}
       <Profiles />
       <View className="gap-2">
         <Button
