@@ -6,8 +6,8 @@ import { id } from "../core/fields.ts";
 import { refuseField } from "../core/refusal.ts";
 import { isLiveGoal } from "../goals/records.ts";
 import { requireWithinLimit } from "../money/currency.ts";
-import { type Day, plusMonths } from "../time/days.ts";
-import { allowanceId, allowanceInput, reviseAllowance, settledDays } from "./edit.ts";
+import { type Day, latest, plusMonths } from "../time/days.ts";
+import { allowanceId, allowanceInput, reviseAllowance, revisionWith } from "./edit.ts";
 import { payWhatIsDue } from "./payout.ts";
 import type { Allowance } from "./records.ts";
 
@@ -41,6 +41,13 @@ function termsOf({ amountMinor, frequency, weekday, monthDay, startDate, raise, 
   return JSON.stringify([amountMinor, frequency, weekday, monthDay, startDate, raise, saving]);
 }
 
+/** Whether `next` pauses, and frees no coming day that `current` pauses. */
+function onlyPauses(current: Allowance, next: Allowance, today: Day): boolean {
+  if (next.paused || current.paused || !next.plannedPause) return next.paused;
+  const { from, until } = current.plannedPause ?? next.plannedPause;
+  return until < today || (next.plannedPause.from <= latest(from, today) && until <= next.plannedPause.until);
+}
+
 export const setAllowance = command({
   summary: "Set or change a child's allowance, and pay what it makes due",
   method: "PUT",
@@ -51,8 +58,7 @@ export const setAllowance = command({
     const current = draft.get("allowances", allowanceId(input.childId));
     if (!current) return false;
     const next = reviseAllowance(current, input, today, actor.id);
-    const pauses = next.paused || (!current.paused && !current.plannedPause && !!next.plannedPause);
-    return pauses && termsOf(next) === termsOf(current);
+    return onlyPauses(current, next, today) && termsOf(next) === termsOf(current);
   },
   rule(scope, input) {
     const { draft, actor, today } = scope;
@@ -75,8 +81,7 @@ export const pauseAllowance = command({
   rule(scope, { childId, paused }) {
     const { draft, actor, today } = scope;
     const current = draft.require("allowances", allowanceId(childId));
-    const revision = current.revision + 1;
-    const fields = { ...settledDays(current, today), paused, revision, editedBy: actor.id };
+    const fields = revisionWith(paused, current, today, actor.id);
     payWhatIsDue(scope, draft.update("allowances", current, fields));
   },
 });

@@ -64,12 +64,12 @@ export function allowanceId(childId: string): string {
 }
 
 /** What an edit must remember, so that the new rule pays no day that is settled or was paused. */
-export function settledDays(current: Allowance, today: Day): Pick<Allowance, "payableFrom" | "pastPauses"> {
+function settledDays(current: Allowance, today: Day): Pick<Allowance, "payableFrom" | "pastPauses"> {
   if (current.lastPaidFor) return { payableFrom: today };
   const yesterday = plusDays(today, -1);
-  const { plannedPause, paused, startDate } = current;
+  const { plannedPause, paused, pausedOn, startDate } = current;
   const added: DayRange[] = [
-    ...(paused ? [{ from: startDate, until: yesterday }] : []),
+    ...(paused ? [{ from: earliest(startDate, pausedOn), until: yesterday }] : []),
     ...(plannedPause ? [{ from: plannedPause.from, until: earliest(plannedPause.until, yesterday) }] : []),
   ].filter(({ from, until }) => from <= until);
   const kept = (current.pastPauses ?? []).filter(
@@ -77,6 +77,30 @@ export function settledDays(current: Allowance, today: Day): Pick<Allowance, "pa
   );
   const pastPauses = [...kept, ...added];
   return { pastPauses: pastPauses.length > 0 ? pastPauses : undefined };
+}
+
+/** What every edit sets, be it of the pause toggle alone. */
+export function revisionWith(
+  paused: boolean,
+  current: Allowance | undefined,
+  today: Day,
+  editedBy: string,
+): Pick<Allowance, "paused" | "pausedOn" | "revision" | "editedBy" | "payableFrom" | "pastPauses"> {
+  return {
+    ...(current && settledDays(current, today)),
+    paused,
+    pausedOn: paused ? (current?.pausedOn ?? today) : undefined,
+    revision: (current?.revision ?? 0) + 1,
+    editedBy,
+  };
+}
+
+/** The editor shows today's amount, raises included. Only at a fresh start is it the amount on the start date. */
+function dayOfAmount(current: Allowance | undefined, startDate: Day, today: Day): Day {
+  if (current?.lastPaidFor) return today;
+  const startsAfresh =
+    !current || (current.startDate !== startDate && current.amountAsOf === current.startDate);
+  return startsAfresh ? startDate : latest(today, startDate);
 }
 
 export function reviseAllowance(
@@ -87,24 +111,20 @@ export function reviseAllowance(
 ): Allowance {
   const { childId, amountMinor, frequency, startDate, paused } = input;
   const isMonthly = frequency === "monthly";
-  const amountHeldOn = current?.startDate === startDate ? current.amountAsOf : startDate;
   return {
     id: allowanceId(childId),
     childId,
     amountMinor,
     frequency,
     startDate,
-    paused,
-    editedBy,
-    ...(current && settledDays(current, today)),
-    amountAsOf: current?.lastPaidFor ? today : amountHeldOn,
+    ...revisionWith(paused, current, today, editedBy),
+    amountAsOf: dayOfAmount(current, startDate, today),
     weekday: isMonthly ? undefined : (input.weekday ?? undefined),
     monthDay: isMonthly ? (input.monthDay ?? undefined) : undefined,
     plannedPause: edited(input.plannedPause, current?.plannedPause),
     raise: edited(input.raise, current?.raise),
     saving: edited(input.saving, current?.saving),
     lastPaidFor: current?.lastPaidFor,
-    revision: (current?.revision ?? 0) + 1,
   };
 }
 

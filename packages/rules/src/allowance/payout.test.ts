@@ -128,3 +128,57 @@ test("the outlook names a planned pause only once it puts the next payday off", 
     pausedUntil: "2026-10-27",
   });
 });
+
+test("an edit before the first payout never applies a raise to the amount that the editor showed", () => {
+  const rule = { ...MONDAYS, paused: true, raise: { amountMinor: 500, month: 10, day: 10 } };
+  for (const startDate of [MONDAYS.startDate, "2026-10-01"]) {
+    const home = paying(rule);
+    home.goTo("2026-10-12");
+    assert.equal(home.all("allowances")[0].amountMinor, 2500);
+    home.must("setAllowance", { ...rule, startDate, amountMinor: 2500, paused: false });
+    assert.deepEqual(paid(home), ["2026-10-12 2500"]);
+  }
+});
+
+test("days that were paused before the start are not paid when the start moves back", () => {
+  const home = paying({ ...MONDAYS, startDate: "2026-12-01", paused: true }, "2026-10-06");
+  home.goTo("2026-10-21");
+  home.must("setAllowance", MONDAYS);
+  assert.deepEqual(paid(home), ["2026-10-05 2000"]);
+});
+
+function savingTenPercent() {
+  const home = new Household("2026-10-05");
+  const goalId = home.must("addGoal", { name: "Kite", targetMinor: 9000 });
+  home.must("setAllowance", { ...MONDAYS, saving: { goalId, percent: 10 } });
+  const { id } = home.all("transactions", { type: "allowance" })[0];
+  return { home, goalId, id, holdings: () => [home.available(), home.all("goals")[0].savedMinor] };
+}
+
+test("a corrected payout saves by the rule of its own day", () => {
+  const { home, goalId, id, holdings } = savingTenPercent();
+  home.must("setAllowance", { ...MONDAYS, saving: { goalId, percent: 90 } });
+  home.must("correctEntry", { id, amountMinor: 1000 });
+  assert.deepEqual(holdings(), [900, 100]);
+});
+
+test("an undone payout takes along what is left of its saving", () => {
+  const { home, goalId, id, holdings } = savingTenPercent();
+  home.must("moveGoalMoney", { id: goalId, amountMinor: -1 });
+  home.must("undoEntry", { id });
+  assert.deepEqual(holdings(), [0, 0]);
+});
+
+test("while expired, a planned pause can be added or lengthened but not shortened", () => {
+  const pause = (from, until) => ({
+    ...MONDAYS,
+    plannedPause: { from: `2026-10-${from}`, until: `2026-10-${until}` },
+  });
+  const home = paying(pause("06", "07"));
+  home.goTo("2026-10-14");
+  home.records.families.get("family").subscriptionStatus = "expired";
+  assert.deepEqual(
+    [pause(20, 25), pause(18, 28), pause(18, 19)].map((rule) => home.run("setAllowance", rule)?.code),
+    [undefined, undefined, "subscription_expired"],
+  );
+});

@@ -26,7 +26,7 @@ export function postPayout(scope: Scope, fields: Omit<NewRow, "type">, saving?: 
   if (!goal || savedMinor === 0) return void post(scope, payout);
 
   const savingId = derivedId(payout.id, "saving");
-  post(scope, { ...payout, linkedId: savingId });
+  post(scope, { ...payout, saving, linkedId: savingId });
   post(scope, {
     id: savingId,
     childId,

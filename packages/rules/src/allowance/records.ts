@@ -24,6 +24,8 @@ export interface Allowance {
   monthDay?: number;
   startDate: Day;
   paused: boolean;
+  /** When the pause toggle was switched on. */
+  pausedOn?: Day;
   plannedPause?: DayRange;
   /** Pauses that a backdated start must not pay. Kept until the first payout. */
   pastPauses?: DayRange[];

@@ -6,9 +6,10 @@ import { id, positiveAmount, requiredText, signedAmount } from "../core/fields.t
 import { derivedId } from "../core/ids.ts";
 import { LIMITS } from "../core/limits.ts";
 import { refuse, refuseField } from "../core/refusal.ts";
-import { type NewRow, post, withoutOverdraft } from "../ledger/post.ts";
+import { post, withoutOverdraft } from "../ledger/post.ts";
 import { CATEGORIES } from "../ledger/records.ts";
 import { requireWithinLimit } from "../money/currency.ts";
+import { moveRow } from "./move-row.ts";
 import { type Goal, isLiveGoal, LIVE_GOAL_STATUSES, savingStatus } from "./records.ts";
 
 const name = requiredText(LIMITS.nameLength);
@@ -16,20 +17,6 @@ const name = requiredText(LIMITS.nameLength);
 function requireLiveGoal(scope: CommandScope, goalId: string): Goal {
   const goal = requireVisible(scope, "goals", goalId);
   return isLiveGoal(goal) ? goal : refuse("goal_closed");
-}
-
-/** A positive amount goes into the goal. */
-function moveRow({ actor, today, commandId }: CommandScope, goal: Goal, amountMinor: number): NewRow {
-  return {
-    id: derivedId(commandId, "move"),
-    childId: goal.childId,
-    type: amountMinor > 0 ? "toGoal" : "fromGoal",
-    amountMinor: -amountMinor,
-    date: today,
-    goalId: goal.id,
-    note: goal.name,
-    createdBy: actor.id,
-  };
 }
 
 function close({ draft }: CommandScope, { id: goalId, childId }: Goal, status: "bought" | "archived"): void {

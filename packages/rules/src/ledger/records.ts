@@ -1,3 +1,4 @@
+import type { AutoSaving } from "../allowance/records.ts";
 import type { Day, Instant, Month } from "../time/days.ts";
 
 export const ENTRY_TYPES = [
@@ -39,6 +40,8 @@ export interface Transaction {
   refId?: string;
   /** On a payout, the day after the payday before it. */
   periodFrom?: Day;
+  /** On a payout, the rule by which a part was saved. A correction saves by the same. */
+  saving?: AutoSaving;
   goalId?: string;
   occurrenceId?: string;
   /** The row that was written with this one, and is undone with it. */

@@ -6,12 +6,12 @@ import { command, type CommandScope } from "../core/command.ts";
 import { day, edited, id } from "../core/fields.ts";
 import { type RefusalCode, refuse, refuseField } from "../core/refusal.ts";
 import type { Member } from "../family/records.ts";
-import { isLiveGoal } from "../goals/records.ts";
+import { moveRow } from "../goals/move-row.ts";
 import { requireWithinLimit } from "../money/currency.ts";
 import type { Day } from "../time/days.ts";
 import { entryDate, entryFields, postEntry } from "./entries.ts";
 import { isGoalMove } from "./fold.ts";
-import { postReversal, reversalId, withoutOverdraft } from "./post.ts";
+import { post, postReversal, reversalId, withoutOverdraft } from "./post.ts";
 import type { Transaction } from "./records.ts";
 
 /** Why this member cannot undo or correct a standing row today, or nothing if they can. */
@@ -30,20 +30,18 @@ function requireUndoable(scope: CommandScope, rowId: string): Transaction {
   return reversal ? refuse("already_undone", { by: reversal.createdBy }) : row;
 }
 
-/** The linked row, unless it moved money that its goal can no longer give or take. */
-function companionOf({ draft }: CommandScope, row: Transaction): Transaction | undefined {
-  const linked = row.linkedId ? draft.require("transactions", row.linkedId) : undefined;
-  if (!linked?.goalId || !isGoalMove(linked)) return linked;
-  const goal = draft.require("goals", linked.goalId);
+/** Reverses a row and the one written with it, as far as a goal can still give or take that one's money. */
+function reverseWithLinked(scope: CommandScope, row: Transaction): void {
+  const { draft, actor } = scope;
+  postReversal(scope, row, actor.id);
+  if (!row.linkedId) return;
+  const linked = draft.require("transactions", row.linkedId);
+  const goal = linked.goalId && isGoalMove(linked) ? draft.require("goals", linked.goalId) : undefined;
   const canFollow =
-    linked.type === "fromGoal"
-      ? goal.status !== "archived"
-      : isLiveGoal(goal) && goal.savedMinor >= -linked.amountMinor;
-  return canFollow ? linked : undefined;
-}
-
-function reverse(scope: CommandScope, ...rows: (Transaction | undefined)[]): void {
-  for (const row of rows) if (row) postReversal(scope, row, scope.actor.id);
+    !goal ||
+    (linked.type === "fromGoal" ? goal.status !== "archived" : goal.savedMinor >= -linked.amountMinor);
+  if (canFollow) postReversal(scope, linked, actor.id);
+  else if (goal.savedMinor > 0) post(scope, moveRow(scope, goal, -goal.savedMinor));
 }
 
 export const undoEntry = command({
@@ -54,7 +52,7 @@ export const undoEntry = command({
   input: z.object({ id }),
   rule(scope, input) {
     const row = requireUndoable(scope, input.id);
-    withoutOverdraft(scope, row.childId, "undo", () => reverse(scope, row, companionOf(scope, row)));
+    withoutOverdraft(scope, row.childId, "undo", () => reverseWithLinked(scope, row));
   },
 });
 
@@ -65,12 +63,8 @@ function correctPayout(scope: CommandScope, payout: Transaction, input: Correcti
   if (input.amountMinor < 0) refuseField("amountMinor", "amount_sign");
   requireWithinLimit(input.amountMinor, scope.family.currency);
   scope.draft.requireUnused("transactions", input.newId);
-  const saved = companionOf(scope, payout);
-  reverse(scope, payout, saved);
-
+  reverseWithLinked(scope, payout);
   const { childId, date } = payout;
-  const current = scope.draft.find("allowances", { childId })[0]?.saving;
-  const asBefore = saved?.goalId ? { goalId: saved.goalId, amountMinor: -saved.amountMinor } : undefined;
   postPayout(
     scope,
     {
@@ -83,14 +77,15 @@ function correctPayout(scope: CommandScope, payout: Transaction, input: Correcti
       correctsId: payout.id,
       periodFrom: payout.periodFrom,
     },
-    current?.goalId === asBefore?.goalId ? current : asBefore,
+    payout.saving,
   );
 }
 
 function correctRecordedEntry(scope: CommandScope, row: Transaction, input: Correction): void {
   // A purchase stays a purchase: only its price changes, and the goal's money stays taken out.
   const isPurchase = row.goalId !== undefined && row.linkedId !== undefined;
-  reverse(scope, row, isPurchase ? undefined : companionOf(scope, row));
+  if (isPurchase) postReversal(scope, row, scope.actor.id);
+  else reverseWithLinked(scope, row);
   const isAdvance = row.kind === "advance";
   postEntry(
     scope,
