@@ -1,5 +1,7 @@
+import assert from "node:assert/strict";
+
 import { expect } from "@playwright/test";
-import { newAccount, perform } from "@pocket/server/testing";
+import { newAccount, perform, synced } from "@pocket/server/testing";
 
 import { give, inBrowser, TODAY } from "../support/scenario.ts";
 
@@ -113,6 +115,9 @@ inBrowser(
     });
     const child = await open(ava, { serviceWorkers: "allow", permissions: ["notifications"] });
     await child.shows("Payday is tomorrow");
+    const endpoint = async () =>
+      (await synced(ava.call)).changes.members.find(({ id }) => id === ava.id).pushEndpoint;
+    await expect.poll(endpoint, { timeout: 15_000 }).toMatch(/^local:/);
     await server.setTime("2026-10-07T10:00:00Z");
     const shown = () =>
       child.page.evaluate(async () =>
@@ -121,5 +126,20 @@ inBrowser(
         ),
       );
     await expect.poll(shown, { timeout: 15_000 }).toEqual(["Payday! You got DKK\u00a020.00"]);
+  },
+);
+
+inBrowser(
+  "a new family takes its language, currency and time zone from the device",
+  async ({ server, open }) => {
+    const account = await newAccount(server, "Mia");
+    const mia = await open(account, { locale: "de-CH", timezoneId: "Europe/Zurich" });
+    await mia.type({ Familienname: "Keller" });
+    await mia.press("Familie anlegen", "Später");
+    const { families, members } = (await synced(account.call)).changes;
+    assert.deepEqual(
+      [members[0].locale, families[0].currency, families[0].timeZone],
+      ["de", "CHF", "Europe/Zurich"],
+    );
   },
 );

@@ -7,7 +7,7 @@ import { newFamily, perform, plantHistory, startTestServer } from "@pocket/serve
 import { Account } from "./account/account.ts";
 import { hashPin } from "./account/pin.ts";
 import { readServerAddress } from "./account/server-address.ts";
-import { buyPlan } from "./account/subscription.ts";
+import { buyPlan, restorePlan } from "./account/subscription.ts";
 import { PocketClient } from "./client.ts";
 import { launch, memoryDevice } from "./testing/index.ts";
 
@@ -230,6 +230,16 @@ test("a purchase that is offline, cancelled, failed or forged changes nothing", 
   assert.deepEqual([await buy("purchased", "local"), status()], ["offline", "trial"]);
   server.network.offline = false;
   assert.deepEqual([await buy("purchased", "local"), status()], [undefined, "active"]);
+});
+
+test("restoring records the store's purchase, and says when there is none", async (t) => {
+  const { owner, options } = await phoneWithTenKroner(t);
+  const session = await launch({ ...options, device: memoryDevice() }, owner);
+  const restore = (purchase) => restorePlan(session, { restore: async () => purchase });
+  assert.equal((await restore(undefined)).refusals[0].code, "nothing_to_restore");
+  await restore({ planId: "monthly", receipt: "local" });
+  const [{ subscriptionStatus, planId }] = session.store.getState().records.families.values();
+  assert.deepEqual([subscriptionStatus, planId], ["active", "monthly"]);
 });
 
 test("a PIN keeps its leading zeros, and hashes the same without a global crypto", async (t) => {

@@ -102,6 +102,7 @@ export const errors = inThreeLanguages({
     no_request_named: "{{by}} has already dealt with this request.",
     wrong_status_named: "{{by}} has changed this chore. It is now {{status}}.",
     goal_required: "Pick a goal, or make one.",
+    proposer_required: "Keep the child who suggested it, or decline the suggestion and add a new chore.",
   },
   de: {
     unauthenticated: "Dieses Gerät wurde abgemeldet. Bitte melde dich neu an.",
@@ -206,6 +207,8 @@ export const errors = inThreeLanguages({
     no_request_named: "{{by}} hat diese Bitte schon erledigt.",
     wrong_status_named: "{{by}} hat diese Aufgabe geändert. Sie ist jetzt {{status}}.",
     goal_required: "Wähle ein Ziel oder lege eins an.",
+    proposer_required:
+      "Behalte das Kind, von dem der Vorschlag kommt, oder lehne ihn ab und leg eine neue Aufgabe an.",
   },
   da: {
     unauthenticated: "Denne enhed er blevet logget ud. Log ind igen.",
@@ -308,5 +311,6 @@ export const errors = inThreeLanguages({
     no_request_named: "{{by}} har allerede taget sig af ønsket.",
     wrong_status_named: "{{by}} har ændret opgaven. Den er nu {{status}}.",
     goal_required: "Vælg et mål, eller opret et.",
+    proposer_required: "Behold det barn, der foreslog den, eller afslå forslaget og tilføj en ny opgave.",
   },
 });

@@ -1,19 +1,20 @@
 import * as z from "zod/mini";
 
 import { requireChild } from "../core/access.ts";
-import { command, type Scope } from "../core/command.ts";
+import { command, type CommandScope } from "../core/command.ts";
 import { day, failsWith, id } from "../core/fields.ts";
 import { derivedId } from "../core/ids.ts";
 import { LIMITS } from "../core/limits.ts";
 import { refuse, refuseField } from "../core/refusal.ts";
 import type { DayRange } from "../time/days.ts";
 import { absencesFrom, aroundAbsences, replaceOccurrence } from "./occurrence.ts";
+import { dayOfChange } from "./plan.ts";
 
-function rearrange(scope: Scope, { from, until }: DayRange): void {
+function rearrange(scope: CommandScope, { from, until }: DayRange): void {
   const absences = absencesFrom(scope, from);
   const status = ["open", "missed", "skipped"];
   for (const occurrence of scope.draft.find("occurrences", { status, date: { from, until } })) {
-    replaceOccurrence(scope, occurrence, aroundAbsences(occurrence, absences, scope.today));
+    replaceOccurrence(scope, occurrence, aroundAbsences(occurrence, absences, dayOfChange(scope)));
   }
 }
 
@@ -36,7 +37,8 @@ export const addAbsence = command({
       requireChild(scope, childId);
       if (planned.filter((each) => each.childId === childId).length >= limit)
         refuse("limit_absences", { limit });
-      const absence = { id: derivedId(input.id, childId), childId, from, until };
+      const absenceId = childId === input.childIds[0] ? input.id : derivedId(input.id, childId);
+      const absence = { id: absenceId, childId, from, until };
       scope.draft.requireUnused("absences", absence.id);
       scope.draft.add("absences", absence);
     }

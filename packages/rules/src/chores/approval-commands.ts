@@ -80,6 +80,8 @@ export const approveOccurrence = command({
     let { rewardCount } = occurrence;
     if (rewardMinor > 0) {
       rewardCount = (rewardCount ?? 0) + 1;
+      // An occurrence that left the plan and came back has forgotten its undone rewards.
+      while (scope.draft.get("transactions", derivedId(rewardRef(occurrence.id, rewardCount)))) rewardCount++;
       const refId = rewardRef(occurrence.id, rewardCount);
       post(scope, {
         id: derivedId(refId),

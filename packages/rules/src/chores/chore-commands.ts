@@ -7,8 +7,9 @@ import { LIMITS } from "../core/limits.ts";
 import { refuse, Refused, refuseField } from "../core/refusal.ts";
 import { requireWithinLimit } from "../money/currency.ts";
 import { type ChoreFields, choreFields, choreTerms, type ChoreTerms, termsFault } from "./form.ts";
-import { endChore, replan, startPlan } from "./plan.ts";
+import { dayOfChange, startPlan } from "./plan.ts";
 import type { Chore } from "./records.ts";
+import { endChore, replan } from "./replan.ts";
 import { nextScheduledDays } from "./schedule.ts";
 
 const expect = z.optional(z.object({ revision: z.int() }));
@@ -23,10 +24,10 @@ function requireSoundTerms(scope: CommandScope, terms: ChoreTerms): void {
   requireWithinLimit(terms.rewardMinor, scope.family.currency, "rewardMinor");
 }
 
-function requireRoomToStart({ draft, today }: CommandScope, terms: ChoreTerms): void {
-  if (nextScheduledDays(terms, today, 1).length === 0) refuseField("endDate", "never_due");
+function requireRoomToStart(scope: CommandScope, terms: ChoreTerms): void {
+  if (nextScheduledDays(terms, dayOfChange(scope), 1).length === 0) refuseField("endDate", "never_due");
   const limit = LIMITS.activeChores;
-  if (draft.find("chores", { state: "active" }).length >= limit) refuse("limit_chores", { limit });
+  if (scope.draft.find("chores", { state: "active" }).length >= limit) refuse("limit_chores", { limit });
 }
 
 /** A chore that the actor may change: any for a parent, and their own proposal for a child. */
@@ -55,7 +56,7 @@ function revise(
 ): Chore {
   const { title = current.title, rewardMinor = current.rewardMinor } = given;
   const { repeat = current.repeat, dueDate = current.dueDate } = given;
-  const terms = choreTerms({ ...given, title, rewardMinor, repeat, dueDate }, scope.today, {
+  const terms = choreTerms({ ...given, title, rewardMinor, repeat, dueDate }, dayOfChange(scope), {
     current,
     includeCurrent,
   });
@@ -70,8 +71,8 @@ export const addChore = command({
   who: "anyone",
   input: z.extend(choreFields, { id }),
   rule(scope, input) {
-    const { draft, actor, family, today } = scope;
-    const terms = choreTerms(input, today);
+    const { draft, actor, family } = scope;
+    const terms = choreTerms(input, dayOfChange(scope));
     requireSoundTerms(scope, terms);
     draft.requireUnused("chores", input.id);
     const chore = {
@@ -130,6 +131,8 @@ export const acceptProposal = command({
     const { draft, actor, today } = scope;
     const proposal = requireProposal(scope, input);
     const revised = revise(scope, proposal, input);
+    // Given wholly to a sibling, it would leave its child's sight without an answer.
+    if (!revised.childIds.includes(proposal.createdBy)) refuseField("childIds", "proposer_required");
     requireRoomToStart(scope, revised);
     const chore = draft.update("chores", proposal, {
       ...revised,

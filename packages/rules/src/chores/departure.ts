@@ -1,9 +1,9 @@
 import type { Scope } from "../core/command.ts";
 import { type Day, plusDays } from "../time/days.ts";
 import { aroundAbsences, isUntouched } from "./occurrence.ts";
-import { replan } from "./plan.ts";
 import type { Chore, Occurrence } from "./records.ts";
-import { nextScheduledDays } from "./schedule.ts";
+import { replan } from "./replan.ts";
+import { nextScheduledDays, turnCarriedOver } from "./schedule.ts";
 
 /** The occurrence without any trace of the child, or nothing when it goes with them. */
 function withoutChild(
@@ -32,7 +32,14 @@ function withoutChild(
 function shrunk(chore: Chore, childIds: string[], today: Day): Chore {
   const isAlone = childIds.length === 1 && chore.assignment === "turns";
   const [turnsFrom = chore.turnsFrom] = nextScheduledDays(chore, plusDays(today, 1), 1);
-  return { ...chore, childIds, turnsFrom, ...(isAlone && { assignment: "one", childId: childIds[0] }) };
+  const firstTurn = turnCarriedOver(chore, childIds, turnsFrom);
+  return {
+    ...chore,
+    childIds,
+    turnsFrom,
+    firstTurn,
+    ...(isAlone && { assignment: "one", childId: childIds[0] }),
+  };
 }
 
 /** Takes a child who is being deleted out of the plan. Shared chores go on among the others. */

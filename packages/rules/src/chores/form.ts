@@ -5,7 +5,7 @@ import { LIMITS } from "../core/limits.ts";
 import type { Refusal } from "../core/refusal.ts";
 import { type Day, plusDays } from "../time/days.ts";
 import { ASSIGNMENTS, type Chore, REPEATS } from "./records.ts";
-import { candidatesOn, nextScheduledDays, type Rota } from "./schedule.ts";
+import { candidatesOn, nextScheduledDays, type Rota, turnCarriedOver } from "./schedule.ts";
 
 export const choreFields = z.object({
   title: requiredText(LIMITS.titleLength),
@@ -58,6 +58,7 @@ function termsFrom(fields: ChoreFields, from: Day, current?: Chore): ChoreTerms 
     note: edited(fields.note, current?.note),
     needsApproval: fields.needsApproval ?? (rewardMinor > 0 || (current?.needsApproval ?? true)),
     turnsFrom: keepsTurns ? current.turnsFrom : firstDay,
+    firstTurn: keepsTurns ? current.firstTurn : current && turnCarriedOver(current, rota.childIds, from),
   };
 }
 

@@ -1,6 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
+import { derivedId } from "../core/ids.ts";
+import { asSeenBy } from "../sync/visibility.ts";
 import { AVA, BEN, CARL, Household, MIA } from "../testing/household.ts";
 import { previewChore } from "./form.ts";
 import { occurrenceId } from "./occurrence.ts";
@@ -162,4 +164,113 @@ test("only an unpaid chore can do without approval", () => {
     home.run("editChore", { id, rewardMinor: 100, needsApproval: false }).code,
     "paid_needs_approval",
   );
+});
+
+test("a chore that has become a one-off keeps its history through later edits and its deletion", () => {
+  const { home, id, plan } = planned({});
+  home.goTo("2026-10-15");
+  const history = plan().slice(0, 10);
+  home.must("editChore", { id, repeat: "none", dueDate: "2026-10-17", includeCurrent: true });
+  home.must("editChore", { id, dueDate: "2026-10-19", rewardMinor: 5000, includeCurrent: true });
+  assert.deepEqual(
+    plan()
+      .slice(10)
+      .map(({ date, rewardMinor }) => [date, rewardMinor]),
+    [["2026-10-19", 5000]],
+  );
+  home.must("deleteChore", { id, includeCurrent: true });
+  assert.deepEqual(plan(), history);
+});
+
+test("a one-off chore takes its hand-over to a new date, and has that day once when it begins to repeat", () => {
+  const { home, id, plan, holders, on } = planned({ repeat: "none", dueDate: "2026-10-08" });
+  home.must("handOverOccurrence", { ...on("2026-10-08"), childId: BEN });
+  home.must("editChore", { id, dueDate: "2026-10-10" });
+  home.must("editChore", { id, repeat: "weekly", weekdays: [6] });
+  assert.deepEqual([plan()[0].date, plan()[1].date, holders(2)], ["2026-10-10", "2026-10-17", "BA"]);
+});
+
+test("a chore that was made, edited or deleted offline counts from that day when it arrives later", () => {
+  const home = new Household("2026-10-08");
+  const [id, madeOn] = [derivedId("chore"), "2026-10-05"];
+  const late = (name, input) => assert.equal(home.run(name, input, MIA, madeOn), undefined);
+  late("addChore", { ...TURNS, id, title: "Dishes", rewardMinor: 500, repeat: "daily", dueDate: madeOn });
+  late("editChore", { id, rewardMinor: 700, includeCurrent: true });
+  late("approveOccurrence", { id: occurrenceId(id, madeOn), expect: { childId: AVA, rewardMinor: 700 } });
+  late("deleteChore", { id });
+  assert.deepEqual([home.available(), home.all("occurrences").length], [700, 1]);
+});
+
+test("a device whose clock is years behind plans at most 30 days back", () => {
+  const home = new Household("2026-10-31");
+  const chore = { childId: AVA, title: "Dishes", rewardMinor: 0, repeat: "daily", dueDate: "2020-01-01" };
+  home.run("addChore", chore, MIA, "2020-01-01");
+  assert.equal(home.all("occurrences")[0].date, "2026-10-01");
+});
+
+test("turns go on with whoever was next when the days or the children change, and start over in a new order", () => {
+  const { home, id, holders } = planned({ ...TURNS, repeat: "weekly", weekdays: [1] });
+  home.must("editChore", { id, weekdays: [3] });
+  assert.equal(holders(4), "ABAB");
+  home.must("editChore", { id, childIds: [AVA, BEN, CARL] });
+  assert.equal(holders(4), "ABCA");
+  home.must("editChore", { id, childIds: [CARL, BEN, AVA] });
+  assert.equal(holders(4), "ACBA");
+});
+
+test("deleting a child leaves a sibling's week of turns with them", () => {
+  const { home, holders } = planned({ ...TURNS, childIds: [AVA, BEN, CARL], turnBy: "week" });
+  home.goTo("2026-10-12");
+  home.must("deleteChild", { id: CARL });
+  assert.equal(holders(15), "AAAAAAABBBBBBBA");
+});
+
+test("a coming occurrence that is put back on the plan has the edits that it missed", () => {
+  const { home, id, plan, on } = planned({});
+  home.must("skipOccurrence", on("2026-10-06"));
+  home.must("editChore", { id, childId: BEN, rewardMinor: 200 });
+  home.must("unskipOccurrence", on("2026-10-06"));
+  assert.deepEqual([plan()[1].status, plan()[1].childId, plan()[1].rewardMinor], ["open", BEN, 200]);
+});
+
+test("what a child misses while away can be moved or handed over, and a stand-in keeps a turn that is moved", () => {
+  const away = { childIds: [AVA], from: "2026-10-05", until: "2026-10-07" };
+  const own = planned({});
+  own.home.must("addAbsence", away);
+  own.home.must("moveOccurrence", { ...own.on("2026-10-05"), date: "2026-10-09" });
+  own.home.must("handOverOccurrence", { ...own.on("2026-10-06"), childId: BEN });
+  assert.equal(own.holders(3), "AB-");
+  const shared = planned(TURNS);
+  shared.home.must("addAbsence", away);
+  shared.home.must("moveOccurrence", { ...shared.on("2026-10-05"), date: "2026-10-09" });
+  assert.equal(shared.holders(1), "B");
+});
+
+test("a day that left the plan after an undone approval pays when it is back", () => {
+  const { home, id, on } = planned({ repeat: "weekly", weekdays: [1] });
+  for (const name of ["approveOccurrence", "undoApproval", "takeBackDone"]) home.must(name, on("2026-10-05"));
+  for (const weekdays of [[2], [1]]) home.must("editChore", { id, weekdays, includeCurrent: true });
+  home.must("approveOccurrence", on("2026-10-05"));
+  assert.deepEqual(
+    home.all("transactions").map(({ amountMinor }) => amountMinor),
+    [500, -500, 500],
+  );
+});
+
+test("a job that was claimed and done offline in time is accepted after it was missed", () => {
+  const { home, plan, on } = planned({ ...TURNS, assignment: "grabs" });
+  home.goTo("2026-10-13");
+  assert.equal(home.run("claimOccurrence", on("2026-10-05"), BEN).code, "wrong_status");
+  for (const name of ["claimOccurrence", "markDone"])
+    assert.equal(home.run(name, on("2026-10-05"), BEN, "2026-10-05"), undefined);
+  assert.deepEqual([plan()[0].status, plan()[0].childId], ["done", BEN]);
+});
+
+test("an accepted proposal keeps its child, and a sibling who shares it learns neither who asked nor for how much", () => {
+  const { home, id } = planned({}, "2026-10-05", AVA);
+  assert.equal(home.run("acceptProposal", { id, childId: BEN }).code, "proposer_required");
+  home.must("acceptProposal", { ...TURNS, id, rewardMinor: 100 });
+  const seen = (childId) => asSeenBy({ id: childId, role: "child" }, "chores", home.all("chores")[0]);
+  assert.deepEqual([seen(AVA).proposedRewardMinor, seen(BEN).proposedRewardMinor], [500, undefined]);
+  assert.ok(!JSON.stringify(seen(BEN)).includes(AVA));
 });

@@ -7,6 +7,7 @@ import { refuseField } from "../core/refusal.ts";
 import { type Day, latest } from "../time/days.ts";
 import { absencesFrom, aroundAbsences, isAway, openOrMissed } from "./occurrence.ts";
 import type { Occurrence } from "./records.ts";
+import { followChore } from "./replan.ts";
 import {
   beginAction,
   doerOf,
@@ -24,6 +25,10 @@ function reopened(scope: CommandScope, occurrence: Occurrence, fields: Partial<O
   const next = { ...occurrence, ...FRESH_START, ...fields };
   const status = openOrMissed(next.date, scope.today);
   return aroundAbsences({ ...next, status }, absencesFrom(scope, next.date), scope.today);
+}
+
+function handedTo(childId: string): Partial<Occurrence> {
+  return { childId, candidates: [childId], handedOver: true, offeredTo: undefined };
 }
 
 /** A day that was still to come on an offline device may have passed when its command arrives. */
@@ -57,7 +62,10 @@ export const unskipOccurrence = command({
   input: occurrenceTarget,
   rule(scope, input) {
     const occurrence = beginAction(scope, "unskip", input);
-    finishAction(scope, occurrence, { action: "unskip" }, reopened(scope, occurrence));
+    // Edits pass a skipped occurrence by, so a coming one catches up with them.
+    const chore = occurrence.date > scope.today ? scope.draft.get("chores", occurrence.choreId) : undefined;
+    const current = chore ? followChore(occurrence, chore) : occurrence;
+    finishAction(scope, occurrence, { action: "unskip" }, reopened(scope, current));
   },
 });
 
@@ -71,7 +79,15 @@ export const moveOccurrence = command({
     const occurrence = beginAction(scope, "move", input);
     const date = requireComingDay(scope, input.date);
     requireAtHome(scope, occurrence.childId, date, "date");
-    finishAction(scope, occurrence, { action: "move", date }, reopened(scope, occurrence, { date }));
+    // A child who stands in for one who is away keeps it, although the other may be back by then.
+    const { childId, candidates = [childId], upForGrabs } = occurrence;
+    const holder = childId && !upForGrabs && childId !== candidates[0] ? handedTo(childId) : {};
+    finishAction(
+      scope,
+      occurrence,
+      { action: "move", date },
+      reopened(scope, occurrence, { date, ...holder }),
+    );
   },
 });
 
@@ -85,8 +101,7 @@ export const handOverOccurrence = command({
     const occurrence = beginAction(scope, "handOver", input);
     const { id: childId } = requireChild(scope, input.childId);
     requireAtHome(scope, childId, occurrence.date, "childId");
-    const handed = { childId, candidates: [childId], handedOver: true, offeredTo: undefined };
-    finishAction(scope, occurrence, { action: "handOver" }, reopened(scope, occurrence, handed));
+    finishAction(scope, occurrence, { action: "handOver" }, reopened(scope, occurrence, handedTo(childId)));
   },
 });
 

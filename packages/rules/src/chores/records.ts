@@ -28,8 +28,9 @@ export interface Chore extends Schedule {
   /** Everyone who may get it, in the order of their turns. */
   childIds: string[];
   turnBy: "occurrence" | "week";
-  /** The first child's first turn. */
+  /** Turns are counted from this day, on which the child at `firstTurn` in `childIds`, or else the first, has it. */
   turnsFrom: Day;
+  firstTurn?: number;
   /** An ended chore was deleted or has run out. It is kept so that its id is never used again. */
   state: "proposed" | "declined" | "active" | "ended";
   /** Whether `state` is "active". */

@@ -21,7 +21,7 @@ export const DAYS_UNTIL_MISSED = 7;
 // No schedule leaves a longer gap between two of its days.
 const LONGEST_GAP_DAYS = 31;
 
-export type Rota = Schedule & Pick<Chore, "assignment" | "childIds" | "turnBy" | "turnsFrom">;
+export type Rota = Schedule & Pick<Chore, "assignment" | "childIds" | "turnBy" | "turnsFrom" | "firstTurn">;
 
 function weeksSince(from: Day, day: Day): number {
   return daysBetween(weekStart(from), weekStart(day)) / 7;
@@ -76,8 +76,19 @@ function turnsBetween(rota: Rota, first: Day, day: Day): number {
 
 /** The children who may get the chore on one of its days. With turns, the first is the one whose turn it is. */
 export function candidatesOn(rota: Rota, day: Day): string[] {
-  const { assignment, childIds } = rota;
+  const { assignment, childIds, firstTurn = 0 } = rota;
   if (assignment !== "turns") return childIds;
-  const turn = turnsBetween(rota, rota.turnsFrom, day) % childIds.length;
+  const turn = (firstTurn + turnsBetween(rota, rota.turnsFrom, day)) % childIds.length;
   return [...childIds.slice(turn), ...childIds.slice(0, turn)];
+}
+
+/** Where in `childIds` a changed rota goes on: with whoever was next, unless the parent has set a new order. */
+export function turnCarriedOver(before: Rota, childIds: string[], from: Day): number {
+  const staying = (ids: string[], among: string[]): string[] => ids.filter((id) => among.includes(id));
+  const keepsOrder =
+    String(staying(before.childIds, childIds)) === String(staying(childIds, before.childIds));
+  const [nextDay] = nextScheduledDays(before, from, 1);
+  if (before.assignment !== "turns" || !keepsOrder || !nextDay) return 0;
+  const [next] = staying(candidatesOn(before, nextDay), childIds);
+  return next ? childIds.indexOf(next) : 0;
 }

@@ -113,3 +113,24 @@ test("a lower reward needs a reason, and undoing the approval restores the plann
   home.must("undoApproval", { id });
   assert.deepEqual([home.available(), home.all("occurrences")[0].rewardMinor], [0, 1500]);
 });
+
+test("a queued decision does not reach the child's next attempt", () => {
+  const { home, id } = inStatus("done");
+  const shown = asShown(home.all("occurrences")[0]);
+  home.must("rejectOccurrence", shown, TOM);
+  home.must("markDone", { id }, AVA);
+  for (const name of ["approveOccurrence", "rejectOccurrence"])
+    assert.deepEqual(home.run(name, shown), {
+      code: "already_decided",
+      details: { status: "rejected", by: TOM },
+    });
+  assert.equal(home.run("approveOccurrence", asShown(home.all("occurrences")[0])), undefined);
+});
+
+test("a queued grant does not override the other parent's no", () => {
+  const { home, id } = inStatus("open");
+  home.must("askToChange", { id }, AVA);
+  const shown = asShown(home.all("occurrences")[0]);
+  home.must("declineRequest", shown, TOM);
+  assert.deepEqual(home.run("skipOccurrence", shown), { code: "no_request", details: { by: TOM } });
+});

@@ -29,9 +29,9 @@ export const TRANSITIONS = {
   undoApproval: { who: "parent", from: ["approved"] },
   skip: { who: "parent", from: UNFINISHED },
   unskip: { who: "parent", from: ["skipped"] },
-  move: { who: "parent", from: UNFINISHED },
-  handOver: { who: "parent", from: UNFINISHED },
-  claim: { who: "anyone", from: ["open"] },
+  move: { who: "parent", from: [...UNFINISHED, "skipped"] },
+  handOver: { who: "parent", from: [...UNFINISHED, "skipped"] },
+  claim: { who: "anyone", from: ["open", "missed"] },
   giveBack: { who: "anyone", from: ["open", "rejected"] },
   ask: { who: "child", from: UNFINISHED },
   withdrawAsk: { who: "anyone", from: UNFINISHED },
@@ -62,20 +62,24 @@ function obstacle(
     isAllowed ? undefined : statusRefusal(occurrence);
   const from: readonly OccurrenceStatus[] = TRANSITIONS[action].from;
   if (!from.includes(status)) return statusRefusal(occurrence);
+  const isInTime = status !== "missed" || openOrMissed(date, madeOn) === "open";
   switch (action) {
     case "done":
     case "approve":
       if (date > today) return { code: "not_due_yet", details: { date } };
-      return unless(action === "approve" || status !== "missed" || openOrMissed(date, madeOn) === "open");
+      return unless(action === "approve" || isInTime);
     case "takeBack":
       return unless(!decidedBy);
+    case "move":
+    case "handOver":
+      return unless(status !== "skipped" || skippedForAbsence);
     case "unskip":
       return skippedForAbsence ? { code: "child_away" } : undefined;
     case "claim":
       if (childId) return { code: "already_claimed", details: { by: childId } };
       return date > plusDays(today, 1)
         ? { code: "claim_too_early", details: { date: plusDays(date, -1) } }
-        : undefined;
+        : unless(isInTime);
     case "giveBack":
       return unless(upForGrabs && childId && !handedOver);
     case "ask":
@@ -104,6 +108,9 @@ export const occurrenceTarget = z.object({
       childId: z.nullish(id),
       rewardMinor: z.optional(z.int()),
       date: z.optional(day),
+      /** How often it had been rejected, which tells one attempt from the next. */
+      rejections: z.optional(z.int()),
+      hasRequest: z.optional(z.boolean()),
     }),
   ),
 });
@@ -111,8 +118,27 @@ export const occurrenceTarget = z.object({
 export type OccurrenceTarget = z.output<typeof occurrenceTarget>;
 
 /** The input that makes a command act only on the occurrence as it was shown. */
-export function asShown({ id, status, childId, rewardMinor, date }: Occurrence): OccurrenceTarget {
-  return { id, expect: { status, childId: childId ?? null, rewardMinor, date } };
+export function asShown(occurrence: Occurrence): OccurrenceTarget {
+  const { id, status, childId = null, rewardMinor, date, request } = occurrence;
+  const rejections = rejectionsOf(occurrence).length;
+  return { id, expect: { status, childId, rewardMinor, date, rejections, hasRequest: !!request } };
+}
+
+function rejectionsOf({ history = [] }: Occurrence): OccurrenceEvent[] {
+  return history.filter(({ action }) => action === "reject");
+}
+
+/** The first decision wins, also where the child has tried again since, or the request was declined. */
+function requireUndecided(
+  action: OccurrenceAction,
+  occurrence: Occurrence,
+  { expect }: OccurrenceTarget,
+): void {
+  const [unseen] = rejectionsOf(occurrence).slice(expect?.rejections ?? Infinity);
+  if (unseen && (action === "approve" || action === "reject"))
+    refuse("already_decided", { status: "rejected", by: unseen.by });
+  if (expect?.hasRequest && !occurrence.request && (action === "skip" || action === "move"))
+    refuse("no_request", { by: lastActor(occurrence) });
 }
 
 export function requireOccurrence({ draft, actor }: CommandScope, occurrenceId: string): Occurrence {
@@ -133,7 +159,8 @@ export function beginAction(
   const occurrence = requireOccurrence(scope, input.id);
   const refusal = obstacle(action, occurrence, scope.today, scope.madeOn);
   if (refusal) throw new Refused(refusal);
-  const { status: seenStatus, ...seen } = input.expect ?? {};
+  requireUndecided(action, occurrence, input);
+  const { status: seenStatus, rejections, hasRequest, ...seen } = input.expect ?? {};
   // Done and the passing of time contradict nothing that the sender saw. Another person's decision does.
   const isNews = occurrence.status === "rejected" || (occurrence.status === "open" && seenStatus === "done");
   if (seenStatus && seenStatus !== occurrence.status && isNews) throw new Refused(statusRefusal(occurrence));

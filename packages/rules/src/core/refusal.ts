@@ -74,6 +74,7 @@ const REFUSALS = {
   never_due: [422, "No day from today until the end date fits this schedule."],
   goal_required: [422, "Choose a goal."],
   child_required: [422, "Choose a child."],
+  proposer_required: [422, "An accepted proposal must include the child who made it."],
   turns_need_two: [422, "Taking turns needs at least two children."],
   paid_needs_approval: [422, "A paid chore always needs a parent's approval."],
   note_required: [422, "An adjustment needs a note or a kind."],

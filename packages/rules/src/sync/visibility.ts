@@ -28,7 +28,16 @@ const FOR_A_CHILD: { [C in Collection]?: (record: RecordTypes[C], childId: strin
     member.id === childId
       ? member
       : { ...member, birthYear: undefined, hasPin: undefined, deletionAskedAt: undefined },
-  chores: (chore, childId) => ({ ...chore, childIds: [childId], erasedDates: undefined }),
+  chores: (chore, childId) => ({
+    ...chore,
+    childIds: [childId],
+    erasedDates: undefined,
+    // What began as a sibling's proposal shows as the chore of the parent who accepted it.
+    ...(chore.createdBy !== childId && {
+      createdBy: chore.decidedBy ?? chore.createdBy,
+      proposedRewardMinor: undefined,
+    }),
+  }),
   occurrences: (occurrence, childId) => ({
     ...occurrence,
     candidates: undefined,

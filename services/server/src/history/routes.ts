@@ -4,7 +4,7 @@ import * as z from "zod/mini";
 
 import { requireMember } from "../auth/tokens.ts";
 import type { Tx } from "../db/tables.ts";
-import { idIn, read } from "../http/input.ts";
+import { idIn, readQuery } from "../http/input.ts";
 import type { Services } from "../services.ts";
 import { findRecords, requireRecord } from "../store/records.ts";
 import { seenBy } from "../sync/contents.ts";
@@ -27,7 +27,7 @@ export function historyRoutes(app: FastifyInstance, services: Services): void {
 
   get("/children/:id/transactions", async (tx, member, request) => {
     const { childId } = await requireLedgerOf(tx, member, idIn(request));
-    return ledgerPage(tx, member.familyId, childId, read(ledgerQuery, request.query));
+    return ledgerPage(tx, member.familyId, childId, readQuery(ledgerQuery, request));
   });
 
   get("/children/:id/totals", async (tx, member, request) => {
@@ -35,13 +35,13 @@ export function historyRoutes(app: FastifyInstance, services: Services): void {
     return {
       items: await findRecords(tx, member.familyId, "totals", {
         childId,
-        month: read(totalsQuery, request.query),
+        month: readQuery(totalsQuery, request),
       }),
     };
   });
 
-  get("/occurrences", async (tx, member, { query }) => {
-    const date = read(fields.dayRange, query);
+  get("/occurrences", async (tx, member, request) => {
+    const date = readQuery(fields.dayRange, request);
     if (daysBetween(date.from, date.until) > LONGEST_RANGE_DAYS) refuseField("until", "invalid");
     return {
       items: seenBy(member, "occurrences", await findRecords(tx, member.familyId, "occurrences", { date })),

@@ -8,6 +8,17 @@ export function read<Schema extends z.ZodMiniType>(schema: Schema, input: unknow
   return checked.value;
 }
 
+/** A parameter that is left blank, as in `?before=`, counts as absent. */
+export function readQuery<Schema extends z.ZodMiniType>(
+  schema: Schema,
+  { query }: FastifyRequest,
+): z.output<Schema> {
+  return read(
+    schema,
+    Object.fromEntries(Object.entries(query as object).filter(([, value]) => value !== "")),
+  );
+}
+
 /** A path whose id is malformed names no record. */
 export function readPathId(text: string): string {
   const checked = checkInput(fields.id, text);

@@ -4,7 +4,7 @@ import { LRUCache } from "lru-cache";
 import * as z from "zod/mini";
 
 import { tokenHashOf } from "../auth/tokens.ts";
-import { read } from "../http/input.ts";
+import { readQuery } from "../http/input.ts";
 import type { Services } from "../services.ts";
 import { hasNews, type Interest, readSync } from "./reply.ts";
 
@@ -22,7 +22,7 @@ export function syncRoutes(app: FastifyInstance, services: Services): void {
 
   app.get("/sync", async (request, response) => {
     const tokenHash = tokenHashOf(request);
-    const { since, wait } = read(syncQuery, request.query);
+    const { since, wait } = readQuery(syncQuery, request);
     if (wait === 0) return (await readSync(services, tokenHash, since)).reply;
 
     let isOver = false;

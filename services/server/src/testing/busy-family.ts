@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { type CommandName, derivedId } from "@pocket/rules";
+import type { CommandName } from "@pocket/rules";
 import { sql } from "kysely";
 
 import type { Database } from "../db/database.ts";
@@ -31,7 +31,7 @@ export async function busyFamily(server: TestServer) {
   const chore = { childId, title: "Dishes", rewardMinor: 100, repeat: "none", dueDate: TODAY };
   const proposal = await perform(ava.call, "addChore", chore);
   const away = { childIds: [childId], from: "2026-11-01", until: "2026-11-02" };
-  const absence = derivedId(await perform(parent, "addAbsence", away), childId);
+  const absence = await perform(parent, "addAbsence", away);
   async function occurrence(fields: object, by = parent, step?: CommandName) {
     const planned = await plannedToday(parent, { childId, ...fields });
     if (step) await perform(by, step, { id: planned.id });

@@ -48,7 +48,7 @@ export async function synced(call: Call, since = ""): Promise<SyncReply> {
 
 export async function wholeLedger(call: Call, childId: string): Promise<Transaction[]> {
   const rows: Transaction[] = [];
-  for (let query: string | null = ""; query !== null;) {
+  for (let query: string | null = "?before="; query !== null;) {
     const { items, next }: LedgerPage = (await call("GET", `/children/${childId}/transactions${query}`)).body;
     rows.push(...items);
     query = next && `?before=${next}`;
