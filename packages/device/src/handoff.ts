@@ -20,3 +20,8 @@ export async function download(url: string): Promise<void> {
 export function feelSuccess(): void {
   void notificationAsync(NotificationFeedbackType.Success);
 }
+
+/** Until the returned function is called, a browser asks before it reloads or closes the page. */
+export function guardUnload(): () => void {
+  return () => {};
+}

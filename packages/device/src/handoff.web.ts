@@ -14,3 +14,9 @@ export async function download(url: string): Promise<void> {
 }
 
 export function feelSuccess(): void {}
+
+export function guardUnload(): () => void {
+  const ask = (event: Event): void => event.preventDefault();
+  window.addEventListener("beforeunload", ask);
+  return () => window.removeEventListener("beforeunload", ask);
+}

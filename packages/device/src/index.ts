@@ -3,7 +3,7 @@ import { notifier } from "./notifier";
 import { LocalPushGateway } from "./push-gateway.ts";
 
 export { device, ownServerUrl } from "./device.ts";
-export { canShare, copyText, download, feelSuccess, shareText } from "./handoff";
+export { canShare, copyText, download, feelSuccess, guardUnload, shareText } from "./handoff";
 export type { PushGateway } from "./push-gateway.ts";
 export { regionalDefaults } from "./region.ts";
 

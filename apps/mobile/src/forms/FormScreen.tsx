@@ -1,7 +1,8 @@
+import { guardUnload } from "@pocket/device";
 import { useText } from "@pocket/i18n";
 import { ConfirmDialog, type PageProps, Text } from "@pocket/ui";
 import { type NavigationAction, useNavigation, usePreventRemove } from "@react-navigation/native";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 
 import { Screen } from "../shell/Screen.tsx";
 import { SubmitButton } from "./SubmitButton.tsx";
@@ -30,6 +31,7 @@ export function FormScreen({
     form.wasSaved() ? navigation.dispatch(data.action) : setLeaving(data.action),
   );
 
+  useEffect(() => (form.isDirty ? guardUnload() : undefined), [form.isDirty]);
   return (
     <Screen
       {...page}

@@ -1,5 +1,6 @@
 import { type ButtonProps, Sheet } from "@pocket/ui";
-import type { ReactElement, ReactNode } from "react";
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { type ReactElement, type ReactNode, useEffect } from "react";
 
 import { SubmitButton } from "./SubmitButton.tsx";
 import type { FormStatus } from "./use-command-form.ts";
@@ -16,6 +17,11 @@ interface FormSheetProps {
 
 /** A small form over the screen. Mount it to open it, so that it always starts fresh. */
 export function FormSheet({ form, submit, footer, ...sheet }: FormSheetProps): ReactElement {
+  const navigation = useNavigation();
+  const { onClose } = sheet;
+  // A browser's back button closes the sheet, as Android's does.
+  usePreventRemove(true, onClose);
+  useEffect(() => navigation.addListener("blur", onClose), [navigation, onClose]);
   return (
     <Sheet
       visible

@@ -1,5 +1,5 @@
 import type { Outcome } from "@pocket/client";
-import { useFormat } from "@pocket/i18n";
+import { useFormat, useText } from "@pocket/i18n";
 import { type Refusal, Refused } from "@pocket/rules";
 import { useRef, useState } from "react";
 import {
@@ -28,6 +28,8 @@ interface FormOptions<Values extends FieldValues, Result> {
     amount: (name: TextField<Values>, whenEmpty?: number) => number,
   ) => Promise<Outcome<Result>>;
   onSaved?: (result: Result, values: Values) => void;
+  /** Hears that someone else has changed what is edited, and makes the next save replace their change. */
+  onStale?: () => void;
   /** For a command's field, or a refusal code without one, that the form holds under another name. */
   fieldFor?: Record<string, keyof Values & string>;
 }
@@ -63,7 +65,8 @@ export interface CommandForm<Values> extends FormStatus {
 export function useCommandForm<Values extends FieldValues, Result = void>(
   options: FormOptions<Values, Result>,
 ): CommandForm<Values> {
-  const { initial, save, onSaved, fieldFor = {} } = options;
+  const { initial, save, onSaved, onStale, fieldFor = {} } = options;
+  const t = useText();
   const format = useFormat();
   const explain = useExplain();
   const form = useForm<Values>({ defaultValues: initial as DefaultValues<Values> });
@@ -103,14 +106,16 @@ export function useCommandForm<Values extends FieldValues, Result = void>(
     if (progress.current !== "editing") return;
     progress.current = "saving";
     const outcome = await attempt(typed).finally(() => (progress.current = "editing"));
-    setRefusals(outcome.ok ? [] : outcome.refusals);
-    if (!outcome.ok) return;
+    // The paywall says that the subscription has ended.
+    setRefusals(outcome.ok ? [] : outcome.refusals.filter(({ code }) => code !== "subscription_expired"));
+    if (!outcome.ok) return outcome.refusals[0].code === "stale" ? onStale?.() : undefined;
     progress.current = "saved";
     onSaved?.(outcome.value, typed);
   };
 
   const errorAt = (place: string | undefined): string | undefined => {
     const refusal = refusals.find((each) => placeOf(each) === place);
+    if (refusal?.code === "stale" && onStale) return `${explain(refusal)} ${t("shell.saveAgain")}`;
     return refusal && explain(refusal);
   };
 

@@ -36,6 +36,7 @@ export const OccurrenceRow = memo(function OccurrenceRow({
     showsDay && date !== today && format.relativeDay(date, today),
     rewardMinor > 0 && format.money(rewardMinor),
     request && t("chores.events.ask"),
+    occurrence.skippedForAbsence && t("away.title"),
   ];
   const lines = [facts.filter(Boolean).join(" · "), reason ? t("common.quoted", { text: reason }) : note];
   const action = useMainAction(occurrence);

@@ -12,7 +12,8 @@ export function PaydayLine({ allowance }: { allowance: Allowance }): ReactElemen
   const today = useToday();
   const { next, pausedUntil } = paydayOutlook(allowance, format.currency, today);
   const days = next ? daysBetween(today, next.date) : 0;
-  const countdown = days === 0 ? t("allowance.today") : t("allowance.countdown", { count: days });
+  // Only the server pays, so a payday stays due on a device that is offline.
+  const countdown = days <= 0 ? t("allowance.onItsWay") : t("allowance.countdown", { count: days });
   const pause = pausedUntil
     ? t("allowance.pausedUntil", { day: format.dayAndMonth(pausedUntil) })
     : undefined;

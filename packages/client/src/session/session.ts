@@ -74,24 +74,26 @@ export class Session {
   async submit<Name extends CommandName>(name: Name, input: CommandInput<Name>): Promise<Outcome> {
     const checked = checkCommandInput(name, input);
     if (!checked.ok) return checked;
-    const { context } = this;
-    if (commandNamed(name).needsConnection) {
-      const command = {
-        id: context.device.randomUuid(),
-        name,
-        input: checked.value,
-        madeOn: context.state.today,
-      };
-      const answer = await context.api.sendCommand(command);
-      context.heed(answer);
-      if (!answer.ok) return answer;
-      await this.sync();
-      return DONE;
-    }
-    const outcome = await this.outbox.enqueue(name, checked.value);
+    const outcome = await (commandNamed(name).needsConnection
+      ? this.sendNow(name, checked.value)
+      : this.outbox.enqueue(name, checked.value));
     if (!outcome.ok && outcome.refusals[0].code === "subscription_expired")
-      context.emit({ type: "subscriptionNeeded" });
+      this.context.emit({ type: "subscriptionNeeded" });
     return outcome;
+  }
+
+  private async sendNow(name: CommandName, input: object): Promise<Outcome> {
+    const { context } = this;
+    const answer = await context.api.sendCommand({
+      id: context.device.randomUuid(),
+      name,
+      input,
+      madeOn: context.state.today,
+    });
+    context.heed(answer);
+    if (!answer.ok) return answer;
+    await this.sync();
+    return DONE;
   }
 
   /** A call outside the command table, as this member. */

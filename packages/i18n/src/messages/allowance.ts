@@ -30,7 +30,6 @@ export const allowance = inThreeLanguages({
     },
     sentence: "{{name}} gets {{amount}} {{rhythm}}.",
     pausedSentence: "Nothing is paid until you end the pause.",
-    today: "Payday is today",
     countdown_one: "Payday is tomorrow",
     countdown_other: "Payday in {{count}} days",
     isPaused: "The allowance is paused",
@@ -50,6 +49,7 @@ export const allowance = inThreeLanguages({
     savingShare: "From each payout",
     savedAutomatically: "Saved automatically",
     unpaidChores: "Unpaid chores",
+    onItsWay: "Payday! It arrives once you are online",
   },
   de: {
     title: "Taschengeld",
@@ -80,7 +80,6 @@ export const allowance = inThreeLanguages({
     },
     sentence: "{{name}} bekommt {{rhythm}} {{amount}}.",
     pausedSentence: "Bis du die Pause beendest, wird nichts gezahlt.",
-    today: "Heute ist Zahltag",
     countdown_one: "Morgen ist Zahltag",
     countdown_other: "Zahltag in {{count}} Tagen",
     isPaused: "Das Taschengeld pausiert",
@@ -101,6 +100,7 @@ export const allowance = inThreeLanguages({
     savingShare: "Von jeder Zahlung",
     savedAutomatically: "Automatisch gespart",
     unpaidChores: "Unbezahlte Aufgaben",
+    onItsWay: "Zahltag! Das Geld kommt, sobald du online bist",
   },
   da: {
     title: "Lommepenge",
@@ -132,7 +132,6 @@ export const allowance = inThreeLanguages({
     },
     sentence: "{{name}} får {{amount}} {{rhythm}}.",
     pausedSentence: "Der udbetales intet, før du slutter pausen.",
-    today: "Lommepenge i dag",
     countdown_one: "Lommepenge i morgen",
     countdown_other: "Lommepenge om {{count}} dage",
     isPaused: "Lommepengene er på pause",
@@ -152,5 +151,6 @@ export const allowance = inThreeLanguages({
     savingShare: "Af hver udbetaling",
     savedAutomatically: "Sparet op automatisk",
     unpaidChores: "Ulønnede opgaver",
+    onItsWay: "Lommepenge! De kommer, når du er online",
   },
 });

@@ -76,6 +76,7 @@ export const ledger = inThreeLanguages({
     },
     goalMoves: "Goals",
     closingSoFar: "Available now",
+    rewardFor: "For {{day}}",
   },
   de: {
     addSpend: "Ausgabe eintragen",
@@ -152,6 +153,7 @@ export const ledger = inThreeLanguages({
     },
     goalMoves: "Ziele",
     closingSoFar: "Jetzt verfügbar",
+    rewardFor: "Für {{day}}",
   },
   da: {
     addSpend: "Tilføj køb",
@@ -228,5 +230,6 @@ export const ledger = inThreeLanguages({
     },
     goalMoves: "Mål",
     closingSoFar: "Til rådighed nu",
+    rewardFor: "For {{day}}",
   },
 });

@@ -33,6 +33,7 @@ export const shell = inThreeLanguages({
     refusedWrite: "Not saved: {{write}}",
     fault: "Something went wrong",
     faultBody: "Everything that you saved is safe.",
+    saveAgain: "Save again to use your version.",
   },
   de: {
     offline: "Du bist offline",
@@ -66,6 +67,7 @@ export const shell = inThreeLanguages({
     refusedWrite: "Nicht gespeichert: {{write}}",
     fault: "Etwas ist schiefgegangen",
     faultBody: "Alles Gespeicherte ist sicher.",
+    saveAgain: "Speichere noch einmal, wenn deine Fassung gelten soll.",
   },
   da: {
     offline: "Du er offline",
@@ -99,5 +101,6 @@ export const shell = inThreeLanguages({
     refusedWrite: "Ikke gemt: {{write}}",
     fault: "Noget gik galt",
     faultBody: "Alt, hvad du har gemt, er i behold.",
+    saveAgain: "Gem igen, hvis din udgave skal gælde.",
   },
 });

@@ -64,7 +64,9 @@ export const setAllowance = command({
     const { draft, actor, today } = scope;
     requireChild(scope, input.childId);
     const current = draft.get("allowances", allowanceId(input.childId));
-    requireSeen(input.expect, current ?? {}, current?.editedBy);
+    // A payout that came meanwhile is nobody's edit.
+    const editor = input.expect?.revision === current?.revision ? undefined : current?.editedBy;
+    requireSeen(input.expect, current ?? {}, editor);
     const next = reviseAllowance(current, input, today, actor.id);
     requireSoundAllowance(scope, next, current);
     payWhatIsDue(scope, current ? draft.update("allowances", current, next) : draft.add("allowances", next));

@@ -95,13 +95,13 @@ export function nextPaydays(allowance: Allowance, currency: string, from: Day, c
   return paydays;
 }
 
-/** The next payday after today, and the last day of a planned pause that has begun or that puts it off. */
+/** The first unpaid payday, and the last day of a planned pause that has begun or that puts it off. */
 export function paydayOutlook(
   allowance: Allowance,
   currency: string,
   today: Day,
 ): { next?: Payday; pausedUntil?: Day } {
-  const [next] = nextPaydays(allowance, currency, today, 1);
+  const [next] = nextPaydays(allowance, currency, allowance.startDate, 1);
   const pause = allowance.plannedPause;
   const isPutOff =
     pause && next && [today, paydayFrom(allowance, plusDays(today, 1))].some((day) => isWithin(day, pause));

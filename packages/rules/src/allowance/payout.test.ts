@@ -115,15 +115,17 @@ test("the preview is what saving pays, and what the next paydays pay", () => {
 });
 
 test("the outlook names a planned pause only once it puts the next payday off", () => {
-  const [allowance] = paying({ ...MONDAYS, plannedPause: { from: "2026-10-15", until: "2026-10-27" } }).all(
-    "allowances",
-  );
+  const home = paying({ ...MONDAYS, plannedPause: { from: "2026-10-15", until: "2026-10-27" } });
+  const outlookOn = (day) => {
+    home.goTo(day);
+    return paydayOutlook(home.all("allowances")[0], "DKK", day);
+  };
   const next = (date) => ({ date, amountMinor: 2000 });
-  assert.deepEqual(paydayOutlook(allowance, "DKK", "2026-10-06"), {
+  assert.deepEqual(outlookOn("2026-10-06"), {
     next: next("2026-10-12"),
     pausedUntil: undefined,
   });
-  assert.deepEqual(paydayOutlook(allowance, "DKK", "2026-10-13"), {
+  assert.deepEqual(outlookOn("2026-10-13"), {
     next: next("2026-11-02"),
     pausedUntil: "2026-10-27",
   });

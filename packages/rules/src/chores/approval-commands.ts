@@ -92,6 +92,7 @@ export const approveOccurrence = command({
         date: today,
         note: occurrence.title,
         occurrenceId: occurrence.id,
+        choreDate: occurrence.date,
         createdBy: actor.id,
       });
     }

@@ -44,6 +44,8 @@ export interface Transaction {
   saving?: AutoSaving;
   goalId?: string;
   occurrenceId?: string;
+  /** On a reward, the day that its chore was for. */
+  choreDate?: Day;
   /** The row that was written with this one, and is undone with it. */
   linkedId?: string;
   reversesId?: string;

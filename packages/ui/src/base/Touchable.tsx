@@ -1,5 +1,7 @@
-import type { KeyboardEvent, ReactElement, ReactNode } from "react";
+import { type KeyboardEvent, type ReactElement, type ReactNode, useId } from "react";
 import { Platform, Pressable, type StyleProp, type ViewStyle } from "react-native";
+
+import { isStrayTap } from "./stray-tap.ts";
 
 export interface TouchableProps {
   /** The accessible name. */
@@ -29,6 +31,7 @@ export function Touchable({
   className = "",
   ...rest
 }: TouchableProps): ReactElement {
+  const id = useId();
   const inert = disabled || busy;
   // react-native-web presses only buttons on the space bar.
   const spaceBar = Platform.OS === "web" &&
@@ -47,7 +50,7 @@ export function Touchable({
       aria-checked={role === "button" ? undefined : checked}
       aria-busy={busy}
       disabled={inert}
-      onPress={() => onPress()}
+      onPress={(event) => isStrayTap(id + label, event) || onPress()}
       className={`min-h-target min-w-target active:opacity-60 ${disabled ? "opacity-50" : ""} ${className}`}
       {...spaceBar}
       {...rest}

@@ -23,7 +23,7 @@ export function DayPicker({
   className,
   children,
 }: DayPickerProps): ReactElement {
-  // Typing passes through days that are incomplete or out of range, which the form must not get.
+  // Typing passes through half-written years, which the form must not get. Any whole day is the form's to judge.
   const [draft, setDraft] = useState<string | null>(null);
   return (
     <View
@@ -41,7 +41,7 @@ export function DayPicker({
         onClick={(event) => event.currentTarget.showPicker()}
         onBlur={() => setDraft(null)}
         onChange={({ target }) => {
-          const usable = target.value !== "" && target.validity.valid;
+          const usable = target.value.startsWith("20");
           setDraft(usable ? null : target.value);
           if (usable) onChange(target.value);
         }}

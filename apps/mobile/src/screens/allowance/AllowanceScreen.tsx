@@ -7,6 +7,7 @@ import { type ReactElement, useState } from "react";
 
 import { FormScreen } from "../../forms/FormScreen.tsx";
 import { useCommandForm } from "../../forms/use-command-form.ts";
+import { useEditedRecord } from "../../forms/use-edited-record.ts";
 import type { ScreenProps } from "../../navigation/routes.ts";
 import { paydayWords } from "../../parts/sentences.ts";
 import { allowanceInput, allowanceValues, differsInPauseAlone } from "./allowance-values.ts";
@@ -21,10 +22,11 @@ export function AllowanceScreen({ route }: ScreenProps<"Allowance">): ReactEleme
   const navigation = useNavigation();
   const setAllowance = useCommand("setAllowance");
   const pauseAllowance = useCommand("pauseAllowance");
-  const [current] = useState(useAllowance(childId));
+  const [current, onStale] = useEditedRecord(useAllowance(childId));
   const expect = { revision: current?.revision ?? null, lastPaidFor: current?.lastPaidFor ?? null };
   const [initial] = useState(() => allowanceValues(current, today, format));
   const form = useCommandForm({
+    onStale,
     initial,
     fieldFor: { "plannedPause.until": "pauseUntil", "saving.goalId": "goalId" },
     // A pause by itself overwrites nothing, so it holds even when a payday or an edit reaches the server first.

@@ -19,6 +19,9 @@ export const EntryRow = memo(function EntryRow({
   const navigation = useNavigation();
   const line = lineOf(row);
   const kind = t(`terms.lines.${line}`);
+  // A week of one chore is often approved on one day.
+  const { choreDate = row.date } = row;
+  const detail = choreDate === row.date ? kind : t("ledger.rewardFor", { day: format.shortDay(choreDate) });
   const isIncome = row.amountMinor > 0 && !isGoalMove(row);
   return (
     <ListSlice first={first} last={last}>
@@ -27,7 +30,7 @@ export const EntryRow = memo(function EntryRow({
         icon={LINE_ICONS[line]}
         tone={isIncome ? "positive" : isGoalMove(row) ? "info" : "primary"}
         title={row.note ?? kind}
-        subtitle={reversal ? t("ledger.undone") : row.note && kind}
+        subtitle={reversal ? t("ledger.undone") : row.note && detail}
         value={format.signedMoney(row.amountMinor)}
         valueTone={isIncome ? "positive" : "ink"}
         valueNote={balanceAfterMinor === undefined ? undefined : format.money(balanceAfterMinor)}

@@ -18,6 +18,7 @@ import { type ReactElement, useState } from "react";
 
 import { FormScreen } from "../../forms/FormScreen.tsx";
 import { useCommandForm } from "../../forms/use-command-form.ts";
+import { useEditedRecord } from "../../forms/use-edited-record.ts";
 import type { ScreenProps } from "../../navigation/routes.ts";
 import { useReport } from "../../shell/refusals.tsx";
 import { choresOf, choreValues } from "./chore-values.ts";
@@ -35,7 +36,7 @@ export function ChoreEditorScreen({ route }: ScreenProps<"ChoreEditor">): ReactE
   const isParent = useIsParent();
   const children = useChildren();
   const deleteChore = useCommand("deleteChore");
-  const [chore] = useState(useRecord("chores", route.params.id));
+  const [chore, onStale] = useEditedRecord(useRecord("chores", route.params.id));
   const current = useSessionState(
     ({ records }) => chore && currentOccurrence(chore, records.occurrences.values(), today),
   );
@@ -44,6 +45,7 @@ export function ChoreEditorScreen({ route }: ScreenProps<"ChoreEditor">): ReactE
   const saveChores = useSaveChores(chore);
 
   const form = useCommandForm({
+    onStale,
     initial: choreValues(
       chore,
       { dueDate: route.params.date ?? today, childIds: onlyChild ? [onlyChild] : [] },

@@ -1,11 +1,11 @@
-import { useAccount, useCommand, useOlderRecord } from "@pocket/client";
+import { DONE, useAccount, useCommand, useNameOf, useOlderRecord } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
 import type { Transaction } from "@pocket/rules";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { FormScreen } from "../../forms/FormScreen.tsx";
-import { useCommandForm } from "../../forms/use-command-form.ts";
+import { type CommandForm, useCommandForm } from "../../forms/use-command-form.ts";
 import { useSaveLabel } from "../../forms/use-save-label.ts";
 import type { ScreenProps } from "../../navigation/routes.ts";
 import { Gone } from "../../shell/Gone.tsx";
@@ -27,7 +27,7 @@ function Correction({ row, linked }: { row: Transaction; linked?: Transaction })
   // A spend and the advance that covered its rest are one purchase.
   const advance = row.kind === "advance" || linked?.kind === "advance";
   const formerMinor = Math.abs(row.amountMinor + (advance ? (linked?.amountMinor ?? 0) : 0));
-  const form = useCommandForm<EntryValues>({
+  const form: CommandForm<EntryValues> = useCommandForm<EntryValues>({
     initial: {
       type: advance ? "spend" : row.type,
       amountMinor: format.editableAmount(formerMinor),
@@ -36,20 +36,22 @@ function Correction({ row, linked }: { row: Transaction; linked?: Transaction })
       date: row.date,
       advance,
     },
-    save: (values, amount) =>
-      correctEntry({
-        ...values,
-        id: row.id,
-        newId: account.newId(),
-        amountMinor: Math.sign(row.amountMinor) * amount("amountMinor"),
-      }),
+    save: async (values, amount) =>
+      !form.isDirty
+        ? DONE
+        : correctEntry({
+            ...values,
+            id: row.id,
+            newId: account.newId(),
+            amountMinor: Math.sign(row.amountMinor) * amount("amountMinor"),
+          }),
     onSaved: () => navigation.goBack(),
   });
   return (
     <FormScreen
       form={form}
       title={t("ledger.correct")}
-      subtitle={t(`terms.lines.${form.values.type}`)}
+      subtitle={`${useNameOf()(row.childId)} · ${t(`terms.lines.${form.values.type}`)}`}
       submitLabel={useSaveLabel(form.amountOf("amountMinor"))}
     >
       <EntryFields form={form} hint={t("ledger.formerly", { amount: format.money(formerMinor) })} />

@@ -2,10 +2,11 @@ import { useAccount, useRecord, useSession } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
 import { AmountField, Card, TextField } from "@pocket/ui";
 import { useNavigation } from "@react-navigation/native";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 
 import { FormScreen } from "../../forms/FormScreen.tsx";
 import { useCommandForm } from "../../forms/use-command-form.ts";
+import { useEditedRecord } from "../../forms/use-edited-record.ts";
 import { useSaveLabel } from "../../forms/use-save-label.ts";
 import type { ScreenProps } from "../../navigation/routes.ts";
 import { ConfirmButton } from "../../parts/ConfirmButton.tsx";
@@ -19,8 +20,9 @@ export function GoalEditorScreen({ route }: ScreenProps<"GoalEditor">): ReactEle
   const account = useAccount();
   const session = useSession();
   const navigation = useNavigation();
-  const [goal] = useState(useRecord("goals", route.params.id));
+  const [goal, onStale] = useEditedRecord(useRecord("goals", route.params.id));
   const form = useCommandForm({
+    onStale,
     initial: { name: goal?.name ?? "", targetMinor: goal ? format.editableAmount(goal.targetMinor) : "" },
     save({ name }, amount) {
       const fields = { name, targetMinor: amount("targetMinor") };

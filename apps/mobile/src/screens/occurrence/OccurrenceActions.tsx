@@ -1,11 +1,12 @@
 import { useIsParent, useMe, useSession, useToday } from "@pocket/client";
 import { useText } from "@pocket/i18n";
 import { asShown, availableActions, type Occurrence, type OccurrenceAction } from "@pocket/rules";
-import { Button, List, ListRow } from "@pocket/ui";
+import { Button, ConfirmDialog, hideToast, List, ListRow } from "@pocket/ui";
 import { type ReactElement, useState } from "react";
 
 import { DecisionSheet } from "../../parts/DecisionSheet.tsx";
 import { useChildOptions } from "../../parts/people.ts";
+import { useAdjustmentOffer } from "../../parts/use-adjustment-offer.ts";
 import { useApprove } from "../../parts/use-approve.ts";
 import { useFinish } from "../../parts/use-finish.ts";
 import { useReport } from "../../shell/refusals.tsx";
@@ -35,6 +36,12 @@ export function OccurrenceActions({ occurrence }: { occurrence: Occurrence }): R
   const open = (name: typeof sheet): (() => void) => whenSubscribed(() => setSheet(name));
   const inSheet = { occurrence, onClose: () => setSheet(undefined) };
   const { childId, status, request, offeredTo } = occurrence;
+  const offer = useAdjustmentOffer({ ...occurrence, line: "reward", takeOffMinor: occurrence.rewardMinor });
+  const act = (action: keyof typeof ONE_TAP): void => {
+    // An approval's toast would go on offering its undo.
+    hideToast();
+    void offer.attempt(session.submit(ONE_TAP[action][0], asShown(occurrence)));
+  };
   const canApprove = can("approve") && !!childId;
 
   const possibleDoers = can("approve") ? others.filter(({ value }) => offeredTo?.includes(value)) : [];
@@ -68,7 +75,7 @@ export function OccurrenceActions({ occurrence }: { occurrence: Occurrence }): R
           key={action}
           icon={ONE_TAP[action][1]}
           title={t(`chores.actions.${action}`)}
-          onPress={() => report(session.submit(ONE_TAP[action][0], asShown(occurrence)))}
+          onPress={() => act(action)}
         />
       )),
   ].filter(Boolean);
@@ -108,6 +115,7 @@ export function OccurrenceActions({ occurrence }: { occurrence: Occurrence }): R
         />
       )}
       {rows.length > 0 && <List>{rows}</List>}
+      {offer.dialog && <ConfirmDialog visible onClose={offer.dismiss} {...offer.dialog} />}
       {sheet === "decide" && <DecisionSheet {...inSheet} />}
       {sheet === "handOver" && <HandOverSheet {...inSheet} options={others} />}
       {sheet === "move" && <MoveSheet {...inSheet} />}

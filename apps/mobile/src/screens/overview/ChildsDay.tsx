@@ -35,7 +35,8 @@ export function ChildsDay(): ReactElement {
     );
   return (
     <>
-      {section(t("chores.today"), todays) || (
+      {section(t("chores.today"), todays)}
+      {todays.length + overdue.length === 0 && (
         <Section title={t("chores.today")}>
           <List>
             <ListRow

@@ -1,0 +1,71 @@
+import { DONE, type Outcome, useAccount, useCommand, useToday } from "@pocket/client";
+import { useFormat, useText } from "@pocket/i18n";
+import { type Absence, latest } from "@pocket/rules";
+import { Button, ChipMultiChoice, DateField } from "@pocket/ui";
+import type { ReactElement } from "react";
+
+import { FormSheet } from "../../forms/FormSheet.tsx";
+import { useCommandForm } from "../../forms/use-command-form.ts";
+import { useChildOptions } from "../../parts/people.ts";
+import { useReport } from "../../shell/refusals.tsx";
+
+/** Adds days away, in place of the absences in `trip`, which share their days. */
+export function AwaySheet({ trip, onClose }: { trip: Absence[]; onClose: () => void }): ReactElement {
+  const t = useText();
+  const format = useFormat();
+  const report = useReport();
+  const today = useToday();
+  const account = useAccount();
+  const children = useChildOptions();
+  const addAbsence = useCommand("addAbsence");
+  const deleteAbsence = useCommand("deleteAbsence");
+  const [days = { from: today, until: today }] = trip;
+
+  async function removeTrip(): Promise<Outcome> {
+    const outcomes = await Promise.all(trip.map(({ id }) => deleteAbsence({ id })));
+    return outcomes.find(({ ok }) => !ok) ?? DONE;
+  }
+  const form = useCommandForm({
+    initial: {
+      childIds:
+        children.length === 1 ? children.map(({ value }) => value) : trip.map(({ childId }) => childId),
+      from: days.from,
+      until: days.until,
+    },
+    async save(values) {
+      const added = await addAbsence({ ...values, id: account.newId() });
+      return added.ok ? removeTrip() : added;
+    },
+    onSaved: onClose,
+  });
+  const remove = async (): Promise<unknown> => (await report(removeTrip())) && onClose();
+  const { childIds, from, until } = form.values;
+  return (
+    <FormSheet
+      title={t(trip.length > 0 ? "away.title" : "away.add")}
+      footer={trip.length > 0 && <Button variant="quietDanger" label={t("common.delete")} onPress={remove} />}
+      form={form}
+      submit={{ label: t("common.save") }}
+      onClose={onClose}
+    >
+      <ChipMultiChoice
+        label={t("chores.who")}
+        options={children}
+        values={childIds}
+        {...form.field("childIds")}
+      />
+      <DateField
+        label={t("allowance.from")}
+        text={format.longDay(from)}
+        {...form.field("from")}
+        onChange={(from) => form.set({ from, until: latest(from, until) })}
+      />
+      <DateField
+        label={t("allowance.until")}
+        min={from}
+        text={format.longDay(until)}
+        {...form.field("until")}
+      />
+    </FormSheet>
+  );
+}
