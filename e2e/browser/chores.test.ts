@@ -1,5 +1,6 @@
+import { expect } from "@playwright/test";
 import { occurrenceId } from "@pocket/rules";
-import { perform } from "@pocket/server/testing";
+import { perform, synced } from "@pocket/server/testing";
 
 import { inBrowser, plan, TODAY } from "../support/scenario.ts";
 
@@ -156,5 +157,20 @@ inBrowser(
     await mia.press(/^Dishes/, "Approve for Ben", "Back");
     await mia.lacks(/^Pending$/);
     await mia.hasBalance("0.00", "15.00");
+  },
+);
+
+inBrowser(
+  "eighty chores are approved with one tap, and undone with another",
+  async ({ open, owner, parent, ava }) => {
+    for (let count = 0; count < 80; count++)
+      await perform(ava.call, "markDone", { id: occurrenceId(await plan(parent, ava), TODAY) });
+    const mia = await open(owner);
+    await mia.press("Approvals, 80", "Approve 80", "Undo");
+    await mia.shows(/Approve 80 · DKK\s1,200\.00/);
+    await mia.press("Approve 80");
+    await expect
+      .poll(async () => (await synced(ava.call)).changes.balances[0], { timeout: 60_000 })
+      .toMatchObject({ availableMinor: 120_000, rowCount: 240 });
   },
 );

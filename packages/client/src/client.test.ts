@@ -91,6 +91,20 @@ test("overspending is refused at once, with what is available", async (t) => {
   ]);
 });
 
+test("several writes are queued together or not at all", async (t) => {
+  const { ava, options, entry, shown } = await phoneWithTenKroner(t);
+  const session = await launch({ ...options, device: memoryDevice() }, ava);
+  const spends = (...amounts) =>
+    session.queueAll(
+      "recordEntry",
+      amounts.map((each) => entry("spend", -each)),
+    );
+  assert.equal((await spends(600, 600)).refusals[0].code, "insufficient_balance");
+  assert.deepEqual(shown(session), { available: 1000, rows: 1, queue: [] });
+  await spends(600, 300);
+  assert.deepEqual(shown(session), { available: 100, rows: 3, queue: ["waiting", "waiting"] });
+});
+
 test("with 1 MB a value and 20,000 rows, a restart has the right balance and the queued spend", async (t) => {
   const { server, familyId, ava, device, entry, restart, shown, session } = await phoneWithTenKroner(t);
   device.largestValue = 1_000_000;

@@ -1,4 +1,4 @@
-import { useCommand } from "@pocket/client";
+import { useSession } from "@pocket/client";
 import { useText } from "@pocket/i18n";
 import { asShown, type Occurrence } from "@pocket/rules";
 import { showToast } from "@pocket/ui";
@@ -9,24 +9,24 @@ import { useReport } from "../shell/refusals.tsx";
 export function useApprovalToast(): (approved: Occurrence[]) => void {
   const t = useText();
   const report = useReport();
-  const undoApproval = useCommand("undoApproval");
+  const session = useSession();
   return (approved) =>
     showToast({
       message: t("approvals.approved", { count: approved.length }),
       action: {
         label: t("common.undo"),
-        onPress: () => approved.forEach(({ id }) => void report(undoApproval({ id }))),
+        onPress: () => report(session.queueAll("undoApproval", approved)),
       },
     });
 }
 
-/** Approves occurrences as they are shown, and stops at a refusal. `childId` names who did one that nobody has claimed. */
+/** Approves occurrences as they are shown. `childId` names who did one that nobody has claimed. */
 export function useApprove(): (occurrences: Occurrence[], childId?: string) => Promise<void> {
   const report = useReport();
   const announce = useApprovalToast();
-  const approve = useCommand("approveOccurrence");
+  const session = useSession();
   return async (occurrences, childId) => {
-    for (const each of occurrences) if (!(await report(approve({ ...asShown(each), childId })))) return;
-    announce(occurrences);
+    const inputs = occurrences.map((each) => ({ ...asShown(each), childId }));
+    if (await report(session.queueAll("approveOccurrence", inputs))) announce(occurrences);
   };
 }

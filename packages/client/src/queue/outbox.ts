@@ -1,4 +1,4 @@
-import { type CheckedInput, type CommandName, LIMITS, oneAtATime, sourceOf } from "@pocket/rules";
+import { type CheckedInput, type CommandName, LIMITS, oneAtATime } from "@pocket/rules";
 
 import { DONE, failure, type Outcome } from "../outcome.ts";
 import { Pause, retryDelayMs } from "../session/pause.ts";
@@ -8,6 +8,10 @@ import { preview, withPending } from "./replay.ts";
 import { StoredQueue } from "./stored-queue.ts";
 
 export type SendResult = "answered" | "empty" | "failed";
+
+function isTooLarge(input: object): boolean {
+  return new TextEncoder().encode(JSON.stringify(input)).length > LIMITS.requestBytes;
+}
 
 /** The write queue: a command is checked, stored, shown as pending, and sent in its turn. */
 export class Outbox {
@@ -23,31 +27,33 @@ export class Outbox {
     this.stored = new StoredQueue(context.device.storage, context.memberId);
   }
 
-  /** In turn, so that a second tap is checked against the first one's result. */
-  enqueue(name: CommandName, input: CheckedInput<CommandName>): Promise<Outcome> {
+  /** Queues all or none, and shows them in one step. In turn, so that a second tap is checked against the first one's result. */
+  enqueue(name: CommandName, inputs: CheckedInput<CommandName>[]): Promise<Outcome> {
     return this.inTurn(async () => {
       const { context } = this;
-      if (new TextEncoder().encode(JSON.stringify(input)).length > LIMITS.requestBytes)
-        return failure({ code: "too_large" });
+      if (inputs.some(isTooLarge)) return failure({ code: "too_large" });
       context.followTheClock();
       const { records, today, queue } = context.state;
-      const order = Math.max(context.device.now(), (queue.at(-1)?.order ?? 0) + 1);
-      const command: QueuedCommand = {
+      const first = Math.max(context.device.now(), (queue.at(-1)?.order ?? 0) + 1);
+      const commands = inputs.map((input, at): QueuedCommand => ({
         id: context.device.randomUuid(),
         name,
         input,
         madeOn: today,
-        order,
+        order: first + at,
         state: "waiting",
-      };
-
-      const changes = preview(sourceOf(records), command, context.vantage());
+      }));
+      const { changes, refusals } = preview(records, commands, context.vantage());
       // What this device does not hold, the server may.
-      if (!Array.isArray(changes) && changes.code !== "not_found") return failure(changes);
-      if (!(await this.store(command))) return failure({ code: "storage_full" });
+      const refusal = refusals.find(({ code }) => code !== "not_found");
+      if (refusal) return failure(refusal);
+      if (!(await this.store(commands))) {
+        await this.stored.remove(commands.map(({ id }) => id));
+        return failure({ code: "storage_full" });
+      }
 
-      const longer = [...context.state.queue, command];
-      const isPreviewCurrent = Array.isArray(changes) && context.state.records === records;
+      const longer = [...context.state.queue, ...commands];
+      const isPreviewCurrent = context.state.records === records;
       if (isPreviewCurrent) context.store.setState({ queue: longer, ...withPending(context.state, changes) });
       else context.show({ queue: longer });
       this.wake();
@@ -129,8 +135,10 @@ export class Outbox {
     this.wake();
   }
 
-  private store(command: QueuedCommand): Promise<boolean> {
-    const save = (): Promise<void> => this.stored.save(command);
+  private store(commands: QueuedCommand[]): Promise<boolean> {
+    const save = async (): Promise<void> => {
+      for (const command of commands) await this.stored.save(command);
+    };
     // The cache can be fetched again, and a write cannot.
     return save()
       .catch(() => this.makeRoom().then(save))
@@ -154,7 +162,7 @@ export class Outbox {
 
   private async changeForGood(id: string, fields: Partial<QueuedCommand>): Promise<void> {
     const changed = this.change(id, fields);
-    if (changed) await this.store(changed);
+    if (changed) await this.store([changed]);
     this.wake();
   }
 }

@@ -35,7 +35,7 @@ export function recordKey(collection: Collection, id: string): string {
 }
 
 /** What the command would change, as this member would receive it, or why it would be refused. */
-export function preview(
+function previewOne(
   source: Source,
   command: QueuedCommand,
   { memberId, today, now }: Vantage,
@@ -67,6 +67,22 @@ export function preview(
   }
 }
 
+/** What the commands would change, one after another, and why some would not. */
+export function preview(
+  records: RecordMaps,
+  commands: readonly QueuedCommand[],
+  vantage: Vantage,
+): { changes: Change[]; refusals: Refusal[] } {
+  const draft = new Draft(sourceOf(records));
+  const refusals: Refusal[] = [];
+  for (const command of commands) {
+    const outcome = previewOne(draft, command, vantage);
+    if (Array.isArray(outcome)) draft.absorb(outcome);
+    else refusals.push(outcome);
+  }
+  return { changes: draft.changes(), refusals };
+}
+
 export function withPending({ records, pending }: View, changes: Change[]): View {
   const keys = changes.map(({ collection, id }) => recordKey(collection, id));
   return { records: applyChanges(records, changes), pending: new Set([...pending, ...keys]) };
@@ -74,10 +90,6 @@ export function withPending({ records, pending }: View, changes: Change[]): View
 
 /** A command that the records no longer allow shows nothing. It is still sent: the server decides. */
 export function replay(records: RecordMaps, queue: readonly QueuedCommand[], vantage: Vantage): View {
-  const replayed = new Draft(sourceOf(records));
-  for (const command of queue.filter(isPending)) {
-    const changes = preview(replayed, command, vantage);
-    if (Array.isArray(changes)) replayed.absorb(changes);
-  }
-  return withPending({ records, pending: new Set() }, replayed.changes());
+  const { changes } = preview(records, queue.filter(isPending), vantage);
+  return withPending({ records, pending: new Set() }, changes);
 }

@@ -72,28 +72,31 @@ export class Session {
 
   /** Success means that the write is safely queued, or for one that needs a connection, that it is done. */
   async submit<Name extends CommandName>(name: Name, input: CommandInput<Name>): Promise<Outcome> {
+    if (!commandNamed(name).needsConnection) return this.queueAll(name, [input]);
     const checked = checkCommandInput(name, input);
     if (!checked.ok) return checked;
-    const outcome = await (commandNamed(name).needsConnection
-      ? this.sendNow(name, checked.value)
-      : this.outbox.enqueue(name, checked.value));
-    if (!outcome.ok && outcome.refusals[0].code === "subscription_expired")
-      this.context.emit({ type: "subscriptionNeeded" });
-    return outcome;
-  }
-
-  private async sendNow(name: CommandName, input: object): Promise<Outcome> {
-    const { context } = this;
-    const answer = await context.api.sendCommand({
-      id: context.device.randomUuid(),
+    const { api, device, state } = this.context;
+    const answer = await api.sendCommand({
+      id: device.randomUuid(),
       name,
-      input,
-      madeOn: context.state.today,
+      input: checked.value,
+      madeOn: state.today,
     });
-    context.heed(answer);
-    if (!answer.ok) return answer;
+    this.context.heed(answer);
+    if (!answer.ok) return this.withPaywall(answer);
     await this.sync();
     return DONE;
+  }
+
+  /** Queues one write for each input, or none if any is refused. */
+  async queueAll<Name extends CommandName>(name: Name, inputs: CommandInput<Name>[]): Promise<Outcome> {
+    const values = [];
+    for (const input of inputs) {
+      const checked = checkCommandInput(name, input);
+      if (!checked.ok) return checked;
+      values.push(checked.value);
+    }
+    return this.withPaywall(await this.outbox.enqueue(name, values));
   }
 
   /** A call outside the command table, as this member. */
@@ -126,5 +129,11 @@ export class Session {
     await this.save();
     this.keeper.isInCharge = false;
     await this.save();
+  }
+
+  private withPaywall(outcome: Outcome): Outcome {
+    if (!outcome.ok && outcome.refusals[0].code === "subscription_expired")
+      this.context.emit({ type: "subscriptionNeeded" });
+    return outcome;
   }
 }

@@ -1,4 +1,4 @@
-import { DONE, type Outcome, useAccount, useCommand, useToday } from "@pocket/client";
+import { type Outcome, useAccount, useSession, useToday } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
 import { type Absence, latest } from "@pocket/rules";
 import { Button, ChipMultiChoice, DateField } from "@pocket/ui";
@@ -17,14 +17,10 @@ export function AwaySheet({ trip, onClose }: { trip: Absence[]; onClose: () => v
   const today = useToday();
   const account = useAccount();
   const children = useChildOptions();
-  const addAbsence = useCommand("addAbsence");
-  const deleteAbsence = useCommand("deleteAbsence");
+  const session = useSession();
   const [days = { from: today, until: today }] = trip;
 
-  async function removeTrip(): Promise<Outcome> {
-    const outcomes = await Promise.all(trip.map(({ id }) => deleteAbsence({ id })));
-    return outcomes.find(({ ok }) => !ok) ?? DONE;
-  }
+  const removeTrip = (): Promise<Outcome> => session.queueAll("deleteAbsence", trip);
   const form = useCommandForm({
     initial: {
       childIds:
@@ -33,7 +29,7 @@ export function AwaySheet({ trip, onClose }: { trip: Absence[]; onClose: () => v
       until: days.until,
     },
     async save(values) {
-      const added = await addAbsence({ ...values, id: account.newId() });
+      const added = await session.submit("addAbsence", { ...values, id: account.newId() });
       return added.ok ? removeTrip() : added;
     },
     onSaved: onClose,

@@ -1,5 +1,4 @@
 import {
-  DONE,
   type Outcome,
   useAccount,
   useChildren,
@@ -131,21 +130,13 @@ function useSaveChores(
   const session = useSession();
   const account = useAccount();
   const accepts = useIsParent() && edited?.state === "proposed";
-  // After a refusal part of the way through, saving again must not add the first children's chores twice.
-  const [added] = useState(() => new Set<ChoreFields["childId"]>());
-  return async (chores, includeCurrent) => {
-    for (const fields of chores.filter(({ childId }) => !added.has(childId))) {
-      const outcome = await (edited
-        ? session.submit(accepts ? "acceptProposal" : "editChore", {
-            ...fields,
-            id: edited.id,
-            includeCurrent,
-            expect: { revision: edited.revision },
-          })
-        : session.submit("addChore", { ...fields, id: account.newId() }));
-      if (!outcome.ok) return outcome;
-      added.add(fields.childId);
-    }
-    return DONE;
+  return (chores, includeCurrent) => {
+    if (!edited)
+      return session.queueAll(
+        "addChore",
+        chores.map((fields) => ({ ...fields, id: account.newId() })),
+      );
+    const change = { ...chores[0], id: edited.id, includeCurrent, expect: { revision: edited.revision } };
+    return session.submit(accepts ? "acceptProposal" : "editChore", change);
   };
 }
