@@ -105,6 +105,8 @@ export function useCommandForm<Values extends FieldValues, Result = void>(
     // A second tap must not record the same thing again, neither during the save nor while the screen leaves.
     if (progress.current !== "editing") return;
     progress.current = "saving";
+    // The button shows that it is busy before the write renders every screen that it changes.
+    await new Promise<void>((resolve) => setTimeout(resolve));
     const outcome = await attempt(typed).finally(() => (progress.current = "editing"));
     // The paywall says that the subscription has ended.
     setRefusals(outcome.ok ? [] : outcome.refusals.filter(({ code }) => code !== "subscription_expired"));
