@@ -116,9 +116,16 @@ export function wishOf(session, dice) {
     act("reject", "rejectOccurrence"),
     act("undoApproval", "undoApproval"),
     act("skip", "skipOccurrence"),
+    act("unskip", "unskipOccurrence"),
+    act("declineAsk", "declineRequest"),
     act("move", "moveOccurrence", { date: plusDays(today, 2) }),
     act("handOver", "handOverOccurrence", { childId }),
     withChore("acceptProposal", "proposed"),
+    withChore("editChore", "active", {
+      repeat: dice.pick(["none", "weekly"]),
+      weekdays: [dice.between(1, 7)],
+      dueDate: plusDays(today, dice.between(-2, 3)),
+    }),
     withChore(dice.chance(70) ? "editChore" : "deleteChore", "active", { rewardMinor: amountMinor }),
     () => ["addAbsence", { id, childIds: [childId], from: plusDays(today, -1), until: plusDays(today, 3) }],
   ];
