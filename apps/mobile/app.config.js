@@ -12,6 +12,11 @@ module.exports = {
   ios: { bundleIdentifier: APP_ID, supportsTablet: true },
   android: {
     package: APP_ID,
+    // The family's records belong on its own server, not in a cloud backup of the phone.
+    allowBackup: false,
+    blockedPermissions: ["READ_EXTERNAL_STORAGE", "WRITE_EXTERNAL_STORAGE", "SYSTEM_ALERT_WINDOW"].map(
+      (name) => `android.permission.${name}`,
+    ),
     adaptiveIcon: { foregroundImage: "./assets/mark.png", backgroundColor: PAGE },
   },
   experiments: { reactCompiler: true },

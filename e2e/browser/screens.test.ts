@@ -35,6 +35,14 @@ function layoutFaults() {
     ...texts
       .filter((text) => /\{\{|undefined|NaN|^[a-z]+\.[a-z]\w+/.test(text.textContent))
       .map((text) => `untranslated: ${text.textContent}`),
+    // A phone refuses text that is not inside a Text.
+    ...shown("#root div, [aria-modal] div")
+      .filter(
+        (view) =>
+          !view.closest("[dir=auto]") &&
+          [...view.childNodes].some((node) => node instanceof Text && node.data),
+      )
+      .map((view) => `loose text: ${view.textContent}`),
     ...shown("button, a, input, [role=radio], [role=checkbox], [role=switch]")
       .filter((control) => Math.min(control.offsetWidth, control.offsetHeight) < 44)
       .map((control) => `small: ${control.ariaLabel ?? control.textContent}`),

@@ -49,7 +49,7 @@ export const Avatar = memo(function Avatar({
         style={{ color: textColorOn(color), fontSize, lineHeight: Math.round(fontSize * 1.35) }}
       >
         {initial.toUpperCase()}
-      </Text>{" "}
+      </Text>
     </View>
   );
 });
