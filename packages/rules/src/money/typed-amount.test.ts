@@ -23,6 +23,7 @@ const CASES = {
     "50 øre": "amount_unreadable",
   },
   "en DKK": {
+    "1.000,-": 100000,
     "2.125": "amount_decimals",
     "2,125": 212500,
     "-5": "amount_zero",

@@ -44,6 +44,8 @@ export function readTypedAmount(typed: string, currency: string, locale: Locale)
       .replace(/^\+\s*/, ""),
     currency,
   )
+    // A dash stands for the decimals, so in "1.000,-" the point can only group.
+    .replace(/^([1-9]\d{0,2})[.,](?=\d{3}[.,][-–—])/, "$1")
     .replace(/[.,][-–—]{1,2}$/, "")
     .replace(/[\s'’]+/g, " ");
   if (/^[-−–] ?[\d.,]/.test(number)) return refused("amount_zero");
