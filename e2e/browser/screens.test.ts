@@ -36,7 +36,7 @@ function layoutFaults() {
       .filter((text) => /\{\{|undefined|NaN|^[a-z]+\.[a-z]\w+/.test(text.textContent))
       .map((text) => `untranslated: ${text.textContent}`),
     // A phone refuses text that is not inside a Text.
-    ...shown("#root div, [aria-modal] div")
+    ...[...root.querySelectorAll("div, button")]
       .filter(
         (view) =>
           !view.closest("[dir=auto]") &&

@@ -1,10 +1,12 @@
-import { PocketClient } from "@pocket/client";
+import { ClientProvider, PocketClient } from "@pocket/client";
 import { device, pushGateway } from "@pocket/device";
 import { translatorFor } from "@pocket/i18n/text";
-import { emptyBalance, emptyLists, foundFamily } from "@pocket/rules";
+import { derivedId, emptyBalance, emptyLists, foundFamily } from "@pocket/rules";
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { Text } from "react-native";
 
 import { App } from "./App.tsx";
+import { Language } from "./shell/Language.tsx";
 
 const [today, now] = ["2026-10-06", "2026-10-06T10:00:00.000Z"];
 const founding = {
@@ -15,7 +17,7 @@ const founding = {
   timeZone: "Europe/Berlin",
 } as const;
 const { family, owner } = foundFamily(founding, { id: "mia", displayName: "Mia" }, today, now);
-const ava = { ...owner, id: "ava", role: "child", displayName: "Ava" };
+const ava = { ...owner, id: derivedId("ava"), role: "child", displayName: "Ava" };
 const SLOW = { timeout: 60_000 };
 
 /** Syncs a family into the phone's storage, and then starts the app without a connection. */
@@ -24,7 +26,7 @@ async function startOffline(members) {
     ...emptyLists(),
     families: [family],
     members,
-    balances: [{ ...emptyBalance("ava"), availableMinor: 123450 }],
+    balances: [{ ...emptyBalance(ava.id), availableMinor: 123450 }],
   };
   const todayEndsAt = "2026-10-06T22:00:00.000Z";
   const data = { cursor: "v1", today, now, todayEndsAt, reset: true, applied: [], removed: [], changes };
@@ -50,6 +52,31 @@ test("the app opens a family from the phone's storage and navigates in German, w
   expect(await screen.findByText("Oktober 2026", {}, SLOW)).toBeTruthy();
 });
 
+test("a parent spends, reads the statement, and plans and approves a chore, all offline", async () => {
+  const t = translatorFor("de");
+  async function press(label) {
+    const control = (await screen.findAllByLabelText(label, {}, SLOW)).at(-1);
+    await act(async () => fireEvent.press(control));
+  }
+  const type = async (label, text) =>
+    fireEvent.changeText(await screen.findByLabelText(label, {}, SLOW), text);
+  await startOffline([owner, ava]);
+  await press(/^Ava, /);
+  await press(t("ledger.addSpend"));
+  await type(t("ledger.amount"), "4,5");
+  await press(/^4,50.DKK speichern/);
+  await press(t("ledger.statement"));
+  expect(await screen.findByTestId("closing", {}, SLOW)).toHaveTextContent(/1\.230,00/);
+  for (let level = 0; level < 2; level++) await press(t("common.back"));
+  fireEvent.press(await screen.findByText("Kalender", {}, SLOW));
+  for (const label of [t("chores.add"), "Bett machen", t("chores.paid")]) await press(label);
+  await type(t("chores.reward"), "15");
+  await press(t("common.save"));
+  await press("Bestätigen: Bett machen");
+  fireEvent.press(screen.getByText("Übersicht"));
+  await waitFor(() => expect(screen.getByTestId("balance")).toHaveTextContent(/1\.245,00/), SLOW);
+});
+
 test("plurals work without the system's plural rules", () => {
   const words = (locale) => [1, 2].map((count) => translatorFor(locale)("chores.count", { count }));
   expect([...words("de"), ...words("da")]).toEqual(["1 Aufgabe", "2 Aufgaben", "1 opgave", "2 opgaver"]);
@@ -66,7 +93,7 @@ test("a family with a child is asked, and hears news in its language", async () 
   const [register, show] = [jest.spyOn(pushGateway, "register"), jest.spyOn(pushGateway, "showLocal")];
   await startOffline([owner, ava]);
   await waitFor(() => expect(register).toHaveBeenCalledTimes(1), SLOW);
-  await act(async () => pushGateway.fire({ kind: "choreDone", childId: "ava", title: "Abwasch" }));
+  await act(async () => pushGateway.fire({ kind: "choreDone", childId: ava.id, title: "Abwasch" }));
   expect(show.mock.calls).toEqual([[translatorFor("de")("news.choreDone", { name: "Ava" }), "Abwasch"]]);
 });
 
@@ -92,4 +119,24 @@ test("a phone asks for its server's address, refuses a plain one, and signs in a
     await screen.findByText(t(`errors.${code}`), {}, SLOW);
   }
   expect(called).toEqual(["https://money.example.com/health", "https://money.example.com/auth/email"]);
+});
+
+test("a screen that fails says so, and opens again on a retry", async () => {
+  jest.spyOn(console, "error").mockImplementation(() => {});
+  let isBroken = true;
+  function Fragile() {
+    if (isBroken) throw new Error("broken");
+    return <Text>Back again</Text>;
+  }
+  render(
+    <ClientProvider client={new PocketClient({ device })}>
+      <Language>
+        <Fragile />
+      </Language>
+    </ClientProvider>,
+  );
+  await screen.findByText("Something went wrong", {}, SLOW);
+  isBroken = false;
+  fireEvent.press(screen.getByText("Try again"));
+  expect(screen.getByText("Back again")).toBeTruthy();
 });

@@ -2,10 +2,12 @@ import { useClientState } from "@pocket/client";
 import { regionalDefaults } from "@pocket/device";
 import { LanguageProvider, supportedLocale, useText } from "@pocket/i18n";
 import type { Locale } from "@pocket/rules";
-import { ErrorState, Page, UiProvider } from "@pocket/ui";
+import { UiProvider } from "@pocket/ui";
 import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from "react";
-import { ErrorBoundary, type FallbackProps } from "react-error-boundary";
+import { ErrorBoundary } from "react-error-boundary";
 import { Platform } from "react-native";
+
+import { Fault } from "./Fault.tsx";
 
 /** Without a member's language and a family's currency, the device's are used. */
 export function Language(props: { locale?: Locale; currency?: string; children: ReactNode }): ReactElement {
@@ -44,14 +46,5 @@ function LabelledUi({ children }: { children: ReactNode }): ReactElement {
     <UiProvider labels={labels}>
       <ErrorBoundary FallbackComponent={Fault}>{children}</ErrorBoundary>
     </UiProvider>
-  );
-}
-
-function Fault({ resetErrorBoundary }: FallbackProps): ReactElement {
-  const t = useText();
-  return (
-    <Page>
-      <ErrorState title={t("shell.fault")} message={t("shell.faultBody")} onRetry={resetErrorBoundary} />
-    </Page>
   );
 }

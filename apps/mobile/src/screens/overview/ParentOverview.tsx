@@ -82,7 +82,7 @@ const ChildCard = memo(function ChildCard({ child, count }: { child: Member; cou
     >
       <View className="flex-row flex-wrap items-center gap-3">
         <Avatar {...personOf(child)} />
-        <Text variant="heading" className="shrink grow basis-24">
+        <Text variant="heading" className="shrink grow basis-32">
           {displayName}
         </Text>
         {count > 0 && (
