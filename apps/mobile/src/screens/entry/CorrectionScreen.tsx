@@ -5,7 +5,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { FormScreen } from "../../forms/FormScreen.tsx";
-import { type CommandForm, useCommandForm } from "../../forms/use-command-form.ts";
+import { useCommandForm } from "../../forms/use-command-form.ts";
 import { useSaveLabel } from "../../forms/use-save-label.ts";
 import type { ScreenProps } from "../../navigation/routes.ts";
 import { Gone } from "../../shell/Gone.tsx";
@@ -27,17 +27,20 @@ function Correction({ row, linked }: { row: Transaction; linked?: Transaction })
   // A spend and the advance that covered its rest are one purchase.
   const advance = row.kind === "advance" || linked?.kind === "advance";
   const formerMinor = Math.abs(row.amountMinor + (advance ? (linked?.amountMinor ?? 0) : 0));
-  const form: CommandForm<EntryValues> = useCommandForm<EntryValues>({
-    initial: {
-      type: advance ? "spend" : row.type,
-      amountMinor: format.editableAmount(formerMinor),
-      category: row.category ?? "other",
-      note: row.note ?? "",
-      date: row.date,
-      advance,
-    },
+  const initial: EntryValues = {
+    type: advance ? "spend" : row.type,
+    amountMinor: format.editableAmount(formerMinor),
+    category: row.category ?? "other",
+    note: row.note ?? "",
+    date: row.date,
+    advance,
+  };
+  const isUnchanged = (values: EntryValues): boolean =>
+    (Object.keys(initial) as (keyof EntryValues)[]).every((name) => values[name] === initial[name]);
+  const form = useCommandForm({
+    initial,
     save: async (values, amount) =>
-      !form.isDirty
+      isUnchanged(values)
         ? DONE
         : correctEntry({
             ...values,
