@@ -12,9 +12,10 @@ import { dayOfChange } from "./plan.ts";
 
 function rearrange(scope: CommandScope, { from, until }: DayRange): void {
   const absences = absencesFrom(scope, from);
+  const changedOn = dayOfChange(scope);
   const status = ["open", "missed", "skipped"];
   for (const occurrence of scope.draft.find("occurrences", { status, date: { from, until } })) {
-    replaceOccurrence(scope, occurrence, aroundAbsences(occurrence, absences, dayOfChange(scope)));
+    replaceOccurrence(scope, occurrence, aroundAbsences(occurrence, absences, changedOn));
   }
 }
 

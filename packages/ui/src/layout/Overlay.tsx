@@ -37,7 +37,6 @@ export function Overlay({
     <Modal
       {...passedOn}
       isVisible={visible}
-
       onBackButtonPress={onClose}
       animationIn={slides ? "slideInUp" : "fadeIn"}
       animationOut={slides ? "slideOutDown" : "fadeOut"}

@@ -5,12 +5,13 @@ import { AmountField, List, ListRow, Notice, Section, Text } from "@pocket/ui";
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 
+import { changedFields } from "../../forms/changed-fields.ts";
 import { FormScreen } from "../../forms/FormScreen.tsx";
 import { useCommandForm } from "../../forms/use-command-form.ts";
 import { useEditedRecord } from "../../forms/use-edited-record.ts";
 import type { ScreenProps } from "../../navigation/routes.ts";
 import { paydayWords } from "../../parts/sentences.ts";
-import { allowanceInput, allowanceValues, differsInPauseAlone } from "./allowance-values.ts";
+import { allowanceInput, allowanceValues } from "./allowance-values.ts";
 import { AllowanceExtras } from "./AllowanceExtras.tsx";
 import { PaydayFields } from "./PaydayFields.tsx";
 
@@ -31,7 +32,7 @@ export function AllowanceScreen({ route }: ScreenProps<"Allowance">): ReactEleme
     fieldFor: { "plannedPause.until": "pauseUntil", "saving.goalId": "goalId" },
     // A pause by itself overwrites nothing, so it holds even when a payday or an edit reaches the server first.
     save: (values, amount) =>
-      current && differsInPauseAlone(initial, values)
+      current && changedFields(initial, values).join() === "paused"
         ? pauseAllowance({ childId, paused: values.paused })
         : setAllowance({ ...allowanceInput(childId, values, amount), expect }),
     onSaved: () => navigation.goBack(),

@@ -57,11 +57,6 @@ export function allowanceValues(
   };
 }
 
-export function differsInPauseAlone(before: AllowanceValues, after: AllowanceValues): boolean {
-  const names = Object.keys(before) as (keyof AllowanceValues)[];
-  return names.every((name) => (before[name] !== after[name]) === (name === "paused"));
-}
-
 export function allowanceInput(
   childId: string,
   values: AllowanceValues,

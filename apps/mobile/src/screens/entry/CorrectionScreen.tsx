@@ -4,6 +4,7 @@ import type { Transaction } from "@pocket/rules";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
+import { changedFields } from "../../forms/changed-fields.ts";
 import { FormScreen } from "../../forms/FormScreen.tsx";
 import { useCommandForm } from "../../forms/use-command-form.ts";
 import { useSaveLabel } from "../../forms/use-save-label.ts";
@@ -35,12 +36,10 @@ function Correction({ row, linked }: { row: Transaction; linked?: Transaction })
     date: row.date,
     advance,
   };
-  const isUnchanged = (values: EntryValues): boolean =>
-    (Object.keys(initial) as (keyof EntryValues)[]).every((name) => values[name] === initial[name]);
   const form = useCommandForm({
     initial,
     save: async (values, amount) =>
-      isUnchanged(values)
+      changedFields(initial, values).length === 0
         ? DONE
         : correctEntry({
             ...values,
