@@ -6,7 +6,7 @@ import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-
 import { Text } from "react-native";
 
 import { App } from "./App.tsx";
-import { Language } from "./shell/Language.tsx";
+import { Language } from "./frame/Language.tsx";
 
 const [today, now] = ["2026-10-06", "2026-10-06T10:00:00.000Z"];
 const founding = {

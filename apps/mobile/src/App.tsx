@@ -5,9 +5,9 @@ import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { type ReactElement, useEffect, useState } from "react";
 
+import { Language } from "./frame/Language.tsx";
+import { SignedIn } from "./navigation/SignedIn.tsx";
 import { SignedOutNavigator } from "./navigation/SignedOutNavigator.tsx";
-import { Language } from "./shell/Language.tsx";
-import { SignedIn } from "./shell/SignedIn.tsx";
 
 void SplashScreen.preventAutoHideAsync();
 

@@ -1,7 +1,7 @@
 import { payWhatIsDue } from "./allowance/payout.ts";
 import { advancePlan } from "./chores/plan.ts";
 import type { Draft } from "./core/draft.ts";
-import type { Family } from "./family/records.ts";
+import type { Family } from "./records/family.ts";
 import { type Day, type Instant, latest } from "./time/days.ts";
 
 /** When the trial or the paid period ends, if one is running. */

@@ -11,7 +11,7 @@ import { type Checked, checkInput } from "./core/fields.ts";
 import { refuse } from "./core/refusal.ts";
 import * as children from "./family/child-commands.ts";
 import * as family from "./family/family-commands.ts";
-import type { Member } from "./family/records.ts";
+import type { Member } from "./records/family.ts";
 import * as goals from "./goals/commands.ts";
 import { recordCount, recordEntry } from "./ledger/entries.ts";
 import { correctEntry, undoEntry } from "./ledger/undo.ts";

@@ -10,7 +10,7 @@ import helmet from "helmet";
 import { accountRoutes } from "./auth/account-routes.ts";
 import { joinRoutes } from "./auth/join-routes.ts";
 import { passwordRoutes } from "./auth/password-routes.ts";
-import { commandRoutes } from "./family/command-routes.ts";
+import { commandRoutes } from "./writes/command-routes.ts";
 import { exportRoutes } from "./history/export.ts";
 import { historyRoutes } from "./history/routes.ts";
 import { answerError } from "./http/errors.ts";

@@ -4,11 +4,11 @@ import { tabIcon, useTabBarOptions } from "@pocket/ui";
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 
-import { CalendarScreen } from "../screens/calendar/CalendarScreen.tsx";
-import { GoalsScreen } from "../screens/goals/GoalsScreen.tsx";
-import { OverviewScreen } from "../screens/overview/OverviewScreen.tsx";
-import { SettingsScreen } from "../screens/settings/SettingsScreen.tsx";
-import type { TabRoutes } from "./routes.ts";
+import { CalendarScreen } from "../features/chores/calendar/CalendarScreen.tsx";
+import { GoalsScreen } from "../features/goals/GoalsScreen.tsx";
+import { OverviewScreen } from "../features/home/overview/OverviewScreen.tsx";
+import { SettingsScreen } from "../features/family/settings/SettingsScreen.tsx";
+import type { TabRoutes } from "../routes/index.ts";
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 
-import { CreateFamilyScreen } from "../screens/create-family/CreateFamilyScreen.tsx";
-import { JoinFamilyScreen } from "../screens/create-family/JoinFamilyScreen.tsx";
-import type { NoFamilyRoutes } from "./routes.ts";
+import { CreateFamilyScreen } from "../features/family/founding/CreateFamilyScreen.tsx";
+import { JoinFamilyScreen } from "../features/family/founding/JoinFamilyScreen.tsx";
+import type { NoFamilyRoutes } from "../routes/index.ts";
 import { StackOf } from "./stack.tsx";
 
 export function NoFamilyNavigator(): ReactElement {

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 
-import { JoinCodeScreen } from "../screens/welcome/JoinCodeScreen.tsx";
-import { JoinPinScreen } from "../screens/welcome/JoinPinScreen.tsx";
-import { ResetScreen } from "../screens/welcome/ResetScreen.tsx";
-import { SignInScreen } from "../screens/welcome/SignInScreen.tsx";
-import { WelcomeScreen } from "../screens/welcome/WelcomeScreen.tsx";
-import type { SignedOutRoutes } from "./routes.ts";
+import { JoinCodeScreen } from "../features/account/welcome/JoinCodeScreen.tsx";
+import { JoinPinScreen } from "../features/account/welcome/JoinPinScreen.tsx";
+import { ResetScreen } from "../features/account/welcome/ResetScreen.tsx";
+import { SignInScreen } from "../features/account/welcome/SignInScreen.tsx";
+import { WelcomeScreen } from "../features/account/welcome/WelcomeScreen.tsx";
+import type { SignedOutRoutes } from "../routes/index.ts";
 import { type Screens, StackOf } from "./stack.tsx";
 
 const SCREENS: Screens<SignedOutRoutes> = {

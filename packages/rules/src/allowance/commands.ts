@@ -4,12 +4,12 @@ import { requireChild } from "../core/access.ts";
 import { always, command, type CommandScope, requireSeen } from "../core/command.ts";
 import { id } from "../core/fields.ts";
 import { refuseField } from "../core/refusal.ts";
-import { isLiveGoal } from "../goals/records.ts";
+import { isLiveGoal } from "../records/goals.ts";
 import { requireWithinLimit } from "../money/currency.ts";
 import { type Day, latest, plusMonths } from "../time/days.ts";
 import { allowanceId, allowanceInput, reviseAllowance, revisionWith } from "./edit.ts";
 import { payWhatIsDue } from "./payout.ts";
-import type { Allowance } from "./records.ts";
+import type { Allowance } from "../records/allowance.ts";
 
 export function earliestAllowanceStart(today: Day): Day {
   return plusMonths(today, -12);

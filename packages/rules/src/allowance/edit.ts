@@ -15,7 +15,7 @@ import {
   weekStart,
 } from "../time/days.ts";
 import { nextPaydays, type Payday, paydayFrom, type PaydayRule, paydaysIn } from "./paydays.ts";
-import { type Allowance, FREQUENCIES } from "./records.ts";
+import { type Allowance, FREQUENCIES } from "../records/allowance.ts";
 
 export const A_LEAP_YEAR = 2028;
 

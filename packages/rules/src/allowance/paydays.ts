@@ -13,7 +13,7 @@ import {
   shiftMonth,
   weekdayOf,
 } from "../time/days.ts";
-import type { Allowance } from "./records.ts";
+import type { Allowance } from "../records/allowance.ts";
 
 export type PaydayRule = Pick<Allowance, "frequency" | "weekday" | "monthDay" | "startDate">;
 

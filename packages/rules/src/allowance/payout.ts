@@ -1,9 +1,9 @@
 import type { Scope } from "../core/command.ts";
 import { derivedId } from "../core/ids.ts";
-import { type Goal, LIVE_GOAL_STATUSES, stillNeededMinor } from "../goals/records.ts";
+import { type Goal, LIVE_GOAL_STATUSES, stillNeededMinor } from "../records/goals.ts";
 import { type NewRow, post } from "../ledger/post.ts";
 import { amountOn, paydaysIn, periodEndingOn } from "./paydays.ts";
-import type { Allowance, AutoSaving } from "./records.ts";
+import type { Allowance, AutoSaving } from "../records/allowance.ts";
 
 /** What automatic saving takes from a payout, given the available balance before it. */
 function autoSavedMinor(saving: AutoSaving, goal: Goal, payoutMinor: number, availableMinor: number): number {

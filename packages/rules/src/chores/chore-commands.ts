@@ -8,7 +8,7 @@ import { refuse, Refused, refuseField } from "../core/refusal.ts";
 import { requireWithinLimit } from "../money/currency.ts";
 import { type ChoreFields, choreFields, choreTerms, type ChoreTerms, termsFault } from "./form.ts";
 import { dayOfChange, startPlan } from "./plan.ts";
-import type { Chore } from "./records.ts";
+import type { Chore } from "../records/chores.ts";
 import { endChore, replan } from "./replan.ts";
 import { nextScheduledDays } from "./schedule.ts";
 

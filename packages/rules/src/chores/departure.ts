@@ -1,7 +1,7 @@
 import type { Scope } from "../core/command.ts";
 import { type Day, plusDays } from "../time/days.ts";
 import { aroundAbsences, isUntouched } from "./occurrence.ts";
-import type { Chore, Occurrence } from "./records.ts";
+import type { Chore, Occurrence } from "../records/chores.ts";
 import { replan } from "./replan.ts";
 import { nextScheduledDays, turnCarriedOver } from "./schedule.ts";
 

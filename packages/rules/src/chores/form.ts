@@ -4,7 +4,7 @@ import { amountOrZero, day, edited, id, note, requiredText, weekday } from "../c
 import { LIMITS } from "../core/limits.ts";
 import type { Refusal } from "../core/refusal.ts";
 import { type Day, plusDays } from "../time/days.ts";
-import { ASSIGNMENTS, type Chore, REPEATS } from "./records.ts";
+import { ASSIGNMENTS, type Chore, REPEATS } from "../records/chores.ts";
 import { candidatesOn, nextScheduledDays, type Rota, turnCarriedOver } from "./schedule.ts";
 
 export const choreFields = z.object({

@@ -1,7 +1,7 @@
 import type { Scope } from "../core/command.ts";
 import { derivedId } from "../core/ids.ts";
 import { type Day, daysBetween, isWithin } from "../time/days.ts";
-import type { Absence, Chore, Occurrence } from "./records.ts";
+import type { Absence, Chore, Occurrence } from "../records/chores.ts";
 import { candidatesOn, DAYS_UNTIL_MISSED } from "./schedule.ts";
 
 export function occurrenceId(choreId: string, originalDate: Day): string {

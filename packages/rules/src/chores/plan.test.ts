@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { derivedId } from "../core/ids.ts";
-import { asSeenBy } from "../sync/visibility.ts";
+import { asSeenBy } from "../records/visibility.ts";
 import { AVA, BEN, CARL, Household, MIA } from "../testing/household.ts";
 import { previewChore } from "./form.ts";
 import { occurrenceId } from "./occurrence.ts";

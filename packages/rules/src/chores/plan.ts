@@ -1,7 +1,7 @@
 import type { Scope } from "../core/command.ts";
 import { type Day, earliest, latest, plusDays } from "../time/days.ts";
 import { absencesFrom, addOccurrences, occurrenceId } from "./occurrence.ts";
-import type { Chore } from "./records.ts";
+import type { Chore } from "../records/chores.ts";
 import { DAYS_PLANNED_AHEAD, DAYS_UNTIL_MISSED, lastDayOf, scheduledDays } from "./schedule.ts";
 
 const DAYS_A_DECLINE_IS_SHOWN = 14;

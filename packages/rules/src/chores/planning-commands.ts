@@ -6,7 +6,7 @@ import { day, id, note } from "../core/fields.ts";
 import { refuseField } from "../core/refusal.ts";
 import { type Day, latest } from "../time/days.ts";
 import { absencesFrom, aroundAbsences, isAway, openOrMissed } from "./occurrence.ts";
-import type { Occurrence } from "./records.ts";
+import type { Occurrence } from "../records/chores.ts";
 import { followChore } from "./replan.ts";
 import {
   beginAction,

@@ -11,7 +11,7 @@ import {
   termsOf,
 } from "./occurrence.ts";
 import { dayOfChange, daysToPlan, type PlanScope } from "./plan.ts";
-import type { Chore, Occurrence } from "./records.ts";
+import type { Chore, Occurrence } from "../records/chores.ts";
 import { DAYS_PLANNED_AHEAD, scheduledDays } from "./schedule.ts";
 
 function occurrencesInReach({ draft, today }: Scope, chore: Chore): Occurrence[] {

@@ -13,7 +13,7 @@ import {
   weekdayOf,
   weekStart,
 } from "../time/days.ts";
-import type { Chore, Schedule } from "./records.ts";
+import type { Chore, Schedule } from "../records/chores.ts";
 
 export const DAYS_PLANNED_AHEAD = 60;
 export const DAYS_UNTIL_MISSED = 7;

@@ -1,5 +1,5 @@
 import { type DayRange, isWithin } from "../time/days.ts";
-import type { Occurrence } from "./records.ts";
+import type { Occurrence } from "../records/chores.ts";
 
 export interface ChoreTally {
   count: number;

@@ -4,8 +4,8 @@ import { isParent, requireChild } from "../core/access.ts";
 import { type CommandScope, requireSeen } from "../core/command.ts";
 import { day, id } from "../core/fields.ts";
 import { type Refusal, refuse, Refused, refuseField } from "../core/refusal.ts";
-import type { Member } from "../family/records.ts";
-import { canSee } from "../sync/visibility.ts";
+import type { Member } from "../records/family.ts";
+import { canSee } from "../records/visibility.ts";
 import { type Day, plusDays } from "../time/days.ts";
 import { openOrMissed } from "./occurrence.ts";
 import {
@@ -14,7 +14,7 @@ import {
   type OccurrenceAction,
   type OccurrenceEvent,
   type OccurrenceStatus,
-} from "./records.ts";
+} from "../records/chores.ts";
 
 const EVENTS_KEPT = 40;
 

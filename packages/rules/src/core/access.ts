@@ -1,7 +1,7 @@
-import type { Member } from "../family/records.ts";
-import { canSee } from "../sync/visibility.ts";
+import type { Member } from "../records/family.ts";
+import { canSee } from "../records/visibility.ts";
 import type { CommandScope } from "./command.ts";
-import type { Collection, RecordTypes } from "./records.ts";
+import type { Collection, RecordTypes } from "../records/collections.ts";
 import { refuse } from "./refusal.ts";
 
 export function isParent(member: Pick<Member, "role">): boolean {

@@ -1,6 +1,6 @@
 import type * as z from "zod/mini";
 
-import type { Family, Member, PaidPlan } from "../family/records.ts";
+import type { Family, Member, PaidPlan } from "../records/family.ts";
 import type { Day, Instant } from "../time/days.ts";
 import type { Draft } from "./draft.ts";
 import { refuse } from "./refusal.ts";

@@ -1,6 +1,6 @@
-import type { Change, Collection, RecordTypes } from "./records.ts";
+import type { Change, Collection, RecordTypes } from "../records/collections.ts";
 import { refuse } from "./refusal.ts";
-import { matcher, type Source, type Where } from "./source.ts";
+import { matcher, type Source, type Where } from "../records/source.ts";
 
 /** What the server does beside storing records, in the same transaction. */
 export type Effect =

@@ -4,12 +4,12 @@ import { isParent } from "../core/access.ts";
 import { always, command, type Scope } from "../core/command.ts";
 import { edited, id, text } from "../core/fields.ts";
 import { refuse, refuseField } from "../core/refusal.ts";
-import { LIVE_GOAL_STATUSES } from "../goals/records.ts";
+import { LIVE_GOAL_STATUSES } from "../records/goals.ts";
 import { decimalsOf } from "../money/currency.ts";
 import { issueCode, joinCode } from "./codes.ts";
 import { color, currency, displayName, locale, timeZone } from "./fields.ts";
 import { requireRoomForCoparent } from "./founding.ts";
-import { PLAN_IDS } from "./records.ts";
+import { PLAN_IDS } from "../records/family.ts";
 
 /** Ledger rows fix the currency. Planned amounts fix only its decimals, since 20.00 must not become 2,000. */
 function canSwitchCurrency({ draft, family }: Scope, next: string): boolean {

@@ -4,7 +4,7 @@ import { failsWith, id, requiredText, text } from "../core/fields.ts";
 import { LIMITS } from "../core/limits.ts";
 import { isCurrency } from "../money/currency.ts";
 import { joinCode } from "./codes.ts";
-import { LOCALES } from "./records.ts";
+import { LOCALES } from "../records/family.ts";
 
 export const displayName = requiredText(LIMITS.nameLength);
 export const color = z.string().check(z.regex(/^#[0-9a-f]{6}$/i));

@@ -3,7 +3,7 @@ import { refuse, refuseField } from "../core/refusal.ts";
 import type { Day, Instant } from "../time/days.ts";
 import { endCode, liveCode } from "./codes.ts";
 import type { AccountInput } from "./fields.ts";
-import type { Family, Locale, Member } from "./records.ts";
+import type { Family, Locale, Member } from "../records/family.ts";
 
 const TRIAL_MS = 7 * 24 * 60 * 60 * 1000;
 const PARENT_COLORS = { parent: "#8c491a", coparent: "#3f5d6e" };

@@ -7,10 +7,10 @@ import { derivedId } from "../core/ids.ts";
 import { LIMITS } from "../core/limits.ts";
 import { refuse, refuseField } from "../core/refusal.ts";
 import { post, withoutOverdraft } from "../ledger/post.ts";
-import { CATEGORIES } from "../ledger/records.ts";
+import { CATEGORIES } from "../records/ledger.ts";
 import { requireWithinLimit } from "../money/currency.ts";
-import { moveRow } from "./move-row.ts";
-import { type Goal, isLiveGoal, LIVE_GOAL_STATUSES, savingStatus } from "./records.ts";
+import { moveRow } from "../ledger/goal-row.ts";
+import { type Goal, isLiveGoal, LIVE_GOAL_STATUSES, savingStatus } from "../records/goals.ts";
 
 const name = requiredText(LIMITS.nameLength);
 

@@ -9,7 +9,7 @@ import { requireWithinLimit } from "../money/currency.ts";
 import type { Day } from "../time/days.ts";
 import { totalMinor } from "./fold.ts";
 import { type NewRow, post, spendableMinor, withoutOverdraft } from "./post.ts";
-import { CATEGORIES } from "./records.ts";
+import { CATEGORIES } from "../records/ledger.ts";
 
 export const entryFields = {
   amountMinor: signedAmount,

@@ -1,5 +1,5 @@
 import { type Month, monthOf } from "../time/days.ts";
-import type { Balance, Line, MonthTotals, Transaction } from "./records.ts";
+import type { Balance, Line, MonthTotals, Transaction } from "../records/ledger.ts";
 
 export const EARNING_LINES = ["allowance", "reward", "deposit"] as const satisfies Line[];
 

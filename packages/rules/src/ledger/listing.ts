@@ -3,7 +3,7 @@ import * as z from "zod/mini";
 import { month, text } from "../core/fields.ts";
 import { LIMITS } from "../core/limits.ts";
 import { type Day, monthOf } from "../time/days.ts";
-import { CATEGORIES, ENTRY_TYPES, type Transaction } from "./records.ts";
+import { CATEGORIES, ENTRY_TYPES, type Transaction } from "../records/ledger.ts";
 
 type Position = Pick<Transaction, "date" | "seq">;
 

@@ -2,10 +2,10 @@ import type { Scope } from "../core/command.ts";
 import type { Draft } from "../core/draft.ts";
 import { derivedId } from "../core/ids.ts";
 import { refuse, refuseField } from "../core/refusal.ts";
-import { savingStatus } from "../goals/records.ts";
+import { savingStatus } from "../records/goals.ts";
 import { monthOf } from "../time/days.ts";
 import { foldRow, isGoalMove } from "./fold.ts";
-import type { Transaction } from "./records.ts";
+import type { Transaction } from "../records/ledger.ts";
 
 export type NewRow = Omit<Transaction, "seq" | "createdAt" | "recordedOn">;
 

@@ -1,6 +1,6 @@
 import type { Month } from "../time/days.ts";
 import { EARNING_LINES, emptyTotals } from "./fold.ts";
-import { type Balance, CATEGORIES, type Line, type MonthTotals } from "./records.ts";
+import { type Balance, CATEGORIES, type Line, type MonthTotals } from "../records/ledger.ts";
 
 export interface StatementLine {
   line: Line;

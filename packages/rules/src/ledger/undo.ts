@@ -5,14 +5,14 @@ import { isParent, requireParent, requireVisible } from "../core/access.ts";
 import { command, type CommandScope } from "../core/command.ts";
 import { day, edited, id } from "../core/fields.ts";
 import { type RefusalCode, refuse, refuseField } from "../core/refusal.ts";
-import type { Member } from "../family/records.ts";
-import { moveRow } from "../goals/move-row.ts";
+import type { Member } from "../records/family.ts";
+import { moveRow } from "./goal-row.ts";
 import { requireWithinLimit } from "../money/currency.ts";
 import type { Day } from "../time/days.ts";
 import { entryDate, entryFields, postEntry } from "./entries.ts";
 import { isGoalMove } from "./fold.ts";
 import { post, postReversal, reversalId, withoutOverdraft } from "./post.ts";
-import type { Transaction } from "./records.ts";
+import type { Transaction } from "../records/ledger.ts";
 
 /** Why this member cannot undo or correct a standing row today, or nothing if they can. */
 export function undoObstacle(row: Transaction, member: Member, today: Day): RefusalCode | undefined {

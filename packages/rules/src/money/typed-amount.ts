@@ -1,5 +1,5 @@
 import type { Refusal, RefusalCode } from "../core/refusal.ts";
-import type { Locale } from "../family/records.ts";
+import type { Locale } from "../records/family.ts";
 import { decimalsOf, largestEntryMinor } from "./currency.ts";
 
 export type TypedAmount = { ok: true; amountMinor: number } | { ok: false; refusal: Refusal };

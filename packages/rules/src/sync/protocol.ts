@@ -1,6 +1,6 @@
-import type { Collection, RecordLists } from "../core/records.ts";
+import type { Collection, RecordLists } from "../records/collections.ts";
 import type { Refusal } from "../core/refusal.ts";
-import type { Transaction } from "../ledger/records.ts";
+import type { Transaction } from "../records/ledger.ts";
 import { type Day, type Instant, type Month, monthOf, shiftMonth } from "../time/days.ts";
 
 /** Carries the day on which a queued command was made. */

@@ -2,9 +2,9 @@ import { bringUpToToday } from "../catch-up.ts";
 import { checkCommandInput, type CommandName, runCommand } from "../commands.ts";
 import { Draft } from "../core/draft.ts";
 import { derivedId } from "../core/ids.ts";
-import { applyChanges, type Collection, emptyMaps, type RecordTypes } from "../core/records.ts";
+import { applyChanges, type Collection, emptyMaps, type RecordTypes } from "../records/collections.ts";
 import { type Refusal, Refused } from "../core/refusal.ts";
-import { sourceOf, type Where } from "../core/source.ts";
+import { sourceOf, type Where } from "../records/source.ts";
 import { foundFamily } from "../family/founding.ts";
 import type { Day, Instant } from "../time/days.ts";
 

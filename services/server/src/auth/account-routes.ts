@@ -4,7 +4,7 @@ import { hash, verify } from "@node-rs/argon2";
 import { ACCOUNT_INPUTS, type Change, foundFamily, LIMITS, refuse, refuseField } from "@pocket/rules";
 import type { FastifyInstance } from "fastify";
 
-import { eraseAccount } from "../family/effects.ts";
+import { eraseAccount } from "../writes/effects.ts";
 import { read } from "../http/input.ts";
 import { dateInZone, nextDueAt, readZone } from "../payday/zones.ts";
 import type { Services } from "../services.ts";

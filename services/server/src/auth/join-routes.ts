@@ -12,7 +12,7 @@ import {
 } from "@pocket/rules";
 import type { FastifyInstance } from "fastify";
 
-import { writeFamily } from "../family/write.ts";
+import { writeFamily } from "../writes/write.ts";
 import { read } from "../http/input.ts";
 import type { Services } from "../services.ts";
 import { requireRecord } from "../store/records.ts";

@@ -3,7 +3,7 @@ import { setImmediate } from "node:timers/promises";
 import { sql } from "kysely";
 
 import { isDatabaseDown } from "../db/database.ts";
-import { catchUpFamilies } from "../family/write.ts";
+import { catchUpFamilies } from "../writes/write.ts";
 import type { Services } from "../services.ts";
 
 // Small enough for requests to get their turn between two batches.

@@ -11,7 +11,7 @@ import {
 import { callerWith } from "../auth/tokens.ts";
 import { runPrepared } from "../db/prepared.ts";
 import type { Tx } from "../db/tables.ts";
-import { catchUpFamilies } from "../family/write.ts";
+import { catchUpFamilies } from "../writes/write.ts";
 import { dateInZone, endOfDay } from "../payday/zones.ts";
 import type { Services } from "../services.ts";
 import { type Contents, delta, snapshot } from "./contents.ts";

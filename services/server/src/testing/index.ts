@@ -10,7 +10,7 @@ import { type AppOptions, buildApp } from "../app.ts";
 import type { Database } from "../db/database.ts";
 import { openPostgres } from "../db/postgres.ts";
 import { openSqlite } from "../db/sqlite.ts";
-import { writeFamily } from "../family/write.ts";
+import { writeFamily } from "../writes/write.ts";
 import { payDueFamilies } from "../payday/clock.ts";
 import { checkLocalReceipt, type Services } from "../services.ts";
 

@@ -1,0 +1,2 @@
+export { PaydayLine } from "./PaydayLine.tsx";
+export { paydayWords } from "./payday-words.ts";

@@ -1,0 +1,57 @@
+import { useBalance, useChildren, useGoals, useIsParent } from "@pocket/client";
+import { useFormat, useText } from "@pocket/i18n";
+import type { Member } from "@pocket/rules";
+import { AddRow, EmptyState, List, ListRow, Section } from "@pocket/ui";
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+
+import { Screen } from "../../frame/Screen.tsx";
+import { useWhenSubscribed } from "../subscription/index.ts";
+import { GoalCard } from "./GoalCard.tsx";
+
+const BOUGHT_SHOWN = 5;
+
+export function GoalsScreen(): ReactElement {
+  const t = useText();
+  const children = useChildren();
+  return (
+    <Screen title={t("common.tabs.goals")}>
+      {children.length === 0 && (
+        <EmptyState icon="goal" title={t("goals.none")} message={t("goals.needsChild")} />
+      )}
+      {children.map((child) => (
+        <ChildGoals key={child.id} child={child} />
+      ))}
+    </Screen>
+  );
+}
+
+function ChildGoals({ child }: { child: Member }): ReactElement {
+  const t = useText();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { live, bought } = useGoals(child.id);
+  const add = useWhenSubscribed()(() => navigation.navigate("GoalEditor", { childId: child.id }));
+  const isParent = useIsParent();
+  return (
+    <Section
+      title={child.displayName}
+      trailing={t("ledger.availableNow", { amount: format.money(useBalance(child.id).availableMinor) })}
+    >
+      {live.length === 0 && !isParent && (
+        <EmptyState icon="goal" title={t("goals.none")} message={t("goals.noneBody")} />
+      )}
+      {live.map((goal) => (
+        <GoalCard key={goal.id} goal={goal} />
+      ))}
+      <AddRow label={t("goals.add")} spokenLabel={`${t("goals.add")}: ${child.displayName}`} onPress={add} />
+      {bought.length > 0 && (
+        <List>
+          {bought.slice(0, BOUGHT_SHOWN).map(({ id, name }) => (
+            <ListRow key={id} icon="bought" tone="positive" title={name} subtitle={t("goals.isBought")} />
+          ))}
+        </List>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,7 @@
+export { AvailableFigure, MonthFigures } from "./BalanceFigures.tsx";
+export { CategoryPicker } from "./CategoryPicker.tsx";
+export { HalfYearChart } from "./HalfYearChart.tsx";
+export { LedgerFilters } from "./list/LedgerFilters.tsx";
+export { LedgerList } from "./list/LedgerList.tsx";
+export { LedgerMenu } from "./list/LedgerMenu.tsx";
+export { useAdjustmentOffer } from "./use-adjustment-offer.ts";

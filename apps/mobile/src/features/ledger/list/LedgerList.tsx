@@ -1,0 +1,86 @@
+import { useLedger, useToday } from "@pocket/client";
+import { useFormat, useText } from "@pocket/i18n";
+import { type Day, entriesByDay, type LedgerFilter, type ListedEntry } from "@pocket/rules";
+import { EmptyState, pageListStyle, Section } from "@pocket/ui";
+import { memo, type ReactElement, useDeferredValue, useMemo } from "react";
+import { FlatList, View } from "react-native";
+
+import { FetchState } from "../../../frame/FetchState.tsx";
+import { EntryRow } from "./EntryRow.tsx";
+
+type Item = { key: string } & (
+  { date: Day; totalMinor?: number } | { entry: ListedEntry; first: boolean; last: boolean }
+);
+
+function renderItem({ item }: { item: Item }): ReactElement {
+  if ("date" in item) return <DayHeading date={item.date} totalMinor={item.totalMinor} />;
+  return <EntryRow {...item.entry} first={item.first} last={item.last} />;
+}
+
+export function LedgerList({
+  childId,
+  filter,
+  header,
+}: {
+  childId: string;
+  filter: LedgerFilter;
+  header: ReactElement;
+}): ReactElement {
+  const t = useText();
+  const { entries, showMore, hasMore, ...fetching } = useLedger(childId, useDeferredValue(filter));
+  const items = useMemo(
+    () =>
+      entriesByDay(entries).flatMap(({ date, totalMinor, entries: own }, at, days): Item[] => [
+        // The last day may go on in the next page.
+        { key: date, date, totalMinor: hasMore && at === days.length - 1 ? undefined : totalMinor },
+        ...own.map((entry, index) => ({
+          key: entry.row.id,
+          entry,
+          first: index === 0,
+          last: index === own.length - 1,
+        })),
+      ]),
+    [entries, hasMore],
+  );
+  const isFiltered = Object.values(filter).some(Boolean);
+  return (
+    <FlatList
+      data={items}
+      renderItem={renderItem}
+      initialNumToRender={6}
+      maxToRenderPerBatch={2}
+      updateCellsBatchingPeriod={16}
+      windowSize={4}
+      contentContainerStyle={pageListStyle}
+      keyboardShouldPersistTaps="handled"
+      onEndReached={hasMore ? showMore : undefined}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        hasMore ? null : (
+          <EmptyState
+            icon={isFiltered ? "search" : "wallet"}
+            title={t(isFiltered ? "ledger.noMatch" : "ledger.empty")}
+            message={t(isFiltered ? "ledger.noMatchBody" : "ledger.emptyBody")}
+          />
+        )
+      }
+      ListFooterComponent={
+        <View className="pt-4">
+          <FetchState {...fetching} />
+        </View>
+      }
+    />
+  );
+}
+
+const DayHeading = memo(function DayHeading({ date, totalMinor }: { date: Day; totalMinor?: number }) {
+  const format = useFormat();
+  return (
+    <View className="pb-2 pt-section">
+      <Section
+        title={format.relativeDay(date, useToday())}
+        trailing={totalMinor ? format.signedMoney(totalMinor) : undefined}
+      />
+    </View>
+  );
+});

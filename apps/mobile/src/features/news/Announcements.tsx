@@ -1,0 +1,62 @@
+import { type News, useMe, useNameOf, useSession, useSessionEvents } from "@pocket/client";
+import { pushGateway } from "@pocket/device";
+import { type Formats, type Translate, useFormat, useText } from "@pocket/i18n";
+import { showToast } from "@pocket/ui";
+import { useEffect, useEffectEvent } from "react";
+
+import { useExplain } from "../../frame/refusals.tsx";
+import { writeWords } from "../queue/index.ts";
+import { useNotificationPermission } from "./use-notification-permission.ts";
+
+function wordsFor(news: News, t: Translate, format: Formats, name: string): [title: string, body: string] {
+  switch (news.kind) {
+    case "choreDone":
+    case "changeAsked":
+    case "choreProposed":
+      return [t(`news.${news.kind}`, { name }), news.title];
+    case "deletionAsked":
+      return [t("news.deletionAsked", { name }), t("news.deletionAskedBody")];
+    case "trialEnding":
+      return [t("news.trialEnding"), t("news.trialEndingBody")];
+    case "payday":
+      return [t("news.payday"), t("news.paydayBody", { amount: format.money(news.amountMinor) })];
+    case "approved": {
+      const { title, amountMinor } = news;
+      return [
+        t("news.approved"),
+        amountMinor ? t("news.rewardBody", { title, amount: format.money(amountMinor) }) : title,
+      ];
+    }
+    default:
+      return [t(`news.${news.kind}`), [news.title, news.reason].filter(Boolean).join(": ")];
+  }
+}
+
+/** Tells the member what sync brings: news as notifications, and refused writes as toasts. */
+export function Announcements(): null {
+  const t = useText();
+  const format = useFormat();
+  const explain = useExplain();
+  const { store } = useSession();
+  const nameOf = useNameOf();
+  const { notifications, pushEndpoint } = useMe();
+  useNotificationPermission(notifications, pushEndpoint);
+
+  useSessionEvents((event) => {
+    if (event.type === "news") pushGateway.fire(event.news);
+    if (event.type !== "refused") return;
+    const { title, particulars } = writeWords(event.command, store.getState().records, t, format);
+    showToast({
+      tone: "danger",
+      title: t("shell.refusedWrite", { write: [title, ...particulars.slice(0, 2)].join(" · ") }),
+      message: explain(event.refusal),
+    });
+  });
+
+  const announce = useEffectEvent((news: News) => {
+    const name = nameOf("childId" in news ? news.childId : undefined) ?? "";
+    if (notifications) void pushGateway.showLocal(...wordsFor(news, t, format, name));
+  });
+  useEffect(() => pushGateway.onMessage((news) => announce(news)), []);
+  return null;
+}

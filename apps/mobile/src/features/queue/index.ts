@@ -1,0 +1,1 @@
+export { writeWords } from "./write-words.ts";

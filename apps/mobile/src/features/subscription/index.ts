@@ -1,0 +1,2 @@
+export { SubscriptionNotice } from "./SubscriptionNotice.tsx";
+export { useOpenPaywall, useWhenSubscribed } from "./paywall.tsx";

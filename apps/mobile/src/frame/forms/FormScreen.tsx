@@ -1,0 +1,66 @@
+import { guardUnload } from "@pocket/device";
+import { useText } from "@pocket/i18n";
+import { ConfirmDialog, type PageProps, Text } from "@pocket/ui";
+import { type NavigationAction, useNavigation, usePreventRemove } from "@react-navigation/native";
+import { type ReactElement, useEffect, useState } from "react";
+
+import { Screen } from "../Screen.tsx";
+import { SubmitButton } from "./SubmitButton.tsx";
+import type { FormStatus } from "./use-command-form.ts";
+
+interface FormScreenProps extends PageProps {
+  form: FormStatus;
+  submitLabel: string;
+  /** The form may be longer than the screen, so a field's error may be out of sight. */
+  long?: boolean;
+}
+
+/** A screen with a pinned save button, which asks before what was typed is lost. */
+export function FormScreen({
+  form,
+  submitLabel,
+  long,
+  footer,
+  children,
+  ...page
+}: FormScreenProps): ReactElement {
+  const t = useText();
+  const navigation = useNavigation();
+  const [leaving, setLeaving] = useState<NavigationAction>();
+  usePreventRemove(form.isDirty, ({ data }) =>
+    form.wasSaved() ? navigation.dispatch(data.action) : setLeaving(data.action),
+  );
+
+  useEffect(() => (form.isDirty ? guardUnload() : undefined), [form.isDirty]);
+  return (
+    <Screen
+      {...page}
+      footer={
+        <>
+          {long && form.hasFieldError && (
+            <Text variant="label" tone="danger" center>
+              {t("shell.checkFields")}
+            </Text>
+          )}
+          {footer}
+          <SubmitButton form={form} label={submitLabel} />
+        </>
+      }
+    >
+      {children}
+      <ConfirmDialog
+        danger
+        visible={leaving !== undefined}
+        title={t("shell.leaveTitle")}
+        message={t("shell.leave")}
+        confirmLabel={t("shell.leaveConfirm")}
+        cancelLabel={t("shell.keepEditing")}
+        onClose={() => setLeaving(undefined)}
+        onConfirm={() => {
+          setLeaving(undefined);
+          if (leaving) navigation.dispatch(leaving);
+        }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import { useAccount, useIsOnline, useRecord, useSession, useSessionState } from "@pocket/client";
+import { useText } from "@pocket/i18n";
+import { Button, ErrorState, LoadingState, Page } from "@pocket/ui";
+import { type ReactElement, useState } from "react";
+
+import { Language } from "../frame/Language.tsx";
+import { MemberNames } from "../frame/refusals.tsx";
+import { FamilyNavigator } from "./FamilyNavigator.tsx";
+import { NoFamilyNavigator } from "./NoFamilyNavigator.tsx";
+
+export function SignedIn(): ReactElement {
+  const hasCache = useSessionState(({ cache }) => cache !== undefined);
+  const me = useRecord("members", useSession().memberId);
+  const family = useRecord("families", me?.familyId);
+  const [lackedFamily, setLackedFamily] = useState(false);
+  if (hasCache && !family && !lackedFamily) setLackedFamily(true);
+  const beforeAFamily = hasCache ? <NoFamilyNavigator /> : <FirstSync />;
+  return (
+    <Language locale={me?.locale} currency={family?.currency}>
+      <MemberNames>
+        {family ? <FamilyNavigator isNew={lackedFamily && me?.role === "parent"} /> : beforeAFamily}
+      </MemberNames>
+    </Language>
+  );
+}
+
+function FirstSync(): ReactElement {
+  const t = useText();
+  const session = useSession();
+  const account = useAccount();
+  if (useIsOnline()) {
+    return (
+      <Page>
+        <LoadingState />
+      </Page>
+    );
+  }
+  return (
+    <Page>
+      <ErrorState
+        title={t("shell.offline")}
+        message={t("shell.firstSync")}
+        onRetry={() => void session.sync()}
+      />
+      <Button variant="quiet" label={t("shell.backToSignIn")} onPress={() => void account.stepAside()} />
+    </Page>
+  );
+}
