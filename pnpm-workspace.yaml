@@ -22,6 +22,7 @@ catalog:
   expo-font: ~57.0.4
   expo-haptics: ~57.0.3
   expo-localization: ~57.0.2
+  expo-print: ~57.0.2
   expo-secure-store: ~57.0.4
   fast-check: ^4.11.1
   nativewind: 4.2.7

@@ -3,7 +3,7 @@ import assert from "node:assert/strict";
 import AxeBuilder from "@axe-core/playwright";
 
 import { inBrowser, TODAY } from "../support/scenario.ts";
-import { tour } from "../support/tour.ts";
+import { tour, TOURS } from "../support/tour.ts";
 
 /** Runs in the page: what is cut off, split or sticks out, controls too small for a thumb, and keys in place of words. */
 function layoutFaults() {
@@ -69,32 +69,33 @@ function runIn(page, script) {
 const NOW = `${TODAY}T10:00:00Z`;
 const [locale = "de", width = "320", variant = "long"] = process.env.TOUR?.split(",") ?? [];
 
-inBrowser(
-  `every screen passes axe, fits and has thumb-sized controls (${locale}, ${width} wide)`,
-  async ({ server, open }) => {
-    const faults = [];
-    async function visit(name, { page }) {
-      if (variant === "large") await runIn(page, enlargeText);
-      await page.waitForTimeout(300);
-      await page.screenshot({ path: `test-results/${locale}-${width}/${name}.png` });
-      const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-      const serious = violations.filter(({ impact }) => impact === "serious" || impact === "critical");
-      faults.push(
-        ...[
-          ...serious.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 150)}`),
-          ...(await runIn(page, layoutFaults)),
-        ].map((fault) => `${name}: ${fault}`),
-      );
-    }
-    const viewport = { width: Number(width), height: Number(process.env.TOUR_HEIGHT ?? 844) };
-    await tour({
-      server,
-      now: NOW,
-      locale,
-      visit,
-      hasLongNames: variant === "long",
-      open: (member, options) => open(member, { viewport, ...options }),
-    });
-    assert.deepEqual([...new Set(faults)], []);
-  },
-);
+for (const feature of TOURS)
+  inBrowser(
+    `${feature}: every screen passes axe, fits and has thumb-sized controls (${locale}, ${width} wide)`,
+    async ({ server, open }) => {
+      const faults = [];
+      async function visit(name, { page }) {
+        if (variant === "large") await runIn(page, enlargeText);
+        await page.waitForTimeout(300);
+        await page.screenshot({ path: `test-results/${locale}-${width}/${name}.png` });
+        const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+        const serious = violations.filter(({ impact }) => impact === "serious" || impact === "critical");
+        faults.push(
+          ...[
+            ...serious.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 150)}`),
+            ...(await runIn(page, layoutFaults)),
+          ].map((fault) => `${name}: ${fault}`),
+        );
+      }
+      const viewport = { width: Number(width), height: Number(process.env.TOUR_HEIGHT ?? 844) };
+      await tour(feature, {
+        server,
+        now: NOW,
+        locale,
+        visit,
+        hasLongNames: variant === "long",
+        open: (member, options) => open(member, { viewport, ...options }),
+      });
+      assert.deepEqual([...new Set(faults)], []);
+    },
+  );

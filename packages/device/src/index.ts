@@ -4,6 +4,7 @@ import { LocalPushGateway } from "./push-gateway.ts";
 
 export { device, ownServerUrl } from "./device.ts";
 export { canShare, copyText, download, feelSuccess, guardUnload, shareText } from "./handoff";
+export { printPage } from "./print";
 export type { PushGateway } from "./push-gateway.ts";
 export { regionalDefaults } from "./region.ts";
 

@@ -1,3 +1,4 @@
 export * from "./formats.ts";
 export * from "./provider.tsx";
-export { LANGUAGE_NAMES, supportedLocale, type Translate } from "./translator.ts";
+export { LANGUAGE_NAMES, type MessageKey, supportedLocale, type Translate } from "./translator.ts";
+export { Html, html } from "./html.ts";

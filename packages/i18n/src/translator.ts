@@ -1,7 +1,7 @@
 import "./plural-rules";
 
 import { type Locale, LOCALES } from "@pocket/rules";
-import { createInstance, type TFunction } from "i18next";
+import { createInstance, type ParseKeys, type TFunction } from "i18next";
 
 import { AREAS, type Messages } from "./messages/index.ts";
 
@@ -12,6 +12,7 @@ declare module "i18next" {
 }
 
 export type Translate = TFunction;
+export type MessageKey = ParseKeys;
 
 export const LANGUAGE_NAMES: Record<Locale, string> = { en: "English", de: "Deutsch", da: "Dansk" };
 

@@ -1,6 +1,7 @@
 import { payWhatIsDue } from "./allowance/payout.ts";
 import { advancePlan } from "./chores/plan.ts";
 import type { Draft } from "./core/draft.ts";
+import { dropOldNews } from "./news/tell.ts";
 import type { Family } from "./records/family.ts";
 import { type Day, type Instant, latest } from "./time/days.ts";
 
@@ -24,5 +25,6 @@ export function bringUpToToday(draft: Draft, current: Family, dateInZone: Day, n
   const scope = { draft, family, today, now };
   for (const allowance of draft.find("allowances")) payWhatIsDue(scope, allowance);
   advancePlan(scope, current.today);
+  dropOldNews(scope);
   return family;
 }

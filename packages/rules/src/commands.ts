@@ -1,37 +1,25 @@
 import type * as z from "zod/mini";
 
-import { pauseAllowance, runAllowances, setAllowance } from "./allowance/commands.ts";
-import * as absences from "./chores/absence-commands.ts";
-import * as approvals from "./chores/approval-commands.ts";
-import * as chores from "./chores/chore-commands.ts";
-import * as planning from "./chores/planning-commands.ts";
-import { isParent } from "./core/access.ts";
+import { ALLOWANCE_COMMANDS } from "./allowance/index.ts";
+import { CHORE_COMMANDS } from "./chores/index.ts";
 import type { Command, CommandScope } from "./core/command.ts";
 import { type Checked, checkInput } from "./core/fields.ts";
 import { refuse } from "./core/refusal.ts";
-import * as children from "./family/child-commands.ts";
-import * as family from "./family/family-commands.ts";
+import { FAMILY_COMMANDS } from "./family/index.ts";
+import { GOAL_COMMANDS } from "./goals/index.ts";
+import { LEDGER_COMMANDS } from "./ledger/index.ts";
+import { NEWS_COMMANDS } from "./news/index.ts";
 import type { Member } from "./records/family.ts";
-import * as goals from "./goals/commands.ts";
-import { recordCount, recordEntry } from "./ledger/entries.ts";
-import { correctEntry, undoEntry } from "./ledger/undo.ts";
+import { isCleared, isParent } from "./records/roles.ts";
 
 /** Every write to a family. Routes, OpenAPI, the queue and its replay derive from it. Queues store these names. */
 export const COMMANDS = {
-  ...family,
-  ...children,
-  setAllowance,
-  pauseAllowance,
-  runAllowances,
-  recordEntry,
-  recordCount,
-  undoEntry,
-  correctEntry,
-  ...goals,
-  ...chores,
-  ...approvals,
-  ...planning,
-  ...absences,
+  ...FAMILY_COMMANDS,
+  ...ALLOWANCE_COMMANDS,
+  ...LEDGER_COMMANDS,
+  ...GOAL_COMMANDS,
+  ...CHORE_COMMANDS,
+  ...NEWS_COMMANDS,
 };
 
 export type CommandName = keyof typeof COMMANDS;
@@ -54,9 +42,9 @@ export function checkCommandInput<Name extends CommandName>(
 /** Refuses a role that can never use the command, whatever the input. */
 export function requireRole(name: CommandName, actor: Pick<Member, "role">): void {
   const { who } = commandNamed(name);
-  if (who === "child" && isParent(actor)) refuse("children_only");
-  if ((who === "parent" || who === "owner") && !isParent(actor)) refuse("parents_only");
-  if (who === "owner" && actor.role !== "parent") refuse("owner_only");
+  if (isCleared(actor, who)) return;
+  if (who === "child") refuse("children_only");
+  refuse(isParent(actor) ? "owner_only" : "parents_only");
 }
 
 /** Runs a command's rule into the scope's draft, or throws `Refused`, after which the draft is to be dropped. */

@@ -4,10 +4,10 @@ import { tabIcon, useTabBarOptions } from "@pocket/ui";
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 
-import { CalendarScreen } from "../features/chores/calendar/CalendarScreen.tsx";
-import { GoalsScreen } from "../features/goals/GoalsScreen.tsx";
-import { OverviewScreen } from "../features/home/overview/OverviewScreen.tsx";
-import { SettingsScreen } from "../features/family/settings/SettingsScreen.tsx";
+import { CalendarScreen } from "../features/chores/screens.ts";
+import { GoalsScreen } from "../features/goals/screens.ts";
+import { OverviewScreen } from "../features/home/screens.ts";
+import { SettingsScreen } from "../features/family/screens.ts";
 import type { TabRoutes } from "../routes/index.ts";
 
 const Tabs = createBottomTabNavigator<TabRoutes>();

@@ -11,8 +11,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ComponentType, ReactElement } from "react";
 import { Platform } from "react-native";
 
-/** A screen's component for each route. */
-export type Screens<Params> = { [Name in keyof Params]: ComponentType<{ route: { params: Params[Name] } }> };
+import type { Screens } from "../routes/index.ts";
 
 const Stack = createNativeStackNavigator();
 const THEME = {

@@ -1,42 +1,45 @@
-import type { CodeInfo, Day, LedgerFilter } from "@pocket/rules";
+import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { ComponentType } from "react";
+
+import { ACCOUNT_ADDRESSES, type AccountRoutes, type SignedOutRoutes } from "./account.ts";
+import { ALLOWANCE_ADDRESSES, type AllowanceRoutes } from "./allowance.ts";
+import { CHORE_ADDRESSES, type ChoreRoutes } from "./chores.ts";
+import { FAMILY_ADDRESSES, type FamilyRoutes, type NoFamilyRoutes } from "./family.ts";
+import { GOAL_ADDRESSES, type GoalRoutes } from "./goals.ts";
+import { HOME_ADDRESSES, type HomeRoutes } from "./home.ts";
+import { LEDGER_ADDRESSES, type LedgerRoutes } from "./ledger.ts";
+import { QUEUE_ADDRESSES, type QueueRoutes } from "./queue.ts";
+import type { Addresses } from "./address.ts";
 
 export type TabRoutes = Record<"Overview" | "Calendar" | "Goals" | "Settings", undefined>;
 
-export type FamilyRoutes = {
-  Home: undefined;
-  Queue: undefined;
-  Child: { childId: string; filter?: LedgerFilter };
-  Entry: { childId: string; type: "spend" | "deposit" };
-  EntryDetail: { id: string; isUndone?: boolean };
-  Correction: { id: string };
-  Adjustment: { childId: string; takeOffMinor?: number; note?: string };
-  Statement: { childId: string };
-  Allowance: { childId: string };
-  GoalEditor: { childId: string; id?: string };
-  Chores: undefined;
-  ChoreEditor: { id?: string; date?: Day; childId?: string };
-  Occurrence: { id: string };
-  Away: undefined;
-  Approvals: undefined;
-  ChildEditor: { id?: string } | undefined;
-  Member: { id: string };
-  Coparent: undefined;
-  FamilyEditor: undefined;
-  Account: undefined;
-  Password: undefined;
+/** What a member of a family can open over the tabs. */
+export type MemberRoutes = AccountRoutes &
+  AllowanceRoutes &
+  ChoreRoutes &
+  FamilyRoutes &
+  GoalRoutes &
+  HomeRoutes &
+  LedgerRoutes &
+  QueueRoutes;
+
+export const MEMBER_ADDRESSES: Addresses<MemberRoutes> = {
+  ...ACCOUNT_ADDRESSES,
+  ...ALLOWANCE_ADDRESSES,
+  ...CHORE_ADDRESSES,
+  ...FAMILY_ADDRESSES,
+  ...GOAL_ADDRESSES,
+  ...HOME_ADDRESSES,
+  ...LEDGER_ADDRESSES,
+  ...QUEUE_ADDRESSES,
 };
 
-export type NoFamilyRoutes = { CreateFamily: undefined; JoinFamily: undefined };
+type Routes = { Home: NavigatorScreenParams<TabRoutes> | undefined } & MemberRoutes &
+  NoFamilyRoutes &
+  SignedOutRoutes;
 
-export type SignedOutRoutes = {
-  Welcome: undefined;
-  SignIn: { mode: "signUp" | "signIn" };
-  Reset: { email: string };
-  JoinCode: undefined;
-  JoinPin: { code: string; child: CodeInfo };
-};
-
-type Routes = FamilyRoutes & NoFamilyRoutes & SignedOutRoutes;
+/** A screen's component for each route. */
+export type Screens<Params> = { [Name in keyof Params]: ComponentType<{ route: { params: Params[Name] } }> };
 
 export interface ScreenProps<Name extends keyof Routes> {
   route: { params: Routes[Name] };

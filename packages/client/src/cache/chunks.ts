@@ -1,11 +1,13 @@
 import {
   awaitsDecision,
   type Collection,
+  COLLECTIONS,
   cursorPosition,
   type Day,
   type DayRange,
   daysBetween,
   earliest,
+  kindOf,
   latest,
   newestFirst,
   type Occurrence,
@@ -29,16 +31,7 @@ export interface WeekChunk extends Chunk {
   week: DayRange;
 }
 
-const STORED_WHOLE = [
-  "families",
-  "members",
-  "allowances",
-  "chores",
-  "absences",
-  "goals",
-  "totals",
-  "balances",
-] as const;
+const STORED_WHOLE = COLLECTIONS.filter((collection) => kindOf(collection).chunks === "whole");
 
 export function isAtOrAfter(row: Transaction, floor: string | null | undefined): boolean {
   return !floor || newestFirst(row, cursorPosition(floor)) <= 0;

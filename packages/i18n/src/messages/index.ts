@@ -5,7 +5,7 @@ import { away } from "./away.ts";
 import { calendar } from "./calendar.ts";
 import { chores } from "./chores.ts";
 import { common } from "./common.ts";
-import { errors } from "./errors.ts";
+import { errors } from "./errors/index.ts";
 import { goals } from "./goals.ts";
 import { ledger } from "./ledger.ts";
 import { news } from "./news.ts";

@@ -2,6 +2,8 @@ import { inThreeLanguages } from "./languages.ts";
 
 export const news = inThreeLanguages({
   en: {
+    title: "News",
+    someone: "Someone",
     choreDone: "{{name}} has done a chore",
     changeAsked: "{{name}} asks for a change",
     choreProposed: "{{name}} suggests a chore",
@@ -20,6 +22,8 @@ export const news = inThreeLanguages({
     proposalDeclined: "Your parents said no",
   },
   de: {
+    title: "Neuigkeiten",
+    someone: "Jemand",
     choreDone: "{{name}} hat eine Aufgabe erledigt",
     changeAsked: "{{name}} bittet um eine Änderung",
     choreProposed: "{{name}} schlägt eine Aufgabe vor",
@@ -38,6 +42,8 @@ export const news = inThreeLanguages({
     proposalDeclined: "Deine Eltern haben Nein gesagt",
   },
   da: {
+    title: "Nyheder",
+    someone: "Nogen",
     choreDone: "{{name}} har klaret en opgave",
     changeAsked: "{{name}} beder om en ændring",
     choreProposed: "{{name}} foreslår en opgave",

@@ -1,6 +1,6 @@
 import * as z from "zod/mini";
 
-import { isParent, requireChild, requireVisible } from "../core/access.ts";
+import { requireChild, requireVisible } from "../core/access.ts";
 import { command, type CommandScope, requireSeen } from "../core/command.ts";
 import { id, note } from "../core/fields.ts";
 import { LIMITS } from "../core/limits.ts";
@@ -11,6 +11,7 @@ import { dayOfChange, startPlan } from "./plan.ts";
 import type { Chore } from "../records/chores.ts";
 import { endChore, replan } from "./replan.ts";
 import { nextScheduledDays } from "./schedule.ts";
+import { isParent } from "../records/roles.ts";
 
 const expect = z.optional(z.object({ revision: z.int() }));
 const changes = z.extend(z.partial(choreFields), { id, expect });

@@ -20,11 +20,6 @@ export function absencesFrom({ draft }: Scope, day: Day): Absence[] {
   return draft.find("absences", { until: { from: day } });
 }
 
-/** Whether a parent has something to decide about it. */
-export function awaitsDecision({ status, request }: Occurrence): boolean {
-  return status === "done" || request !== undefined;
-}
-
 /** Nobody has done or decided anything, so the plan may still change it. */
 export function isUntouched({ status, skippedForAbsence }: Occurrence): boolean {
   return status === "open" || status === "missed" || skippedForAbsence === true;

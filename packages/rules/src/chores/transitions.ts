@@ -1,6 +1,6 @@
 import * as z from "zod/mini";
 
-import { isParent, requireChild } from "../core/access.ts";
+import { requireChild } from "../core/access.ts";
 import { type CommandScope, requireSeen } from "../core/command.ts";
 import { day, id } from "../core/fields.ts";
 import { type Refusal, refuse, Refused, refuseField } from "../core/refusal.ts";
@@ -15,6 +15,7 @@ import {
   type OccurrenceEvent,
   type OccurrenceStatus,
 } from "../records/chores.ts";
+import { isParent } from "../records/roles.ts";
 
 const EVENTS_KEPT = 40;
 

@@ -1,12 +1,9 @@
 import type { Member } from "../records/family.ts";
+import { isChild, isParent } from "../records/roles.ts";
 import { canSee } from "../records/visibility.ts";
 import type { CommandScope } from "./command.ts";
 import type { Collection, RecordTypes } from "../records/collections.ts";
 import { refuse } from "./refusal.ts";
-
-export function isParent(member: Pick<Member, "role">): boolean {
-  return member.role !== "child";
-}
 
 export function requireParent({ actor }: CommandScope): void {
   if (!isParent(actor)) refuse("parents_only");
@@ -28,5 +25,5 @@ export function requireChild(
   childId: string,
 ): Member {
   const child = draft.require("members", childId);
-  return !isParent(child) && (isParent(actor) || actor.id === childId) ? child : refuse("not_found");
+  return isChild(child) && (isParent(actor) || actor.id === childId) ? child : refuse("not_found");
 }

@@ -1,6 +1,7 @@
 import type * as z from "zod/mini";
 
 import type { Family, Member, PaidPlan } from "../records/family.ts";
+import type { Clearance } from "../records/roles.ts";
 import type { Day, Instant } from "../time/days.ts";
 import type { Draft } from "./draft.ts";
 import { refuse } from "./refusal.ts";
@@ -23,14 +24,18 @@ export interface CommandScope extends Scope {
   paidPlan?: PaidPlan;
 }
 
+/** A "time zone" is looked up, a "receipt" is checked, and registering a "join code" counts as a try at it. */
+export type Need = "time zone" | "receipt" | "join code";
+
 export interface Command<Schema extends z.ZodMiniObject = z.ZodMiniObject> {
   summary: string;
   method: "POST" | "PUT" | "PATCH" | "DELETE";
   /** Each `:name` is filled from the input's field of that name; the other fields are the body. */
   path: string;
   input: Schema;
-  /** "anyone" is a parent, or a child for their own records. */
-  who: "owner" | "parent" | "anyone" | "child";
+  who: Clearance;
+  /** What the server does with the input before the rule runs. */
+  needs?: readonly Need[];
   /** It waits for the server's answer and is never queued. */
   needsConnection?: true;
   allowedWhenExpired?(scope: CommandScope, input: z.output<Schema>): boolean;

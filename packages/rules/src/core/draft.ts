@@ -35,7 +35,7 @@ export class Draft implements Source {
     const edits = this.edits[collection];
     if (!edits) return stored;
     const edited = [...edits.values()].flatMap(({ after }) => (after ? [after as RecordTypes[C]] : []));
-    return [...stored.filter(({ id }) => !edits.has(id)), ...edited.filter(matcher(where))];
+    return [...stored.filter(({ id }) => !edits.has(id)), ...edited.filter(matcher(collection, where))];
   }
 
   /** For a record that is known to be new, such as one with a derived id. It reads nothing. */
@@ -66,6 +66,11 @@ export class Draft implements Source {
   /** Takes over the changes of a draft that was laid over this one. */
   absorb(changes: Iterable<Change>): void {
     for (const { collection, id, before, after } of changes) this.record(collection, id, before, after);
+  }
+
+  /** How many records of a kind have been changed so far. */
+  count(collection: Collection): number {
+    return this.edits[collection]?.size ?? 0;
   }
 
   changes(): Change[] {

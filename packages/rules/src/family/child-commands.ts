@@ -23,6 +23,7 @@ export const addChild = command({
   method: "POST",
   path: "/children",
   who: "parent",
+  needs: ["join code"],
   input: z.object({ id, displayName, birthYear, color, joinCode }),
   rule(scope, { joinCode: code, ...input }) {
     const { draft, actor, family, now } = scope;
@@ -74,6 +75,7 @@ export const renewJoinCode = command({
   method: "POST",
   path: "/children/:id/join-code",
   who: "parent",
+  needs: ["join code"],
   input: z.object({ id, joinCode }),
   allowedWhenExpired: always,
   rule(scope, input) {
@@ -86,6 +88,7 @@ export const resetPin = command({
   method: "POST",
   path: "/children/:id/reset-pin",
   who: "parent",
+  needs: ["join code"],
   input: z.object({ id, joinCode }),
   allowedWhenExpired: always,
   rule(scope, input) {

@@ -1,6 +1,5 @@
 import * as z from "zod/mini";
 
-import { isParent } from "../core/access.ts";
 import { always, command, type Scope } from "../core/command.ts";
 import { edited, id, text } from "../core/fields.ts";
 import { refuse, refuseField } from "../core/refusal.ts";
@@ -10,6 +9,7 @@ import { issueCode, joinCode } from "./codes.ts";
 import { color, currency, displayName, locale, timeZone } from "./fields.ts";
 import { requireRoomForCoparent } from "./founding.ts";
 import { PLAN_IDS } from "../records/family.ts";
+import { isParent } from "../records/roles.ts";
 
 /** Ledger rows fix the currency. Planned amounts fix only its decimals, since 20.00 must not become 2,000. */
 function canSwitchCurrency({ draft, family }: Scope, next: string): boolean {
@@ -31,6 +31,7 @@ export const editFamily = command({
   method: "PATCH",
   path: "/family",
   who: "parent",
+  needs: ["time zone"],
   // Only the server knows the zones, and amounts that are queued must not change their currency.
   needsConnection: true,
   input: z.partial(z.object({ name: displayName, currency, timeZone })),
@@ -69,6 +70,7 @@ export const inviteCoparent = command({
   method: "POST",
   path: "/family/invitation",
   who: "parent",
+  needs: ["join code"],
   input: z.object({ joinCode }),
   allowedWhenExpired: always,
   rule(scope, input) {
@@ -115,6 +117,7 @@ export const subscribe = command({
   method: "POST",
   path: "/subscription",
   who: "owner",
+  needs: ["receipt"],
   needsConnection: true,
   input: z.object({ planId: z.enum(PLAN_IDS), receipt: z.string() }),
   allowedWhenExpired: always,

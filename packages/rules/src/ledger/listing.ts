@@ -3,7 +3,7 @@ import * as z from "zod/mini";
 import { month, text } from "../core/fields.ts";
 import { LIMITS } from "../core/limits.ts";
 import { type Day, monthOf } from "../time/days.ts";
-import { CATEGORIES, ENTRY_TYPES, type Transaction } from "../records/ledger.ts";
+import { searchForm, CATEGORIES, ENTRY_TYPES, type Transaction } from "../records/ledger.ts";
 
 type Position = Pick<Transaction, "date" | "seq">;
 
@@ -29,11 +29,6 @@ export const ledgerQuery = z.object({
 });
 
 export type LedgerFilter = Omit<z.output<typeof ledgerQuery>, "before">;
-
-/** Notes are searched in this form on the device and in both databases, so "ÆBLER" finds "æbler" everywhere. */
-export function searchForm(words: string): string {
-  return words.normalize("NFKC").toLowerCase().replace(/ß/g, "ss").replace(/\s+/g, " ").trim();
-}
 
 export function ledgerMatcher({
   search,

@@ -1,7 +1,7 @@
 import * as z from "zod/mini";
 
 import { postPayout } from "../allowance/payout.ts";
-import { isParent, requireParent, requireVisible } from "../core/access.ts";
+import { requireParent, requireVisible } from "../core/access.ts";
 import { command, type CommandScope } from "../core/command.ts";
 import { day, edited, id } from "../core/fields.ts";
 import { type RefusalCode, refuse, refuseField } from "../core/refusal.ts";
@@ -13,6 +13,7 @@ import { entryDate, entryFields, postEntry } from "./entries.ts";
 import { isGoalMove } from "./fold.ts";
 import { post, postReversal, reversalId, withoutOverdraft } from "./post.ts";
 import type { Transaction } from "../records/ledger.ts";
+import { isParent } from "../records/roles.ts";
 
 /** Why this member cannot undo or correct a standing row today, or nothing if they can. */
 export function undoObstacle(row: Transaction, member: Member, today: Day): RefusalCode | undefined {

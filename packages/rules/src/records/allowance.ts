@@ -1,4 +1,5 @@
 import type { Day, DayRange } from "../time/days.ts";
+import { everything, field, itsChild, recordKind } from "./kind.ts";
 
 export const FREQUENCIES = ["weekly", "biweekly", "monthly"] as const;
 export type Frequency = (typeof FREQUENCIES)[number];
@@ -37,3 +38,16 @@ export interface Allowance {
   revision: number;
   editedBy: string;
 }
+
+export type AllowanceNews = never;
+
+export const ALLOWANCE_KINDS = {
+  allowances: recordKind<Allowance>()({
+    audience: itsChild,
+    columns: { childId: field("childId") },
+    snapshot: everything,
+    chunks: "whole",
+    whenChildIsDeleted: "erased",
+    few: true,
+  }),
+};

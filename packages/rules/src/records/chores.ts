@@ -1,4 +1,5 @@
 import type { Day, DayRange, Instant } from "../time/days.ts";
+import { field, itsChild, recordKind } from "./kind.ts";
 
 export const REPEATS = ["none", "daily", "weekly", "monthly"] as const;
 export type Repeat = (typeof REPEATS)[number];
@@ -121,3 +122,57 @@ export interface Absence extends DayRange {
   id: string;
   childId: string;
 }
+
+/** Whether a parent has something to decide about it. */
+export function awaitsDecision({ status, request }: Occurrence): boolean {
+  return status === "done" || request !== undefined;
+}
+
+export type ChoreNews = never;
+
+export const CHORE_KINDS = {
+  chores: recordKind<Chore>()({
+    audience: ({ state, childIds }) => (state === "ended" ? "nobody" : childIds),
+    forAChild: (chore, childId) => ({
+      ...chore,
+      childIds: [childId],
+      erasedDates: undefined,
+      // What began as a sibling's proposal shows as the chore of the parent who accepted it.
+      ...(chore.createdBy !== childId && {
+        createdBy: chore.decidedBy ?? chore.createdBy,
+        proposedRewardMinor: undefined,
+      }),
+    }),
+    columns: { state: field("state"), childId: field("childId") },
+    snapshot: () => [{ state: ["active", "proposed", "declined"] }],
+    chunks: "whole",
+    whenChildIsDeleted: "left to the rule",
+  }),
+  occurrences: recordKind<Occurrence>()({
+    audience: ({ childId, offeredTo }) => (childId ? [childId] : (offeredTo ?? [])),
+    forAChild: (occurrence, childId) => ({
+      ...occurrence,
+      candidates: undefined,
+      offeredTo: occurrence.offeredTo && [childId],
+      history: occurrence.history?.filter((event) => event.childId === childId),
+    }),
+    columns: {
+      status: field("status"),
+      date: field("date"),
+      choreId: field("choreId"),
+      originalDate: field("originalDate"),
+      childId: field("childId"),
+      undecided: (occurrence) => (awaitsDecision(occurrence) ? "yes" : undefined),
+    },
+    snapshot: ({ occurrencesFrom }) => [{ undecided: "yes" }, { date: { from: occurrencesFrom } }],
+    chunks: "by week",
+    whenChildIsDeleted: "erased",
+  }),
+  absences: recordKind<Absence>()({
+    audience: itsChild,
+    columns: { until: field("until"), childId: field("childId") },
+    snapshot: ({ occurrencesFrom }) => [{ until: { from: occurrencesFrom } }],
+    chunks: "whole",
+    whenChildIsDeleted: "erased",
+  }),
+};

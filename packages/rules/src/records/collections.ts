@@ -1,36 +1,32 @@
-import type { Allowance } from "./allowance.ts";
-import type { Absence, Chore, Occurrence } from "./chores.ts";
-import type { Family, Member } from "./family.ts";
-import type { Goal } from "./goals.ts";
-import type { Balance, MonthTotals, Transaction } from "./ledger.ts";
+import { ALLOWANCE_KINDS } from "./allowance.ts";
+import { CHORE_KINDS } from "./chores.ts";
+import { FAMILY_KINDS } from "./family.ts";
+import { GOAL_KINDS } from "./goals.ts";
+import type { RecordKind } from "./kind.ts";
+import { LEDGER_KINDS } from "./ledger.ts";
+import { NEWS_KINDS } from "./news.ts";
 
-export interface RecordTypes {
-  families: Family;
-  members: Member;
-  allowances: Allowance;
-  chores: Chore;
-  occurrences: Occurrence;
-  absences: Absence;
-  transactions: Transaction;
-  goals: Goal;
-  totals: MonthTotals;
-  balances: Balance;
+/** Every kind of record. Visibility, queries, snapshots, a device's storage and deletion all derive from it. */
+const RECORD_KINDS = {
+  ...FAMILY_KINDS,
+  ...ALLOWANCE_KINDS,
+  ...CHORE_KINDS,
+  ...GOAL_KINDS,
+  ...LEDGER_KINDS,
+  ...NEWS_KINDS,
+};
+
+type Kinds = typeof RECORD_KINDS;
+
+export type Collection = keyof Kinds;
+export type RecordTypes = { [C in Collection]: Parameters<Kinds[C]["audience"]>[0] };
+export type Column<C extends Collection> = keyof Kinds[C]["columns"];
+
+export const COLLECTIONS = Object.keys(RECORD_KINDS) as Collection[];
+
+export function kindOf<C extends Collection>(collection: C): RecordKind<RecordTypes[C]> {
+  return RECORD_KINDS[collection] as RecordKind<never> as RecordKind<RecordTypes[C]>;
 }
-
-export type Collection = keyof RecordTypes;
-
-export const COLLECTIONS = [
-  "families",
-  "members",
-  "allowances",
-  "chores",
-  "occurrences",
-  "absences",
-  "transactions",
-  "goals",
-  "totals",
-  "balances",
-] as const satisfies Collection[];
 
 export type RecordLists = { [C in Collection]: RecordTypes[C][] };
 export type RecordMaps = { [C in Collection]: ReadonlyMap<string, RecordTypes[C]> };

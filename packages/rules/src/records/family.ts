@@ -1,4 +1,6 @@
 import type { Day, Instant } from "../time/days.ts";
+import { everything, field, recordKind } from "./kind.ts";
+import type { Role } from "./roles.ts";
 
 export const LOCALES = ["en", "de", "da"] as const;
 export type Locale = (typeof LOCALES)[number];
@@ -36,8 +38,7 @@ export interface Member {
   /** For a parent, also the id of their account. */
   id: string;
   familyId: string;
-  /** "parent" is the family's owner. */
-  role: "parent" | "coparent" | "child";
+  role: Role;
   displayName: string;
   birthYear?: number;
   color: string;
@@ -50,3 +51,29 @@ export interface Member {
   /** When a child asked the parents to delete their data. */
   deletionAskedAt?: Instant;
 }
+
+export type FamilyNews = { kind: "deletionAsked" };
+
+export const FAMILY_KINDS = {
+  families: recordKind<Family>()({
+    audience: () => "everyone",
+    forAChild: (family) => ({ ...family, joinCodes: {} }),
+    columns: {},
+    snapshot: everything,
+    chunks: "whole",
+    whenChildIsDeleted: "left to the rule",
+    few: true,
+  }),
+  members: recordKind<Member>()({
+    audience: () => "everyone",
+    forAChild: (member, childId) =>
+      member.id === childId
+        ? member
+        : { ...member, birthYear: undefined, hasPin: undefined, deletionAskedAt: undefined },
+    columns: { role: field("role") },
+    snapshot: everything,
+    chunks: "whole",
+    whenChildIsDeleted: "left to the rule",
+    few: true,
+  }),
+};

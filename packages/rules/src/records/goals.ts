@@ -1,4 +1,5 @@
 import type { Instant } from "../time/days.ts";
+import { field, itsChild, recordKind } from "./kind.ts";
 
 export interface Goal {
   id: string;
@@ -23,3 +24,15 @@ export function savingStatus(savedMinor: number, targetMinor: number): Goal["sta
 export function stillNeededMinor({ savedMinor, targetMinor }: Goal): number {
   return Math.max(0, targetMinor - savedMinor);
 }
+
+export type GoalNews = never;
+
+export const GOAL_KINDS = {
+  goals: recordKind<Goal>()({
+    audience: itsChild,
+    columns: { status: field("status"), childId: field("childId") },
+    snapshot: () => [{ status: [...LIVE_GOAL_STATUSES, "bought"] }],
+    chunks: "whole",
+    whenChildIsDeleted: "erased",
+  }),
+};

@@ -1,5 +1,6 @@
 import type { AutoSaving } from "./allowance.ts";
 import type { Day, Instant, Month } from "../time/days.ts";
+import { everything, field, itsChild, recordKind } from "./kind.ts";
 
 export const ENTRY_TYPES = [
   "allowance",
@@ -76,3 +77,43 @@ export interface MonthTotals {
   /** The signed sum of each line's rows. */
   lines: Partial<Record<Line, number>>;
 }
+
+/** Notes are searched in this form on the device and in both databases, so "ÆBLER" finds "æbler" everywhere. */
+export function searchForm(words: string): string {
+  return words.normalize("NFKC").toLowerCase().replace(/ß/g, "ss").replace(/\s+/g, " ").trim();
+}
+
+export type LedgerNews = never;
+
+export const LEDGER_KINDS = {
+  transactions: recordKind<Transaction>()({
+    audience: itsChild,
+    columns: {
+      childId: field("childId"),
+      date: field("date"),
+      seq: field("seq"),
+      refId: field("refId"),
+      type: field("type"),
+      category: field("category"),
+      search: ({ note }) => note && searchForm(note),
+    },
+    snapshot: "newest ledger rows",
+    chunks: "by child",
+    whenChildIsDeleted: "erased",
+  }),
+  totals: recordKind<MonthTotals>()({
+    audience: itsChild,
+    columns: { month: field("month"), childId: field("childId") },
+    snapshot: ({ totalsFrom }) => [{ month: { from: totalsFrom } }],
+    chunks: "whole",
+    whenChildIsDeleted: "erased",
+  }),
+  balances: recordKind<Balance>()({
+    audience: itsChild,
+    columns: { childId: field("childId") },
+    snapshot: everything,
+    chunks: "whole",
+    whenChildIsDeleted: "erased",
+    few: true,
+  }),
+};

@@ -1,10 +1,8 @@
-import type { Collection, RecordMaps, RecordTypes } from "./collections.ts";
+import { type Collection, type Column, kindOf, type RecordMaps, type RecordTypes } from "./collections.ts";
+import type { Condition } from "./kind.ts";
 
-/** A value, one of several values, or a range whose ends count. */
-export type Condition = string | readonly string[] | { from?: string; until?: string };
-
-/** Conditions on a record's text fields, all of which must hold. It maps directly to SQL. */
-export type Where<C extends Collection> = { [Field in keyof RecordTypes[C]]?: Condition };
+/** Conditions on a record's columns, all of which must hold. It maps directly to SQL. */
+export type Where<C extends Collection> = { [Name in Column<C> | "id"]?: Condition };
 
 /** One family's records, as a rule reads them. */
 export interface Source {
@@ -19,14 +17,21 @@ function meets(value: unknown, condition: Condition): boolean {
   return (condition.from ?? value) <= value && value <= (condition.until ?? value);
 }
 
-export function matcher<C extends Collection>(where: Where<C>): (record: RecordTypes[C]) => boolean {
-  const conditions = Object.entries(where) as [keyof RecordTypes[C], Condition][];
-  return (record) => conditions.every(([field, condition]) => meets(record[field], condition));
+export function matcher<C extends Collection>(
+  collection: C,
+  where: Where<C>,
+): (record: RecordTypes[C]) => boolean {
+  const { columns } = kindOf(collection);
+  const conditions = Object.entries(where) as [string, Condition][];
+  return (record) =>
+    conditions.every(([name, condition]) =>
+      meets(name === "id" ? record.id : columns[name]?.(record), condition),
+    );
 }
 
 export function sourceOf(records: RecordMaps): Source {
   return {
     get: (collection, id) => records[collection].get(id),
-    find: (collection, where) => [...records[collection].values()].filter(matcher(where)),
+    find: (collection, where) => [...records[collection].values()].filter(matcher(collection, where)),
   };
 }

@@ -1,7 +1,8 @@
 import type { Collection, RecordLists } from "../records/collections.ts";
 import type { Refusal } from "../core/refusal.ts";
+import type { SnapshotWindow } from "../records/kind.ts";
 import type { Transaction } from "../records/ledger.ts";
-import { type Day, type Instant, type Month, monthOf, shiftMonth } from "../time/days.ts";
+import { type Day, type Instant, monthOf, shiftMonth } from "../time/days.ts";
 
 /** Carries the day on which a queued command was made. */
 export const MADE_ON_HEADER = "made-on";
@@ -13,7 +14,7 @@ export const SNAPSHOT_APPLIED_KEYS = 200;
 export const LONGEST_SYNC_WAIT_SECONDS = 55;
 
 /** A snapshot holds monthly totals and occurrences from here on. */
-export function snapshotWindow(today: Day): { totalsFrom: Month; occurrencesFrom: Day } {
+export function snapshotWindow(today: Day): SnapshotWindow {
   const month = monthOf(today);
   return { totalsFrom: shiftMonth(month, -11), occurrencesFrom: `${shiftMonth(month, -1)}-01` };
 }

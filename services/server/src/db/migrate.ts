@@ -1,11 +1,15 @@
 import { type Kysely, Migrator, sql } from "kysely";
 
 import * as initial from "./migrations/001-initial.ts";
+import * as news from "./migrations/002-news.ts";
 import type { Tables } from "./tables.ts";
 
 export type DialectName = "sqlite" | "postgres";
 
-const MIGRATIONS = { "001-initial": initial };
+const MIGRATIONS: Record<string, { up(db: Kysely<unknown>, dialect: DialectName): Promise<void> }> = {
+  "001-initial": initial,
+  "002-news": news,
+};
 
 /** The newest migration. A backup names it, so that an older release can refuse what it does not know. */
 export const SCHEMA_NAMES = Object.keys(MIGRATIONS);

@@ -1,45 +1,10 @@
-import {
-  awaitsDecision,
-  type Change,
-  type Collection,
-  type RecordTypes,
-  refuse,
-  searchForm,
-} from "@pocket/rules";
+import { type Change, type Collection, kindOf, type RecordTypes, refuse } from "@pocket/rules";
 import { sql } from "kysely";
 
 import { runPrepared } from "../db/prepared.ts";
 import type { RecordRow, Tx } from "../db/tables.ts";
 
 const ROWS_A_STATEMENT = 500;
-
-/** The fields that queries name, which have columns beside the record's JSON. */
-const QUERIED: {
-  [C in Collection]: (record: RecordTypes[C]) => Record<string, string | number | undefined>;
-} = {
-  families: () => ({}),
-  members: ({ role }) => ({ role }),
-  allowances: ({ childId }) => ({ childId }),
-  balances: ({ childId }) => ({ childId }),
-  chores: ({ state, childId }) => ({ state, childId }),
-  absences: ({ until, childId }) => ({ until, childId }),
-  goals: ({ status, childId }) => ({ status, childId }),
-  totals: ({ month, childId }) => ({ month, childId }),
-  occurrences(record) {
-    const { status, date, choreId, originalDate, childId } = record;
-    return {
-      status,
-      date,
-      choreId,
-      originalDate,
-      childId,
-      undecided: awaitsDecision(record) ? "yes" : undefined,
-    };
-  },
-  transactions({ childId, date, seq, refId, type, category, note }) {
-    return { childId, date, seq, refId, type, category, search: note && searchForm(note) };
-  },
-};
 
 /** What one transaction changes in one family. */
 export interface FamilyChanges {
@@ -55,8 +20,8 @@ function rowOf<C extends Collection>(
   version: number,
 ): RecordRow {
   const row: RecordRow = { familyId, id: record.id, version, data: JSON.stringify(record) };
-  const queried = QUERIED[collection](record);
-  for (const column in queried) row[column] = queried[column] ?? null;
+  const { columns } = kindOf(collection);
+  for (const column in columns) row[column] = columns[column]?.(record) ?? null;
   return row;
 }
 

@@ -1,10 +1,7 @@
-import { type Collection, Draft, type RecordTypes, type Source, type Where } from "@pocket/rules";
+import { type Collection, Draft, kindOf, type RecordTypes, type Source, type Where } from "@pocket/rules";
 
 import type { Tx } from "../db/tables.ts";
 import { findRows } from "./records.ts";
-
-// A family has a dozen of these at most, so asking for one loads them all.
-const LOADED_WHOLE: Collection[] = ["families", "members", "allowances", "balances"];
 
 type AnyRecord = RecordTypes[Collection];
 
@@ -42,8 +39,7 @@ export class Loader {
   }
 
   private get<C extends Collection>(familyId: string, collection: C, id: string): RecordTypes[C] | undefined {
-    if (LOADED_WHOLE.includes(collection))
-      return this.find(familyId, collection, {}).find((record) => record.id === id);
+    if (kindOf(collection).few) return this.find(familyId, collection, {}).find((record) => record.id === id);
     return (
       (this.byId.get(familyId + collection + id) as RecordTypes[C] | undefined) ??
       this.find(familyId, collection, { id } as Where<C>)[0]
@@ -59,7 +55,7 @@ export class Loader {
       for (const row of await findRows(this.tx, this.familyIds, collection, where)) {
         const record: AnyRecord = JSON.parse(row.data);
         if (!byFamily.get(row.familyId)?.push(record)) byFamily.set(row.familyId, [record]);
-        if (!LOADED_WHOLE.includes(collection)) this.byId.set(row.familyId + collection + record.id, record);
+        if (!kindOf(collection).few) this.byId.set(row.familyId + collection + record.id, record);
       }
       this.answers.set(question, byFamily);
     });

@@ -4,9 +4,8 @@ import {
   COLLECTIONS,
   type Day,
   emptyLists,
-  LIVE_GOAL_STATUSES,
+  kindOf,
   type Member,
-  type RecordLists,
   type RecordTypes,
   SNAPSHOT_APPLIED_KEYS,
   SNAPSHOT_LEDGER_ROWS,
@@ -20,7 +19,7 @@ import { sql } from "kysely";
 import { runPrepared } from "../db/prepared.ts";
 import type { Tx } from "../db/tables.ts";
 import { ledgerPage } from "../history/ledger-page.ts";
-import { findRecords, recordsOf, selectRecords } from "../store/records.ts";
+import { findRecords } from "../store/records.ts";
 
 export type Contents = Pick<SyncReply, "reset" | "applied" | "removed" | "changes">;
 
@@ -32,35 +31,36 @@ export function seenBy<C extends Collection>(
   return records.flatMap((record) => asSeenBy(member, collection, record) ?? []);
 }
 
+async function inSnapshot<C extends Collection>(
+  tx: Tx,
+  member: Member,
+  collection: C,
+  today: Day,
+): Promise<RecordTypes[C][]> {
+  const { snapshot } = kindOf(collection);
+  if (snapshot === "newest ledger rows") return (await newestLedgerRows(tx, member)) as RecordTypes[C][];
+  const byId = new Map<string, RecordTypes[C]>();
+  for (const where of snapshot(snapshotWindow(today)))
+    for (const record of await findRecords(tx, member.familyId, collection, where as Where<C>))
+      byId.set(record.id, record);
+  return [...byId.values()];
+}
+
+async function newestLedgerRows(tx: Tx, member: Member): Promise<Transaction[]> {
+  const { familyId } = member;
+  const rows: Transaction[] = [];
+  for (const { childId } of seenBy(member, "balances", await findRecords(tx, familyId, "balances")))
+    rows.push(...(await ledgerPage(tx, familyId, childId, {}, SNAPSHOT_LEDGER_ROWS)).items);
+  return rows;
+}
+
 /** A window around today, so that its cost does not grow with history. */
 export async function snapshot(tx: Tx, member: Member, today: Day): Promise<Contents> {
-  const { familyId } = member;
-  const { totalsFrom, occurrencesFrom } = snapshotWindow(today);
-  const visible = async <C extends Collection>(collection: C, where?: Where<C>): Promise<RecordTypes[C][]> =>
-    seenBy(member, collection, await findRecords(tx, familyId, collection, where));
-
-  const balances = await visible("balances");
-  const transactions: Transaction[] = [];
-  for (const { childId } of balances)
-    transactions.push(...(await ledgerPage(tx, familyId, childId, {}, SNAPSHOT_LEDGER_ROWS)).items);
-  const undecided = await recordsOf<"occurrences">(
-    selectRecords(tx, familyId, "occurrences").where("undecided", "=", "yes"),
-  );
-  const changes: RecordLists = {
-    balances,
-    transactions,
-    families: await visible("families"),
-    members: await visible("members"),
-    allowances: await visible("allowances"),
-    chores: await visible("chores", { state: ["active", "proposed", "declined"] }),
-    occurrences: [
-      ...seenBy(member, "occurrences", undecided).filter(({ date }) => date < occurrencesFrom),
-      ...(await visible("occurrences", { date: { from: occurrencesFrom } })),
-    ],
-    absences: await visible("absences", { until: { from: occurrencesFrom } }),
-    goals: await visible("goals", { status: [...LIVE_GOAL_STATUSES, "bought"] }),
-    totals: await visible("totals", { month: { from: totalsFrom } }),
-  };
+  const changes = emptyLists();
+  for (const collection of COLLECTIONS) {
+    const held = await inSnapshot(tx, member, collection, today);
+    (changes[collection] as unknown[]) = seenBy(member, collection, held);
+  }
   const keys = await tx
     .selectFrom("commandKeys")
     .select("key")

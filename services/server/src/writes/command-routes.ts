@@ -31,15 +31,15 @@ async function perform(services: Services, name: CommandName, request: FastifyRe
   requireRole(name, { role });
   const params = request.params as Record<string, string>;
   for (const id of Object.values(params)) readPathId(id);
-  const input = read(commandNamed(name).input, { ...(request.body as object), ...params });
+  const { input: schema, needs = [] } = commandNamed(name);
+  const input = read(schema, { ...(request.body as object), ...params });
   const sentKey = read(idempotencyKey, request.headers[IDEMPOTENCY_HEADER] ?? randomUUID());
   const madeOn = checkInput(fields.day, request.headers[MADE_ON_HEADER]);
 
-  if (typeof input.timeZone === "string") input.timeZone = readZone(input.timeZone);
-  const paidPlan =
-    name === "subscribe"
-      ? await services.checkReceipt(input.planId as PlanId, String(input.receipt))
-      : undefined;
+  if (needs.includes("time zone") && input.timeZone) input.timeZone = readZone(String(input.timeZone));
+  const paidPlan = needs.includes("receipt")
+    ? await services.checkReceipt(input.planId as PlanId, String(input.receipt))
+    : undefined;
   const requestHash = sha256(name + JSON.stringify(input));
 
   const write = (): Promise<unknown> =>
@@ -72,7 +72,9 @@ async function perform(services: Services, name: CommandName, request: FastifyRe
       );
     });
   // Registering a code tells whether it is in use, so it is limited like trying one.
-  return "joinCode" in input ? limitTries(services, codeLimits(request.ip), "code_in_use", write) : write();
+  return needs.includes("join code") && input.joinCode
+    ? limitTries(services, codeLimits(request.ip), "code_in_use", write)
+    : write();
 }
 
 export function commandRoutes(app: FastifyInstance, services: Services): void {

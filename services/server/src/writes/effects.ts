@@ -1,18 +1,10 @@
-import { COLLECTIONS, type Effect, refuse } from "@pocket/rules";
+import { COLLECTIONS, type Effect, kindOf, refuse } from "@pocket/rules";
 
 import { signOut } from "../auth/tokens.ts";
 import type { Tx } from "../db/tables.ts";
 import { findRecords } from "../store/records.ts";
 
-const CHILD_RECORDS = [
-  "allowances",
-  "occurrences",
-  "absences",
-  "transactions",
-  "goals",
-  "totals",
-  "balances",
-] as const;
+const CHILD_RECORDS = COLLECTIONS.filter((collection) => kindOf(collection).whenChildIsDeleted === "erased");
 
 export async function eraseAccount(tx: Tx, memberId: string): Promise<void> {
   for (const table of ["pins", "tickets", "commandKeys", "removals"] as const) {
@@ -49,6 +41,11 @@ export async function applyEffect(
           .where("childId", "=", effect.memberId)
           .execute();
       }
+      await tx
+        .deleteFrom("news")
+        .where("familyId", "=", familyId)
+        .where("readerId", "=", effect.memberId)
+        .execute();
       await eraseAccount(tx, effect.memberId);
       // Every device starts over from a snapshot, so no list of the erased ids has to be kept.
       const remaining = tx.selectFrom("members").select("id").where("familyId", "=", familyId);

@@ -9,4 +9,3 @@ export function paydayWords(
 ): string {
   return t(`allowance.rhythm.${frequency}`, { weekday: format.weekday(weekday, "long"), day: monthDay });
 }
-

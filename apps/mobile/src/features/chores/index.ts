@@ -4,3 +4,5 @@ export { RequestCard } from "./occurrence/RequestCard.tsx";
 export { useApprove } from "./occurrence/use-approve.ts";
 export { ProposalCard } from "./proposals/ProposalCard.tsx";
 export { Proposals } from "./proposals/Proposals.tsx";
+export { CHORE_NEWS_WORDS } from "./news-words.ts";
+export { CHORE_WRITE_WORDS } from "./write-words.ts";

@@ -5,3 +5,5 @@ export { LedgerFilters } from "./list/LedgerFilters.tsx";
 export { LedgerList } from "./list/LedgerList.tsx";
 export { LedgerMenu } from "./list/LedgerMenu.tsx";
 export { useAdjustmentOffer } from "./use-adjustment-offer.ts";
+export { LEDGER_NEWS_WORDS } from "./news-words.ts";
+export { LEDGER_WRITE_WORDS } from "./write-words.ts";

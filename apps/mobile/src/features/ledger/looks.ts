@@ -19,4 +19,3 @@ export const LINE_ICONS: Record<Line, IconName> = {
   gifts: "gifts",
   other: "other",
 };
-

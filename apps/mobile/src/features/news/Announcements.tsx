@@ -1,11 +1,8 @@
-import { type News, useMe, useNameOf, useSession, useSessionEvents } from "@pocket/client";
+import { type News, useMe, useNameOf, useSessionEvents } from "@pocket/client";
 import { pushGateway } from "@pocket/device";
 import { type Formats, type Translate, useFormat, useText } from "@pocket/i18n";
-import { showToast } from "@pocket/ui";
 import { useEffect, useEffectEvent } from "react";
 
-import { useExplain } from "../../frame/refusals.tsx";
-import { writeWords } from "../queue/index.ts";
 import { useNotificationPermission } from "./use-notification-permission.ts";
 
 function wordsFor(news: News, t: Translate, format: Formats, name: string): [title: string, body: string] {
@@ -32,25 +29,16 @@ function wordsFor(news: News, t: Translate, format: Formats, name: string): [tit
   }
 }
 
-/** Tells the member what sync brings: news as notifications, and refused writes as toasts. */
+/** Tells the member what sync brings: news as notifications. */
 export function Announcements(): null {
   const t = useText();
   const format = useFormat();
-  const explain = useExplain();
-  const { store } = useSession();
   const nameOf = useNameOf();
   const { notifications, pushEndpoint } = useMe();
   useNotificationPermission(notifications, pushEndpoint);
 
   useSessionEvents((event) => {
     if (event.type === "news") pushGateway.fire(event.news);
-    if (event.type !== "refused") return;
-    const { title, particulars } = writeWords(event.command, store.getState().records, t, format);
-    showToast({
-      tone: "danger",
-      title: t("shell.refusedWrite", { write: [title, ...particulars.slice(0, 2)].join(" · ") }),
-      message: explain(event.refusal),
-    });
   });
 
   const announce = useEffectEvent((news: News) => {

@@ -1,17 +1,11 @@
-import {
-  isPending,
-  keepsFailing,
-  type QueuedCommand,
-  useSession,
-  useSessionState,
-  useToday,
-} from "@pocket/client";
+import { isPending, keepsFailing, type QueuedCommand, useSession, useToday } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
 import { Button, Card, StatusTag, type StatusTagProps, Text } from "@pocket/ui";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { useExplain } from "../../frame/refusals.tsx";
+import { useWording } from "../../frame/use-wording.ts";
 import { useOpenPaywall } from "../subscription/index.ts";
 import { writeWords } from "./write-words.ts";
 
@@ -30,8 +24,7 @@ export function QueuedWrite({ write }: { write: QueuedCommand }): ReactElement {
   const today = useToday();
   const openPaywall = useOpenPaywall();
   const { outbox } = useSession();
-  const records = useSessionState((session) => session.records);
-  const { title, particulars } = writeWords(write, records, t, format);
+  const { title, particulars } = writeWords(write, useWording());
   const { id, state, refusal, madeOn } = write;
   return (
     <Card>

@@ -1,1 +1,1 @@
-export { writeWords } from "./write-words.ts";
+export { RefusedWrites } from "./RefusedWrites.tsx";

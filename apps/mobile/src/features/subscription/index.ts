@@ -1,2 +1,2 @@
 export { SubscriptionNotice } from "./SubscriptionNotice.tsx";
-export { useOpenPaywall, useWhenSubscribed } from "./paywall.tsx";
+export { PaywallProvider, useOpenPaywall, useWhenSubscribed } from "./paywall.tsx";

@@ -1,0 +1,15 @@
+import type { ChoreRoutes } from "../../routes/chores.ts";
+import type { Screens } from "../../routes/index.ts";
+import { AwayScreen } from "./away/AwayScreen.tsx";
+import { ChoresScreen } from "./ChoresScreen.tsx";
+import { ChoreEditorScreen } from "./editor/ChoreEditorScreen.tsx";
+import { OccurrenceScreen } from "./occurrence/OccurrenceScreen.tsx";
+
+export { CalendarScreen } from "./calendar/CalendarScreen.tsx";
+
+export const CHORE_SCREENS: Screens<ChoreRoutes> = {
+  Chores: ChoresScreen,
+  ChoreEditor: ChoreEditorScreen,
+  Occurrence: OccurrenceScreen,
+  Away: AwayScreen,
+};

@@ -1,0 +1,2 @@
+export { FAMILY_NEWS_WORDS } from "./news-words.ts";
+export { FAMILY_WRITE_WORDS } from "./write-words.ts";

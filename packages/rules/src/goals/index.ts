@@ -1,0 +1,3 @@
+import * as goals from "./commands.ts";
+
+export const GOAL_COMMANDS = { ...goals };
