@@ -7,6 +7,7 @@ export * from "./hooks/chores.ts";
 export { type Fetching, useOlderRecord } from "./hooks/fetching.ts";
 export * from "./hooks/paydays.ts";
 export * from "./hooks/ledger.ts";
+export * from "./hooks/preview.ts";
 export * from "./hooks/providers.tsx";
 export * from "./hooks/records.ts";
 export * from "./outcome.ts";

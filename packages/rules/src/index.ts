@@ -5,6 +5,7 @@ export * from "./commands.ts";
 export { requireChild } from "./core/access.ts";
 export type { Command, CommandScope, Need, Scope } from "./core/command.ts";
 export * from "./core/draft.ts";
+export * from "./core/edit.ts";
 export { type Checked, checkInput } from "./core/fields.ts";
 export * as fields from "./core/fields.ts";
 export { derivedId } from "./core/ids.ts";

@@ -1,9 +1,9 @@
-import { isPending, needsAttention, useClientState, useIsOnline, useSessionState } from "@pocket/client";
-import { useText } from "@pocket/i18n";
-import { Notice, Page, type PageProps } from "@pocket/ui";
+import { useClientState } from "@pocket/client";
+import { Page, type PageProps } from "@pocket/ui";
 import { useNavigation, useNavigationState, useRoute } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { View } from "react-native";
+
+import { QueueNotice } from "./QueueNotice.tsx";
 
 /** A page that knows its place in the navigation, and says when the device is offline or a write needs a look. */
 export function Screen({ banner, ...page }: PageProps): ReactElement {
@@ -24,36 +24,5 @@ export function Screen({ banner, ...page }: PageProps): ReactElement {
       }
       {...page}
     />
-  );
-}
-
-function QueueNotice(): ReactElement | null {
-  const t = useText();
-  const navigation = useNavigation();
-  const isOnline = useIsOnline();
-  const pending = useSessionState(({ queue, online }) => (online ? 0 : queue.filter(isPending).length));
-  const stuck = useSessionState(({ queue }) => queue.filter(needsAttention).length);
-  const isQueue = useRoute().name === "Queue";
-  if (isOnline && (stuck === 0 || isQueue)) return null;
-
-  const show = isQueue ? undefined : { label: t("shell.show"), onPress: () => navigation.navigate("Queue") };
-  return (
-    <View className="pb-1">
-      {stuck > 0 && !isQueue ? (
-        <Notice
-          tone="danger"
-          testID="queue-notice"
-          message={t("shell.notSaved", { count: stuck })}
-          action={show}
-        />
-      ) : (
-        <Notice
-          icon="offline"
-          testID="offline-notice"
-          message={pending > 0 ? t("shell.offlineWithWrites", { count: pending }) : t("shell.offlineNotice")}
-          action={pending > 0 ? show : undefined}
-        />
-      )}
-    </View>
   );
 }

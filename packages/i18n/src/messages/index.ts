@@ -11,6 +11,7 @@ import { ledger } from "./ledger.ts";
 import { news } from "./news.ts";
 import { overview } from "./overview.ts";
 import { paywall } from "./paywall.ts";
+import { queue } from "./queue.ts";
 import { settings } from "./settings.ts";
 import { shell } from "./shell.ts";
 import { terms } from "./terms.ts";
@@ -29,6 +30,7 @@ export const AREAS = {
   news,
   overview,
   paywall,
+  queue,
   settings,
   shell,
   terms,

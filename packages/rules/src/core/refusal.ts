@@ -29,6 +29,8 @@ export interface Refusal {
   /** The input field at fault, as a dotted path. */
   field?: string;
   details?: RefusalDetails;
+  /** What was asked for holds already, or someone was quicker. Nothing is lost, so it is no error to show. */
+  alreadySo?: true;
 }
 
 export class Refused extends Error {
@@ -42,6 +44,10 @@ export class Refused extends Error {
 
 export function refuse(code: RefusalCode, details?: RefusalDetails): never {
   throw new Refused({ code, details });
+}
+
+export function alreadySo(code: RefusalCode, details?: RefusalDetails): never {
+  throw new Refused({ code, details, alreadySo: true });
 }
 
 export function refuseField(field: string, code: RefusalCode, details?: RefusalDetails): never {

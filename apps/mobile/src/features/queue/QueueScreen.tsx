@@ -18,7 +18,7 @@ export function QueueScreen(): ReactElement {
     [queue],
   );
   return (
-    <Screen title={t("shell.queueTitle")} scroll={false}>
+    <Screen title={t("queue.queueTitle")} scroll={false}>
       <FlatList
         data={writes}
         keyExtractor={({ id }) => id}
@@ -28,8 +28,8 @@ export function QueueScreen(): ReactElement {
           <EmptyState
             icon="checkAll"
             tone="positive"
-            title={t("shell.allSaved")}
-            message={t("shell.allSavedBody")}
+            title={t("queue.allSaved")}
+            message={t("queue.allSavedBody")}
           />
         }
       />

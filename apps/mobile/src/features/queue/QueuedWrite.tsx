@@ -39,7 +39,7 @@ export function QueuedWrite({ write }: { write: QueuedCommand }): ReactElement {
         label={
           isPending(write)
             ? t("common.pending")
-            : t(`shell.states.${state as "blocked" | "setAside" | "refused"}`)
+            : t(`queue.states.${state as "blocked" | "setAside" | "refused"}`)
         }
       />
       {refusal && <Text>{explain(refusal)}</Text>}
@@ -47,7 +47,7 @@ export function QueuedWrite({ write }: { write: QueuedCommand }): ReactElement {
         <Button
           size="small"
           variant="outline"
-          label={t("shell.setAside")}
+          label={t("queue.setAside")}
           onPress={() => void outbox.setAside(id)}
         />
       )}
@@ -56,7 +56,7 @@ export function QueuedWrite({ write }: { write: QueuedCommand }): ReactElement {
           <Button
             size="small"
             variant="quietDanger"
-            label={t(state === "refused" ? "shell.dismiss" : "shell.discard")}
+            label={t(state === "refused" ? "queue.dismiss" : "queue.discard")}
             onPress={() => void outbox.discard(id)}
           />
           {state === "blocked" ? (

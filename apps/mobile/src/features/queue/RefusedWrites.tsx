@@ -16,7 +16,7 @@ export function RefusedWrites(): null {
     const { title, particulars } = writeWords(event.command, wording);
     showToast({
       tone: "danger",
-      title: t("shell.refusedWrite", { write: [title, ...particulars.slice(0, 2)].join(" · ") }),
+      title: t("queue.refusedWrite", { write: [title, ...particulars.slice(0, 2)].join(" · ") }),
       message: explain(event.refusal),
     });
   });

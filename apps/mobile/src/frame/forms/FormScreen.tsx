@@ -1,6 +1,6 @@
 import { guardUnload } from "@pocket/device";
 import { useText } from "@pocket/i18n";
-import { ConfirmDialog, type PageProps, Text } from "@pocket/ui";
+import { ConfirmDialog, type PageProps } from "@pocket/ui";
 import { type NavigationAction, useNavigation, usePreventRemove } from "@react-navigation/native";
 import { type ReactElement, useEffect, useState } from "react";
 
@@ -19,7 +19,7 @@ interface FormScreenProps extends PageProps {
 export function FormScreen({
   form,
   submitLabel,
-  long,
+  long: _long,
   footer,
   children,
   ...page
@@ -37,11 +37,6 @@ export function FormScreen({
       {...page}
       footer={
         <>
-          {long && form.hasFieldError && (
-            <Text variant="label" tone="danger" center>
-              {t("shell.checkFields")}
-            </Text>
-          )}
           {footer}
           <SubmitButton form={form} label={submitLabel} />
         </>

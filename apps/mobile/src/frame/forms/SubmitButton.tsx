@@ -3,15 +3,39 @@ import type { ReactElement } from "react";
 
 import type { FormStatus } from "./use-command-form.ts";
 
-/** A form's main button, under the refusal that belongs to no field. */
+/** A form's main button, under what stands in its way. The ways on from a refusal take its place. */
 export function SubmitButton({
-  form,
+  form: { closed, problem, isBusy, submit },
   ...button
 }: { form: FormStatus } & Omit<ButtonProps, "onPress">): ReactElement {
+  const choices = (!closed && problem?.choices) || [];
+  const message = closed ?? problem?.message;
   return (
     <>
-      {form.problem && <Notice tone="danger" message={form.problem} />}
-      <Button busy={form.isBusy} onPress={form.submit} {...button} />
+      {message && (
+        <Notice
+          testID="form-problem"
+          tone={closed || choices.length > 0 ? "warning" : "danger"}
+          message={message}
+        />
+      )}
+      {choices.map(({ label, onPress }, at) => (
+        <Button
+          key={label}
+          label={label}
+          variant={at === 0 ? "primary" : "outline"}
+          busy={isBusy}
+          onPress={() => void onPress()}
+        />
+      ))}
+      {choices.length === 0 && (
+        <Button
+          busy={isBusy}
+          onPress={() => void submit()}
+          {...button}
+          disabled={button.disabled || !!closed}
+        />
+      )}
     </>
   );
 }

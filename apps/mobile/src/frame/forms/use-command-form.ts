@@ -1,53 +1,65 @@
 import type { Outcome } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
-import { type Refusal, Refused } from "@pocket/rules";
+import { isSameValue, type Refusal, Refused } from "@pocket/rules";
 import { useRef, useState } from "react";
-import {
-  type DefaultValues,
-  type FieldValues,
-  type Path,
-  type PathValue,
-  useForm,
-  useFormState,
-  useWatch,
-} from "react-hook-form";
 
 import { useExplain } from "../refusals.tsx";
+import { useTypedValues } from "./use-typed-values.ts";
 
 type TextField<Values> = {
   [Name in keyof Values]: Values[Name] extends string ? Name : never;
 }[keyof Values] &
   string;
 
-interface FormOptions<Values extends FieldValues, Result> {
-  /** Name the fields as the command does, and its refusals appear beside them. Amounts are held as typed. */
+/** Reads a typed amount, and ends the submission with that field's error if it cannot. */
+export type AmountReader<Values> = (name: TextField<Values>, whenEmpty?: number) => number;
+
+/** How to get past a refusal. Each choice saves again with its `answer`, which holds until something is changed. */
+export interface WayOn<Values> {
+  /** In place of the refusal's own words. */
+  message?: string;
+  choices: { label: string; answer: Partial<Values> }[];
+}
+
+interface FormOptions<Values, Result> {
+  /**
+   * The values as they are now, on every render: untouched fields follow them. Name the fields as the command does,
+   * and its refusals appear beside them. Amounts are held as typed.
+   */
   initial: Values;
-  /** `amount` reads a typed amount, and ends the submission with that field's error if it cannot. */
+  /** `seen` differs from `values` only in the fields that the person changed: see `editBetween`. */
   save: (
     values: Values,
-    amount: (name: TextField<Values>, whenEmpty?: number) => number,
+    amount: AmountReader<Values>,
+    seen: Values,
+    seenAmount: AmountReader<Values>,
   ) => Promise<Outcome<Result>>;
   onSaved?: (result: Result, values: Values) => void;
-  /** Hears that someone else has changed what is edited, and makes the next save replace their change. */
+  /** Why the record can no longer be saved, such as that it was deleted. The form keeps its last values. */
+  closed?: string | false;
+  wayOn?: (refusal: Refusal, values: Values) => WayOn<Values> | undefined;
   onStale?: () => void;
   /** For a command's field, or a refusal code without one, that the form holds under another name. */
   fieldFor?: Record<string, keyof Values & string>;
 }
 
 export interface FormStatus {
-  submit: () => void;
+  submit: () => void | Promise<void>;
   isBusy: boolean;
   /** Whether leaving would lose something that was typed. */
   isDirty: boolean;
   /** Leaving after a save needs no question, and comes before the next render. */
   wasSaved: () => boolean;
-  /** The message of a refusal that belongs to no field. */
-  problem?: string;
-  hasFieldError: boolean;
+  closed?: string;
+  /** Why the last save failed, and the ways on. */
+  problem?: { message: string; choices: { label: string; onPress: () => Promise<void> }[] };
+  values: object;
+  set: (values: object) => void;
 }
 
-export interface CommandForm<Values> extends FormStatus {
+export interface CommandForm<Values extends object> extends FormStatus {
   values: Values;
+  seen: Values;
   /** The props of a control. */
   field: <Name extends keyof Values & string>(
     name: Name,
@@ -62,84 +74,98 @@ export interface CommandForm<Values> extends FormStatus {
 }
 
 /** A form whose rules are the command's own. A refusal never clears what was typed. */
-export function useCommandForm<Values extends FieldValues, Result = void>(
+export function useCommandForm<Values extends object, Result = void>(
   options: FormOptions<Values, Result>,
 ): CommandForm<Values> {
-  const { initial, save, onSaved, onStale, fieldFor = {} } = options;
+  const { initial, save, onSaved, wayOn, onStale, fieldFor = {} } = options;
   const t = useText();
   const format = useFormat();
   const explain = useExplain();
-  const form = useForm<Values>({ defaultValues: initial as DefaultValues<Values> });
-  const values = useWatch({ control: form.control }) as Values;
-  const { isSubmitting, isDirty } = useFormState({ control: form.control });
+  const [lastOpen, setLastOpen] = useState(initial);
+  if (!options.closed && !isSameValue(lastOpen, initial)) setLastOpen(initial);
+  const { values, seen, typed, ...fields } = useTypedValues(options.closed ? lastOpen : initial);
   const [refusals, setRefusals] = useState<Refusal[]>([]);
-  const progress = useRef<"editing" | "saving" | "saved">("editing");
+  const [answers, setAnswers] = useState<Partial<Values>>({});
+  const [stage, setStage] = useState<"editing" | "saving" | "saved">("editing");
+  // A second tap comes before the next render.
+  const progress = useRef(stage);
+  const reach = (next: typeof stage): void => setStage((progress.current = next));
 
   const placeOf = ({ field, code }: Refusal): string | undefined =>
     [fieldFor[field ?? code], field?.split(".")[0]].find((name) => name !== undefined && name in initial);
 
   const set = (changed: Partial<Values>): void => {
-    for (const [name, value] of Object.entries(changed)) {
-      form.setValue(name as Path<Values>, value as PathValue<Values, Path<Values>>, { shouldDirty: true });
-    }
-    if (progress.current === "saved") progress.current = "editing";
-    if (refusals.length > 0)
-      setRefusals(refusals.filter((each) => !((placeOf(each) ?? "") in changed) && placeOf(each)));
+    fields.set(changed);
+    setAnswers({});
+    if (progress.current === "saved") reach("editing");
+    setRefusals(refusals.filter((each) => placeOf(each) && !((placeOf(each) ?? "") in changed)));
   };
 
-  const attempt = async (typed: Values): Promise<Outcome<Result>> => {
-    try {
-      return await save(typed, (name, whenEmpty) => {
-        if (whenEmpty !== undefined && typed[name].trim() === "") return whenEmpty;
-        const read = format.readAmount(typed[name]);
-        if (!read.ok) throw new Refused({ ...read.refusal, field: name });
-        return read.amountMinor;
-      });
-    } catch (error) {
-      if (error instanceof Refused) return { ok: false, refusals: [error.refusal] };
-      throw error;
-    }
-  };
+  const amountsIn =
+    (held: Values): AmountReader<Values> =>
+    (name, whenEmpty) => {
+      const text = held[name] as string;
+      if (whenEmpty !== undefined && text.trim() === "") return whenEmpty;
+      const read = format.readAmount(text);
+      if (!read.ok) throw new Refused({ ...read.refusal, field: name });
+      return read.amountMinor;
+    };
 
-  const saveOnce = async (typed: Values): Promise<void> => {
-    // A second tap must not record the same thing again, neither during the save nor while the screen leaves.
-    if (progress.current !== "editing") return;
-    progress.current = "saving";
+  const submit = async (answer?: Partial<Values>): Promise<void> => {
+    if (progress.current !== "editing" || options.closed) return;
+    reach("saving");
+    const answered = { ...values, ...answers, ...answer };
+    setAnswers({ ...answers, ...answer });
     // The button shows that it is busy before the write renders every screen that it changes.
-    await new Promise<void>((resolve) => setTimeout(resolve));
-    const outcome = await attempt(typed).finally(() => (progress.current = "editing"));
+    const outcome = await new Promise<void>((resolve) => setTimeout(resolve))
+      .then(() => save(answered, amountsIn(answered), seen, amountsIn(seen)))
+      .catch((error): Outcome<Result> => {
+        if (error instanceof Refused) return { ok: false, refusals: [error.refusal] };
+        reach("editing");
+        throw error;
+      });
+    reach(outcome.ok ? "saved" : "editing");
     // The paywall says that the subscription has ended.
     setRefusals(outcome.ok ? [] : outcome.refusals.filter(({ code }) => code !== "subscription_expired"));
-    if (!outcome.ok) return outcome.refusals[0].code === "stale" ? onStale?.() : undefined;
-    progress.current = "saved";
-    onSaved?.(outcome.value, typed);
+    if (outcome.ok) return onSaved?.(outcome.value, answered);
+    if (outcome.refusals[0].code !== "stale") return;
+    fields.catchUp();
+    onStale?.();
   };
 
-  const errorAt = (place: string | undefined): string | undefined => {
-    const refusal = refusals.find((each) => placeOf(each) === place);
-    if (refusal?.code === "stale" && onStale) return `${explain(refusal)} ${t("shell.saveAgain")}`;
-    return refusal && explain(refusal);
-  };
+  const [refusal] = refusals;
+  const way = refusal && wayOn?.(refusal, values);
+  const wordsFor = (each: Refusal): string =>
+    each.code === "stale" ? `${explain(each)} ${t("shell.saveAgain")}` : explain(each);
 
   return {
     values,
+    seen,
     set,
-    field: (name) => ({
-      value: values[name],
-      onChange: (value) => set({ [name]: value } as FieldValues as Partial<Values>),
-      error: errorAt(name),
-    }),
+    field(name) {
+      // A refusal that has a way on is a question, and no fault of the field.
+      const atField = refusals.slice(way ? 1 : 0).find((each) => placeOf(each) === name);
+      return {
+        value: values[name],
+        onChange: (value) => set({ [name]: value } as object),
+        error: atField && explain(atField),
+      };
+    },
     amountOf(name) {
-      const read = format.readAmount(values[name]);
+      const read = format.readAmount(values[name] as string);
       return read.ok ? read.amountMinor : undefined;
     },
-    abandon: () => void (progress.current = "saved"),
-    submit: () => void form.handleSubmit(saveOnce)(),
-    isBusy: isSubmitting,
-    isDirty,
+    abandon: () => reach("saved"),
+    submit: () => submit(),
+    isBusy: stage === "saving",
+    isDirty: !options.closed && Object.keys(typed).length > 0,
     wasSaved: () => progress.current === "saved",
-    problem: errorAt(undefined),
-    hasFieldError: refusals.some(placeOf),
-    refusal: refusals[0],
+    // The form's own save or deletion may be what closed the record.
+    closed: (stage === "editing" && options.closed) || undefined,
+    problem: refusal && {
+      message: way?.message ?? wordsFor(refusal),
+      choices: (way?.choices ?? []).map(({ label, answer }) => ({ label, onPress: () => submit(answer) })),
+    },
+    refusal,
   };
 }
