@@ -4,7 +4,7 @@ import { amountOrZero, day, edited, id, note, requiredText, weekday } from "../c
 import { LIMITS } from "../core/limits.ts";
 import type { Refusal } from "../core/refusal.ts";
 import { type Day, plusDays } from "../time/days.ts";
-import { ASSIGNMENTS, type Chore, REPEATS } from "../records/chores.ts";
+import { ASSIGNMENTS, type Chore, PARTS_OF_DAY, REPEATS } from "../records/chores.ts";
 import { candidatesOn, nextScheduledDays, type Rota, turnCarriedOver } from "./schedule.ts";
 
 export const choreFields = z.object({
@@ -22,10 +22,17 @@ export const choreFields = z.object({
   childId: z.nullish(id),
   childIds: z.optional(z.array(id).check(z.maxLength(LIMITS.children))),
   turnBy: z.optional(z.enum(["occurrence", "week"])),
+  partOfDay: z.nullish(z.enum(PARTS_OF_DAY)),
+  position: z.nullish(z.int()),
+  picture: z.nullish(z.string().check(z.regex(/^[\w-]{1,40}$/))),
 });
 
 export type ChoreFields = z.output<typeof choreFields>;
-export type ChoreTerms = Rota & Pick<Chore, "title" | "rewardMinor" | "note" | "needsApproval" | "childId">;
+export type ChoreTerms = Rota &
+  Pick<
+    Chore,
+    "title" | "rewardMinor" | "note" | "needsApproval" | "childId" | "partOfDay" | "position" | "picture"
+  >;
 
 /** The terms that fields give a new chore, or a current one in an edit. The first turn is on or after `from`. */
 function termsFrom(fields: ChoreFields, from: Day, current?: Chore): ChoreTerms {
@@ -56,6 +63,9 @@ function termsFrom(fields: ChoreFields, from: Day, current?: Chore): ChoreTerms 
     childId,
     endDate,
     note: edited(fields.note, current?.note),
+    partOfDay: edited(fields.partOfDay, current?.partOfDay),
+    position: edited(fields.position, current?.position),
+    picture: edited(fields.picture, current?.picture),
     needsApproval: fields.needsApproval ?? (rewardMinor > 0 || (current?.needsApproval ?? true)),
     turnsFrom: keepsTurns ? current.turnsFrom : firstDay,
     firstTurn: keepsTurns ? current.firstTurn : current && turnCarriedOver(current, rota.childIds, from),

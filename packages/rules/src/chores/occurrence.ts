@@ -1,7 +1,8 @@
 import type { Scope } from "../core/command.ts";
 import { derivedId } from "../core/ids.ts";
-import { type Day, daysBetween, isWithin } from "../time/days.ts";
+import { type Day, daysBetween } from "../time/days.ts";
 import type { Absence, Chore, Occurrence } from "../records/chores.ts";
+import { isAway } from "./away.ts";
 import { candidatesOn, DAYS_UNTIL_MISSED } from "./schedule.ts";
 
 export function occurrenceId(choreId: string, originalDate: Day): string {
@@ -10,10 +11,6 @@ export function occurrenceId(choreId: string, originalDate: Day): string {
 
 export function openOrMissed(date: Day, today: Day): "open" | "missed" {
   return daysBetween(date, today) >= DAYS_UNTIL_MISSED ? "missed" : "open";
-}
-
-export function isAway(absences: readonly Absence[], childId: string, day: Day): boolean {
-  return absences.some((absence) => absence.childId === childId && isWithin(day, absence));
 }
 
 export function absencesFrom({ draft }: Scope, day: Day): Absence[] {

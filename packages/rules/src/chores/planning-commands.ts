@@ -5,7 +5,8 @@ import { command, type CommandScope } from "../core/command.ts";
 import { day, id, note } from "../core/fields.ts";
 import { refuseField } from "../core/refusal.ts";
 import { type Day, latest } from "../time/days.ts";
-import { absencesFrom, aroundAbsences, isAway, openOrMissed } from "./occurrence.ts";
+import { isAway } from "./away.ts";
+import { absencesFrom, aroundAbsences, openOrMissed } from "./occurrence.ts";
 import type { Occurrence } from "../records/chores.ts";
 import { followChore } from "./replan.ts";
 import {
@@ -102,6 +103,27 @@ export const handOverOccurrence = command({
     const { id: childId } = requireChild(scope, input.childId);
     requireAtHome(scope, childId, occurrence.date, "childId");
     finishAction(scope, occurrence, { action: "handOver" }, reopened(scope, occurrence, handedTo(childId)));
+  },
+});
+
+export const swapOccurrences = command({
+  summary: "Swap the children of two occurrences",
+  method: "POST",
+  path: "/occurrences/:id/swap",
+  who: TRANSITIONS.handOver.who,
+  input: z.extend(occurrenceTarget, { other: occurrenceTarget }),
+  rule(scope, input) {
+    const first = beginAction(scope, "handOver", input);
+    const second = beginAction(scope, "handOver", input.other);
+    if (!first.childId || !second.childId || first.childId === second.childId)
+      refuseField("other", "invalid");
+    for (const [occurrence, childId] of [
+      [first, second.childId],
+      [second, first.childId],
+    ] as const) {
+      requireAtHome(scope, childId, occurrence.date, "other");
+      finishAction(scope, occurrence, { action: "handOver" }, reopened(scope, occurrence, handedTo(childId)));
+    }
   },
 });
 

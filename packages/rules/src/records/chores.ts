@@ -7,6 +7,9 @@ export type Repeat = (typeof REPEATS)[number];
 export const ASSIGNMENTS = ["one", "turns", "grabs"] as const;
 export type Assignment = (typeof ASSIGNMENTS)[number];
 
+export const PARTS_OF_DAY = ["morning", "afternoon", "evening"] as const;
+export type PartOfDay = (typeof PARTS_OF_DAY)[number];
+
 export interface Schedule {
   repeat: Repeat;
   weekdays: number[];
@@ -22,6 +25,11 @@ export interface Chore extends Schedule {
   title: string;
   rewardMinor: number;
   note?: string;
+  /** Like the note, these three hold for all its occurrences at once. */
+  partOfDay?: PartOfDay;
+  /** Its place among the chores of that part of the day, lowest first. */
+  position?: number;
+  picture?: string;
   needsApproval: boolean;
   assignment: Assignment;
   /** Set when the chore is for one child. */
@@ -121,6 +129,10 @@ export interface Occurrence {
 export interface Absence extends DayRange {
   id: string;
   childId: string;
+  /** Repeats the range, for a child with two homes. */
+  everyWeeks?: 1 | 2;
+  /** The last day on which a repeating absence holds. */
+  endDate?: Day;
 }
 
 /** Whether a parent has something to decide about it. */

@@ -17,6 +17,7 @@ export const CHORE_WRITE_WORDS: WriteWording<typeof CHORE_COMMANDS> = {
   unskipOccurrence: titled("chores.actions.unskip"),
   moveOccurrence: titled("chores.move"),
   handOverOccurrence: titled("chores.handOver"),
+  swapOccurrences: titled("chores.handOver"),
   claimOccurrence: titled("chores.actions.claim"),
   giveBackOccurrence: titled("chores.actions.giveBack"),
   askToChange: titled("chores.ask"),

@@ -40,6 +40,10 @@ export async function choreSamples({ parent, ava, ben }: Cast): Promise<Samples<
     ],
     moveOccurrence: ["200 200 403 403 404 401", { id: open.id, date: "2026-10-09" }],
     handOverOccurrence: ["200 200 403 403 404 401", { id: open.id, childId: ben.id }],
+    swapOccurrences: [
+      "200 200 403 403 404 401",
+      { id: open.id, other: { id: (await occurrence({ childId: ben.id })).id } },
+    ],
     claimOccurrence: ["200 200 200 404 404 401", { id: (await occurrence(grabs)).id, childId }],
     giveBackOccurrence: [
       "200 200 200 404 404 401",
