@@ -3,8 +3,10 @@ export const space = {
   section: 20,
   /** The least width and height of anything that can be tapped. */
   target: 44,
-  /** The widest that content grows on a tablet. */
+  /** The widest that one column of content grows. */
   column: 640,
+  /** The widest that a page of several columns grows. */
+  spread: 1240,
 } as const;
 
 export const radii = { field: 16, card: 20, group: 26, sheet: 36 } as const;

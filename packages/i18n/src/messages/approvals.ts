@@ -30,7 +30,7 @@ export const approvals = inThreeLanguages({
     approveFor: "Approve for {{name}}",
   },
   de: {
-    title: "Freigaben",
+    title: "Bestätigungen",
     approve: "Bestätigen",
     reject: "Ablehnen",
     reason: "Grund (optional)",

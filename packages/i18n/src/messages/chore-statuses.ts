@@ -2,27 +2,27 @@ import { inThreeLanguages } from "./languages.ts";
 
 export const choreStatuses = inThreeLanguages({
   en: {
-    open: "Open",
+    open: "To do",
     done: "Done",
     approved: "Approved",
-    rejected: "Rejected",
+    rejected: "Not yet",
     missed: "Missed",
     skipped: "Skipped",
   },
   de: {
-    open: "Offen",
+    open: "Zu tun",
     done: "Erledigt",
     approved: "Bestätigt",
-    rejected: "Abgelehnt",
+    rejected: "Noch nicht",
     missed: "Verpasst",
-    skipped: "Ausgelassen",
+    skipped: "Fällt aus",
   },
   da: {
-    open: "Åben",
-    done: "Udført",
+    open: "Skal laves",
+    done: "Færdig",
     approved: "Godkendt",
-    rejected: "Afvist",
-    missed: "Misset",
+    rejected: "Ikke endnu",
+    missed: "Ikke nået",
     skipped: "Sprunget over",
   },
 });

@@ -6,19 +6,24 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useLabels } from "../base/labels.ts";
 import { Text } from "../base/Text.tsx";
 import { type Action, FloatingAdd, IconAction, type IconActionProps } from "../controls/IconButtons.tsx";
+import { useIsWide } from "./Columns.tsx";
 
-const COLUMN = "w-full max-w-column self-center";
+const WIDTHS = { column: "w-full max-w-column self-center", spread: "w-full max-w-spread self-center" };
 const ROOM_FOR_FLOATING_BUTTON = 88;
 const LETTER_WIDTH_EM = 0.53;
 
 /** The `contentContainerStyle` of a list that fills a page with `scroll={false}`. */
 export const pageListStyle = { paddingHorizontal: space.gutter, paddingBottom: ROOM_FOR_FLOATING_BUTTON };
 
+export { Columns, useColumnCount, useIsWide } from "./Columns.tsx";
+
 export interface PageProps {
   title?: string;
   subtitle?: string;
   onBack?: () => void;
   actions?: readonly IconActionProps[];
+  /** One more round button after the actions, for one that keeps its own state. */
+  headerEnd?: ReactNode;
   /** Stays between the header and the body, as the offline notice does. */
   banner?: ReactNode;
   /** When false the body fills the page without a gutter, for a list that scrolls by itself. */
@@ -26,6 +31,8 @@ export interface PageProps {
   /** Pinned below the body and above the keyboard. */
   footer?: ReactNode;
   add?: Action;
+  /** The page uses the whole of a wide window, for content that is arranged in `Columns`. */
+  wide?: boolean;
   /** The tab bar below already clears the home bar. */
   inTabs?: boolean;
   testID?: string;
@@ -37,12 +44,15 @@ export function Page({
   scroll = true,
   footer,
   add,
+  wide,
   inTabs,
   testID,
   children,
   ...header
 }: PageProps): ReactElement {
   const { top, bottom, left, right } = useSafeAreaInsets();
+  const width = useIsWide() && wide ? "spread" : "column";
+  const frame = WIDTHS[width];
   // The heading answers a tap at once. The body follows in a render that other taps can interrupt.
   const hasBody = useDeferredValue(true, false);
   return (
@@ -53,8 +63,8 @@ export function Page({
       style={{ paddingTop: top, paddingLeft: left, paddingRight: right, paddingBottom: inTabs ? 0 : bottom }}
     >
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        <Heading {...header} />
-        {!!banner && <View className={`${COLUMN} gap-2 px-gutter`}>{banner}</View>}
+        <Heading {...header} pageWidth={width} />
+        {!!banner && <View className={`${frame} gap-2 px-gutter`}>{banner}</View>}
         <View className="flex-1">
           {!hasBody ? null : scroll ? (
             <ScrollView
@@ -63,24 +73,24 @@ export function Page({
               contentContainerStyle={{ flexGrow: 1 }}
             >
               <View
-                className={`${COLUMN} grow gap-section px-gutter pt-2`}
+                className={`${frame} grow gap-section px-gutter pt-2`}
                 style={{ paddingBottom: add ? ROOM_FOR_FLOATING_BUTTON : space.gutter }}
               >
                 {children}
               </View>
             </ScrollView>
           ) : (
-            <View className={`${COLUMN} flex-1`}>{children}</View>
+            <View className={`${frame} flex-1`}>{children}</View>
           )}
           {add && (
-            <View pointerEvents="box-none" className={`${COLUMN} absolute bottom-0 h-18`}>
+            <View pointerEvents="box-none" className={`${frame} absolute bottom-0 h-18`}>
               <FloatingAdd {...add} />
             </View>
           )}
         </View>
         {!!footer && hasBody && (
           <View className="border-t border-line">
-            <View className={`${COLUMN} gap-2 px-gutter py-3`}>{footer}</View>
+            <View className={`${WIDTHS.column} gap-2 px-gutter py-3`}>{footer}</View>
           </View>
         )}
       </KeyboardAvoidingView>
@@ -89,9 +99,9 @@ export function Page({
 }
 
 /** A title stays large while it fits one line beside the buttons, and medium while it fits two. */
-function useTitleSize({ length }: string, buttons: number): TextVariant {
+function useTitleSize({ length }: string, buttons: number, widest: number): TextVariant {
   const { width, fontScale } = useWindowDimensions();
-  const room = Math.min(width, space.column) - 2 * space.gutter - buttons * (space.target + 8);
+  const room = Math.min(width, widest) - 2 * space.gutter - buttons * (space.target + 8);
   const linesAs = (variant: TextVariant): number =>
     (length * typeScale[variant].fontSize * fontScale * LETTER_WIDTH_EM) / room;
   return linesAs("title") <= 1 ? "title" : linesAs("heading") <= 2 ? "heading" : "strong";
@@ -102,12 +112,20 @@ function Heading({
   subtitle,
   onBack,
   actions = [],
-}: Pick<PageProps, "title" | "subtitle" | "onBack" | "actions">): ReactElement | null {
+  headerEnd,
+  pageWidth,
+}: Pick<PageProps, "title" | "subtitle" | "onBack" | "actions" | "headerEnd"> & {
+  pageWidth: keyof typeof WIDTHS;
+}): ReactElement | null {
   const labels = useLabels();
-  const size = useTitleSize(title ?? "", actions.length + (onBack ? 1 : 0));
+  const size = useTitleSize(
+    title ?? "",
+    actions.length + (onBack ? 1 : 0) + (headerEnd ? 1 : 0),
+    space[pageWidth],
+  );
   if (!title && !onBack && actions.length === 0) return null;
   return (
-    <View className={`${COLUMN} min-h-17 flex-row items-center gap-2 px-gutter pb-2 pt-4`}>
+    <View className={`${WIDTHS[pageWidth]} min-h-17 flex-row items-center gap-2 px-gutter pb-2 pt-4`}>
       {onBack && <IconAction icon="back" label={labels.back} onPress={onBack} />}
       <View className={`flex-1 ${onBack ? "pl-1" : ""}`}>
         {!!title && (
@@ -124,6 +142,7 @@ function Heading({
       {actions.map((action) => (
         <IconAction key={action.icon} {...action} />
       ))}
+      {headerEnd}
     </View>
   );
 }
