@@ -4,6 +4,7 @@ import {
   type Instant,
   isParent,
   type Member,
+  PROTOCOL,
   refuse,
   type SyncReply,
 } from "@pocket/rules";
@@ -35,6 +36,8 @@ function withoutFamily(memberId: string, since: string, now: Instant): SyncReply
   const todayEndsAt = endOfDay({ today, timeZone: "UTC" });
   return {
     ...nothing(since !== NO_FAMILY_CURSOR),
+    protocol: PROTOCOL,
+    rewound: false,
     cursor: NO_FAMILY_CURSOR,
     today,
     now,
@@ -70,6 +73,8 @@ async function familyReply(
       ? nothing(false)
       : await (canContinue ? delta(tx, member, version) : snapshot(tx, member, family.today));
   return {
+    protocol: PROTOCOL,
+    rewound: false,
     cursor: `v${clock.version}`,
     today: family.today,
     now,
