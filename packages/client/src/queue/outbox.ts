@@ -3,7 +3,7 @@ import { type CheckedInput, type CommandName, LIMITS, oneAtATime } from "@pocket
 import { DONE, failure, type Outcome } from "../outcome.ts";
 import { Pause, retryDelayMs } from "../session/pause.ts";
 import type { SessionContext } from "../session/state.ts";
-import { isPending, type QueuedCommand } from "./queued-command.ts";
+import { type FormNote, isPending, type QueuedCommand } from "./queued-command.ts";
 import { preview, withPending } from "./replay.ts";
 import { StoredQueue } from "./stored-queue.ts";
 
@@ -96,6 +96,11 @@ export class Outbox {
 
   wake(): void {
     this.pause.wake();
+  }
+
+  /** Stores with these writes the form that made them. */
+  async noteForm(ids: readonly string[], form: FormNote): Promise<void> {
+    for (const id of ids) await this.changeForGood(id, { form });
   }
 
   /** Lets the commands behind one that keeps failing go first. */

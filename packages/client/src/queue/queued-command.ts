@@ -1,5 +1,12 @@
 import type { CheckedInput, CommandName, Day, Refusal } from "@pocket/rules";
 
+/** The form that made a write, and what was typed into it, so that it can be opened again. */
+export interface FormNote {
+  screen: string;
+  params?: object;
+  values: object;
+}
+
 export interface QueuedCommand {
   /** Also the idempotency key. */
   id: string;
@@ -16,6 +23,7 @@ export interface QueuedCommand {
   refusal?: Refusal;
   /** How often the server has failed on it. */
   failures?: number;
+  form?: FormNote;
 }
 
 const FAILURES_BEFORE_SET_ASIDE = 3;
