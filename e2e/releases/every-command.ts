@@ -6,7 +6,8 @@ import { gzipSync } from "node:zlib";
 
 import { launch, memoryDevice } from "@pocket/client/testing";
 import { COMMAND_NAMES, commandNamed, drawJoinCode } from "@pocket/rules";
-import { busyFamily, issueToken, perform, startTestServer, synced } from "@pocket/server/testing";
+import { busyFamily } from "@pocket/server/testing/busy-family";
+import { issueToken, perform, startTestServer, synced } from "@pocket/server/testing";
 
 /** What a family would notice of its records, whatever their ids. */
 export function inShort({ balances, transactions, occurrences, goals, chores, members, absences }) {
@@ -16,7 +17,11 @@ export function inShort({ balances, transactions, occurrences, goals, chores, me
     balances: lines(balances, "availableMinor", "savedMinor"),
     transactions: lines(transactions, "date", "amountMinor"),
     goals: lines(goals, "name", "status", "savedMinor", "targetMinor"),
-    chores: lines(chores.filter(({ state }) => state === "proposed"), "title", "rewardMinor"),
+    chores: lines(
+      chores.filter(({ state }) => state === "proposed"),
+      "title",
+      "rewardMinor",
+    ),
     occurrences: lines(occurrences, "date", "title", "status", "rewardMinor"),
     absences: lines(absences, "from", "until"),
   };
@@ -37,10 +42,17 @@ export async function freezeEveryCommand(folder: string, now: string): Promise<v
     const { memberId: id } = await synced(callers.owner);
     const { token } = await server.database.write((tx) => issueToken(tx, id));
     const device = memoryDevice(() => Date.parse(now));
-    const session = await launch({ device, serverUrl: server.url }, commandNamed(name).who === "child" ? ava : { id, token });
+    const session = await launch(
+      { device, serverUrl: server.url },
+      commandNamed(name).who === "child" ? ava : { id, token },
+    );
     const ownCode = inputs[key].joinCode && { joinCode: drawJoinCode(randomBytes) };
     assert.ok((await session.submit(name, { ...inputs[key], ...ownCode })).ok, key);
-    return { session, owner: callers.owner, stored: { token, values: [...device.values], secrets: [...device.secretValues] } };
+    return {
+      session,
+      owner: callers.owner,
+      stored: { token, values: [...device.values], secrets: [...device.secretValues] },
+    };
   }
 
   const frozen = {};
@@ -49,9 +61,16 @@ export async function freezeEveryCommand(folder: string, now: string): Promise<v
     const [unsent, sent] = [await queued(key), await queued(key)];
     await sent.session.catchUp();
     assert.deepEqual(sent.session.store.getState().queue, [], key);
-    frozen[key] = { unsent: unsent.stored, sent: sent.stored, after: inShort((await synced(sent.owner)).changes) };
+    frozen[key] = {
+      unsent: unsent.stored,
+      sent: sent.stored,
+      after: inShort((await synced(sent.owner)).changes),
+    };
   }
-  assert.deepEqual(COMMAND_NAMES.filter((name) => !commandNamed(name).needsConnection && !frozen[name]), []);
+  assert.deepEqual(
+    COMMAND_NAMES.filter((name) => !commandNamed(name).needsConnection && !frozen[name]),
+    [],
+  );
   await server.close();
   writeFileSync(`${file}.gz`, gzipSync(readFileSync(file)));
   writeFileSync(join(folder, "every-command.json.gz"), gzipSync(JSON.stringify(frozen)));

@@ -11,6 +11,7 @@ import { backUp, startTestServer, synced, wholeLedger } from "@pocket/server/tes
 import manifest from "../../package.json";
 import { demoMembers } from "../support/demo.ts";
 import { ROOT } from "../support/processes.ts";
+import { freezeEveryCommand } from "./every-command.ts";
 
 const [today, now] = ["2026-10-06", "2026-10-06T10:00:00Z"];
 const folder = join(ROOT, "e2e/releases", manifest.version);
@@ -48,3 +49,4 @@ await server.close();
 writeFileSync(`${file}.gz`, gzipSync(readFileSync(file)));
 writeFileSync(join(folder, "device.json.gz"), gzipSync(JSON.stringify(frozen)));
 rmSync(file);
+await freezeEveryCommand(folder, now);

@@ -5,10 +5,11 @@ import { test } from "node:test";
 import { gunzipSync } from "node:zlib";
 
 import { launch, memoryDevice } from "@pocket/client/testing";
-import { caller, DEMO, restore, startTestServer, wholeLedger } from "@pocket/server/testing";
+import { caller, DEMO, restore, startTestServer, synced, wholeLedger } from "@pocket/server/testing";
 
 import manifest from "../../package.json";
 import { ROOT, scratchFolder } from "../support/processes.ts";
+import { inShort } from "./every-command.ts";
 
 const RELEASES = join(ROOT, "e2e/releases");
 const versions = readdirSync(RELEASES).filter((name) => /^\d/.test(name));
@@ -17,6 +18,13 @@ async function parentsLedger(server, childId) {
   const { token } = (await caller(server)("POST", "/auth/email", { mode: "signIn", ...DEMO })).body;
   const rows = await wholeLedger(caller(server, token), childId);
   return rows.map(({ id, date, amountMinor }) => [id, date, amountMinor]);
+}
+
+async function relaunch(server, now, { values, secrets }) {
+  const device = memoryDevice(() => Date.parse(now));
+  for (const [key, value] of values) await device.storage.write(key, value);
+  for (const [key, value] of secrets) await device.secrets.write(key, value);
+  return launch({ device, serverUrl: server.url });
 }
 
 test("this release's files are kept", () => assert.ok(versions.includes(manifest.version)));
@@ -32,10 +40,7 @@ for (const version of versions) {
     t.after(server.close);
     assert.deepEqual(await parentsLedger(server, childId), ledger);
 
-    const device = memoryDevice(() => Date.parse(now));
-    for (const [key, value] of values) await device.storage.write(key, value);
-    for (const [key, value] of secrets) await device.secrets.write(key, value);
-    const session = await launch({ device, serverUrl: server.url });
+    const session = await relaunch(server, now, { values, secrets });
     const seen = () => {
       const { records, queue } = session.store.getState();
       const { availableMinor, savedMinor } = records.balances.get(childId);
@@ -44,6 +49,26 @@ for (const version of versions) {
     assert.deepEqual(seen(), { ...shown, queued });
     await session.catchUp();
     assert.deepEqual(seen(), { ...shown, queued: 0 });
+  });
+
+  test(`every command that ${version} could queue lands once, whether or not it had been sent`, async (t) => {
+    const file = join(scratchFolder(t), "database.sqlite");
+    writeFileSync(file, unpacked("every-command.sqlite.gz"));
+    const server = await startTestServer({ now, file });
+    t.after(server.close);
+    for (const [name, { unsent, sent, after }] of Object.entries(
+      JSON.parse(unpacked("every-command.json.gz")),
+    )) {
+      const held = async ({ token }) => ({ name, ...inShort((await synced(caller(server, token))).changes) });
+      assert.deepEqual(await held(sent), { name, ...after });
+      for (const device of [unsent, sent]) {
+        const session = await relaunch(server, now, device);
+        assert.equal(session.store.getState().queue.length, 1, name);
+        await session.catchUp();
+        assert.deepEqual(session.store.getState().queue, [], name);
+        assert.deepEqual(await held(device), { name, ...after });
+      }
+    }
   });
 
   test(`the backup of ${version} restores`, async (t) => {

@@ -1,18 +1,18 @@
-import type { News } from "@pocket/client";
+import type { News } from "@pocket/rules";
 
 import type { Notifier } from "./notifier.ts";
 
 export interface PushGateway {
   /** Asks for permission, and gives the endpoint to store on the member; nothing when permission is denied. */
   register(): Promise<string | undefined>;
-  onMessage(handler: (news: News) => void): () => void;
+  onMessage(handler: (news: News[]) => void): () => void;
   showLocal(title: string, body: string): Promise<void>;
 }
 
 /** Uses no push vendor: registrations stay in memory, and messages arrive when `fire` is called. */
 export class LocalPushGateway implements PushGateway {
   readonly registrations: string[] = [];
-  private readonly handlers = new Set<(news: News) => void>();
+  private readonly handlers = new Set<(news: News[]) => void>();
   private readonly notifier: Notifier;
 
   constructor(notifier: Notifier) {
@@ -26,7 +26,7 @@ export class LocalPushGateway implements PushGateway {
     return endpoint;
   }
 
-  onMessage(handler: (news: News) => void): () => void {
+  onMessage(handler: (news: News[]) => void): () => void {
     this.handlers.add(handler);
     return () => this.handlers.delete(handler);
   }
@@ -35,7 +35,7 @@ export class LocalPushGateway implements PushGateway {
     return this.notifier.show(title, body);
   }
 
-  fire(news: News): void {
+  fire(news: News[]): void {
     for (const handler of this.handlers) handler(news);
   }
 }

@@ -9,6 +9,7 @@ import { GoalsScreen } from "../features/goals/screens.ts";
 import { OverviewScreen } from "../features/home/screens.ts";
 import { SettingsScreen } from "../features/family/screens.ts";
 import type { TabRoutes } from "../routes/index.ts";
+import { ScreenGuard } from "./ScreenGuard.tsx";
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
@@ -17,7 +18,10 @@ export function HomeTabs(): ReactElement {
   const { count } = useUndecided();
   const tabBarBadge = useIsParent() && count > 0 ? count : undefined;
   return (
-    <Tabs.Navigator screenOptions={useTabBarOptions()}>
+    <Tabs.Navigator
+      screenOptions={useTabBarOptions()}
+      screenLayout={({ children }) => <ScreenGuard>{children}</ScreenGuard>}
+    >
       <Tabs.Screen
         name="Overview"
         component={OverviewScreen}

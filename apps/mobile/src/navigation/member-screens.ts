@@ -5,6 +5,7 @@ import { FAMILY_SCREENS } from "../features/family/screens.ts";
 import { GOAL_SCREENS } from "../features/goals/screens.ts";
 import { HOME_SCREENS } from "../features/home/screens.ts";
 import { LEDGER_SCREENS } from "../features/ledger/screens.ts";
+import { NEWS_SCREENS } from "../features/news/screens.ts";
 import { QUEUE_SCREENS } from "../features/queue/screens.ts";
 import type { MemberRoutes, Screens } from "../routes/index.ts";
 
@@ -16,5 +17,6 @@ export const MEMBER_SCREENS: Screens<MemberRoutes> = {
   ...GOAL_SCREENS,
   ...HOME_SCREENS,
   ...LEDGER_SCREENS,
+  ...NEWS_SCREENS,
   ...QUEUE_SCREENS,
 };

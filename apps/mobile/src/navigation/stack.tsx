@@ -2,16 +2,18 @@ import { useText } from "@pocket/i18n";
 import { colors } from "@pocket/theme";
 import {
   DefaultTheme,
-  type LinkingOptions,
   NavigationContainer,
   type ParamListBase,
   useNavigationContainerRef,
 } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import type { ComponentType, ReactElement } from "react";
-import { Platform } from "react-native";
+import { type ComponentType, type ReactElement, useState } from "react";
 
+import type { Address } from "../routes/address.ts";
 import type { Screens } from "../routes/index.ts";
+import { linkingFor } from "./linking.ts";
+import { useOverlayHistory, withOverlayEntry } from "./overlay-history.ts";
+import { ScreenGuard } from "./ScreenGuard.tsx";
 
 const Stack = createNativeStackNavigator();
 const THEME = {
@@ -19,37 +21,45 @@ const THEME = {
   colors: { ...DefaultTheme.colors, background: colors.page, primary: colors.primary },
 };
 
-// The browser's back button walks the stack. Paths belong to the API, and a reload starts at the first screen.
-const BROWSER_HISTORY: LinkingOptions<ParamListBase> = {
-  enabled: Platform.OS === "web",
-  prefixes: [],
-  getStateFromPath: () => undefined,
-  getPathFromState: ({ routes }) => (routes.length > 1 ? `/?page=${routes.length}` : "/"),
-};
-
-/** The first screen is the one that opens, with `goesOnTo` over it if that is given. */
+/** Without an address, the first screen is the one that opens, with `goesOnTo` over it if that is given. */
 export function StackOf<Params>({
   screens,
+  addresses,
   goesOnTo,
 }: {
   screens: Screens<Params>;
+  addresses: Record<string, Address<never>>;
   goesOnTo?: string;
 }): ReactElement {
   const t = useText();
   const navigation = useNavigationContainerRef<ParamListBase>();
+  const [linking] = useState(() => linkingFor(Object.keys(screens)[0] ?? "", addresses));
   return (
     <NavigationContainer
       ref={navigation}
       onReady={() => goesOnTo && navigation.navigate(goesOnTo)}
       theme={THEME}
-      linking={BROWSER_HISTORY}
+      linking={linking}
       documentTitle={{ formatter: () => t("common.appName") }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        UNSTABLE_router={withOverlayEntry}
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ route, children }) => (
+          <ScreenGuard who={addresses[route.name]?.who}>{children}</ScreenGuard>
+        )}
+      >
         {Object.entries(screens).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component as ComponentType} />
         ))}
       </Stack.Navigator>
+      <OverlayHistory navigation={navigation} />
     </NavigationContainer>
   );
+}
+
+/** A component of its own, so that opening a sheet does not render the navigator for it. */
+function OverlayHistory({ navigation }: { navigation: Parameters<typeof useOverlayHistory>[0] }): null {
+  useOverlayHistory(navigation);
+  return null;
 }

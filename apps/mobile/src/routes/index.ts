@@ -8,6 +8,7 @@ import { FAMILY_ADDRESSES, type FamilyRoutes, type NoFamilyRoutes } from "./fami
 import { GOAL_ADDRESSES, type GoalRoutes } from "./goals.ts";
 import { HOME_ADDRESSES, type HomeRoutes } from "./home.ts";
 import { LEDGER_ADDRESSES, type LedgerRoutes } from "./ledger.ts";
+import { NEWS_ADDRESSES, type NewsRoutes } from "./news.ts";
 import { QUEUE_ADDRESSES, type QueueRoutes } from "./queue.ts";
 import type { Addresses } from "./address.ts";
 
@@ -21,6 +22,7 @@ export type MemberRoutes = AccountRoutes &
   GoalRoutes &
   HomeRoutes &
   LedgerRoutes &
+  NewsRoutes &
   QueueRoutes;
 
 export const MEMBER_ADDRESSES: Addresses<MemberRoutes> = {
@@ -31,6 +33,7 @@ export const MEMBER_ADDRESSES: Addresses<MemberRoutes> = {
   ...GOAL_ADDRESSES,
   ...HOME_ADDRESSES,
   ...LEDGER_ADDRESSES,
+  ...NEWS_ADDRESSES,
   ...QUEUE_ADDRESSES,
 };
 

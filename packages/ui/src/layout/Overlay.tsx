@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useReducedMotion } from "../base/motion.ts";
 import { ToastHost } from "../feedback/Toast.tsx";
+import { ParentOverlay, useOverlayTurn } from "./open-overlays.ts";
 
 // react-native-modal always listens for Android's back button, which react-native-web logs as an error.
 if (Platform.OS === "web") BackHandler.addEventListener = () => ({ remove() {} });
@@ -16,6 +17,8 @@ export interface OverlayProps {
   onClose: () => void;
   /** A stray tap beside it must not lose what was typed. */
   holdsInput?: boolean;
+  /** Back opened it, and the opener hears the next one too. */
+  answersBack?: boolean;
   children?: ReactNode;
 }
 
@@ -24,19 +27,22 @@ export function Overlay({
   title,
   onClose,
   holdsInput,
+  answersBack,
   place,
   children,
 }: OverlayProps & { place: "bottom" | "center" }): ReactElement {
   const { width, height } = useWindowDimensions();
   const { top } = useSafeAreaInsets();
   const reducedMotion = useReducedMotion();
+  const { id, isShown, onHidden } = useOverlayTurn(visible, onClose, !answersBack);
   const slides = place === "bottom" && !reducedMotion;
   // react-native-modal hands these on to React Native's Modal, which calls onRequestClose on Escape.
   const passedOn = { onRequestClose: onClose, "aria-label": title, navigationBarTranslucent: true };
   return (
     <Modal
       {...passedOn}
-      isVisible={visible}
+      isVisible={isShown}
+      onModalHide={onHidden}
       onBackButtonPress={onClose}
       animationIn={slides ? "slideInUp" : "fadeIn"}
       animationOut={slides ? "slideOutDown" : "fadeOut"}
@@ -69,7 +75,7 @@ export function Overlay({
           justifyContent: place === "bottom" ? "flex-end" : "center",
         }}
       >
-        {children}
+        <ParentOverlay value={id}>{children}</ParentOverlay>
       </KeyboardAvoidingView>
       <ToastHost />
     </Modal>

@@ -1,50 +1,31 @@
-import { type News, useMe, useNameOf, useSessionEvents } from "@pocket/client";
-import { pushGateway } from "@pocket/device";
-import { type Formats, type Translate, useFormat, useText } from "@pocket/i18n";
+import { takeUnannounced, useMe, useNews, useSession, useToday } from "@pocket/client";
+import { device, pushGateway } from "@pocket/device";
+import type { News } from "@pocket/rules";
 import { useEffect, useEffectEvent } from "react";
 
+import { useWording } from "../../frame/use-wording.ts";
+import { notificationWords } from "./news-words.ts";
 import { useNotificationPermission } from "./use-notification-permission.ts";
 
-function wordsFor(news: News, t: Translate, format: Formats, name: string): [title: string, body: string] {
-  switch (news.kind) {
-    case "choreDone":
-    case "changeAsked":
-    case "choreProposed":
-      return [t(`news.${news.kind}`, { name }), news.title];
-    case "deletionAsked":
-      return [t("news.deletionAsked", { name }), t("news.deletionAskedBody")];
-    case "trialEnding":
-      return [t("news.trialEnding"), t("news.trialEndingBody")];
-    case "payday":
-      return [t("news.payday"), t("news.paydayBody", { amount: format.money(news.amountMinor) })];
-    case "approved": {
-      const { title, amountMinor } = news;
-      return [
-        t("news.approved"),
-        amountMinor ? t("news.rewardBody", { title, amount: format.money(amountMinor) }) : title,
-      ];
-    }
-    default:
-      return [t(`news.${news.kind}`), [news.title, news.reason].filter(Boolean).join(": ")];
-  }
-}
-
-/** Tells the member what sync brings: news as notifications. */
+/** Announces unread news once on this device, as a notification. */
 export function Announcements(): null {
-  const t = useText();
-  const format = useFormat();
-  const nameOf = useNameOf();
+  const wording = useWording();
+  const { memberId } = useSession();
+  const today = useToday();
+  const { unread } = useNews();
   const { notifications, pushEndpoint } = useMe();
   useNotificationPermission(notifications, pushEndpoint);
 
-  useSessionEvents((event) => {
-    if (event.type === "news") pushGateway.fire(event.news);
-  });
-
-  const announce = useEffectEvent((news: News) => {
-    const name = nameOf("childId" in news ? news.childId : undefined) ?? "";
-    if (notifications) void pushGateway.showLocal(...wordsFor(news, t, format, name));
+  const announce = useEffectEvent(([first, ...others]: News[]) => {
+    if (first && notifications) void pushGateway.showLocal(...notificationWords([first, ...others], wording));
   });
   useEffect(() => pushGateway.onMessage((news) => announce(news)), []);
+  useEffect(() => {
+    // A device too full to note an announcement would repeat it. The badge still shows.
+    takeUnannounced(device, memberId, unread, today).then(
+      (news) => pushGateway.fire(news),
+      () => {},
+    );
+  }, [memberId, unread, today]);
   return null;
 }

@@ -1,1 +1,2 @@
 export { Announcements } from "./Announcements.tsx";
+export { useNewsAction } from "./use-news-action.ts";

@@ -28,7 +28,7 @@ export function FormScreen({
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
   usePreventRemove(form.isDirty, ({ data }) =>
-    form.wasSaved() ? navigation.dispatch(data.action) : setLeaving(data.action),
+    form.wasSaved() ? navigation.dispatch(data.action) : setLeaving(leaving ? undefined : data.action),
   );
 
   useEffect(() => (form.isDirty ? guardUnload() : undefined), [form.isDirty]);
@@ -45,6 +45,7 @@ export function FormScreen({
       {children}
       <ConfirmDialog
         danger
+        answersBack
         visible={leaving !== undefined}
         title={t("shell.leaveTitle")}
         message={t("shell.leave")}

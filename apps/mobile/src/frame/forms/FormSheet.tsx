@@ -1,5 +1,5 @@
 import { type ButtonProps, Sheet } from "@pocket/ui";
-import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, type ReactNode, useEffect } from "react";
 
 import { SubmitButton } from "./SubmitButton.tsx";
@@ -19,8 +19,6 @@ interface FormSheetProps {
 export function FormSheet({ form, submit, footer, ...sheet }: FormSheetProps): ReactElement {
   const navigation = useNavigation();
   const { onClose } = sheet;
-  // A browser's back button closes the sheet, as Android's does.
-  usePreventRemove(true, onClose);
   useEffect(() => navigation.addListener("blur", onClose), [navigation, onClose]);
   return (
     <Sheet
