@@ -49,3 +49,6 @@ overrides:
   react-native-worklets: 0.10.1
 
 verifyDepsBeforeRun: install
+
+# Scripts then run alike on Windows, with `VAR=value` and `**`.
+shellEmulator: true

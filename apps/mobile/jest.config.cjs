@@ -7,7 +7,6 @@ const SHIPPED_AS_MODULES = [
   "@react-navigation",
   "@?expo",
   "@notifee",
-  "@formatjs",
   "nativewind",
   "standard-navigation",
   "d3-",

@@ -1,6 +1,6 @@
 import { ClientProvider, PocketClient, SessionProvider, useClientState } from "@pocket/client";
 import { device, ownServerUrl } from "@pocket/device";
-import { useFontsReady } from "@pocket/ui";
+import { keepAboveKeyboard, useFontsReady } from "@pocket/ui";
 import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { type ReactElement, useEffect, useState } from "react";
@@ -22,6 +22,7 @@ export function App({ makeClient = deviceClient }: { makeClient?: () => PocketCl
     void client.start();
     return () => void client.stop();
   }, [client]);
+  useEffect(() => keepAboveKeyboard(), []);
   return (
     <ClientProvider client={client}>
       <StatusBar style="dark" />

@@ -13,6 +13,9 @@ const notifee = NativeModules.NotifeeApiModule
     (require("@notifee/react-native") as typeof NotifeeModule).default
   : undefined;
 
+// Android keeps a channel as it was first made, so other settings need another id. Importance 4 shows a banner.
+const CHANNEL = { id: "news", name: "Pocket Money", importance: 4, sound: "default" };
+
 // On Android, Notifee reads a notification's text as HTML.
 function asPlainText(text: string): string {
   return Platform.OS === "android" ? text.replaceAll("&", "&amp;").replaceAll("<", "&lt;") : text;
@@ -22,11 +25,12 @@ export const notifier: Notifier = {
   askPermission: async () => !!notifee && (await notifee.requestPermission()).authorizationStatus > 0,
   async show(title, body) {
     if (!notifee) return;
-    const channelId = await notifee.createChannel({ id: "family", name: "Pocket Money" });
+    const channelId = await notifee.createChannel(CHANNEL);
     await notifee.displayNotification({
       title: asPlainText(title),
       body: asPlainText(body),
-      android: { channelId, pressAction: { id: "default" } },
+      ios: { sound: "default" },
+      android: { channelId, smallIcon: "notification", pressAction: { id: "default" } },
     });
   },
 };

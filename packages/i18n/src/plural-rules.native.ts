@@ -1,5 +1,2 @@
-// Hermes has no Intl.PluralRules.
-import "@formatjs/intl-pluralrules/polyfill-force.js";
-import "@formatjs/intl-pluralrules/locale-data/en.js";
-import "@formatjs/intl-pluralrules/locale-data/de.js";
-import "@formatjs/intl-pluralrules/locale-data/da.js";
+// Hermes has no Intl.PluralRules, and no Intl.Locale, which other polyfills need.
+import "intl-pluralrules";

@@ -4,6 +4,7 @@ export * from "./base/Text.tsx";
 export * from "./base/Touchable.tsx";
 export * from "./base/UiProvider.tsx";
 export * from "./base/fonts.ts";
+export { keepAboveKeyboard } from "./base/keyboard";
 export * from "./charts/EarnedSpentChart.tsx";
 export * from "./charts/ProgressBar.tsx";
 export * from "./charts/RingChart.tsx";

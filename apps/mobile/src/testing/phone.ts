@@ -1,4 +1,5 @@
 // Hermes lacks these parts of Intl, so the app must work without them.
+Reflect.deleteProperty(Intl, "Locale");
 Reflect.deleteProperty(Intl, "PluralRules");
 Reflect.deleteProperty(Intl, "RelativeTimeFormat");
 Reflect.deleteProperty(Intl, "Segmenter");

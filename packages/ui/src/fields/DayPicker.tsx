@@ -12,37 +12,49 @@ import type { DayPickerProps } from "./day-picker-props.ts";
 
 export function DayPicker({ label, text, value, min, max, onChange, ...face }: DayPickerProps): ReactElement {
   const labels = useLabels();
-  const [open, setOpen] = useState(false);
+  // While the sheet is open, the day that it marks.
+  const [marked, setMarked] = useState<Date>();
   const first = value || min || max;
   const shown = first ? localDateOfDay(first) : new Date();
 
   function pick(date: Date): void {
-    setOpen(false);
+    setMarked(undefined);
     onChange(dayOfLocalDate(date));
   }
 
   const picker = {
     mode: "date",
-    value: shown,
+    value: marked ?? shown,
     minimumDate: min ? localDateOfDay(min) : undefined,
     maximumDate: max ? localDateOfDay(max) : undefined,
-    onValueChange: (_event: unknown, date: Date) => pick(date),
   } as const;
   const name = `${label}, ${text}`;
 
   if (Platform.OS === "android")
-    return <Touchable label={name} onPress={() => DateTimePickerAndroid.open(picker)} {...face} />;
-  // iOS reports no tap on the day that is already marked, so a button accepts that one.
+    return (
+      <Touchable
+        label={name}
+        onPress={() => DateTimePickerAndroid.open({ ...picker, onValueChange: (_event, date) => pick(date) })}
+        {...face}
+      />
+    );
+  // iOS reports every turn of the month and year wheels as a choice, so only the button accepts one.
   return (
     <>
-      <Touchable label={name} onPress={() => setOpen(true)} {...face} />
+      <Touchable label={name} onPress={() => setMarked(shown)} {...face} />
       <Sheet
-        visible={open}
+        visible={!!marked}
         title={label}
-        onClose={() => setOpen(false)}
-        footer={<Button label={labels.done} onPress={() => pick(shown)} />}
+        onClose={() => setMarked(undefined)}
+        footer={<Button label={labels.done} onPress={() => pick(picker.value)} />}
       >
-        <DateTimePicker {...picker} display="inline" themeVariant="light" accentColor={colors.primary} />
+        <DateTimePicker
+          {...picker}
+          onValueChange={(_event, date) => setMarked(date)}
+          display="inline"
+          themeVariant="light"
+          accentColor={colors.primary}
+        />
       </Sheet>
     </>
   );

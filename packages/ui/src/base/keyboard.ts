@@ -1,0 +1,4 @@
+/** On a phone each page avoids the keyboard itself. */
+export function keepAboveKeyboard(): () => void {
+  return () => {};
+}
