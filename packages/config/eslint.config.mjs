@@ -3,6 +3,8 @@ import reactHooks from "eslint-plugin-react-hooks";
 import globals from "globals";
 import typescript from "typescript-eslint";
 
+import { importsPointDown } from "./layers.mjs";
+
 const TESTS = ["**/*.test.{ts,tsx}", "**/testing/**"];
 
 // Importing one of these whole puts all of it in the app's bundle.
@@ -80,8 +82,18 @@ export default typescript.config(
             "NewExpression[callee.name='Date'][arguments.length=0], MemberExpression[object.name='Date'][property.name='now']",
           message: "Rules read no clock: take the time from the context.",
         },
+        {
+          selector: "TryStatement",
+          message: "The server loads records by throwing through the rule, so it must catch nothing.",
+        },
       ],
     },
+  },
+  {
+    files: ["{apps,packages,services}/*/src/**/*.{ts,tsx}"],
+    ignores: TESTS,
+    plugins: { pocket: { rules: { "imports-point-down": importsPointDown } } },
+    rules: { "pocket/imports-point-down": "error" },
   },
   boundary("packages/rules/src/**", [], ["node:*", "react", ...REACT_NATIVE, ...PLUMBING, ...DATE_MATHS]),
   boundary("packages/rules/src/time/days.ts", [], ["node:*"]),

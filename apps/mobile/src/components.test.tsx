@@ -5,7 +5,9 @@ import {
   DateField,
   EarnedSpentChart,
   ListRow,
+  Page,
   PinField,
+  Sheet,
   showToast,
   TextField,
   UiProvider,
@@ -13,7 +15,7 @@ import {
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import type { ReactElement } from "react";
-import { Platform } from "react-native";
+import { DeviceEventEmitter, KeyboardAvoidingView, Platform, Text } from "react-native";
 
 const LABELS = {
   back: "Zurück",
@@ -79,8 +81,11 @@ test.each([0, 23])("a date picked at %i:15 is the day on the phone's own calenda
     Platform.OS === "android"
       ? jest.mocked(DateTimePickerAndroid.open).mock.lastCall?.[0]
       : screen.UNSAFE_getByProps({ mode: "date" }).props;
+  // iOS reports each turn of a wheel on the way.
+  if (Platform.OS === "ios") await act(async () => picker?.onValueChange({}, new Date(2025, 9, 1)));
   await act(async () => picker?.onValueChange({}, new Date(2026, 9, 5, hour, 15)));
-  expect(onChange).toHaveBeenCalledWith("2026-10-05");
+  if (Platform.OS === "ios") fireEvent.press(screen.getByRole("button", { name: "Fertig" }));
+  expect(onChange.mock.calls).toEqual([["2026-10-05"]]);
 });
 
 test("the chart gives the figures of the latest month, then of the tapped one", async () => {
@@ -109,4 +114,46 @@ test("a toast shows once over an open dialog", async () => {
   );
   await act(async () => showToast({ message: "No connection", tone: "danger" }));
   expect(screen.getAllByText("No connection", { includeHiddenElements: true })).toHaveLength(1);
+});
+
+test("a second sheet shows over an open one, on iOS only once that has left, which then comes back", async () => {
+  const sheets = (isAsking) => (
+    <UiProvider labels={LABELS}>
+      <Sheet visible title="Move" onClose={jest.fn()} />
+      <Sheet visible={isAsking} title="Subscribe" onClose={jest.fn()} />
+    </UiProvider>
+  );
+  const shown = () =>
+    screen
+      .queryAllByText(/Move|Subscribe/, { includeHiddenElements: true })
+      .map(({ children }) => children.join());
+  const settle = async () => {
+    for (let step = 0; step < 10; step++) await act(async () => jest.advanceTimersByTime(100));
+  };
+  render(sheets(false));
+  await settle();
+  screen.rerender(sheets(true));
+  if (Platform.OS === "ios") expect(shown()).toEqual(["Move"]);
+  await settle();
+  expect(shown()).toEqual(Platform.OS === "ios" ? ["Subscribe"] : ["Move", "Subscribe"]);
+  screen.rerender(sheets(false));
+  await settle();
+  expect(shown()).toEqual(["Move"]);
+});
+
+test("the keyboard lifts a form's pinned button by its own height", async () => {
+  await show(
+    <Page footer={<Button label="Save" onPress={jest.fn()} />}>
+      <Text>Fields</Text>
+    </Page>,
+  );
+  const frame = () => screen.UNSAFE_getByType(KeyboardAvoidingView).findByType("View");
+  const layout = { x: 0, y: 0, width: 390, height: 800 };
+  await act(async () => frame().props.onLayout({ persist() {}, nativeEvent: { layout } }));
+  const keyboard = { endCoordinates: { screenX: 0, screenY: 500, width: 390, height: 300 } };
+  await act(async () =>
+    DeviceEventEmitter.emit(Platform.OS === "ios" ? "keyboardWillShow" : "keyboardDidShow", keyboard),
+  );
+  expect(frame()).toHaveStyle({ paddingBottom: 300 });
+  expect(frame()).toContainElement(screen.getByRole("button", { name: "Save" }));
 });
