@@ -31,7 +31,7 @@ export function NewsScreen(): ReactElement {
             return (
               <>
                 {isFirst && (
-                  <Text role="heading" variant="section" tone="muted" className="px-1 pb-2 pt-4">
+                  <Text role="heading" variant="overline" tone="muted" className="px-1 pb-2 pt-4">
                     {format.relativeDay(item.date, today)}
                   </Text>
                 )}
