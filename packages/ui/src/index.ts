@@ -22,6 +22,7 @@ export * from "./fields/AmountField.tsx";
 export * from "./fields/DateField.tsx";
 export * from "./fields/PinField.tsx";
 export * from "./fields/TextField.tsx";
+export * from "./layout/Columns.tsx";
 export * from "./layout/List.tsx";
 export { useTopOverlay } from "./layout/open-overlays.ts";
 export * from "./layout/Page.tsx";

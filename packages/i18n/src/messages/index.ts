@@ -2,6 +2,7 @@ import { account } from "./account.ts";
 import { allowance } from "./allowance.ts";
 import { approvals } from "./approvals.ts";
 import { away } from "./away.ts";
+import { board } from "./board.ts";
 import { calendar } from "./calendar.ts";
 import { chores } from "./chores.ts";
 import { common } from "./common.ts";
@@ -11,9 +12,11 @@ import { ledger } from "./ledger.ts";
 import { news } from "./news.ts";
 import { overview } from "./overview.ts";
 import { paywall } from "./paywall.ts";
+import { pictures } from "./pictures.ts";
 import { queue } from "./queue.ts";
 import { settings } from "./settings.ts";
 import { shell } from "./shell.ts";
+import { starters } from "./starters.ts";
 import { terms } from "./terms.ts";
 
 export const AREAS = {
@@ -21,6 +24,7 @@ export const AREAS = {
   allowance,
   approvals,
   away,
+  board,
   calendar,
   chores,
   common,
@@ -30,9 +34,11 @@ export const AREAS = {
   news,
   overview,
   paywall,
+  pictures,
   queue,
   settings,
   shell,
+  starters,
   terms,
 };
 
