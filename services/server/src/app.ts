@@ -69,6 +69,9 @@ export async function buildApp(
       preCompressed: true,
       cacheControl: false,
     });
+    // Every screen has an address here, and the app finds the screen.
+    for (const path of ["/app", "/app/*"])
+      app.get(path, (_request, reply) => reply.header("cache-control", "no-cache").sendFile("index.html"));
     app.addHook("onSend", async ({ url, routeOptions }, reply) => {
       if (routeOptions.url === "/*" && reply.statusCode < 400)
         reply.header(

@@ -13,6 +13,8 @@ export interface Services {
   /** The only source of time. */
   now: () => Date;
   checkReceipt: ReceiptChecker;
+  /** With "first", only invited people get in once a family exists. Absent means "open". */
+  signUp?: "open" | "first";
   /** Absent where the operator has set no SMTP server. */
   sendMail?: (mail: { to: string; subject: string; text: string }) => Promise<unknown>;
 }

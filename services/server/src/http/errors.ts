@@ -1,4 +1,4 @@
-import { type Refusal, refusalMessage, refusalStatus, Refused } from "@pocket/rules";
+import { type ErrorReply, type Refusal, refusalMessage, refusalStatus, Refused } from "@pocket/rules";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 
 import { isDatabaseDown } from "../db/database.ts";
@@ -16,10 +16,16 @@ export function loggable(error: unknown): object {
   return { error: name, code, at: stack.match(/^ +at .*$/gm)?.map((frame) => frame.trim()) };
 }
 
-export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): FastifyReply {
-  const refusal = refusalOf(error, request.id);
+/** What a failure is answered with. One that is the server's fault is logged. */
+export function errorReply(error: unknown, request: FastifyRequest): { status: number; body: ErrorReply } {
+  const refusal = refusalOf(error as FastifyError, request.id);
   const status = refusalStatus(refusal.code);
   if (status >= 500)
     request.log.error({ route: request.routeOptions.url, ...loggable(error) }, "request failed");
-  return reply.status(status).send({ ...refusal, message: refusalMessage(refusal) });
+  return { status, body: { ...refusal, message: refusalMessage(refusal) } };
+}
+
+export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): FastifyReply {
+  const { status, body } = errorReply(error, request);
+  return reply.status(status).send(body);
 }

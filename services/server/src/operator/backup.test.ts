@@ -58,7 +58,7 @@ test("a cut, foreign or newer backup restores nothing, and no backup or database
     [whole.subarray(0, whole.length >> 1), /damaged/],
     ["hello", /damaged/],
     [gzipSync(text.slice(0, text.lastIndexOf('{"rowCount"'))), /incomplete/],
-    [gzipSync(text.replace("001-initial", "999-later")), /newer release/],
+    [gzipSync(text.replace(/"schema":"\d+/, '"schema":"999')), /newer release/],
   ];
   const empty = await openSqlite(":memory:");
   for (const [bytes, message] of faults) {

@@ -3,34 +3,22 @@ import { createInterface } from "node:readline";
 import { pipeline } from "node:stream/promises";
 import { createGunzip, createGzip } from "node:zlib";
 
-import { COLLECTIONS } from "@pocket/rules";
 import { sql } from "kysely";
 
 import type { Database } from "../db/database.ts";
 import { SCHEMA_NAMES } from "../db/migrate.ts";
 import type { Tx } from "../db/tables.ts";
+import { backedUpTables } from "./backup-tables.ts";
 
 const ROWS_A_READ = 500;
 const FORMAT = "pocket-money backup";
-
-const RECORD_KEYS = Object.fromEntries(COLLECTIONS.map((collection) => [collection, ["familyId", "id"]]));
-
-/** Each table that is backed up, with its primary key. Tokens are left out, so a restore signs every device out. */
-const KEYS: Record<string, string[]> = {
-  ...RECORD_KEYS,
-  clocks: ["familyId"],
-  accounts: ["id"],
-  pins: ["memberId"],
-  codes: ["code"],
-  commandKeys: ["memberId", "key"],
-};
 
 type Row = Record<string, unknown>;
 type Line = { format: string; schema: string } | { table: string; rows: Row[] } | { rowCount: number };
 
 async function* linesOf(tx: Tx, counted: { rowCount: number }): AsyncGenerator<Line> {
   yield { format: FORMAT, schema: SCHEMA_NAMES.at(-1) ?? "" };
-  for (const [table, key] of Object.entries(KEYS)) {
+  for (const [table, key] of await backedUpTables()) {
     const columns = sql.join(key.map((column) => sql.ref(column)));
     for (let after: unknown[] = key.map(() => ""); ;) {
       const { rows }: { rows: Row[] } =
@@ -81,6 +69,7 @@ async function* readLines(file: string): AsyncGenerator<Line> {
 /** Fills an empty database, in one transaction. Returns the number of rows. */
 export async function restore(database: Database, file: string): Promise<number> {
   if (!existsSync(file)) throw new Error(`There is no file ${file}.`);
+  const tables = await backedUpTables();
   return database.write(async (tx) => {
     if (await tx.selectFrom("accounts").select("id").limit(1).executeTakeFirst())
       throw new Error(
@@ -91,7 +80,7 @@ export async function restore(database: Database, file: string): Promise<number>
     for await (const line of readLines(file)) {
       if ("schema" in line && !SCHEMA_NAMES.includes(line.schema))
         throw new Error(`${file} is from a newer release. Upgrade this server.`);
-      if ("table" in line && Object.hasOwn(KEYS, line.table)) {
+      if ("table" in line && tables.has(line.table)) {
         await tx
           .insertInto(line.table as never)
           .values(line.rows as never)

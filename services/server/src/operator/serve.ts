@@ -31,9 +31,9 @@ function explained(error: NodeJS.ErrnoException, { host, port }: Settings): neve
 
 /** Serves the API and the web app, and runs the payday clock, until a signal ends it. Returns its address. */
 export async function serve(settings: Settings, database: Database): Promise<string> {
-  const { host, port, smtp, tls } = settings;
+  const { host, port, smtp, tls, signUp } = settings;
   const sendMail = smtp && (await smtpSender(smtp.url, smtp.from));
-  const services = { database, now: () => new Date(), checkReceipt: checkLocalReceipt, sendMail };
+  const services = { database, now: () => new Date(), checkReceipt: checkLocalReceipt, sendMail, signUp };
   const webRoot = fileURLToPath(new URL("web", import.meta.url));
   const fail = (error: NodeJS.ErrnoException): never => explained(error, settings);
   const app = await buildApp(services, {

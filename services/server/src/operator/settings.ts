@@ -4,12 +4,14 @@ import { homedir } from "node:os";
 import { resolve } from "node:path";
 
 import type { AppOptions } from "../app.ts";
+import type { Services } from "../services.ts";
 
 export interface Settings extends Pick<AppOptions, "tls" | "trustProxy" | "allowsPlainHttp"> {
   port: number;
   host: string;
   dataDir: string;
   databaseUrl?: string;
+  signUp: Services["signUp"];
   smtp?: { url: string; from: string };
 }
 
@@ -44,6 +46,13 @@ function readProxy(value = "false"): Settings["trustProxy"] {
     : fail(`TRUST_PROXY must be your proxy's IP address or range, or "true", not "${value}".`);
 }
 
+function readSignUp(value = "open"): Settings["signUp"] {
+  const choice = value.toLowerCase();
+  return choice === "open" || choice === "first"
+    ? choice
+    : fail(`SIGN_UP must be "open" or "first", not "${value}".`);
+}
+
 /** Throws one line that names the setting at fault. A blank setting counts as unset. */
 export function readSettings(environment: Environment): Settings {
   const set: Environment = Object.fromEntries(
@@ -75,6 +84,7 @@ export function readSettings(environment: Environment): Settings {
     smtp: SMTP_URL
       ? { url: SMTP_URL, from: MAIL_FROM ?? `pocket-money@${new URL(SMTP_URL).hostname}` }
       : undefined,
+    signUp: readSignUp(set.SIGN_UP),
     tls,
     trustProxy: readProxy(set.TRUST_PROXY),
   };

@@ -38,7 +38,7 @@ export interface TestServer {
   close(): Promise<void>;
 }
 
-export interface TestServerOptions extends AppOptions, Pick<Services, "sendMail"> {
+export interface TestServerOptions extends AppOptions, Pick<Services, "sendMail" | "signUp"> {
   now: string;
   postgresUrl?: string;
   file?: string;
@@ -57,11 +57,12 @@ export async function startTestServer({
   postgresUrl,
   file = ":memory:",
   sendMail,
+  signUp,
   ...options
 }: TestServerOptions): Promise<TestServer> {
   let now = new Date(options.now);
   const database = await (postgresUrl ? openPostgres(await freshPostgres(postgresUrl)) : openSqlite(file));
-  const services = { database, now: () => now, checkReceipt: checkLocalReceipt, sendMail };
+  const services = { database, now: () => now, checkReceipt: checkLocalReceipt, sendMail, signUp };
   const network = { offline: false, losesReplies: false };
   let app = await buildApp(services, { logs: true, ...options });
   const url = await app.listen({ port: 0, host: "127.0.0.1" });

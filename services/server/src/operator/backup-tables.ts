@@ -1,0 +1,25 @@
+import { sql } from "kysely";
+
+import { openSqlite } from "../db/sqlite.ts";
+
+/** Short-lived rows. Without its tokens, a restore signs every device out. */
+export const LEFT_OUT = ["tokens", "tickets", "tries", "removals"];
+
+/**
+ * Each table that is backed up, with its primary key. They are read from a scratch database, so that they are what the
+ * migrations make, whatever else shares the operator's database.
+ */
+export async function backedUpTables(): Promise<Map<string, string[]>> {
+  const scratch = await openSqlite(":memory:");
+  const { rows } = await scratch
+    .read((tx) =>
+      sql<{ name: string; key: string }>`
+        select name, (select json_group_array(name order by pk) from pragma_table_info(tables.name) where pk > 0) as key
+        from sqlite_schema as tables
+        where type = 'table' and name not like 'sqlite%' and name not like 'kysely%'`.execute(tx),
+    )
+    .finally(() => scratch.close());
+  return new Map(
+    rows.filter(({ name }) => !LEFT_OUT.includes(name)).map(({ name, key }) => [name, JSON.parse(key)]),
+  );
+}
