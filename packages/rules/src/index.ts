@@ -18,6 +18,7 @@ export * from "./ledger/index.ts";
 export * from "./money/index.ts";
 export * from "./news/index.ts";
 export * from "./records/allowance.ts";
+export * from "./records/backup-status.ts";
 export * from "./records/chores.ts";
 export * from "./records/collections.ts";
 export * from "./records/family.ts";

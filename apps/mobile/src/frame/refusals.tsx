@@ -24,7 +24,8 @@ export function useReport(): (action: Promise<Outcome<unknown>>, success?: strin
       if (outcome.ok && success) showToast({ message: success });
       // The paywall says this one.
       if (!outcome.ok && outcome.refusals[0].code !== "subscription_expired") {
-        showToast({ tone: "danger", message: explain(outcome.refusals[0]) });
+        const [refusal] = outcome.refusals;
+        showToast({ tone: refusal.alreadySo ? "info" : "danger", message: explain(refusal) });
       }
       return outcome.ok;
     },

@@ -23,12 +23,16 @@ export async function requireKnownSchema(db: Kysely<Tables>): Promise<void> {
     throw new Error("it was written by a newer release of Pocket Money. Upgrade this server.");
 }
 
-export async function migrate(db: Kysely<Tables>, dialect: DialectName): Promise<void> {
+export async function migrate(
+  db: Kysely<Tables>,
+  dialect: DialectName,
+  upTo = SCHEMA_NAMES.at(-1) as string,
+): Promise<void> {
   const migrations = Object.entries(MIGRATIONS).map(([name, { up }]) => [
     name,
     { up: (tx: Kysely<unknown>) => up(tx, dialect) },
   ]);
   const provider = { getMigrations: async () => Object.fromEntries(migrations) };
-  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  const { error } = await new Migrator({ db, provider }).migrateTo(upTo);
   if (error) throw error;
 }

@@ -5,6 +5,7 @@ import { type NavigationAction, useNavigation, usePreventRemove } from "@react-n
 import { type ReactElement, useEffect, useState } from "react";
 
 import { Screen } from "../Screen.tsx";
+import { useReopenable } from "./reopening.ts";
 import { SubmitButton } from "./SubmitButton.tsx";
 import type { FormStatus } from "./use-command-form.ts";
 
@@ -31,6 +32,7 @@ export function FormScreen({
     form.wasSaved() ? navigation.dispatch(data.action) : setLeaving(leaving ? undefined : data.action),
   );
 
+  useReopenable(form);
   useEffect(() => (form.isDirty ? guardUnload() : undefined), [form.isDirty]);
   return (
     <Screen

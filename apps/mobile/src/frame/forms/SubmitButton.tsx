@@ -15,7 +15,7 @@ export function SubmitButton({
       {message && (
         <Notice
           testID="form-problem"
-          tone={closed || choices.length > 0 ? "warning" : "danger"}
+          tone={closed || choices.length > 0 || problem?.isAlreadySo ? "warning" : "danger"}
           message={message}
         />
       )}
@@ -25,16 +25,11 @@ export function SubmitButton({
           label={label}
           variant={at === 0 ? "primary" : "outline"}
           busy={isBusy}
-          onPress={() => void onPress()}
+          onPress={onPress}
         />
       ))}
       {choices.length === 0 && (
-        <Button
-          busy={isBusy}
-          onPress={() => void submit()}
-          {...button}
-          disabled={button.disabled || !!closed}
-        />
+        <Button busy={isBusy} onPress={submit} {...button} disabled={button.disabled || !!closed} />
       )}
     </>
   );

@@ -43,8 +43,11 @@ interface FormOptions<Values, Result> {
   fieldFor?: Record<string, keyof Values & string>;
 }
 
+/** Is called as a save begins. What it returns is called if the save succeeds. */
+type SaveWatcher = () => (values: object) => void;
+
 export interface FormStatus {
-  submit: () => void | Promise<void>;
+  submit: () => void;
   isBusy: boolean;
   /** Whether leaving would lose something that was typed. */
   isDirty: boolean;
@@ -52,9 +55,9 @@ export interface FormStatus {
   wasSaved: () => boolean;
   closed?: string;
   /** Why the last save failed, and the ways on. */
-  problem?: { message: string; choices: { label: string; onPress: () => Promise<void> }[] };
-  values: object;
+  problem?: { message: string; isAlreadySo: boolean; choices: { label: string; onPress: () => void }[] };
   set: (values: object) => void;
+  watchSaves: (watcher: SaveWatcher) => void;
 }
 
 export interface CommandForm<Values extends object> extends FormStatus {
@@ -89,6 +92,7 @@ export function useCommandForm<Values extends object, Result = void>(
   const [stage, setStage] = useState<"editing" | "saving" | "saved">("editing");
   // A second tap comes before the next render.
   const progress = useRef(stage);
+  const watcher = useRef<SaveWatcher>(undefined);
   const reach = (next: typeof stage): void => setStage((progress.current = next));
 
   const placeOf = ({ field, code }: Refusal): string | undefined =>
@@ -114,6 +118,7 @@ export function useCommandForm<Values extends object, Result = void>(
   const submit = async (answer?: Partial<Values>): Promise<void> => {
     if (progress.current !== "editing" || options.closed) return;
     reach("saving");
+    const tellWatcher = watcher.current?.();
     const answered = { ...values, ...answers, ...answer };
     setAnswers({ ...answers, ...answer });
     // The button shows that it is busy before the write renders every screen that it changes.
@@ -127,7 +132,10 @@ export function useCommandForm<Values extends object, Result = void>(
     reach(outcome.ok ? "saved" : "editing");
     // The paywall says that the subscription has ended.
     setRefusals(outcome.ok ? [] : outcome.refusals.filter(({ code }) => code !== "subscription_expired"));
-    if (outcome.ok) return onSaved?.(outcome.value, answered);
+    if (outcome.ok) {
+      tellWatcher?.(values);
+      return onSaved?.(outcome.value, answered);
+    }
     if (outcome.refusals[0].code !== "stale") return;
     fields.catchUp();
     onStale?.();
@@ -155,16 +163,21 @@ export function useCommandForm<Values extends object, Result = void>(
       const read = format.readAmount(values[name] as string);
       return read.ok ? read.amountMinor : undefined;
     },
+    watchSaves: (watch) => void (watcher.current = watch),
     abandon: () => reach("saved"),
-    submit: () => submit(),
+    submit: () => void submit(),
     isBusy: stage === "saving",
     isDirty: !options.closed && Object.keys(typed).length > 0,
     wasSaved: () => progress.current === "saved",
     // The form's own save or deletion may be what closed the record.
     closed: (stage === "editing" && options.closed) || undefined,
     problem: refusal && {
+      isAlreadySo: !!refusal.alreadySo,
       message: way?.message ?? wordsFor(refusal),
-      choices: (way?.choices ?? []).map(({ label, answer }) => ({ label, onPress: () => submit(answer) })),
+      choices: (way?.choices ?? []).map(({ label, answer }) => ({
+        label,
+        onPress: () => void submit(answer),
+      })),
     },
     refusal,
   };
