@@ -4,6 +4,8 @@ import type { KeyValueStorage } from "./device.ts";
 export const SETUP_KEY = "pocket.1.setup";
 export const credentialsKey = (memberId: string): string => `pocket.1.credentials.${memberId}`;
 export const queuePrefix = (memberId: string): string => `pocket.1.queue.${memberId}.`;
+/** What a device needs if the server goes back in time. It lives as long as the queue. */
+export const keptPrefix = (memberId: string): string => `pocket.1.kept.${memberId}.`;
 export const cachePrefix = (memberId: string): string => `pocket.1.cache.${memberId}.`;
 
 export async function keysUnder(storage: KeyValueStorage, prefix: string): Promise<string[]> {

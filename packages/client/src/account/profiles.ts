@@ -1,10 +1,12 @@
 import type { Locale } from "@pocket/rules";
 
 import type { Device } from "../device.ts";
+import { announcedKey } from "../news/announced.ts";
 import { DONE, failure, type Outcome } from "../outcome.ts";
 import {
   cachePrefix,
   credentialsKey,
+  keptPrefix,
   parseStored,
   queuePrefix,
   removeUnder,
@@ -66,7 +68,9 @@ export function writeCredentials(
 export async function wipeMember(device: Device, memberId: string, withQueue: boolean): Promise<void> {
   await device.secrets.remove(credentialsKey(memberId));
   await removeUnder(device.storage, cachePrefix(memberId));
-  if (withQueue) await removeUnder(device.storage, queuePrefix(memberId));
+  await device.storage.remove([announcedKey(memberId)]);
+  if (!withQueue) return;
+  for (const prefix of [queuePrefix, keptPrefix]) await removeUnder(device.storage, prefix(memberId));
 }
 
 export async function checkStoredPin(device: Device, memberId: string, pinHash: string): Promise<Outcome> {

@@ -25,6 +25,8 @@ export const paywall = inThreeLanguages({
     choose: "Choose a plan",
     current: "This is your plan",
     switch: "Switch to this plan",
+    trialEnding: "The trial ends within a day",
+    trialEnds: "The trial ends {{moment}}",
   },
   de: {
     title: "Abo",
@@ -50,6 +52,8 @@ export const paywall = inThreeLanguages({
     choose: "Tarif wählen",
     current: "Das ist dein Tarif",
     switch: "Zu diesem Tarif wechseln",
+    trialEnding: "Die Testzeit endet in weniger als einem Tag",
+    trialEnds: "Die Testzeit endet {{moment}}",
   },
   da: {
     title: "Abonnement",
@@ -75,5 +79,7 @@ export const paywall = inThreeLanguages({
     choose: "Vælg abonnement",
     current: "Det er dit abonnement",
     switch: "Skift til dette abonnement",
+    trialEnding: "Prøvetiden slutter inden for et døgn",
+    trialEnds: "Prøvetiden slutter {{moment}}",
   },
 });

@@ -3,11 +3,15 @@ import * as z from "zod/mini";
 import { leaveThePlan } from "../chores/departure.ts";
 import { requireChild } from "../core/access.ts";
 import { always, command, type Scope } from "../core/command.ts";
-import { edited, failsWith, id } from "../core/fields.ts";
+import { expected } from "../core/edit.ts";
+import { failsWith, id, note } from "../core/fields.ts";
 import { LIMITS } from "../core/limits.ts";
 import { refuse, refuseField } from "../core/refusal.ts";
 import { emptyBalance } from "../ledger/fold.ts";
+import { tell } from "../news/tell.ts";
+import { isParent } from "../records/roles.ts";
 import { endCode, issueCode, joinCode } from "./codes.ts";
+import { changesTo } from "./edit.ts";
 import { color, displayName, locale } from "./fields.ts";
 
 const birthYear = z.nullish(
@@ -56,17 +60,13 @@ export const editChild = command({
     birthYear,
     color: z.optional(color),
     locale: z.optional(locale),
+    expect: expected,
   }),
   allowedWhenExpired: (_, input) => !input.displayName && !input.color && input.birthYear === undefined,
-  rule(scope, input) {
-    const child = requireChild(scope, input.id);
-    requireBorn(scope, input.birthYear);
-    scope.draft.update("members", child, {
-      displayName: input.displayName ?? child.displayName,
-      birthYear: edited(input.birthYear, child.birthYear),
-      color: input.color ?? child.color,
-      locale: input.locale ?? child.locale,
-    });
+  rule(scope, { id, ...edit }) {
+    const child = requireChild(scope, id);
+    requireBorn(scope, edit.birthYear);
+    scope.draft.update("members", child, changesTo(scope, child, edit));
   },
 });
 
@@ -107,8 +107,11 @@ export const askForDeletion = command({
   who: "child",
   input: z.object({}),
   allowedWhenExpired: always,
-  rule({ draft, actor, now }) {
+  rule(scope) {
+    const { draft, actor, now } = scope;
+    if (actor.deletionAskedAt) return;
     draft.update("members", actor, { deletionAskedAt: now });
+    tell(scope, "parents", { kind: "deletionAsked", childId: actor.id });
   },
 });
 
@@ -117,10 +120,15 @@ export const dropDeletionRequest = command({
   method: "DELETE",
   path: "/children/:id/deletion-request",
   who: "anyone",
-  input: z.object({ id }),
+  input: z.object({ id, reason: note }),
   allowedWhenExpired: always,
-  rule(scope, input) {
-    scope.draft.update("members", requireChild(scope, input.id), { deletionAskedAt: undefined });
+  rule(scope, { id: childId, reason }) {
+    const child = requireChild(scope, childId);
+    if (!child.deletionAskedAt) return;
+    scope.draft.update("members", child, { deletionAskedAt: undefined });
+    if (isParent(scope.actor))
+      tell(scope, "child and parents", { kind: "deletionDeclined", childId, reason: reason || undefined });
+    else tell(scope, "parents", { kind: "deletionWithdrawn", childId });
   },
 });
 

@@ -5,6 +5,7 @@ import { failsWith } from "../core/fields.ts";
 import { refuse } from "../core/refusal.ts";
 import type { Instant } from "../time/days.ts";
 import type { Family, JoinCode } from "../records/family.ts";
+import { plainTyping } from "./typing.ts";
 
 // Without 0, O, 1, I, L, 2, Z, 5, S, 8, B, U and V, which are misread as one another.
 const ALPHABET = "34679ACDEFGHJKMNPQRTWXY";
@@ -15,7 +16,11 @@ export const WRONG_PINS_A_CODE = 5;
 
 /** Read regardless of case, spaces and dashes. */
 export const joinCode = z.string().check(
-  z.overwrite((typed: string) => typed.toUpperCase().replace(/[\s‐-―-]/g, "")),
+  z.overwrite((typed: string) =>
+    plainTyping(typed)
+      .toUpperCase()
+      .replace(/[\s‐-―-]/g, ""),
+  ),
   z.regex(/^[A-Z0-9]{8}$/, failsWith("bad_code")),
 );
 

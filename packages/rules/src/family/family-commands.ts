@@ -1,13 +1,15 @@
 import * as z from "zod/mini";
 
 import { always, command, type Scope } from "../core/command.ts";
-import { edited, id, text } from "../core/fields.ts";
+import { expected } from "../core/edit.ts";
+import { id, text } from "../core/fields.ts";
 import { refuse, refuseField } from "../core/refusal.ts";
 import { LIVE_GOAL_STATUSES } from "../records/goals.ts";
 import { decimalsOf } from "../money/currency.ts";
-import { issueCode, joinCode } from "./codes.ts";
+import { endCode, issueCode, joinCode } from "./codes.ts";
+import { changesTo } from "./edit.ts";
 import { color, currency, displayName, locale, timeZone } from "./fields.ts";
-import { requireRoomForCoparent } from "./founding.ts";
+import { hasCoparent, requireRoomForCoparent } from "./founding.ts";
 import { PLAN_IDS } from "../records/family.ts";
 import { isParent } from "../records/roles.ts";
 
@@ -34,13 +36,13 @@ export const editFamily = command({
   needs: ["time zone"],
   // Only the server knows the zones, and amounts that are queued must not change their currency.
   needsConnection: true,
-  input: z.partial(z.object({ name: displayName, currency, timeZone })),
+  input: z.partial(z.object({ name: displayName, currency, timeZone, expect: expected })),
   rule(scope, input) {
     const { draft, family } = scope;
-    const { name = family.name, currency = family.currency, timeZone = family.timeZone } = input;
-    if (currency !== family.currency && !canSwitchCurrency(scope, currency))
+    const changes = changesTo(scope, family, input);
+    if (changes.currency && !canSwitchCurrency(scope, changes.currency))
       refuseField("currency", "currency_fixed");
-    draft.update("families", family, { name, currency, timeZone });
+    draft.update("families", family, changes);
   },
 });
 
@@ -50,18 +52,20 @@ export const editMyself = command({
   path: "/me",
   who: "anyone",
   input: z.partial(
-    z.object({ displayName, color, locale, notifications: z.boolean(), pushEndpoint: z.nullable(text(500)) }),
+    z.object({
+      displayName,
+      color,
+      locale,
+      notifications: z.boolean(),
+      pushEndpoint: z.nullable(text(500)),
+      expect: expected,
+    }),
   ),
   allowedWhenExpired: (_, input) => !input.displayName && !input.color,
-  rule({ draft, actor }, input) {
+  rule(scope, input) {
+    const { draft, actor } = scope;
     if ((input.displayName || input.color) && !isParent(actor)) refuse("parents_only");
-    draft.update("members", actor, {
-      displayName: input.displayName ?? actor.displayName,
-      color: input.color ?? actor.color,
-      locale: input.locale ?? actor.locale,
-      notifications: input.notifications ?? actor.notifications,
-      pushEndpoint: edited(input.pushEndpoint, actor.pushEndpoint),
-    });
+    draft.update("members", actor, changesTo(scope, actor, input));
   },
 });
 
@@ -76,6 +80,20 @@ export const inviteCoparent = command({
   rule(scope, input) {
     requireRoomForCoparent(scope);
     issueCode(scope, input.joinCode);
+  },
+});
+
+export const withdrawInvitation = command({
+  summary: "End the co-parent's invitation",
+  method: "DELETE",
+  path: "/family/invitation",
+  who: "parent",
+  input: z.object({}),
+  allowedWhenExpired: always,
+  rule(scope) {
+    // Someone has used it meanwhile, which the parent must learn.
+    if (hasCoparent(scope)) refuse("invitation_used");
+    endCode(scope);
   },
 });
 
@@ -96,18 +114,20 @@ export const signOutDevices = command({
 
 export const removeCoparent = command({
   summary:
-    "Delete the co-parent's account, as the owner or as the co-parent; their ledger rows stay without a name",
+    "Delete the co-parent's account, as the owner or as the co-parent; their ledger rows stay without a name, and every join code ends",
   method: "DELETE",
   path: "/parents/:id",
   who: "parent",
   needsConnection: true,
   input: z.object({ id }),
   allowedWhenExpired: always,
-  rule({ draft, actor }, input) {
+  rule({ draft, actor, family }, input) {
     const member = draft.require("members", input.id);
     if (member.role === "child") refuse("not_found");
     if (member.role === "parent") refuse(actor.id === member.id ? "owner_stays" : "owner_only");
     draft.remove("members", member);
+    // They have seen every code, and could join as a child.
+    draft.update("families", family, { joinCodes: {} });
     draft.effects.push({ kind: "eraseMember", memberId: member.id });
   },
 });
@@ -121,8 +141,9 @@ export const subscribe = command({
   needsConnection: true,
   input: z.object({ planId: z.enum(PLAN_IDS), receipt: z.string() }),
   allowedWhenExpired: always,
-  rule({ draft, family, paidPlan }) {
+  rule({ draft, family, now, paidPlan }) {
     const { planId, paidUntil } = paidPlan ?? refuseField("receipt", "bad_receipt");
+    if (paidUntil !== undefined && paidUntil <= now) refuse("purchase_ended");
     draft.update("families", family, { subscriptionStatus: "active", planId, paidUntil });
   },
 });

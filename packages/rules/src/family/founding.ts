@@ -54,8 +54,12 @@ export function foundFamily(
   };
 }
 
-export function requireRoomForCoparent({ draft }: Scope): void {
-  if (draft.find("members", { role: "coparent" }).length > 0) refuse("limit_parents");
+export function hasCoparent({ draft }: Scope): boolean {
+  return draft.find("members", { role: "coparent" }).length > 0;
+}
+
+export function requireRoomForCoparent(scope: Scope): void {
+  if (hasCoparent(scope)) refuse("limit_parents");
 }
 
 /** Uses up the invitation. */

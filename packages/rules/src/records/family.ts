@@ -20,7 +20,12 @@ export interface JoinCode {
   expiresAt: Instant;
 }
 
-export interface Family extends Partial<PaidPlan> {
+export interface Edited {
+  /** The member who last changed each field. */
+  editedBy?: Record<string, string>;
+}
+
+export interface Family extends Partial<PaidPlan>, Edited {
   id: string;
   name: string;
   currency: string;
@@ -31,10 +36,11 @@ export interface Family extends Partial<PaidPlan> {
   ownerUserId: string;
   subscriptionStatus: "trial" | "active" | "expired";
   trialEndsAt: Instant;
+  trialEndTold?: true;
   joinCodes: Record<string, JoinCode>;
 }
 
-export interface Member {
+export interface Member extends Edited {
   /** For a parent, also the id of their account. */
   id: string;
   familyId: string;
@@ -52,7 +58,10 @@ export interface Member {
   deletionAskedAt?: Instant;
 }
 
-export type FamilyNews = { kind: "deletionAsked" };
+export type FamilyNews =
+  | { kind: "deletionAsked" | "deletionWithdrawn" }
+  | { kind: "deletionDeclined"; reason?: string }
+  | { kind: "trialEnding"; endsAt: Instant };
 
 export const FAMILY_KINDS = {
   families: recordKind<Family>()({
@@ -69,7 +78,13 @@ export const FAMILY_KINDS = {
     forAChild: (member, childId) =>
       member.id === childId
         ? member
-        : { ...member, birthYear: undefined, hasPin: undefined, deletionAskedAt: undefined },
+        : {
+            ...member,
+            birthYear: undefined,
+            hasPin: undefined,
+            deletionAskedAt: undefined,
+            editedBy: undefined,
+          },
     columns: { role: field("role") },
     snapshot: everything,
     chunks: "whole",

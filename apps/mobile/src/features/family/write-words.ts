@@ -6,6 +6,7 @@ export const FAMILY_WRITE_WORDS: WriteWording<typeof FAMILY_COMMANDS> = {
   editFamily: titled("settings.members"),
   editMyself: titled("common.tabs.settings"),
   inviteCoparent: titled("settings.invite"),
+  withdrawInvitation: titled("settings.withdrawInvitation"),
   signOutDevices: titled("settings.signOutDevices"),
   removeCoparent: titled("settings.removeCoparent"),
   subscribe: titled("paywall.subscribe"),
