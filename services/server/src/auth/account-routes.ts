@@ -1,7 +1,14 @@
-import { randomUUID } from "node:crypto";
-
 import { hash, verify } from "@node-rs/argon2";
-import { ACCOUNT_INPUTS, type Change, foundFamily, LIMITS, refuse, refuseField } from "@pocket/rules";
+import {
+  ACCOUNT_INPUTS,
+  type AccountInfo,
+  type Change,
+  foundFamily,
+  LIMITS,
+  refuse,
+  refuseField,
+  type SignedIn,
+} from "@pocket/rules";
 import type { FastifyInstance } from "fastify";
 
 import { eraseAccount } from "../writes/effects.ts";
@@ -9,37 +16,74 @@ import { read } from "../http/input.ts";
 import { dateInZone, nextDueAt, readZone } from "../payday/zones.ts";
 import type { Services } from "../services.ts";
 import { storeChanges } from "../store/changes.ts";
-import { findAccount, requireAccountWithoutFamily } from "./accounts.ts";
+import { findAccount, requireAccount, requireAccountWithoutFamily, requirePassword } from "./accounts.ts";
+import { lookUpCode, openAccount, openInvitedAccount, requireOpenSignUp } from "./admission.ts";
 import { issueToken, requireCaller } from "./tokens.ts";
-import { limitTries, passwordLimits } from "./tries.ts";
+import { countTry, limitTries, passwordLimits, signUpLimits } from "./tries.ts";
 
 const OK = { ok: true };
 
 export function accountRoutes(app: FastifyInstance, services: Services): void {
   const { database } = services;
 
-  app.post("/auth/email", async ({ body, ip }) => {
+  async function signIn(email: string, password: string, ip: string): Promise<SignedIn> {
+    const { id = "", passwordHash = "" } = (await findAccount(services, "email", email)) ?? {};
+    await limitTries(services, passwordLimits(email, passwordHash, ip), "wrong_credentials", async () => {
+      if (!id || !(await verify(passwordHash, password))) refuse("wrong_credentials");
+    });
+    return database.write(async (tx) => {
+      // The password may have been reset while this try waited for its turn.
+      const same = tx
+        .selectFrom("accounts")
+        .select("id")
+        .where("id", "=", id)
+        .where("passwordHash", "=", passwordHash);
+      return (await same.executeTakeFirst()) ? issueToken(tx, id) : refuse("wrong_credentials");
+    });
+  }
+
+  app.post("/auth/email", async ({ body, ip }): Promise<SignedIn> => {
     const input = read(ACCOUNT_INPUTS.emailAuth, body);
     const { email, password } = input;
-    if (input.mode === "signIn") {
-      return limitTries(services, passwordLimits(email, ip), "wrong_credentials", async () => {
-        const account = await findAccount(services, "email", email);
-        if (!account || !(await verify(account.passwordHash, password))) refuse("wrong_credentials");
-        return database.write((tx) => issueToken(tx, account.id));
-      });
-    }
+    if (input.mode === "signIn") return signIn(email, password, ip);
+    const { code, locale } = input;
+    await countTry(services, signUpLimits(ip));
     const displayName =
       input.displayName || [...email.replace(/@.*/, "")].slice(0, LIMITS.nameLength).join("");
-    const account = { id: randomUUID(), email, displayName, passwordHash: await hash(password) };
+    const account = { email, displayName, passwordHash: await hash(password) };
+    if (code) {
+      const { family } = await lookUpCode(services, code, ip);
+      return openInvitedAccount(services, family.id, { code, locale }, account);
+    }
     return database.write(async (tx) => {
-      const stored = await tx
-        .insertInto("accounts")
-        .values(account)
-        .onConflict((conflict) => conflict.doNothing())
-        .returning("id")
-        .executeTakeFirst();
-      return stored ? issueToken(tx, stored.id) : refuseField("email", "email_taken");
+      await requireOpenSignUp(services, tx);
+      return openAccount(tx, account);
     });
+  });
+
+  app.get("/account", async (request): Promise<AccountInfo> => {
+    const { email } = await requireAccount(services, request);
+    return { email };
+  });
+
+  app.patch("/account", async (request) => {
+    const account = await requireAccount(services, request);
+    const { currentPassword, email } = read(ACCOUNT_INPUTS.changeEmail, request.body);
+    await requirePassword(services, account, currentPassword, request.ip);
+    // Like signing up, this tells whether an email has an account.
+    await countTry(services, signUpLimits(request.ip));
+    await database.write(async (tx) => {
+      const holder = await tx
+        .selectFrom("accounts")
+        .select("id")
+        .where("email", "=", email)
+        .executeTakeFirst();
+      if (holder && holder.id !== account.id) refuseField("email", "email_taken");
+      await tx.updateTable("accounts").set({ email }).where("id", "=", account.id).execute();
+      // A reset code that went to the old address must open nothing.
+      await tx.deleteFrom("tickets").where("memberId", "=", account.id).execute();
+    });
+    return OK;
   });
 
   app.post("/auth/sign-out", async (request) => {
@@ -62,6 +106,7 @@ export function accountRoutes(app: FastifyInstance, services: Services): void {
     const now = services.now();
     const { family, owner } = foundFamily(input, account, dateInZone(input.timeZone, now), now.toISOString());
     await database.write(async (tx) => {
+      await requireOpenSignUp(services, tx);
       const changes: Change[] = [
         { collection: "families", id: family.id, after: family },
         { collection: "members", id: owner.id, after: owner },

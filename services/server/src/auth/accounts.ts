@@ -1,10 +1,11 @@
-import { hash } from "@node-rs/argon2";
-import { refuse } from "@pocket/rules";
+import { hash, verify } from "@node-rs/argon2";
+import { refuse, refuseField } from "@pocket/rules";
 import type { FastifyRequest } from "fastify";
 
 import type { Tables } from "../db/tables.ts";
 import type { Services } from "../services.ts";
-import { requireCaller, signOut } from "./tokens.ts";
+import { type Caller, requireCaller, signOut } from "./tokens.ts";
+import { limitTries, passwordLimits } from "./tries.ts";
 
 export function findAccount(
   { database }: Services,
@@ -16,13 +17,33 @@ export function findAccount(
   );
 }
 
+/** The caller, who must be a parent with or without a family. */
+export async function requireAccount(
+  services: Services,
+  request: FastifyRequest,
+): Promise<Tables["accounts"] & Caller> {
+  const caller = await requireCaller(services, request);
+  const account = await findAccount(services, "id", caller.memberId);
+  return { ...caller, ...(account ?? refuse(caller.member ? "parents_only" : "deleted")) };
+}
+
+export function requirePassword(
+  services: Services,
+  { email, passwordHash }: Tables["accounts"],
+  password: string,
+  ip: string,
+): Promise<void> {
+  return limitTries(services, passwordLimits(email, passwordHash, ip), "wrong_password", async () => {
+    if (!(await verify(passwordHash, password))) refuseField("currentPassword", "wrong_password");
+  });
+}
+
 export async function requireAccountWithoutFamily(
   services: Services,
   request: FastifyRequest,
 ): Promise<Tables["accounts"]> {
-  const { memberId, member } = await requireCaller(services, request);
-  if (member) refuse(member.role === "child" ? "parents_only" : "has_family");
-  return (await findAccount(services, "id", memberId)) ?? refuse("deleted");
+  const account = await requireAccount(services, request);
+  return account.member ? refuse("has_family") : account;
 }
 
 /** Signs out every device of the account but the one that holds `keptToken`. Returns whether the account exists. */

@@ -2,10 +2,11 @@ import { hash, verify } from "@node-rs/argon2";
 import {
   ACCOUNT_INPUTS,
   admitCoparent,
-  type CodeInfo,
   endCode,
+  type FoundCode,
+  type JoinedChild,
+  type JoinedFamily,
   liveCode,
-  type Member,
   refuse,
   refuseField,
   WRONG_PINS_A_CODE,
@@ -15,39 +16,24 @@ import type { FastifyInstance } from "fastify";
 import { writeFamily } from "../writes/write.ts";
 import { read } from "../http/input.ts";
 import type { Services } from "../services.ts";
-import { requireRecord } from "../store/records.ts";
-import { requireAccountWithoutFamily } from "./accounts.ts";
+import { requireAccount } from "./accounts.ts";
+import { isEmptyFamily, lookUpCode, openInvitedAccount, unknownCode } from "./admission.ts";
 import { issueToken } from "./tokens.ts";
-import { codeLimits, limitTries } from "./tries.ts";
-
-const unknownCode = (): never => refuseField("code", "unknown_code");
 
 export function joinRoutes(app: FastifyInstance, services: Services): void {
   const { database } = services;
 
-  const lookUp = (code: string, ip: string): Promise<{ familyId: string; child?: Member }> =>
-    limitTries(services, codeLimits(ip), "unknown_code", () =>
-      database.read(async (tx) => {
-        const { familyId } =
-          (await tx.selectFrom("codes").selectAll().where("code", "=", code).executeTakeFirst()) ??
-          unknownCode();
-        const family = await requireRecord(tx, familyId, "families", familyId);
-        const { childId } = liveCode(family, code, services.now().toISOString()) ?? unknownCode();
-        return {
-          familyId,
-          child: childId ? await requireRecord(tx, familyId, "members", childId) : undefined,
-        };
-      }),
-    );
-
-  app.post("/auth/code", async ({ body, ip }): Promise<CodeInfo> => {
-    const { child = unknownCode() } = await lookUp(read(ACCOUNT_INPUTS.lookUpCode, body).code, ip);
-    return { displayName: child.displayName, hasPin: child.hasPin ?? false };
+  app.post("/auth/code", async ({ body, ip }): Promise<FoundCode> => {
+    const { family, child } = await lookUpCode(services, read(ACCOUNT_INPUTS.lookUpCode, body).code, ip);
+    return child
+      ? { displayName: child.displayName, hasPin: child.hasPin ?? false }
+      : { displayName: family.name, hasPin: false, invitation: true };
   });
 
-  app.post("/auth/join", async ({ body, ip }) => {
-    const { code, pinHash } = read(ACCOUNT_INPUTS.joinAsChild, body);
-    const { familyId, child = unknownCode() } = await lookUp(code, ip);
+  app.post("/auth/join", async ({ body, ip }): Promise<JoinedChild> => {
+    const { code, pinHash, locale } = read(ACCOUNT_INPUTS.joinAsChild, body);
+    const { child = unknownCode() } = await lookUpCode(services, code, ip);
+    const { familyId, displayName, color } = child;
     // The try is counted before the slow comparison, so parallel guesses get no more than five.
     const { wrongPins, pin } = await database.write(async (tx) => {
       const count = tx
@@ -79,7 +65,7 @@ export function joinRoutes(app: FastifyInstance, services: Services): void {
         const member = draft.require("members", child.id);
         // Another device has chosen the PIN meanwhile.
         if (chosen && member.hasPin) refuseField("pin", "wrong_pin", { triesLeft });
-        draft.update("members", member, { hasPin: true });
+        draft.update("members", member, { hasPin: true, locale: locale ?? member.locale });
       });
       if (chosen) await tx.insertInto("pins").values(chosen).execute();
       await tx
@@ -87,18 +73,26 @@ export function joinRoutes(app: FastifyInstance, services: Services): void {
         .set((row) => ({ wrongPins: row("wrongPins", "-", 1) }))
         .where("code", "=", code)
         .execute();
-      return issueToken(tx, child.id);
+      return { ...(await issueToken(tx, child.id)), displayName, color };
     });
   });
 
-  app.post("/families/join", async (request) => {
-    const account = await requireAccountWithoutFamily(services, request);
+  app.post("/families/join", async (request): Promise<JoinedFamily> => {
+    const { id, member, email, displayName, passwordHash } = await requireAccount(services, request);
+    if (member && !(await database.read((tx) => isEmptyFamily(tx, member.familyId)))) refuse("has_family");
     const input = read(ACCOUNT_INPUTS.joinAsCoparent, request.body);
-    const { familyId } = await lookUp(input.code, request.ip);
-    await writeFamily(services, familyId, ({ apply }) =>
-      apply((scope) => admitCoparent(scope, input, account)),
-    );
-    await database.announce([account.id]);
-    return { ok: true };
+    const { family } = await lookUpCode(services, input.code, request.ip);
+    if (!member) {
+      await writeFamily(services, family.id, ({ apply }) =>
+        apply((scope) => admitCoparent(scope, input, { id, displayName })),
+      );
+      await database.announce([id]);
+      return { ok: true };
+    }
+    if (member.familyId === family.id) refuse("has_family");
+    const account = { email, displayName: member.displayName, passwordHash };
+    const signedIn = await openInvitedAccount(services, family.id, input, account, member.familyId);
+    await database.scrub();
+    return { ok: true, ...signedIn };
   });
 }

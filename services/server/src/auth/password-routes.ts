@@ -1,29 +1,26 @@
-import { randomBytes } from "node:crypto";
+import { randomBytes, randomUUID } from "node:crypto";
 
-import { verify } from "@node-rs/argon2";
 import { translatorFor } from "@pocket/i18n/text";
 import { ACCOUNT_INPUTS, drawJoinCode, groupedCode, refuse, refuseField } from "@pocket/rules";
 import type { FastifyInstance } from "fastify";
 
 import { read } from "../http/input.ts";
 import type { Services } from "../services.ts";
-import { findAccount, setPassword } from "./accounts.ts";
+import { findAccount, requireAccount, requirePassword, setPassword } from "./accounts.ts";
+import { handOver } from "./mail.ts";
 import { findTicket, issueTicket } from "./tickets.ts";
-import { issueToken, requireCaller } from "./tokens.ts";
-import { codeLimits, countTry, limitTries, passwordLimits } from "./tries.ts";
+import { issueToken } from "./tokens.ts";
+import { codeLimits, countTry, limitTries } from "./tries.ts";
 
 const RESET_MINUTES = 30;
 const RESET = "password";
 
 export function passwordRoutes(app: FastifyInstance, services: Services): void {
   app.post("/auth/password", async (request) => {
-    const { memberId, tokenHash } = await requireCaller(services, request);
-    const { email, passwordHash } = (await findAccount(services, "id", memberId)) ?? refuse("parents_only");
+    const account = await requireAccount(services, request);
     const { currentPassword, password } = read(ACCOUNT_INPUTS.changePassword, request.body);
-    await limitTries(services, passwordLimits(email, request.ip), "wrong_password", async () => {
-      if (!(await verify(passwordHash, currentPassword))) refuseField("currentPassword", "wrong_password");
-    });
-    await setPassword(services, email, password, tokenHash);
+    await requirePassword(services, account, currentPassword, request.ip);
+    await setPassword(services, account.email, password, account.tokenHash);
     return { ok: true };
   });
 
@@ -34,15 +31,12 @@ export function passwordRoutes(app: FastifyInstance, services: Services): void {
     const account = await findAccount(services, "email", email);
     if (!account) return { ok: true };
     const code = drawJoinCode(randomBytes);
-    await issueTicket(services, code + email, { memberId: account.id, subject: RESET }, RESET_MINUTES);
+    // Mail can be slow, so a code that is asked for again does not end the one that is on its way.
+    const subject = `${RESET}/${randomUUID()}`;
+    await issueTicket(services, code + email, { memberId: account.id, subject }, RESET_MINUTES);
     const t = translatorFor(locale);
     const text = t("account.resetMail", { code: groupedCode(code), minutes: RESET_MINUTES });
-    await sendMail({ to: email, subject: t("account.resetSubject"), text }).catch(
-      (error: NodeJS.ErrnoException) => {
-        log.error({ code: error.code }, "mail failed");
-        refuse("mail_unavailable");
-      },
-    );
+    await handOver(sendMail({ to: email, subject: t("account.resetSubject"), text }), log);
     return { ok: true };
   });
 
@@ -51,7 +45,7 @@ export function passwordRoutes(app: FastifyInstance, services: Services): void {
     const limits = { ...codeLimits(ip), [`reset/${email}`]: 100 };
     const { memberId } = await limitTries(services, limits, "wrong_reset_code", async () => {
       const ticket = await findTicket(services, code + email);
-      return ticket?.subject === RESET ? ticket : refuseField("code", "wrong_reset_code");
+      return ticket?.subject.startsWith(RESET) ? ticket : refuseField("code", "wrong_reset_code");
     });
     await setPassword(services, email, password);
     return services.database.write((tx) => issueToken(tx, memberId));

@@ -8,9 +8,17 @@ const WINDOW_MINUTES = 15;
 /** How many counted tries each subject gets in one window. */
 export type TryLimits = Record<string, number>;
 
-/** One address runs out long before the account does, so a stranger's guesses do not lock its owner out. */
-export function passwordLimits(email: string, ip: string): TryLimits {
-  return { [`password/${email}/${ip}`]: 10, [`password/${email}`]: 100, [`passwords/${ip}`]: 100 };
+/**
+ * One address runs out long before the account does, so a stranger's guesses do not lock its owner out. Guesses count
+ * against one password, so a new one ends a lockout.
+ */
+export function passwordLimits(email: string, passwordHash: string, ip: string): TryLimits {
+  const guessed = `password/${email}/${passwordHash}`;
+  return { [`${guessed}/${ip}`]: 10, [guessed]: 100, [`passwords/${ip}`]: 100 };
+}
+
+export function signUpLimits(ip: string): TryLimits {
+  return { [`sign-ups/${ip}`]: 500 };
 }
 
 export function codeLimits(ip: string): TryLimits {
@@ -48,21 +56,38 @@ export function countTry(services: Services, limits: TryLimits): Promise<void> {
   return add(services, limits, 1);
 }
 
-/** A try is counted before it runs, so parallel guesses cannot slip past, and given back unless it ends in `wrongGuess`. */
-export async function limitTries<T>(
+const lastInLine = new Map<string, Promise<unknown>>();
+
+/** Runs `work` once all earlier work on any of the subjects has ended. */
+function inLine<T>(subjects: string[], work: () => Promise<T>): Promise<T> {
+  const result = Promise.all(subjects.map((subject) => lastInLine.get(subject))).then(work);
+  const ended: Promise<unknown> = Promise.allSettled([result]).then(() => {
+    for (const subject of subjects) if (lastInLine.get(subject) === ended) lastInLine.delete(subject);
+  });
+  for (const subject of subjects) lastInLine.set(subject, ended);
+  return result;
+}
+
+/**
+ * A try is counted before it runs, so parallel guesses cannot slip past, and given back unless it ends in `wrongGuess`.
+ * Tries on one subject take turns, so that right ones never add up to a limit.
+ */
+export function limitTries<T>(
   services: Services,
   limits: TryLimits,
   wrongGuess: RefusalCode,
   attempt: () => Promise<T>,
 ): Promise<T> {
-  let isWrong = false;
-  await countTry(services, limits);
-  try {
-    return await attempt();
-  } catch (error) {
-    isWrong = error instanceof Refused && error.refusal.code === wrongGuess;
-    throw error;
-  } finally {
-    if (!isWrong) await add(services, limits, -1);
-  }
+  return inLine(Object.keys(limits), async () => {
+    let isWrong = false;
+    await countTry(services, limits);
+    try {
+      return await attempt();
+    } catch (error) {
+      isWrong = error instanceof Refused && error.refusal.code === wrongGuess;
+      throw error;
+    } finally {
+      if (!isWrong) await add(services, limits, -1);
+    }
+  });
 }

@@ -10,6 +10,7 @@ export async function familySamples({ ava, tom }: Cast): Promise<Samples<typeof 
     editFamily: ["200 200 403 403 200 401", { name: "New", timeZone: "Europe/Berlin" }],
     editMyself: ["200 200 200 200 200 401 always", { locale: "da", notifications: false }],
     inviteCoparent: ["422 422 403 403 200 401 always", { joinCode }],
+    withdrawInvitation: ["409 409 403 403 200 401 always", {}],
     signOutDevices: ["200 200 403 403 404 401 always", { id: childId }],
     removeCoparent: ["200 200 403 403 404 401 always", { id: tom.id }],
     subscribe: ["200 403 403 403 200 401 always", { planId: "monthly", receipt: "local" }],
