@@ -16,6 +16,7 @@ import { historyRoutes } from "./history/routes.ts";
 import { answerError } from "./http/errors.ts";
 import { isLoopback } from "./http/loopback.ts";
 import { openApiDocument } from "./http/openapi.ts";
+import { statusRoutes } from "./operator/status-routes.ts";
 import type { Services } from "./services.ts";
 import { syncRoutes } from "./sync/routes.ts";
 
@@ -31,11 +32,13 @@ export interface AppOptions {
   /** For development on a home network. */
   allowsPlainHttp?: boolean;
   logs?: boolean;
+  /** What `/health` cannot see by asking the database. */
+  isHealthy?: () => boolean;
 }
 
 export async function buildApp(
   services: Services,
-  { webRoot, tls, trustProxy, allowsPlainHttp, logs }: AppOptions = {},
+  { webRoot, tls, trustProxy, allowsPlainHttp, logs, isHealthy = () => true }: AppOptions = {},
 ): Promise<FastifyInstance> {
   const app = Fastify({
     ...(tls && ({ https: tls } as object)),
@@ -87,10 +90,7 @@ export async function buildApp(
     globalDecompression: false,
   });
 
-  app.get("/health", async () => {
-    await services.database.read((tx) => tx.selectFrom("clocks").select("version").limit(1).execute());
-    return { ok: true, product: "pocket-money" };
-  });
+  statusRoutes(app, services, isHealthy);
   app.get("/openapi.json", async () => openApiDocument());
   for (const routes of [
     accountRoutes,

@@ -1,4 +1,4 @@
-import type { PaidPlan, PlanId } from "@pocket/rules";
+import type { BackupStatus, PaidPlan, PlanId } from "@pocket/rules";
 
 import type { Database } from "./db/database.ts";
 
@@ -15,6 +15,8 @@ export interface Services {
   checkReceipt: ReceiptChecker;
   /** With "first", only invited people get in once a family exists. Absent means "open". */
   signUp?: "open" | "first";
+  /** Absent where the operator makes backups by other means. */
+  backups?: () => BackupStatus;
   /** Absent where the operator has set no SMTP server. */
   sendMail?: (mail: { to: string; subject: string; text: string }) => Promise<unknown>;
 }

@@ -1,13 +1,19 @@
 import { EventEmitter } from "node:events";
+import { setTimeout as sleep } from "node:timers/promises";
 
 import { oneAtATime } from "@pocket/rules";
 import Sqlite from "better-sqlite3";
 import { Kysely, SqliteDialect } from "kysely";
 import { LRUCache } from "lru-cache";
 
-import type { Database, Work } from "./database.ts";
-import { migrate, requireKnownSchema } from "./migrate.ts";
+import { type Database, migrated, type Work } from "./database.ts";
+import { migrate } from "./migrate.ts";
+import { schemaOf } from "./schema.ts";
 import type { Tables } from "./tables.ts";
+
+const LOCK_PATIENCE_MS = 5000;
+const LOCK_RETRY_MS = 20;
+const SCRUB_RETRY_MS = 500;
 
 interface Waiting {
   work: Work<unknown>;
@@ -15,7 +21,8 @@ interface Waiting {
   reject(error: unknown): void;
 }
 
-export async function openSqlite(file: string): Promise<Database> {
+/** Runs no migration. */
+export async function connectSqlite(file: string): Promise<Database> {
   const sqlite = new Sqlite(file);
   const statements = new LRUCache<string, Sqlite.Statement>({
     max: 300,
@@ -26,7 +33,7 @@ export async function openSqlite(file: string): Promise<Database> {
   const db = new Kysely<Tables>({ dialect: new SqliteDialect({ database }) });
   const inTurn = oneAtATime();
 
-  function transaction<T>(kind: "deferred" | "immediate", work: Work<T>): Promise<T> {
+  function tryTransaction<T>(kind: "deferred" | "immediate", work: Work<T>): Promise<T> {
     return inTurn(async () => {
       run(`begin ${kind}`);
       try {
@@ -36,6 +43,27 @@ export async function openSqlite(file: string): Promise<Database> {
       } finally {
         if (sqlite.inTransaction) run("rollback");
       }
+    });
+  }
+
+  /** Waits for another program's lock here, since SQLite's own waiting would stop the whole process. */
+  async function transaction<T>(kind: "deferred" | "immediate", work: Work<T>): Promise<T> {
+    for (const givesUpAt = performance.now() + LOCK_PATIENCE_MS; ; await sleep(LOCK_RETRY_MS)) {
+      try {
+        return await tryTransaction(kind, work);
+      } catch (error) {
+        const { code = "" } = error as NodeJS.ErrnoException;
+        if (!code.startsWith("SQLITE_BUSY") || performance.now() > givesUpAt) throw error;
+      }
+    }
+  }
+
+  let nextScrub: NodeJS.Timeout | undefined;
+  function scrub(): Promise<void> {
+    return inTurn(async () => {
+      clearTimeout(nextScrub);
+      const isHeldUp = sqlite.open && sqlite.pragma("wal_checkpoint(truncate)", { simple: true });
+      if (isHeldUp) nextScrub = setTimeout(() => void scrub().catch(() => {}), SCRUB_RETRY_MS).unref();
     });
   }
 
@@ -84,28 +112,36 @@ export async function openSqlite(file: string): Promise<Database> {
   }
 
   try {
-    await requireKnownSchema(db);
+    await schemaOf(db);
     for (const pragma of [
       "journal_mode = WAL",
       "synchronous = FULL",
       "secure_delete = ON",
       "temp_store = MEMORY",
+      "busy_timeout = 0",
     ])
       sqlite.pragma(pragma);
-    await transaction("immediate", () => migrate(db, "sqlite"));
   } catch (error) {
     sqlite.close();
     throw error;
   }
 
   const changes = new EventEmitter().setMaxListeners(0);
+  const read = inGroups("deferred");
   return {
     write: inGroups("immediate"),
-    read: inGroups("deferred"),
+    read,
+    peek: read,
     changes,
     announce: async (familyIds, childIds) =>
       familyIds.forEach((familyId) => changes.emit(familyId, childIds)),
-    scrub: () => inTurn(async () => void sqlite.pragma("wal_checkpoint(truncate)")),
+    scrub,
+    // The scrub also finishes one that a crash cut short.
+    migrate: (upTo) => transaction("immediate", () => migrate(db, "sqlite", upTo)).then(scrub),
     close: () => inTurn(() => db.destroy()),
   };
+}
+
+export async function openSqlite(file: string, upTo?: string): Promise<Database> {
+  return migrated(await connectSqlite(file), upTo);
 }

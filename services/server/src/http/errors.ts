@@ -1,13 +1,13 @@
 import { type ErrorReply, type Refusal, refusalMessage, refusalStatus, Refused } from "@pocket/rules";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 
-import { isDatabaseDown } from "../db/database.ts";
+import { isDatabaseAtFault } from "../db/database.ts";
 
 function refusalOf(error: FastifyError, reference: string): Refusal {
   if (error instanceof Refused) return error.refusal;
   if (error.statusCode && error.statusCode < 500)
     return { code: error.statusCode === 413 ? "too_large" : "invalid" };
-  return isDatabaseDown(error) ? { code: "unavailable" } : { code: "internal", details: { reference } };
+  return isDatabaseAtFault(error) ? { code: "unavailable" } : { code: "internal", details: { reference } };
 }
 
 /** Where a failure happened, without its message, which may quote what a user wrote. */

@@ -38,7 +38,8 @@ export interface TestServer {
   close(): Promise<void>;
 }
 
-export interface TestServerOptions extends AppOptions, Pick<Services, "sendMail" | "signUp"> {
+export interface TestServerOptions
+  extends AppOptions, Partial<Pick<Services, "sendMail" | "signUp" | "checkReceipt" | "backups">> {
   now: string;
   postgresUrl?: string;
   file?: string;
@@ -58,11 +59,13 @@ export async function startTestServer({
   file = ":memory:",
   sendMail,
   signUp,
+  checkReceipt = checkLocalReceipt,
+  backups,
   ...options
 }: TestServerOptions): Promise<TestServer> {
   let now = new Date(options.now);
   const database = await (postgresUrl ? openPostgres(await freshPostgres(postgresUrl)) : openSqlite(file));
-  const services = { database, now: () => now, checkReceipt: checkLocalReceipt, sendMail, signUp };
+  const services = { database, now: () => now, checkReceipt, sendMail, signUp, backups };
   const network = { offline: false, losesReplies: false };
   let app = await buildApp(services, { logs: true, ...options });
   const url = await app.listen({ port: 0, host: "127.0.0.1" });

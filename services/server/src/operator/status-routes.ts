@@ -1,0 +1,22 @@
+import { type BackupStatus, isOwner, refuse } from "@pocket/rules";
+import type { FastifyInstance } from "fastify";
+
+import { requireMember } from "../auth/tokens.ts";
+import type { Services } from "../services.ts";
+
+export interface Health {
+  ok: true;
+  product: "pocket-money";
+}
+
+export function statusRoutes(app: FastifyInstance, services: Services, isHealthy: () => boolean): void {
+  app.get("/health", async (): Promise<Health> => {
+    await services.database.peek((tx) => tx.selectFrom("clocks").select("version").limit(1).execute());
+    return isHealthy() ? { ok: true, product: "pocket-money" } : refuse("unavailable");
+  });
+
+  app.get("/backups", async (request): Promise<BackupStatus> => {
+    if (!isOwner(await requireMember(services, request))) refuse("owner_only");
+    return services.backups?.() ?? { automatic: false, lastAt: null, failing: false };
+  });
+}
