@@ -12,7 +12,7 @@ inBrowser(
     await give(parent, ava, 5000);
     const mia = await open(owner);
     await mia.all("child").first().click();
-    await mia.press("Statement");
+    await mia.press("Monthly statement");
     await isAt(mia, `/app/children/${ava.id}/statement`);
     await mia.page.goBack();
     await isAt(mia, `/app/children/${ava.id}`);
