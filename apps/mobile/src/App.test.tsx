@@ -109,7 +109,7 @@ test("on a cold start, news that came while the app was closed is announced once
   }
   expect(register).toHaveBeenCalled();
   expect(show.mock.calls.map(([title]) => title)).toEqual([
-    translatorFor("de")("news.deletionAsked", { name: "Ava" }),
+    translatorFor("de")("settings.asksForDeletion", { name: "Ava" }),
   ]);
 });
 

@@ -52,6 +52,8 @@ export function ListSlice({
 export interface ListRowProps {
   title: string;
   titleTone?: TextTone;
+  /** A longer title is cut. */
+  titleLines?: number;
   subtitle?: string;
   icon?: IconName;
   tone?: Tone;
@@ -81,7 +83,12 @@ export function ListRow(row: ListRowProps): ReactElement {
       {row.avatar ? <Avatar {...row.avatar} /> : row.icon && <IconBubble icon={row.icon} tone={row.tone} />}
       <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-3">
         <View className="shrink grow" style={ROOM_FOR_TITLE}>
-          <Text variant="strong" tone={struck ? "muted" : row.titleTone} struck={struck}>
+          <Text
+            variant="strong"
+            tone={struck ? "muted" : row.titleTone}
+            struck={struck}
+            numberOfLines={row.titleLines}
+          >
             {title}
           </Text>
           {!!subtitle && (

@@ -2,6 +2,7 @@ import { type Kysely, Migrator, sql } from "kysely";
 
 import * as initial from "./migrations/001-initial.ts";
 import * as news from "./migrations/002-news.ts";
+import * as account from "./migrations/006-account.ts";
 import type { Tables } from "./tables.ts";
 
 export type DialectName = "sqlite" | "postgres";
@@ -9,6 +10,7 @@ export type DialectName = "sqlite" | "postgres";
 const MIGRATIONS: Record<string, { up(db: Kysely<unknown>, dialect: DialectName): Promise<void> }> = {
   "001-initial": initial,
   "002-news": news,
+  "006-account": account,
 };
 
 /** The newest migration. A backup names it, so that an older release can refuse what it does not know. */
