@@ -20,3 +20,14 @@ export function isStrayTap(control: string, event?: GestureResponderEvent): bool
   last = { control, at: event.timeStamp, x, y };
   return false;
 }
+
+// Where a dialog's confirming button can lie: from the window's middle, and from its lower edge.
+const CENTRED_BUTTON = { above: 90, below: 170 };
+const LOW_BUTTON_REACH = 240;
+
+/** Where a dialog goes, so that its confirming button does not appear under the finger that opened it. */
+export function placeClearOfFinger(windowHeight: number): "top" | "center" | "bottom" {
+  const fromMiddle = last.y - windowHeight / 2;
+  if (fromMiddle < -CENTRED_BUTTON.above || fromMiddle > CENTRED_BUTTON.below) return "center";
+  return last.y < windowHeight - LOW_BUTTON_REACH ? "bottom" : "top";
+}

@@ -1,3 +1,4 @@
+import { plainTyping } from "@pocket/rules";
 import type { ReactElement } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 
@@ -11,7 +12,7 @@ const UNSEEN = { opacity: 0.02, color: "transparent", fontSize: 16 };
 export function PinField({ length = 4, onChange, ...props }: InputProps & { length?: number }): ReactElement {
   const { frame, input, focused } = useInput({
     ...props,
-    onChange: (text) => onChange(text.replace(/\D/g, "").slice(0, length)),
+    onChange: (text) => onChange(plainTyping(text).replace(/\D/g, "").slice(0, length)),
   });
   const current = Math.min(props.value.length, length - 1);
   return (
