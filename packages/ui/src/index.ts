@@ -29,7 +29,7 @@ export * from "./layout/Page.tsx";
 export * from "./layout/Sheet.tsx";
 export * from "./layout/Surfaces.tsx";
 export * from "./layout/tab-bar.tsx";
-export { Icon, type IconName } from "./base/Icon.tsx";
+export * from "./base/Icon.tsx";
 export type { BuiltInLabels } from "./base/labels.ts";
 export { Chip, ChipChoice, ChipMultiChoice, type ChipOption } from "./controls/Chips.tsx";
 export { hideToast, showToast, type Toast } from "./feedback/toast-store.ts";
