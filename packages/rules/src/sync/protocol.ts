@@ -81,7 +81,7 @@ export interface SentCommand {
 
 export type CommandAnswer = { ok: true } | ({ ok: false; status: number } & ErrorReply);
 
-/** In the commands' order. Nothing runs after an answer of 401, 402, 429 or 5xx, so that one is the last. */
+/** In the commands' order. Nothing runs after an answer of 401, 429 or 5xx, so that one is the last. */
 export interface BatchReply {
   answers: CommandAnswer[];
 }

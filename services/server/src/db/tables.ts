@@ -1,5 +1,5 @@
-import type { Collection, Instant } from "@pocket/rules";
-import type { Kysely } from "kysely";
+import type { Collection, Day, Instant } from "@pocket/rules";
+import type { Generated, Kysely, Selectable } from "kysely";
 
 export interface RecordRow {
   id: string;
@@ -9,9 +9,31 @@ export interface RecordRow {
   [queried: string]: string | number | null;
 }
 
+interface ClockColumns {
+  familyId: string;
+  version: number;
+  /** Random, so that the same version of another history has another. */
+  stamp: Generated<string>;
+  /** The stamp of the version before. */
+  parent: Generated<string>;
+  /** The last version that release 1.0.0 wrote, whose cursors have no stamp. */
+  unstampedUntil: Generated<number>;
+  /** Cursors below it get a snapshot. */
+  resetVersion: number;
+  /** When the family is next brought up to date. */
+  dueAt: Instant;
+  /** The date in UTC of its last sync or write. */
+  seenOn: Generated<Day>;
+  /** The id of the member, or the family's own, whose records are still being erased. */
+  erasing: string | null;
+}
+
+export type Clock = Selectable<ClockColumns>;
+
 export interface Tables extends Record<Collection, RecordRow> {
-  /** Cursors below `resetVersion` get a snapshot. The family is brought up to date at `dueAt`. */
-  clocks: { familyId: string; version: number; resetVersion: number; dueAt: Instant };
+  clocks: ClockColumns;
+  /** One row for each recent version: the family's today after it, and the stamp of the version before. */
+  journal: { familyId: string; date: Day; version: number; parent: string; removed: string | null };
   accounts: { id: string; email: string; displayName: string; passwordHash: string };
   pins: { memberId: string; pinHash: string };
   /** Without a member, the token belonged to someone who was deleted. */
@@ -20,7 +42,6 @@ export interface Tables extends Record<Collection, RecordRow> {
   tickets: { hash: string; memberId: string; subject: string; expiresAt: Instant };
   codes: { code: string; familyId: string; wrongPins: number };
   commandKeys: { memberId: string; key: string; requestHash: string; version: number };
-  removals: { memberId: string; collection: Collection; id: string; version: number };
   tries: { subject: string; count: number; since: Instant };
 }
 

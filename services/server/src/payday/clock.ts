@@ -1,39 +1,125 @@
-import { setImmediate } from "node:timers/promises";
-
+import { DAYS_WITHOUT_A_LEAP, isAtRest, isLeap } from "@pocket/rules";
+import { Cron } from "croner";
 import { sql } from "kysely";
 
 import { isDatabaseDown } from "../db/database.ts";
-import { catchUpFamilies } from "../writes/write.ts";
+import type { Clock } from "../db/tables.ts";
 import type { Services } from "../services.ts";
+import { Loader } from "../store/loader.ts";
+import { finishErasure } from "../writes/erasure.ts";
+import { dateInUtc, lockFamilies } from "../writes/lock.ts";
+import { longJobStep } from "../writes/long-jobs.ts";
+import { storeVersions } from "../writes/store-versions.ts";
+import { CHANGES_A_STEP, liveOneDay } from "./catch-up.ts";
+import { dateInZone } from "./zones.ts";
 
-// Small enough for requests to get their turn between two batches.
-const FAMILIES_A_BATCH = 150;
+const EVERY_THREE_SECONDS = "*/3 * * * * *";
+const STOPPED_AFTER_MS = 60_000;
+const FAMILIES_A_STEP = { first: 16, most: 128 };
+const DAY_MS = 24 * 60 * 60 * 1000;
+/** Due for any request, and too long ago for the clock. */
+const AT_REST = new Date(0).toISOString();
 
-/** Brings every family that is due up to today. One family's failure stops no other. */
-export async function payDueFamilies(services: Services, onError: (error: unknown) => void): Promise<void> {
-  const now = services.now().toISOString();
-  let after = { dueAt: "", familyId: "" };
-  for (;;) {
-    const due = await services.database.read((tx) =>
-      tx
-        .selectFrom("clocks")
-        .select(["dueAt", "familyId"])
-        .where("dueAt", "<=", now)
-        .where(sql<boolean>`("dueAt", "familyId") > (${after.dueAt}, ${after.familyId})`)
-        .orderBy("dueAt")
-        .orderBy("familyId")
-        .limit(FAMILIES_A_BATCH)
-        .execute(),
-    );
-    const last = due.at(-1);
-    if (!last) return;
-    after = last;
+type Due = Pick<Clock, "dueAt" | "familyId">;
+type OnError = (error: unknown) => void;
+
+export interface PaydayClock {
+  /** Resolves when the step that is running has ended. */
+  stop(): Promise<void>;
+  /** Whether a minute has passed without a step or a finished round. */
+  hasStopped(): boolean;
+}
+
+/** Moves the families on by a day, in order, until the step is full. Returns how many it came to, and their changes. */
+async function step({ database, now }: Services, familyIds: string[]): Promise<{ reached: number; changed: number }> {
+  const moved: string[] = [];
+  const outcome = await longJobStep(database, async (tx) => {
+    const moment = now();
+    const clocks = await lockFamilies(tx, familyIds, moment, "clock");
+    const loader = new Loader(tx, familyIds);
+    const atRest: string[] = [];
+    let [reached, changed] = [0, 0];
+    for (const familyId of familyIds) {
+      if (changed >= 2 * CHANGES_A_STEP) break;
+      reached++;
+      const clock = clocks.find((each) => each.familyId === familyId);
+      if (!clock || clock.erasing || clock.dueAt > moment.toISOString()) continue;
+      const family = await loader.run(familyId, (draft) => draft.require("families", familyId));
+      if (isLeap(family.today, dateInZone(family.timeZone, moment))) continue;
+      if (isAtRest(family, clock.seenOn || family.createdAt.slice(0, 10), dateInUtc(moment))) atRest.push(familyId);
+      else {
+        await loader.run(familyId, (draft) => liveOneDay(draft, familyId, moment));
+        changed += loader.draftOf(familyId).changes().length;
+        moved.push(familyId);
+      }
+    }
+    await storeVersions(tx, loader, clocks);
+    if (atRest.length > 0)
+      await tx.updateTable("clocks").set({ dueAt: AT_REST }).where("familyId", "in", atRest).execute();
+    return { reached, changed };
+  });
+  await database.announce(moved);
+  return outcome;
+}
+
+function findDue({ database }: Services, after: Due, until: string, limit: number): Promise<Due[]> {
+  return database.read((tx) =>
+    tx
+      .selectFrom("clocks")
+      .select(["dueAt", "familyId"])
+      .where("dueAt", "<=", until)
+      .where(sql<boolean>`("dueAt", "familyId") > (${after.dueAt}, ${after.familyId})`)
+      .orderBy("dueAt")
+      .orderBy("familyId")
+      .limit(limit)
+      .execute(),
+  );
+}
+
+/** One round of the clock, which yields after each step. One family's failure stops no other. */
+async function* round(services: Services, onError: OnError): AsyncGenerator<void> {
+  const now = services.now();
+  // What has been due for longer has met a leap, and waits for a request.
+  let after: Due = { dueAt: new Date(now.getTime() - DAYS_WITHOUT_A_LEAP * DAY_MS).toISOString(), familyId: "" };
+  for (let size = FAMILIES_A_STEP.first; ; yield) {
+    const due = await findDue(services, after, now.toISOString(), size);
     const familyIds = due.map(({ familyId }) => familyId);
-    await catchUpFamilies(services, familyIds).catch(async (error: unknown) => {
+    if (due.length === 0) break;
+    const { reached, changed } = await step(services, familyIds).catch(async (error: unknown) => {
       if (isDatabaseDown(error)) throw error;
-      for (const familyId of familyIds) await catchUpFamilies(services, [familyId]).catch(onError);
+      for (const familyId of familyIds) await step(services, [familyId]).catch(onError);
+      return { reached: due.length, changed: CHANGES_A_STEP };
     });
-    // Writes that arrived meanwhile are committed first, and do not wait for the next batch too.
-    await setImmediate();
+    after = due[reached - 1] as Due;
+    size = Math.min(FAMILIES_A_STEP.most, Math.ceil((reached * CHANGES_A_STEP) / (changed + 1)));
   }
+
+  // A deletion that a crash has cut short.
+  const erasing = await services.database.read((tx) =>
+    tx.selectFrom("clocks").select("familyId").where("erasing", "is not", null).execute(),
+  );
+  for (const { familyId } of erasing) void finishErasure(services.database, familyId).catch(onError);
+}
+
+/** Brings every family that is due up to today. */
+export async function payDueFamilies(services: Services, onError: OnError): Promise<void> {
+  const steps = round(services, onError);
+  while (!(await steps.next()).done);
+}
+
+export function startPaydayClock(services: Services, onError: OnError): PaydayClock {
+  // Not the date, which may leap.
+  let workedAt = performance.now();
+  let running = Promise.resolve();
+  async function tick(): Promise<void> {
+    const steps = round(services, onError);
+    for (let isDone = false; !isDone && !cron.isStopped(); workedAt = performance.now())
+      isDone = (await steps.next()).done === true;
+  }
+  // In a zone with summer time, it would stand still through the hour that repeats.
+  const cron: Cron = new Cron(EVERY_THREE_SECONDS, { protect: true, utcOffset: 0 }, () => (running = tick().catch(onError)));
+  return {
+    stop: () => (cron.stop(), running),
+    hasStopped: () => performance.now() - workedAt > STOPPED_AFTER_MS,
+  };
 }

@@ -64,3 +64,15 @@ export function endOfDay({ today, timeZone }: Pick<Family, "today" | "timeZone">
 export function nextDueAt(family: Family): Instant {
   return earliest(endOfDay(family), accessEndsAt(family));
 }
+
+export function startOfDay(today: Day, timeZone: string): Instant {
+  return endOfDay({ today: plusDays(today, -1), timeZone });
+}
+
+/** The server's time of day on the family's own today: the time by which it lives while the date is doubted. */
+export function ownTime(family: Family, moment: Date): Instant {
+  const { today, timeZone } = family;
+  const sinceMidnight = moment.getTime() - Date.parse(startOfDay(dateInZone(timeZone, moment), timeZone));
+  const at = Date.parse(startOfDay(today, timeZone)) + sinceMidnight;
+  return new Date(Math.min(at, Date.parse(endOfDay(family)) - 1)).toISOString();
+}

@@ -4,7 +4,8 @@ import { sql } from "kysely";
 import { runPrepared } from "../db/prepared.ts";
 import type { RecordRow, Tx } from "../db/tables.ts";
 
-const ROWS_A_STATEMENT = 500;
+// Each number of rows makes a statement of its own, and few enough of them stay prepared.
+const ROWS_A_STATEMENT = 50;
 
 /** What one transaction changes in one family. */
 export interface FamilyChanges {

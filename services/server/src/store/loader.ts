@@ -1,36 +1,59 @@
 import { type Collection, Draft, kindOf, type RecordTypes, type Source, type Where } from "@pocket/rules";
 
 import type { Tx } from "../db/tables.ts";
-import { findRows } from "./records.ts";
+import { findRows, wholeCollections } from "./records.ts";
 
 type AnyRecord = RecordTypes[Collection];
+
+interface Loaded {
+  /** By question. */
+  answers: Map<string, AnyRecord[]>;
+  byId: Map<string, AnyRecord>;
+  /** What the rules have changed so far, laid over what is stored. */
+  draft: Draft;
+}
 
 class NotLoaded {
   constructor(readonly load: () => Promise<void>) {}
 }
 
+const questionOf = (collection: Collection, where: object): string => collection + JSON.stringify(where);
+
 /**
- * Runs pure rules against stored families. When a rule asks for records that are not loaded, they are fetched for
- * all the families at once, and it runs again. What is loaded is out of date once changes are stored.
+ * Runs pure rules against stored families, each rule on top of what the earlier ones changed. When a rule asks for
+ * records that are not loaded, they are fetched and it runs again.
  */
 export class Loader {
-  private readonly answers = new Map<string, Map<string, AnyRecord[]>>();
-  private readonly byId = new Map<string, AnyRecord>();
+  private readonly families = new Map<string, Loaded>();
+  private readonly asked = new Set<string>();
 
   constructor(
     private readonly tx: Tx,
     private readonly familyIds: string[],
-  ) {}
+  ) {
+    for (const familyId of familyIds) {
+      const source: Source = {
+        find: (collection, where) => this.find(familyId, collection, where),
+        get: (collection, id) => this.get(familyId, collection, id),
+      };
+      this.families.set(familyId, { answers: new Map(), byId: new Map(), draft: new Draft(source) });
+    }
+  }
 
-  async run<T>(familyId: string, rule: (draft: Draft) => T): Promise<{ draft: Draft; result: T }> {
-    const source: Source = {
-      find: (collection, where) => this.find(familyId, collection, where),
-      get: (collection, id) => this.get(familyId, collection, id),
-    };
+  /** All that the rules which did not throw have changed. */
+  draftOf(familyId: string): Draft {
+    return this.loaded(familyId).draft;
+  }
+
+  async run<T>(familyId: string, rule: (draft: Draft) => T): Promise<T> {
+    const kept = this.draftOf(familyId);
     for (;;) {
-      const draft = new Draft(source);
+      const draft = new Draft(kept);
       try {
-        return { draft, result: rule(draft) };
+        const result = rule(draft);
+        kept.absorb(draft.changes());
+        kept.effects.push(...draft.effects);
+        return result;
       } catch (signal) {
         if (!(signal instanceof NotLoaded)) throw signal;
         await signal.load();
@@ -38,26 +61,46 @@ export class Loader {
     }
   }
 
+  /** Fetches in one statement what the rules are sure to ask for. */
+  async preload(familyId: string, collections: readonly Collection[]): Promise<void> {
+    const { answers } = this.loaded(familyId);
+    const rows = await wholeCollections(this.tx, familyId, collections);
+    for (const collection of collections) {
+      const records = rows.filter(({ kind }) => kind === collection).map(({ data }) => JSON.parse(data));
+      answers.set(questionOf(collection, {}), records);
+    }
+  }
+
+  private loaded(familyId: string): Loaded {
+    return this.families.get(familyId) as Loaded;
+  }
+
   private get<C extends Collection>(familyId: string, collection: C, id: string): RecordTypes[C] | undefined {
     if (kindOf(collection).few) return this.find(familyId, collection, {}).find((record) => record.id === id);
     return (
-      (this.byId.get(familyId + collection + id) as RecordTypes[C] | undefined) ??
+      (this.loaded(familyId).byId.get(collection + id) as RecordTypes[C] | undefined) ??
       this.find(familyId, collection, { id } as Where<C>)[0]
     );
   }
 
   private find<C extends Collection>(familyId: string, collection: C, where: Where<C>): RecordTypes[C][] {
-    const question = collection + JSON.stringify(where);
-    const answer = this.answers.get(question);
-    if (answer) return (answer.get(familyId) ?? []) as RecordTypes[C][];
+    const question = questionOf(collection, where);
+    const answer = this.loaded(familyId).answers.get(question);
+    if (answer) return answer as RecordTypes[C][];
     throw new NotLoaded(async () => {
-      const byFamily = new Map<string, AnyRecord[]>();
-      for (const row of await findRows(this.tx, this.familyIds, collection, where)) {
+      // What a second family asks, the later ones will ask too.
+      const familyIds = this.asked.has(question)
+        ? this.familyIds.slice(this.familyIds.indexOf(familyId))
+        : [familyId];
+      this.asked.add(question);
+      const rows = await findRows(this.tx, familyIds, collection, where);
+      for (const id of familyIds) this.loaded(id).answers.set(question, []);
+      for (const row of rows) {
         const record: AnyRecord = JSON.parse(row.data);
-        if (!byFamily.get(row.familyId)?.push(record)) byFamily.set(row.familyId, [record]);
-        if (!kindOf(collection).few) this.byId.set(row.familyId + collection + record.id, record);
+        const { answers, byId } = this.loaded(row.familyId);
+        answers.get(question)?.push(record);
+        byId.set(collection + record.id, record);
       }
-      this.answers.set(question, byFamily);
     });
   }
 }

@@ -6,7 +6,7 @@ import {
   refuse,
   type Where,
 } from "@pocket/rules";
-import type { SelectQueryBuilder } from "kysely";
+import { type SelectQueryBuilder, sql } from "kysely";
 
 import { runPrepared } from "../db/prepared.ts";
 import type { Tables, Tx } from "../db/tables.ts";
@@ -51,6 +51,8 @@ export async function findRows<C extends Collection>(
   where: Where<C>,
 ): Promise<{ familyId: string; data: string }[]> {
   const comparisons = comparisonsOf(familyIds, where);
+  // PostgreSQL refuses an empty list.
+  if (comparisons.some(([, operator, value]) => operator === "in" && value.length === 0)) return [];
   const shape =
     collection +
     comparisons
@@ -62,6 +64,22 @@ export async function findRows<C extends Collection>(
       selectRecords(tx, familyIds, collection, where).select("familyId").compile(),
     )
   ).rows;
+}
+
+/** Every record of several collections, as JSON. */
+export async function wholeCollections(
+  tx: Tx,
+  familyId: string,
+  collections: readonly Collection[],
+): Promise<{ kind: Collection; data: string }[]> {
+  const values = collections.map(() => familyId);
+  const { rows } = await runPrepared(tx, `whole ${collections.join()}`, values, () => {
+    const parts = collections.map(
+      (kind) => sql`select ${sql.lit(kind)} as kind, data from ${sql.table(kind)} where "familyId" = ${familyId}`,
+    );
+    return sql<{ kind: Collection; data: string }>`${sql.join(parts, sql` union all `)}`.compile(tx);
+  });
+  return rows;
 }
 
 export async function recordsOf<C extends Collection>(query: RecordQuery): Promise<RecordTypes[C][]> {

@@ -20,8 +20,9 @@ import { runPrepared } from "../db/prepared.ts";
 import type { Tx } from "../db/tables.ts";
 import { ledgerPage } from "../history/ledger-page.ts";
 import { findRecords } from "../store/records.ts";
+import { undecidedPage } from "./undecided.ts";
 
-export type Contents = Pick<SyncReply, "reset" | "applied" | "removed" | "changes">;
+export type Contents = Pick<SyncReply, "reset" | "applied" | "removed" | "changes" | "olderUndecided">;
 
 export function seenBy<C extends Collection>(
   member: Member,
@@ -40,7 +41,8 @@ async function inSnapshot<C extends Collection>(
   const { snapshot } = kindOf(collection);
   if (snapshot === "newest ledger rows") return (await newestLedgerRows(tx, member)) as RecordTypes[C][];
   const byId = new Map<string, RecordTypes[C]>();
-  for (const where of snapshot(snapshotWindow(today)))
+  // Those that await a decision have no end, so they come in pages.
+  for (const where of snapshot(snapshotWindow(today)).filter((each) => !("undecided" in each)))
     for (const record of await findRecords(tx, member.familyId, collection, where as Where<C>))
       byId.set(record.id, record);
   return [...byId.values()];
@@ -61,6 +63,8 @@ export async function snapshot(tx: Tx, member: Member, today: Day): Promise<Cont
     const held = await inSnapshot(tx, member, collection, today);
     (changes[collection] as unknown[]) = seenBy(member, collection, held);
   }
+  const { items, older } = await undecidedPage(tx, member, snapshotWindow(today).occurrencesFrom);
+  changes.occurrences.push(...seenBy(member, "occurrences", items));
   const keys = await tx
     .selectFrom("commandKeys")
     .select("key")
@@ -68,7 +72,7 @@ export async function snapshot(tx: Tx, member: Member, today: Day): Promise<Cont
     .orderBy("version", "desc")
     .limit(SNAPSHOT_APPLIED_KEYS)
     .execute();
-  return { reset: true, applied: keys.map(({ key }) => key), removed: [], changes };
+  return { reset: true, applied: keys.map(({ key }) => key), removed: [], changes, olderUndecided: older };
 }
 
 const CHANGED_RECORDS = COLLECTIONS.map(
@@ -77,23 +81,19 @@ const CHANGED_RECORDS = COLLECTIONS.map(
 ).join(" union all ");
 
 /** One statement for all that changed, since every write is followed by a delta for each waiting device. */
-export async function delta(tx: Tx, member: Member, since: number): Promise<Contents> {
+export async function delta(tx: Tx, member: Member, since: number, removed: Contents["removed"]): Promise<Contents> {
   const { rows } = await runPrepared(tx, "delta", [member.familyId, member.id, since], () =>
-    sql<{ kind: Collection | "applied" | "removed"; data: string }>`
+    sql<{ kind: Collection | "applied"; data: string }>`
     with asked as not materialized (select cast(${member.familyId} as text) as family, cast(${member.id} as text) as reader, cast(${since} as integer) as since)
     ${sql.raw(CHANGED_RECORDS)}
-    union all select 'applied', key from asked cross join "commandKeys" where "memberId" = reader and version > since
-    union all select 'removed', collection || ' ' || id from asked cross join removals where "memberId" = reader and version > since`.compile(
+    union all select 'applied', key from asked cross join "commandKeys" where "memberId" = reader and version > since`.compile(
       tx,
     ),
   );
-  const contents: Contents = { reset: false, applied: [], removed: [], changes: emptyLists() };
+  const contents: Contents = { reset: false, applied: [], removed, changes: emptyLists() };
   for (const { kind, data } of rows) {
     if (kind === "applied") contents.applied.push(data);
-    else if (kind === "removed") {
-      const [collection, id] = data.split(" ") as [Collection, string];
-      contents.removed.push({ collection, id });
-    } else (contents.changes[kind] as unknown[]).push(...seenBy(member, kind, [JSON.parse(data)]));
+    else (contents.changes[kind] as unknown[]).push(...seenBy(member, kind, [JSON.parse(data)]));
   }
   return contents;
 }

@@ -1,89 +1,73 @@
 import { randomUUID } from "node:crypto";
 
 import {
-  checkInput,
+  type BatchReply,
   COMMAND_NAMES,
-  commandIdOf,
-  type CommandName,
   commandNamed,
-  fields,
+  COMMANDS_A_BATCH,
+  CURRENCY_HEADER,
   IDEMPOTENCY_HEADER,
   MADE_ON_HEADER,
-  type PlanId,
-  refuse,
-  requireRole,
-  runCommand,
 } from "@pocket/rules";
 import type { FastifyInstance, FastifyRequest } from "fastify";
+import * as z from "zod/mini";
 
-import { requireMember, sha256 } from "../auth/tokens.ts";
-import { codeLimits, limitTries } from "../auth/tries.ts";
-import { runPrepared } from "../db/prepared.ts";
-import { read, readPathId } from "../http/input.ts";
-import { readZone } from "../payday/zones.ts";
+import { requireMember } from "../auth/tokens.ts";
+import { errorReply } from "../http/errors.ts";
+import { read } from "../http/input.ts";
 import type { Services } from "../services.ts";
-import { writeFamily } from "./write.ts";
+import { deviceDateOf } from "../sync/headers.ts";
+import { performBatch } from "./batch.ts";
+import { checkCommand, performAlone, type Sender } from "./commands.ts";
 
-const idempotencyKey = fields.requiredText(200);
-
-async function perform(services: Services, name: CommandName, request: FastifyRequest): Promise<unknown> {
-  const { id: memberId, familyId, role } = await requireMember(services, request);
-  requireRole(name, { role });
-  const params = request.params as Record<string, string>;
-  for (const id of Object.values(params)) readPathId(id);
-  const { input: schema, needs = [] } = commandNamed(name);
-  const input = read(schema, { ...(request.body as object), ...params });
-  const sentKey = read(idempotencyKey, request.headers[IDEMPOTENCY_HEADER] ?? randomUUID());
-  const madeOn = checkInput(fields.day, request.headers[MADE_ON_HEADER]);
-
-  if (needs.includes("time zone") && input.timeZone) input.timeZone = readZone(String(input.timeZone));
-  const paidPlan = needs.includes("receipt")
-    ? await services.checkReceipt(input.planId as PlanId, String(input.receipt))
-    : undefined;
-  const requestHash = sha256(name + JSON.stringify(input));
-
-  const write = (): Promise<unknown> =>
-    writeFamily(services, familyId, async ({ tx, version, apply }) => {
-      const row = { memberId, key: sentKey, requestHash, version };
-      const { numAffectedRows } = await runPrepared(tx, "command key", Object.values(row), () =>
-        tx
-          .insertInto("commandKeys")
-          .values(row)
-          .onConflict((conflict) => conflict.doNothing())
-          .compile(),
-      );
-      if (!numAffectedRows) {
-        const earlier = await tx
-          .selectFrom("commandKeys")
-          .select("requestHash")
-          .where("memberId", "=", memberId)
-          .where("key", "=", sentKey)
-          .executeTakeFirstOrThrow();
-        return earlier.requestHash === requestHash || refuse("key_reused");
-      }
-      return apply((scope) =>
-        runCommand(name, input as never, {
-          ...scope,
-          actor: scope.draft.require("members", memberId),
-          commandId: commandIdOf(memberId, sentKey),
-          madeOn: madeOn.ok ? madeOn.value : scope.today,
-          paidPlan,
-        }),
-      );
-    });
-  // Registering a code tells whether it is in use, so it is limited like trying one.
-  return needs.includes("join code") && input.joinCode
-    ? limitTries(services, codeLimits(request.ip), "code_in_use", write)
-    : write();
-}
+export const batchInput = z.object({
+  commands: z
+    .array(
+      z.object({
+        name: z.string(),
+        input: z.record(z.string(), z.unknown()),
+        key: z.string(),
+        madeOn: z.optional(z.string()),
+        currency: z.optional(z.string()),
+      }),
+    )
+    .check(z.maxLength(COMMANDS_A_BATCH)),
+});
 
 export function commandRoutes(app: FastifyInstance, services: Services): void {
+  const senderOf = async (request: FastifyRequest): Promise<Sender> => ({
+    member: await requireMember(services, request),
+    ip: request.ip,
+    deviceDate: deviceDateOf(request),
+  });
+
   for (const name of COMMAND_NAMES) {
     const { method, path } = commandNamed(name);
     app.route({
       method,
       url: path,
-      handler: (request) => perform(services, name, request).then(() => ({ ok: true })),
+      async handler(request) {
+        const { body, params, headers } = request;
+        const sender = await senderOf(request);
+        const command = checkCommand(sender, {
+          name,
+          input: { ...(body as object), ...(params as object) },
+          key: headers[IDEMPOTENCY_HEADER] ?? randomUUID(),
+          madeOn: headers[MADE_ON_HEADER],
+          currency: headers[CURRENCY_HEADER] as string | undefined,
+        });
+        await performAlone(services, sender, command);
+        return { ok: true };
+      },
     });
   }
+
+  app.post("/commands", async (request): Promise<BatchReply> => {
+    const sender = await senderOf(request);
+    const answers = await performBatch(services, sender, read(batchInput, request.body).commands, (error) => {
+      const { status, body } = errorReply(error, request);
+      return { ok: false, status, ...body };
+    });
+    return { answers };
+  });
 }

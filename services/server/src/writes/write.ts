@@ -1,85 +1,80 @@
-import { bringUpToToday, childrenConcerned, type Draft, refuse, type Scope } from "@pocket/rules";
-import { sql } from "kysely";
+import { childrenConcerned, type Draft, refuse, type Scope, type Witness } from "@pocket/rules";
 
-import { runPrepared } from "../db/prepared.ts";
-import type { Tables, Tx } from "../db/tables.ts";
-import { dateInZone } from "../payday/zones.ts";
+import type { Tx } from "../db/tables.ts";
+import { catchUpStep, daysBehind, doubtedDate, liveOneDay } from "../payday/catch-up.ts";
+import { ownTime } from "../payday/zones.ts";
 import type { Services } from "../services.ts";
 import { Loader } from "../store/loader.ts";
-import { type FamilyDraft, storeDrafts } from "./store-drafts.ts";
+import { finishErasure } from "./erasure.ts";
+import { lockFamilies } from "./lock.ts";
+import { storeVersions } from "./store-versions.ts";
+
+const READ_BY_MOST_RULES = ["families", "members", "balances"] as const;
 
 export interface FamilyWrite {
   tx: Tx;
   version: number;
-  /** Runs a rule and stores what it changed. */
+  /** Runs a rule on top of the earlier ones. What it changes is stored when the work ends, unless it throws. */
   apply<T>(rule: (scope: Scope) => T): Promise<T>;
 }
 
-/** Raising a family's version locks it, on both databases. Those that are due are then brought up to today. */
-async function lockAndCatchUp(tx: Tx, familyIds: string[], moment: Date): Promise<Tables["clocks"][]> {
-  const now = moment.toISOString();
-  const { rows: clocks } = await runPrepared(tx, `lock ${familyIds.length}`, familyIds, () =>
-    tx
-      .updateTable("clocks")
-      .set({ version: sql`version + 1` })
-      .where("familyId", "in", familyIds)
-      .returningAll()
-      .compile(),
-  );
-  const due = clocks.filter(({ dueAt }) => dueAt <= now);
-  if (due.length === 0) return clocks;
-  const loader = new Loader(
-    tx,
-    due.map(({ familyId }) => familyId),
-  );
-  const drafts: FamilyDraft[] = [];
-  for (const { familyId, version } of due) {
-    const { draft } = await loader.run(familyId, (draft) => {
-      const family = draft.require("families", familyId);
-      bringUpToToday(draft, family, dateInZone(family.timeZone, moment), now);
-      // Storing the family, changed or not, sets its next due time.
-      draft.update("families", draft.require("families", familyId), {});
-    });
-    drafts.push({ familyId, version, draft });
-  }
-  await storeDrafts(tx, drafts);
-  return clocks;
+type FamilyWork<T> = (write: FamilyWrite) => Promise<T>;
+
+/** The family has more to do first than fits in one transaction. */
+class Behind {
+  constructor(readonly goOn: () => Promise<void>) {}
 }
 
-export async function catchUpFamilies({ database, now }: Services, familyIds: string[]): Promise<void> {
-  await database.write((tx) => lockAndCatchUp(tx, familyIds, now()));
-  await database.announce(familyIds);
-}
-
-/** One transaction that locks a family, brings it up to today, and then does `work`. */
-export async function writeFamily<T>(
-  { database, now }: Services,
+async function attempt<T>(
+  services: Services,
+  tx: Tx,
   familyId: string,
-  work: (write: FamilyWrite) => Promise<T>,
+  work: FamilyWork<T>,
+  witness: Witness,
+): Promise<{ outcome: T; draft: Draft }> {
+  const moment = services.now();
+  const clock = (await lockFamilies(tx, [familyId], moment, "request"))[0] ?? refuse("deleted");
+  if (clock.erasing) throw new Behind(() => finishErasure(services.database, familyId));
+  const loader = new Loader(tx, [familyId]);
+  await loader.preload(familyId, READ_BY_MOST_RULES);
+
+  let now = moment.toISOString();
+  if (clock.dueAt <= now) {
+    const family = loader.draftOf(familyId).require("families", familyId);
+    if (doubtedDate(family, moment, witness)) now = ownTime(family, moment);
+    else if (daysBehind(family, moment) > 1) throw new Behind(() => catchUpStep(services, familyId, witness));
+    else await loader.run(familyId, (draft) => liveOneDay(draft, familyId, moment));
+  }
+
+  const apply: FamilyWrite["apply"] = (rule) =>
+    loader.run(familyId, (draft) => {
+      const family = draft.require("families", familyId);
+      return rule({ draft, family, today: family.today, now });
+    });
+  const outcome = await work({ tx, version: clock.version, apply });
+  await storeVersions(tx, loader, [clock]);
+  return { outcome, draft: loader.draftOf(familyId) };
+}
+
+/** Brings a family up to today, unless the date is doubted, and does `work` in one transaction that locks it. */
+export async function writeFamily<T>(
+  services: Services,
+  familyId: string,
+  work: FamilyWork<T>,
+  witness: Witness = {},
 ): Promise<T> {
-  const drafts: Draft[] = [];
-  let wasDue = false;
-  const outcome = await database.write(async (tx) => {
-    const moment = now();
-    const { version, dueAt } = (await lockAndCatchUp(tx, [familyId], moment))[0] ?? refuse("deleted");
-    wasDue = dueAt <= moment.toISOString();
-    const apply: FamilyWrite["apply"] = async (rule) => {
-      const { draft, result } = await new Loader(tx, [familyId]).run(familyId, (draft) => {
-        const family = draft.require("families", familyId);
-        return rule({ draft, family, today: family.today, now: moment.toISOString() });
-      });
-      await storeDrafts(tx, [{ familyId, version, draft }]);
-      drafts.push(draft);
-      return result;
-    };
-    return work({ tx, version, apply });
-  });
-  const effects = drafts.flatMap((draft) => draft.effects);
-  if (effects.some(({ kind }) => kind === "eraseMember" || kind === "eraseFamily")) await database.scrub();
-  const concernsAll = wasDue || effects.length > 0;
-  await database.announce(
-    [familyId],
-    concernsAll ? undefined : childrenConcerned(drafts.flatMap((draft) => draft.changes())),
-  );
-  return outcome;
+  const { database } = services;
+  for (let wasBehind = false; ; wasBehind = true) {
+    try {
+      const { outcome, draft } = await database.write((tx) => attempt(services, tx, familyId, work, witness));
+      const concernsAll = wasBehind || draft.effects.length > 0;
+      await database.announce([familyId], concernsAll ? undefined : childrenConcerned(draft.changes()));
+      if (draft.effects.some(({ kind }) => kind === "eraseMember" || kind === "eraseFamily"))
+        await finishErasure(database, familyId);
+      return outcome;
+    } catch (signal) {
+      if (!(signal instanceof Behind)) throw signal;
+      await signal.goOn();
+    }
+  }
 }

@@ -1,0 +1,90 @@
+import {
+  type Change,
+  changesAudience,
+  type Collection,
+  type Day,
+  losesSight,
+  type Member,
+  plusDays,
+  type SyncReply,
+} from "@pocket/rules";
+import { sql } from "kysely";
+
+import { runPrepared } from "../db/prepared.ts";
+import type { Clock, Tables, Tx } from "../db/tables.ts";
+import { inStatements } from "../store/changes.ts";
+import type { Cursor } from "./cursor.ts";
+
+// Longer than a device keeps its acknowledged commands, so that every device that can give one back is told.
+const KEPT_DAYS = 40;
+// From further behind, a snapshot is smaller than what has changed, and its size is bounded.
+const MOST_VERSIONS_A_DELTA = 1000;
+
+/** By member, the ids of the records that they no longer see. */
+type Removed = Record<string, Partial<Record<Collection, string[]>>>;
+
+/** "continues" can have a delta. "rewound" is from a history that the server no longer has. */
+export type Standing = { is: "continues"; removed: SyncReply["removed"] } | { is: "too old" | "rewound" };
+
+export function journalRow(
+  { familyId, version, parent }: Clock,
+  date: Day,
+  members: Member[],
+  changes: Change[],
+): Tables["journal"] {
+  let removed: Removed | undefined;
+  for (const change of changes.filter(changesAudience))
+    for (const { id } of members.filter((member) => losesSight(member, change)))
+      (((removed ??= {})[id] ??= {})[change.collection] ??= []).push(change.id);
+  return { familyId, date, version, parent, removed: removed ? JSON.stringify(removed) : null };
+}
+
+export async function addToJournal(tx: Tx, all: Tables["journal"][]): Promise<void> {
+  for (const rows of inStatements(all))
+    await runPrepared(tx, `journal ${rows.length}`, rows.flatMap(Object.values), () =>
+      tx.insertInto("journal").values(rows).compile(),
+    );
+}
+
+export async function pruneJournal(tx: Tx, familyIds: string[], today: Day): Promise<void> {
+  await tx
+    .deleteFrom("journal")
+    .where("familyId", "in", familyIds)
+    .where("date", "<", plusDays(today, -KEPT_DAYS))
+    .execute();
+}
+
+/** For a cursor that is not the newest. */
+export async function standingOf(
+  tx: Tx,
+  { version, date, stamp }: Cursor,
+  clock: Pick<Clock, "version" | "resetVersion" | "unstampedUntil">,
+  today: Day,
+  { id: memberId, familyId }: Member,
+): Promise<Standing> {
+  if (!date) return { is: version > clock.unstampedUntil ? "rewound" : "too old" };
+  if (version >= clock.version) return { is: "rewound" };
+  if (date < plusDays(today, -KEPT_DAYS)) return { is: "too old" };
+
+  const continues = version >= Math.max(clock.resetVersion, clock.version - MOST_VERSIONS_A_DELTA);
+  const limit = continues ? clock.version - version : 1;
+  const { rows } = await runPrepared(tx, "journal after", [familyId, date, version, limit], () =>
+    tx
+      .selectFrom("journal")
+      .select(["version", "parent", "removed"])
+      .where("familyId", "=", familyId)
+      .where(sql<boolean>`(date, version) > (${date}, ${version})`)
+      .orderBy("date")
+      .orderBy("version")
+      .limit(limit)
+      .compile(),
+  );
+  if (rows[0]?.version !== version + 1 || rows[0].parent !== stamp) return { is: "rewound" };
+  if (!continues) return { is: "too old" };
+  const removed = rows.flatMap((row) =>
+    Object.entries((JSON.parse(row.removed ?? "{}") as Removed)[memberId] ?? {}).flatMap(([kind, ids]) =>
+      ids.map((id) => ({ collection: kind as Collection, id })),
+    ),
+  );
+  return { is: "continues", removed };
+}

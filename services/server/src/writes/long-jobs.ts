@@ -1,0 +1,20 @@
+import { setImmediate } from "node:timers/promises";
+
+import { oneAtATime } from "@pocket/rules";
+
+import type { Database, Work } from "../db/database.ts";
+
+// A request takes this many turns of the event loop: it is read, its token is checked, it is written and answered.
+const TURNS_A_REQUEST = 4;
+
+const lanes = new WeakMap<Database, ReturnType<typeof oneAtATime>>();
+
+/** One bounded transaction of a long job. All long jobs take turns, so a request waits for one step at most. */
+export function longJobStep<T>(database: Database, work: Work<T>): Promise<T> {
+  const inTurn = lanes.get(database) ?? oneAtATime();
+  lanes.set(database, inTurn);
+  return inTurn(async () => {
+    for (let turn = 0; turn < TURNS_A_REQUEST; turn++) await setImmediate();
+    return database.write(work);
+  });
+}
