@@ -3,6 +3,7 @@ import { type Kysely, Migrator, sql } from "kysely";
 import * as initial from "./migrations/001-initial.ts";
 import * as news from "./migrations/002-news.ts";
 import * as account from "./migrations/006-account.ts";
+import * as storage from "./migrations/007-storage.ts";
 import type { Tables } from "./tables.ts";
 
 export type DialectName = "sqlite" | "postgres";
@@ -11,6 +12,7 @@ const MIGRATIONS: Record<string, { up(db: Kysely<unknown>, dialect: DialectName)
   "001-initial": initial,
   "002-news": news,
   "006-account": account,
+  "007-storage": storage,
 };
 
 /** The newest migration. A backup names it, so that an older release can refuse what it does not know. */

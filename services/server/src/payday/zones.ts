@@ -33,18 +33,24 @@ export function dateInZone(timeZone: string, at: Date | number): Day {
   );
 }
 
+function isZone(name: string): boolean {
+  try {
+    formats.memo(name);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 /** The zone's own name, from that name in any case or from its city alone. */
 export function readZone(typed: string): string {
-  const named = Intl.supportedValuesOf("timeZone").filter((zone) =>
-    `/${zone}`.toLowerCase().endsWith(`/${typed.toLowerCase()}`),
-  );
-  const zone = named.length === 1 ? (named[0] as string) : typed;
-  try {
-    formats.memo(zone);
-    return zone;
-  } catch {
-    return refuseField("timeZone", "bad_time_zone");
-  }
+  const zones = Intl.supportedValuesOf("timeZone");
+  const listed = zones.filter((zone) => `/${zone}`.toLowerCase().endsWith(`/${typed.toLowerCase()}`));
+  // The list has only the old spelling of a renamed city.
+  const name = typed.replace(/(?<![a-z])[a-z]/gi, (letter) => letter.toUpperCase());
+  const areas = new Set(zones.map((zone) => zone.replace(/[^/]*$/, "")));
+  const candidates = listed.length === 1 ? listed : [name, ...[...areas].map((area) => area + name)];
+  return candidates.find(isZone) ?? refuseField("timeZone", "bad_time_zone");
 }
 
 /** The first moment of a later date. It is searched for, because some zones skip midnight itself. */
