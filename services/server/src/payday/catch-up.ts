@@ -43,7 +43,11 @@ export function liveOneDay(draft: Draft, familyId: string, moment: Date): Family
 }
 
 /** One step of a catch-up that a request has begun. */
-export async function catchUpStep({ database, now }: Services, familyId: string, witness: Witness): Promise<void> {
+export async function catchUpStep(
+  { database, now }: Services,
+  familyId: string,
+  witness: Witness,
+): Promise<void> {
   await longJobStep(database, async (tx) => {
     const moment = now();
     const [clock] = await lockFamilies(tx, [familyId], moment, "request");

@@ -31,7 +31,10 @@ export interface PaydayClock {
 }
 
 /** Moves the families on by a day, in order, until the step is full. Returns how many it came to, and their changes. */
-async function step({ database, now }: Services, familyIds: string[]): Promise<{ reached: number; changed: number }> {
+async function step(
+  { database, now }: Services,
+  familyIds: string[],
+): Promise<{ reached: number; changed: number }> {
   const moved: string[] = [];
   const outcome = await longJobStep(database, async (tx) => {
     const moment = now();
@@ -46,7 +49,8 @@ async function step({ database, now }: Services, familyIds: string[]): Promise<{
       if (!clock || clock.erasing || clock.dueAt > moment.toISOString()) continue;
       const family = await loader.run(familyId, (draft) => draft.require("families", familyId));
       if (isLeap(family.today, dateInZone(family.timeZone, moment))) continue;
-      if (isAtRest(family, clock.seenOn || family.createdAt.slice(0, 10), dateInUtc(moment))) atRest.push(familyId);
+      if (isAtRest(family, clock.seenOn || family.createdAt.slice(0, 10), dateInUtc(moment)))
+        atRest.push(familyId);
       else {
         await loader.run(familyId, (draft) => liveOneDay(draft, familyId, moment));
         changed += loader.draftOf(familyId).changes().length;
@@ -80,7 +84,10 @@ function findDue({ database }: Services, after: Due, until: string, limit: numbe
 async function* round(services: Services, onError: OnError): AsyncGenerator<void> {
   const now = services.now();
   // What has been due for longer has met a leap, and waits for a request.
-  let after: Due = { dueAt: new Date(now.getTime() - DAYS_WITHOUT_A_LEAP * DAY_MS).toISOString(), familyId: "" };
+  let after: Due = {
+    dueAt: new Date(now.getTime() - DAYS_WITHOUT_A_LEAP * DAY_MS).toISOString(),
+    familyId: "",
+  };
   for (let size = FAMILIES_A_STEP.first; ; yield) {
     const due = await findDue(services, after, now.toISOString(), size);
     const familyIds = due.map(({ familyId }) => familyId);
@@ -117,7 +124,11 @@ export function startPaydayClock(services: Services, onError: OnError): PaydayCl
       isDone = (await steps.next()).done === true;
   }
   // In a zone with summer time, it would stand still through the hour that repeats.
-  const cron: Cron = new Cron(EVERY_THREE_SECONDS, { protect: true, utcOffset: 0 }, () => (running = tick().catch(onError)));
+  const cron: Cron = new Cron(
+    EVERY_THREE_SECONDS,
+    { protect: true, utcOffset: 0 },
+    () => (running = tick().catch(onError)),
+  );
   return {
     stop: () => (cron.stop(), running),
     hasStopped: () => performance.now() - workedAt > STOPPED_AFTER_MS,

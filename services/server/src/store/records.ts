@@ -75,7 +75,8 @@ export async function wholeCollections(
   const values = collections.map(() => familyId);
   const { rows } = await runPrepared(tx, `whole ${collections.join()}`, values, () => {
     const parts = collections.map(
-      (kind) => sql`select ${sql.lit(kind)} as kind, data from ${sql.table(kind)} where "familyId" = ${familyId}`,
+      (kind) =>
+        sql`select ${sql.lit(kind)} as kind, data from ${sql.table(kind)} where "familyId" = ${familyId}`,
     );
     return sql<{ kind: Collection; data: string }>`${sql.join(parts, sql` union all `)}`.compile(tx);
   });

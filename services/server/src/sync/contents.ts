@@ -81,7 +81,12 @@ const CHANGED_RECORDS = COLLECTIONS.map(
 ).join(" union all ");
 
 /** One statement for all that changed, since every write is followed by a delta for each waiting device. */
-export async function delta(tx: Tx, member: Member, since: number, removed: Contents["removed"]): Promise<Contents> {
+export async function delta(
+  tx: Tx,
+  member: Member,
+  since: number,
+  removed: Contents["removed"],
+): Promise<Contents> {
   const { rows } = await runPrepared(tx, "delta", [member.familyId, member.id, since], () =>
     sql<{ kind: Collection | "applied"; data: string }>`
     with asked as not materialized (select cast(${member.familyId} as text) as family, cast(${member.id} as text) as reader, cast(${since} as integer) as since)

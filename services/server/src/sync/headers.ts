@@ -16,8 +16,14 @@ import { requireCaller } from "../auth/tokens.ts";
 import type { Services } from "../services.ts";
 
 // People can sign in and out, take their data and have it deleted, whichever side is outdated.
-const COMMANDS_OF_ANY_RELEASE: CommandName[] = ["signOutDevices", "deleteChild", "removeCoparent", "deleteFamily"];
-const ROUTES_OF_ANY_RELEASE = /^\w+ \/(auth\/|health$|openapi\.json$|\*$|exports\/)|\/export$|^DELETE \/account$/;
+const COMMANDS_OF_ANY_RELEASE: CommandName[] = [
+  "signOutDevices",
+  "deleteChild",
+  "removeCoparent",
+  "deleteFamily",
+];
+const ROUTES_OF_ANY_RELEASE =
+  /^\w+ \/(auth\/|health$|openapi\.json$|\*$|exports\/)|\/export$|^DELETE \/account$/;
 
 function servesAnyRelease({ method, routeOptions: { url } }: FastifyRequest): boolean {
   return (

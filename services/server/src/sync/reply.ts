@@ -134,7 +134,11 @@ export async function readSync(
   if (seenOn !== undefined && seenOn !== dateInUtc(moment))
     await database
       .write((tx) =>
-        tx.updateTable("clocks").set({ seenOn: dateInUtc(moment) }).where("familyId", "=", interest.topic).execute(),
+        tx
+          .updateTable("clocks")
+          .set({ seenOn: dateInUtc(moment) })
+          .where("familyId", "=", interest.topic)
+          .execute(),
       )
       // On a full disk the family can still read.
       .catch(() => {});

@@ -25,7 +25,10 @@ export async function undecidedPage(tx: Tx, member: Member, before: Day): Promis
   );
   const last = items[UNDECIDED_PAGE_ROWS - 1];
   if (!last) return { items };
-  const { all } = await query.clearSelect().select(sql<number>`count(*)`.as("all")).executeTakeFirstOrThrow();
+  const { all } = await query
+    .clearSelect()
+    .select(sql<number>`count(*)`.as("all"))
+    .executeTakeFirstOrThrow();
   const count = Number(all) - items.length;
   return { items, older: count > 0 ? { count, before: placeOf(last) } : undefined };
 }

@@ -49,10 +49,11 @@ export async function performBatch(
   const commands = sent.map((command) => check(sender, command));
   const answers: CommandAnswer[] = [];
   let sharesTransactions = true;
-  for (let next; (next = commands[answers.length]) && !answers.some(endsTheBatch); ) {
+  for (let next; (next = commands[answers.length]) && !answers.some(endsTheBatch);) {
     const run = sharesTransactions ? plainRun(commands.slice(answers.length)) : [];
     if ("error" in next) answers.push(answerOf(next.error));
-    else if (run.length < 2) answers.push(await performAlone(services, sender, next).then(() => OK, answerOf));
+    else if (run.length < 2)
+      answers.push(await performAlone(services, sender, next).then(() => OK, answerOf));
     else {
       try {
         const refusals = await performTogether(services, sender, run);

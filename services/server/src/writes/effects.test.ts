@@ -29,6 +29,7 @@ for (const postgresUrl of new Set([undefined, process.env.TEST_DATABASE_URL])) {
       assignment: "turns",
       childIds: [ava.id, ben.id],
     });
+    await plannedToday(owner, { title: "Piano", childId: ava.id });
     await ava.call("POST", `/children/${ava.id}/export`);
 
     async function erases(name, input, traces, call) {
@@ -49,7 +50,7 @@ for (const postgresUrl of new Set([undefined, process.env.TEST_DATABASE_URL])) {
     await erases(
       "deleteChild",
       { id: ava.id },
-      [ava.id, ava.code, "Avalina", "Liquorice", "liquorice", "Kite", "Dishes"],
+      [ava.id, ava.code, "Avalina", "Liquorice", "liquorice", "Kite", "Piano"],
       ava.call,
     );
     assert.deepEqual(

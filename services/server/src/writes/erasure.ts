@@ -16,9 +16,18 @@ type Task = (tx: Tx, version: number) => Promise<number>;
 const running = new WeakMap<Database, Map<string, Promise<void>>>();
 
 /** From here on the family's requests wait for `finishErasure`, so nobody sees it half done. */
-export async function beginErasure(tx: Tx, familyId: string, version: number, erasing: string): Promise<void> {
+export async function beginErasure(
+  tx: Tx,
+  familyId: string,
+  version: number,
+  erasing: string,
+): Promise<void> {
   // Every device starts over from a snapshot, so no list of the erased ids has to be kept.
-  await tx.updateTable("clocks").set({ erasing, resetVersion: version }).where("familyId", "=", familyId).execute();
+  await tx
+    .updateTable("clocks")
+    .set({ erasing, resetVersion: version })
+    .where("familyId", "=", familyId)
+    .execute();
   await tx
     .updateTable("journal")
     .set({ removed: null })
@@ -41,7 +50,11 @@ function deleting(table: Collection, familyId: string, where: Record<string, str
 
 function deletingKeys(memberId: string): Task {
   return async (tx) => {
-    const some = tx.selectFrom("commandKeys").select("key").where("memberId", "=", memberId).limit(ROWS_A_STEP);
+    const some = tx
+      .selectFrom("commandKeys")
+      .select("key")
+      .where("memberId", "=", memberId)
+      .limit(ROWS_A_STEP);
     const query = tx.deleteFrom("commandKeys").where("memberId", "=", memberId).where("key", "in", some);
     return Number((await query.executeTakeFirstOrThrow()).numDeletedRows);
   };
@@ -108,7 +121,7 @@ async function eraseInSteps(database: Database, familyId: string): Promise<void>
         .executeTakeFirst()) ?? {};
     if (!erasing) return false;
     if (job?.erasing !== erasing) job = { erasing, tasks: await tasksOf(tx, familyId, erasing) };
-    for (let rows = 0; rows < ROWS_A_STEP; ) {
+    for (let rows = 0; rows < ROWS_A_STEP;) {
       const [task] = job.tasks;
       if (!task) return end(tx, familyId, erasing).then(() => false);
       const done = await task(tx, version);

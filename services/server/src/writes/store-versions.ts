@@ -37,10 +37,10 @@ export async function storeVersions(tx: Tx, loader: Loader, clocks: Clock[]): Pr
     const { familyId, version } = clock;
     const changes = loader.draftOf(familyId).changes();
     families.push({ familyId, version, changes });
-    const [family, members] = await loader.run(familyId, (draft) => [
-      draft.require("families", familyId),
-      draft.find("members"),
-    ] as const);
+    const [family, members] = await loader.run(
+      familyId,
+      (draft) => [draft.require("families", familyId), draft.find("members")] as const,
+    );
     journal.push(journalRow(clock, family.today, members, changes));
     await pruneKeys(tx, members, version);
   }
