@@ -42,6 +42,8 @@ export interface Tables extends Record<Collection, RecordRow> {
   tickets: { hash: string; memberId: string; subject: string; expiresAt: Instant };
   codes: { code: string; familyId: string; wrongPins: number };
   commandKeys: { memberId: string; key: string; requestHash: string; version: number };
+  /** A store's purchase belongs to the first family that showed it. */
+  purchases: { hash: string; familyId: string };
   tries: { subject: string; count: number; since: Instant };
 }
 
