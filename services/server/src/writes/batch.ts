@@ -7,7 +7,7 @@ import {
   type SentCommand,
 } from "@pocket/rules";
 
-import { isDatabaseDown } from "../db/database.ts";
+import { isDatabaseAtFault } from "../db/database.ts";
 import type { Services } from "../services.ts";
 import { checkCommand, type Checked, performAlone, performTogether, type Sender } from "./commands.ts";
 
@@ -59,7 +59,7 @@ export async function performBatch(
         const refusals = await performTogether(services, sender, run);
         answers.push(...refusals.map((refusal) => (refusal ? answerOf(refusal) : OK)));
       } catch (error) {
-        if (isDatabaseDown(error)) answers.push(answerOf(error));
+        if (isDatabaseAtFault(error)) answers.push(answerOf(error));
         // One by one, the failure falls on the command that causes it.
         else sharesTransactions = false;
       }
