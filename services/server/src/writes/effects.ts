@@ -37,7 +37,8 @@ export async function applyEffect(
       return beginErasure(tx, familyId, version, effect.memberId);
     case "eraseFamily":
       for (const { id } of await findRecords(tx, familyId, "members")) await eraseAccount(tx, id);
-      await tx.deleteFrom("codes").where("familyId", "=", familyId).execute();
+      for (const table of ["codes", "purchases"] as const)
+        await tx.deleteFrom(table).where("familyId", "=", familyId).execute();
       return beginErasure(tx, familyId, version, familyId);
   }
 }
