@@ -4,7 +4,7 @@ import { test } from "node:test";
 
 import { expect } from "@playwright/test";
 import { newFamily, PASSWORD, perform, wholeLedger } from "@pocket/server/testing";
-import { Builder, By } from "selenium-webdriver";
+import { Builder, By, Key } from "selenium-webdriver";
 
 import { deposit, freePort, scratchFolder, startServer } from "../support/processes.ts";
 import { unlessInstalled } from "../support/programs.ts";
@@ -60,7 +60,7 @@ for (const [name, engine] of Object.entries(ENGINES))
       await browser.get(server.url);
       await press('[aria-label="Sign in"]');
       await type("Email", email);
-      await type("Password", `${PASSWORD}\n`);
+      await type("Password", PASSWORD + Key.ENTER);
       await hasBalance(/50\.00/);
       await eventually(async () => {
         assert.ok(
@@ -73,7 +73,7 @@ for (const [name, engine] of Object.entries(ENGINES))
       await server.stop();
       await press("[data-testid=child]");
       await press('[aria-label^="Add spending"]');
-      await type("Amount", "4,50\n");
+      await type("Amount", `4,50${Key.ENTER}`);
       await hasBalance(/45\.50/);
       await browser.navigate().refresh();
       await hasBalance(/45\.50/);

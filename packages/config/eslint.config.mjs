@@ -107,5 +107,5 @@ export default typescript.config(
     ["rules", "theme", "client", "device", "ui", "i18n"],
     [...PLUMBING, ...DATE_MATHS],
   ),
-  boundary("services/server/src/**", ["rules", "i18n"], ["react", ...REACT_NATIVE, ...DATE_MATHS]),
+  boundary("services/server/src/**", ["rules", "i18n", "theme"], ["react", ...REACT_NATIVE, ...DATE_MATHS]),
 );
