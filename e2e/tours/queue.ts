@@ -18,7 +18,7 @@ export async function show({ server, ava, t, openAs, see, close, into, discard }
   await device.press(t("ledger.addSpend"));
   await device.type({ [t("ledger.amount")]: "1" });
   await device.page.keyboard.press("Enter");
-  await device.shows(t("queue.offlineWithWrites", { count: 1 }));
+  await device.shows(t("queue.waiting", { count: 1 }));
   await see("offline");
   await server.tamper(families[0].id, ({ draft, family }) =>
     draft.update("families", family, { subscriptionStatus: "expired" }),

@@ -7,7 +7,8 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <title>%WEB_TITLE%</title>
-    <link rel="manifest" href="/manifest.json" />
+    <link rel="manifest" href="/manifest.json" crossorigin="use-credentials" />
+    <link rel="stylesheet" href="/own-host.css" />
     <link rel="apple-touch-icon" href="/icon.png" />
     <style>
       html,
@@ -22,6 +23,11 @@
       }
       #root {
         display: flex;
+      }
+      #needs-own-host {
+        position: fixed;
+        inset: 22px;
+        font: 18px/1.4 sans-serif;
       }
       #root [dir="auto"] {
         overflow-wrap: anywhere;
@@ -41,5 +47,19 @@
   </head>
   <body>
     <div id="root"></div>
+    <main id="needs-own-host">
+      <p lang="en">
+        Pocket Money needs a host name of its own, such as money.example.com. It cannot be served under a path
+        such as /money/.
+      </p>
+      <p lang="de">
+        Pocket Money braucht einen eigenen Hostnamen, etwa money.example.com. Unter einem Pfad wie /money/
+        läuft es nicht.
+      </p>
+      <p lang="da">
+        Pocket Money skal have sit eget værtsnavn, f.eks. money.example.com. Det kan ikke køre under en sti
+        som /money/.
+      </p>
+    </main>
   </body>
 </html>

@@ -1,4 +1,6 @@
 export interface KeyValueStorage {
+  /** How many bytes may be filled with what can be fetched again. The queue has the room beyond. */
+  capacity: number;
   keys(): Promise<readonly string[]>;
   read(keys: string[]): Promise<(string | null)[]>;
   /** Rejects when there is no room. */
@@ -6,6 +8,8 @@ export interface KeyValueStorage {
   remove(keys: string[]): Promise<void>;
   /** Reports the keys that another browser tab changes. */
   watch(listener: (key: string) => void): () => void;
+  /** Asks the system not to erase it while the app goes unused. */
+  persist(): void;
 }
 
 export interface SecretStorage {
@@ -20,10 +24,16 @@ export interface Device {
   secrets: SecretStorage;
   /** Reports that the network came or went, or that the app came to the front. */
   watchConnection(listener: () => void): () => void;
+  /** Whether a proxy in front of the server wants its own sign-in first. */
+  meetsSignInProxy(): Promise<boolean>;
+  /** A web app then replaces itself, if its server has another. */
+  lookForUpdate(): void;
   /** Runs `work` once no other browser tab holds the lock, unless `signal` aborts first. */
   exclusively(lock: string, signal: AbortSignal, work: () => Promise<void>): Promise<void>;
+  /** Until `signal` aborts, runs `work` whenever this browser tab gets the lead. `turn` aborts when it loses it. */
+  whenLeading(lock: string, signal: AbortSignal, work: (turn: AbortSignal) => Promise<void>): void;
   randomUuid(): string;
   randomBytes(count: number): Uint8Array;
-  /** The device's clock, in milliseconds. It may be wrong, so only its differences are used. */
+  /** The device's clock, in milliseconds. It may be wrong, so no date of the family's is taken from it. */
   now(): number;
 }

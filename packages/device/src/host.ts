@@ -4,8 +4,11 @@ import * as SecureStore from "expo-secure-store";
 import { AppState } from "react-native";
 
 /** The parts of a device that differ between a phone and a browser. */
-export interface Host extends Pick<Device, "secrets" | "watchConnection" | "exclusively"> {
-  watchStorage: Device["storage"]["watch"];
+export interface Host extends Pick<
+  Device,
+  "secrets" | "watchConnection" | "meetsSignInProxy" | "exclusively" | "whenLeading"
+> {
+  storage: Pick<Device["storage"], "capacity" | "watch" | "persist">;
   /** Where the server is, when the app can know that by itself. */
   ownServerUrl?: string;
 }
@@ -14,9 +17,16 @@ export interface Host extends Pick<Device, "secrets" | "watchConnection" | "excl
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
 export const host: Host = {
+  // Android's storage holds 6 MB.
+  storage: { capacity: 4_000_000, watch: () => () => {}, persist() {} },
   secrets: {
-    read: (key) => SecureStore.getItemAsync(key),
-    write: (key, value) => SecureStore.setItemAsync(key, value),
+    // Android's keystore can lose its key, as after a restore. The member then signs in again, and keeps their queue.
+    read: (key) => SecureStore.getItemAsync(key).catch(() => null),
+    // Otherwise a backup of an iPhone carries the token to another phone.
+    write: (key, value) =>
+      SecureStore.setItemAsync(key, value, {
+        keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+      }),
     remove: (key) => SecureStore.deleteItemAsync(key),
   },
   watchConnection(listener) {
@@ -27,7 +37,9 @@ export const host: Host = {
       appState.remove();
     };
   },
+  // Only a browser can sign in at a proxy.
+  meetsSignInProxy: async () => false,
   // A phone runs one copy of the app.
   exclusively: (_lock, _signal, work) => work(),
-  watchStorage: () => () => {},
+  whenLeading: (_lock, signal, work) => void work(signal),
 };

@@ -7,6 +7,7 @@ export { canShare, copyText, download, feelSuccess, guardUnload, shareText } fro
 export { printPage } from "./print";
 export type { PushGateway } from "./push-gateway.ts";
 export { regionalDefaults } from "./region.ts";
+export { updates } from "./updates";
 
 export const billing = new LocalBilling();
 export const pushGateway = new LocalPushGateway(notifier);

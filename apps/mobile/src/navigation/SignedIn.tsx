@@ -4,6 +4,7 @@ import { Button, ErrorState, LoadingState, Page } from "@pocket/ui";
 import { type ReactElement, useState } from "react";
 
 import { Language } from "../frame/Language.tsx";
+import { ConnectionNotice } from "../frame/QueueNotice.tsx";
 import { MemberNames } from "../frame/refusals.tsx";
 import { FamilyNavigator } from "./FamilyNavigator.tsx";
 import { NoFamilyNavigator } from "./NoFamilyNavigator.tsx";
@@ -28,7 +29,8 @@ function FirstSync(): ReactElement {
   const t = useText();
   const session = useSession();
   const account = useAccount();
-  if (useIsOnline()) {
+  const hasObstacle = useSessionState(({ obstacle }) => obstacle !== undefined);
+  if (useIsOnline() && !hasObstacle) {
     return (
       <Page>
         <LoadingState />
@@ -37,11 +39,15 @@ function FirstSync(): ReactElement {
   }
   return (
     <Page>
-      <ErrorState
-        title={t("shell.offline")}
-        message={t("shell.firstSync")}
-        onRetry={() => void session.sync()}
-      />
+      {hasObstacle ? (
+        <ConnectionNotice />
+      ) : (
+        <ErrorState
+          title={t("shell.offline")}
+          message={t("shell.firstSync")}
+          onRetry={() => void session.sync()}
+        />
+      )}
       <Button variant="quiet" label={t("shell.backToSignIn")} onPress={() => void account.stepAside()} />
     </Page>
   );

@@ -9,6 +9,7 @@ import {
   ledgerCursor,
   type Month,
   newestFirst,
+  type OlderUndecided,
   plusDays,
   type RecordLists,
   type RecordMaps,
@@ -28,13 +29,19 @@ export interface Coverage {
   occurrences: DayRange;
   /** Fetched on demand, beside `occurrences`. */
   fetchedMonths: Month[];
+  /** Occurrences that await a decision, and are still to be fetched. */
+  olderUndecided?: OlderUndecided;
 }
 
 /** What the server has confirmed. */
 export interface Cache {
   records: RecordMaps;
+  /** Absent in a cache that release 1.0.0 stored. */
+  protocol?: number;
   cursor: string;
   today: Day;
+  /** The server's own date, while the family doubts it and stays on `today`. */
+  doubtedDate?: Day;
   /** The server's time at the last reply. */
   syncedAt: Instant;
   /** When `today` ends, by the device's clock. */
@@ -56,7 +63,7 @@ export function ledgerFloor(newestRows: readonly Transaction[], rowCount: number
   return oldest && newestRows.length < rowCount ? ledgerCursor(oldest) : null;
 }
 
-function snapshotCoverage({ today, changes }: SyncReply): Coverage {
+function snapshotCoverage({ today, changes, olderUndecided }: SyncReply): Coverage {
   const { totalsFrom, occurrencesFrom } = snapshotWindow(today);
   const floors = changes.balances.map(({ childId, rowCount }) => {
     const rows = changes.transactions.filter((row) => row.childId === childId).sort(newestFirst);
@@ -67,6 +74,7 @@ function snapshotCoverage({ today, changes }: SyncReply): Coverage {
     totalsFrom,
     occurrences: { from: occurrencesFrom, until: END_OF_TIME },
     fetchedMonths: [],
+    olderUndecided,
   };
 }
 
@@ -75,8 +83,10 @@ export function absorbReply(cache: Cache | undefined, reply: SyncReply, deviceNo
   const changes = [...(reply.removed as Change[]), ...changesOf(reply.changes)];
   return {
     records: applyChanges(kept?.records ?? emptyMaps(), changes),
+    protocol: reply.protocol,
     cursor: reply.cursor,
     today: reply.today,
+    doubtedDate: reply.doubtedDate,
     syncedAt: reply.now,
     todayEndsAtMs: deviceNowMs + Date.parse(reply.todayEndsAt) - Date.parse(reply.now),
     coverage: kept?.coverage ?? snapshotCoverage(reply),

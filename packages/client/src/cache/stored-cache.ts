@@ -8,15 +8,10 @@ import { type Chunk, chunksOf, withoutWeek } from "./chunks.ts";
 // Android reads at most about 2 MB a value. No record is larger than a request.
 const LARGEST_VALUE_BYTES = 400_000;
 
-/** What belongs to the cache but is no record. */
-export interface CacheNotes {
+/** Names the values that make up the cache. It is written last, so a crash leaves the earlier cache whole. */
+interface Manifest extends Omit<Cache, "records"> {
   /** Commands whose effect the cache holds, although they may still be in the stored queue. */
   settled: string[];
-  trialEndAnnounced: boolean;
-}
-
-/** Names the values that make up the cache. It is written last, so a crash leaves the earlier cache whole. */
-interface Manifest extends Omit<Cache, "records">, CacheNotes {
   parts: { key: string; collection: Collection }[];
 }
 
@@ -58,18 +53,18 @@ export class StoredCache {
   }
 
   /** Nothing, when there is no cache or a damaged one. */
-  async load(): Promise<{ cache: Cache; notes: CacheNotes } | undefined> {
+  async load(): Promise<{ cache: Cache; settled: string[] } | undefined> {
     try {
       const manifest = parseStored<Manifest>((await this.storage.read([this.manifestKey]))[0]);
       if (!manifest) return undefined;
-      const { parts, settled, trialEndAnnounced, ...cache } = manifest;
+      const { parts, settled, ...cache } = manifest;
       const values = await this.storage.read(parts.map(({ key }) => key));
       const changes = parts.flatMap(({ collection }, at) =>
         changesOf({ [collection]: JSON.parse(values[at] ?? "") }),
       );
       return {
         cache: { ...cache, records: applyChanges(emptyMaps(), changes) },
-        notes: { settled, trialEndAnnounced },
+        settled,
       };
     } catch {
       return undefined;
@@ -77,10 +72,10 @@ export class StoredCache {
   }
 
   /** Where the old and the new cache do not fit side by side the old one goes first, and then the new one shrinks. */
-  async save(cache: Cache, notes: CacheNotes, budgetBytes: number): Promise<void> {
-    for (const budget of [budgetBytes, budgetBytes, 0]) {
+  async save(cache: Cache, settled: string[], budgetBytes: number): Promise<void> {
+    for (const budget of [budgetBytes, budgetBytes, budgetBytes / 2, 0]) {
       try {
-        return await this.write(cache, notes, budget);
+        return await this.write(cache, settled, budget);
       } catch {
         await this.clear();
       }
@@ -88,8 +83,13 @@ export class StoredCache {
   }
 
   async clear(): Promise<void> {
-    this.written = new Map();
+    this.forgetWritten();
     await removeUnder(this.storage, this.prefix);
+  }
+
+  /** Another tab may have replaced what this one wrote, so the next save writes everything. */
+  forgetWritten(): void {
+    this.written = new Map();
   }
 
   private packed(chunk: Chunk): PackedChunk {
@@ -99,7 +99,7 @@ export class StoredCache {
     return { ...chunk, bytes, values, keys: values.map(() => this.prefix + this.uniqueName()) };
   }
 
-  private async write(cache: Cache, notes: CacheNotes, budgetBytes: number): Promise<void> {
+  private async write(cache: Cache, settled: string[], budgetBytes: number): Promise<void> {
     const { essential, weeks, coverage } = chunksOf(cache);
     const chunks = essential.map((chunk) => this.packed(chunk));
     let room = chunks.reduce((left, { bytes }) => left - bytes, budgetBytes);
@@ -115,7 +115,7 @@ export class StoredCache {
     }
     const parts = chunks.flatMap(({ keys, collection }) => keys.map((key) => ({ key, collection })));
     const { records, ...rest } = cache;
-    const manifest: Manifest = { ...rest, ...notes, coverage, parts };
+    const manifest: Manifest = { ...rest, settled, coverage, parts };
     await this.storage.write(this.manifestKey, JSON.stringify(manifest));
 
     this.written = new Map(chunks.map(({ values, ...chunk }) => [chunk.name, chunk]));

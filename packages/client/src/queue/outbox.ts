@@ -1,149 +1,169 @@
 import { type CheckedInput, type CommandName, LIMITS, oneAtATime } from "@pocket/rules";
 
 import { DONE, failure, type Outcome } from "../outcome.ts";
-import { Pause, retryDelayMs } from "../session/pause.ts";
 import type { SessionContext } from "../session/state.ts";
-import { type FormNote, isPending, type QueuedCommand } from "./queued-command.ts";
-import { preview, withPending } from "./replay.ts";
+import { bytesOf } from "./batch.ts";
+import { asSent, type FormNote, inOrder, isPending, type QueuedCommand } from "./queued-command.ts";
+import { preview, refusalIn, withPending } from "./replay.ts";
 import { StoredQueue } from "./stored-queue.ts";
+import { subjectsOf } from "./subjects.ts";
 
-export type SendResult = "answered" | "empty" | "failed";
+type Fields = Partial<QueuedCommand>;
 
-function isTooLarge(input: object): boolean {
-  return new TextEncoder().encode(JSON.stringify(input)).length > LIMITS.requestBytes;
+function isTooLarge(command: QueuedCommand): boolean {
+  return bytesOf({ commands: [asSent(command)] }) > LIMITS.requestBytes;
 }
 
-/** The write queue: a command is checked, stored, shown as pending, and sent in its turn. */
+/** The write queue: a command is checked, stored and shown as pending, until the sender has had it answered. */
 export class Outbox {
   readonly stored: StoredQueue;
+  /** So that a second tap is checked against the first one's result, and no write changes while it leaves. */
+  readonly inTurn = oneAtATime();
   private readonly context: SessionContext;
   private readonly makeRoom: () => Promise<void>;
-  private readonly inTurn = oneAtATime();
-  private readonly pause = new Pause();
 
   constructor(context: SessionContext, makeRoom: () => Promise<void>) {
     this.context = context;
     this.makeRoom = makeRoom;
-    this.stored = new StoredQueue(context.device.storage, context.memberId);
+    this.stored = new StoredQueue(context.storage, context.memberId);
   }
 
-  /** Queues all or none, and shows them in one step. In turn, so that a second tap is checked against the first one's result. */
+  /** A new command as it would be queued now. */
+  commandFor(name: CommandName, input: CheckedInput<CommandName>): QueuedCommand {
+    const { state, device, family } = this.context;
+    return {
+      id: device.randomUuid(),
+      name,
+      input,
+      madeOn: state.today,
+      currency: family?.currency,
+      order: Math.max(device.now(), (state.queue.at(-1)?.order ?? 0) + 1),
+      state: "waiting",
+      isUnsent: true,
+    };
+  }
+
+  /** Queues all or none, and shows them in one step. Those whose outcome already holds are left out. */
   enqueue(name: CommandName, inputs: CheckedInput<CommandName>[]): Promise<Outcome> {
     return this.inTurn(async () => {
       const { context } = this;
-      if (inputs.some(isTooLarge)) return failure({ code: "too_large" });
       context.followTheClock();
-      const { records, today, queue } = context.state;
-      const first = Math.max(context.device.now(), (queue.at(-1)?.order ?? 0) + 1);
-      const commands = inputs.map((input, at): QueuedCommand => ({
-        id: context.device.randomUuid(),
-        name,
-        input,
-        madeOn: today,
-        order: first + at,
-        state: "waiting",
-      }));
-      const { changes, refusals } = preview(records, commands, context.vantage());
+      const { records } = context.state;
+      const wanted = inputs.map((input) => this.commandFor(name, input));
+      if (wanted.some(isTooLarge)) return failure({ code: "too_large" });
+      const { changes, refusals, outcomes } = preview(records, wanted, context.whoAndWhen());
       // What this device does not hold, the server may.
-      const refusal = refusals.find(({ code }) => code !== "not_found");
+      const refusal = refusals.find(({ code, alreadySo }) => code !== "not_found" && !alreadySo);
       if (refusal) return failure(refusal);
+      const needless = refusals.filter(({ alreadySo }) => alreadySo);
+      if (needless[0] && needless.length === wanted.length) return failure(needless[0]);
+
+      const commands = wanted.flatMap((command, at) => {
+        const outcome = outcomes[at];
+        if (refusalIn(outcome)?.alreadySo) return [];
+        const subjects = subjectsOf(command.input, outcome?.ok ? outcome.value : [], records);
+        return { ...command, order: (wanted[0] ?? command).order + at, subjects };
+      });
       if (!(await this.store(commands))) {
         await this.stored.remove(commands.map(({ id }) => id));
         return failure({ code: "storage_full" });
       }
-
       const longer = [...context.state.queue, ...commands];
       const isPreviewCurrent = context.state.records === records;
       if (isPreviewCurrent) context.store.setState({ queue: longer, ...withPending(context.state, changes) });
       else context.show({ queue: longer });
-      this.wake();
+      if (needless[0]) context.emit({ type: "alreadySo", count: needless.length, refusal: needless[0] });
       return DONE;
     });
   }
 
-  async sendNext(): Promise<SendResult> {
-    const { context } = this;
-    const command = context.state.queue.find(({ state }) => state === "waiting");
-    if (!command) return "empty";
-    const answer = await context.api.sendCommand(command);
-    context.heed(answer);
-    if (answer.ok) {
-      this.change(command.id, { state: "sent", refusal: undefined });
-      return "answered";
-    }
-    const { status } = answer;
-    const [refusal] = answer.refusals;
-    if (status === 0 || status === 401) return "failed";
-    if (status === 429 || status >= 500) {
-      this.change(command.id, { refusal, failures: (command.failures ?? 0) + 1 });
-      return "failed";
-    }
-    await this.changeForGood(command.id, { state: status === 402 ? "blocked" : "refused", refusal });
-    context.emit(status === 402 ? { type: "subscriptionNeeded" } : { type: "refused", command, refusal });
-    return "answered";
-  }
-
-  /** Sends until `signal` aborts. `onDrained` hears when nothing more is waiting. */
-  async run(signal: AbortSignal, onDrained: () => void): Promise<void> {
-    let failures = 0;
-    while (!signal.aborted) {
-      const result = await this.sendNext();
-      failures = result === "failed" ? failures + 1 : 0;
-      if (result === "empty") onDrained();
-      if (result !== "answered") await this.pause.wait(failures > 0 ? retryDelayMs(failures) : undefined);
-    }
-  }
-
-  wake(): void {
-    this.pause.wake();
+  /**
+   * Gives a write that has never left the device another input, or drops it if there is none. It changes nothing,
+   * and says so, if that or a later write would then be refused.
+   */
+  rewriteUnsent(id: string, input?: CheckedInput<CommandName>): Promise<boolean> {
+    return this.inTurn(async () => {
+      const { context } = this;
+      const { cache, queue } = context.state;
+      const command = queue.find((each) => each.id === id);
+      if (!cache || !command?.isUnsent || command.state !== "waiting") return false;
+      const rewritten = input ? [{ ...command, input, form: undefined }] : [];
+      const refusedOf = (commands: QueuedCommand[]): string[] => {
+        const { outcomes } = preview(cache.records, commands, context.whoAndWhen());
+        return commands.filter((_, at) => refusalIn(outcomes[at])).map((each) => each.id);
+      };
+      const before = queue.filter(isPending);
+      const refusedBefore = refusedOf(before);
+      const refusedAfter = refusedOf(before.flatMap((each) => (each === command ? rewritten : each)));
+      if (refusedAfter.some((each) => each === id || !refusedBefore.includes(each))) return false;
+      if (!input) return this.discard(id).then(() => true);
+      return !rewritten.some(isTooLarge) && this.put(rewritten);
+    });
   }
 
   /** Stores with these writes the form that made them. */
   async noteForm(ids: readonly string[], form: FormNote): Promise<void> {
-    for (const id of ids) await this.changeForGood(id, { form });
+    await this.changeAndStore(ids, { form });
   }
 
   /** Lets the commands behind one that keeps failing go first. */
-  setAside(id: string): Promise<void> {
-    return this.changeForGood(id, { state: "setAside" });
+  async setAside(id: string): Promise<void> {
+    await this.changeAndStore([id], { state: "setAside" });
   }
 
-  retry(id: string): Promise<void> {
-    return this.changeForGood(id, { state: "waiting", refusal: undefined, failures: 0 });
+  async retry(id: string): Promise<void> {
+    await this.changeAndStore([id], { state: "waiting", refusal: undefined, failures: 0 });
   }
 
-  async discard(id: string): Promise<void> {
-    await this.stored.remove([id]);
-    this.context.show({ queue: this.context.state.queue.filter((command) => command.id !== id) });
+  async discard(...ids: string[]): Promise<void> {
+    await this.stored.remove(ids);
+    this.context.show({ queue: this.context.state.queue.filter(({ id }) => !ids.includes(id)) });
   }
 
   /** Commands that waited for a subscription go on in their old order. */
   unblock(): void {
-    const { queue } = this.context.state;
-    if (!queue.some(({ state }) => state === "blocked")) return;
-    this.context.show({
-      queue: queue.map((each) =>
-        each.state === "blocked" ? { ...each, state: "waiting", refusal: undefined } : each,
-      ),
-    });
-    this.wake();
+    const blocked = this.context.state.queue.filter(({ state }) => state === "blocked");
+    this.change(new Map(blocked.map(({ id }) => [id, { state: "waiting", refusal: undefined }])));
   }
 
   /** Takes over what another tab did to the stored queue. */
   adopt(id: string, command?: QueuedCommand): void {
-    const { queue } = this.context.state;
-    const others = queue.filter((each) => each.id !== id);
-    const own = queue.find((each) => each.id === id);
-    // A pending command that the other tab has seen confirmed stays until this tab's cache holds it too.
-    const next = command ?? (own && isPending(own) ? { ...own, state: "sent" as const } : undefined);
-    this.context.show({ queue: next ? [...others, next].sort((a, b) => a.order - b.order) : others });
-    this.wake();
+    const own = this.context.state.queue.find((each) => each.id === id);
+    // One that the other tab has seen confirmed stays until this tab's cache holds it too.
+    const isOnItsWay = own && isPending(own) && !own.isUnsent;
+    const next = command ?? (isOnItsWay ? { ...own, state: "sent" as const } : undefined);
+    this.show(next ? [next] : [], [id]);
   }
 
-  private store(commands: QueuedCommand[]): Promise<boolean> {
-    const save = async (): Promise<void> => {
-      for (const command of commands) await this.stored.save(command);
-    };
+  /** Stores and shows commands, in place of those with their ids. Whether there was room. */
+  async put(commands: QueuedCommand[]): Promise<boolean> {
+    const isStored = await this.store(commands);
+    const ids = commands.map(({ id }) => id);
+    if (isStored) this.show(commands, ids);
+    return isStored;
+  }
+
+  /** In memory alone. It does nothing to a command that sync has already taken out of the queue. */
+  change(fieldsById: ReadonlyMap<string, Fields>): QueuedCommand[] {
+    if (fieldsById.size === 0) return [];
+    const { context } = this;
+    const before = context.state.queue;
+    const queue = before.map((each) =>
+      fieldsById.has(each.id) ? { ...each, ...fieldsById.get(each.id) } : each,
+    );
+    if (queue.every((each, at) => isPending(each) === isPending(before[at] ?? each)))
+      context.store.setState({ queue });
+    else context.show({ queue });
+    return queue.filter(({ id }) => fieldsById.has(id));
+  }
+
+  private changeAndStore(ids: readonly string[], fields: Fields): Promise<boolean> {
+    return this.store(this.change(new Map(ids.map((id) => [id, fields]))));
+  }
+
+  /** Whether there was room. */
+  store(commands: readonly QueuedCommand[]): Promise<boolean> {
+    const save = (): Promise<void> => this.stored.save(commands);
     // The cache can be fetched again, and a write cannot.
     return save()
       .catch(() => this.makeRoom().then(save))
@@ -153,21 +173,8 @@ export class Outbox {
       );
   }
 
-  /** Does nothing to a command that sync has already taken out of the queue. */
-  private change(id: string, fields: Partial<QueuedCommand>): QueuedCommand | undefined {
-    const { context } = this;
-    const current = context.state.queue.find((command) => command.id === id);
-    if (!current) return undefined;
-    const changed = { ...current, ...fields };
-    const queue = context.state.queue.map((command) => (command === current ? changed : command));
-    if (isPending(changed) === isPending(current)) context.store.setState({ queue });
-    else context.show({ queue });
-    return changed;
-  }
-
-  private async changeForGood(id: string, fields: Partial<QueuedCommand>): Promise<void> {
-    const changed = this.change(id, fields);
-    if (changed) await this.store([changed]);
-    this.wake();
+  private show(commands: QueuedCommand[], inPlaceOf: string[]): void {
+    const others = this.context.state.queue.filter(({ id }) => !inPlaceOf.includes(id));
+    this.context.show({ queue: [...others, ...commands].sort(inOrder) });
   }
 }

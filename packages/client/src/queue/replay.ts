@@ -10,11 +10,13 @@ import {
   type RecordMaps,
   type Refusal,
   Refused,
+  requireCurrency,
   runCommand,
   type Source,
   sourceOf,
 } from "@pocket/rules";
 
+import type { Outcome } from "../outcome.ts";
 import { isPending, type QueuedCommand } from "./queued-command.ts";
 
 /** What the app shows: the confirmed cache with the queue replayed over it. */
@@ -24,10 +26,17 @@ export interface View {
   pending: ReadonlySet<string>;
 }
 
-export interface Vantage {
+export interface WhoAndWhen {
   memberId: string;
   today: Day;
   now: Instant;
+}
+
+export interface Trial {
+  changes: Change[];
+  refusals: Refusal[];
+  /** For each command, in order. */
+  outcomes: Outcome<Change[]>[];
 }
 
 export function recordKey(collection: Collection, id: string): string {
@@ -35,35 +44,33 @@ export function recordKey(collection: Collection, id: string): string {
 }
 
 /** What the command would change, as this member would receive it, or why it would be refused. */
-function previewOne(
-  source: Source,
-  command: QueuedCommand,
-  { memberId, today, now }: Vantage,
-): Change[] | Refusal {
+function previewOne(source: Source, command: QueuedCommand, whoAndWhen: WhoAndWhen): Outcome<Change[]> {
+  const { memberId, today, now } = whoAndWhen;
+  const { id, name, input, madeOn, currency } = command;
   const draft = new Draft(source);
   try {
     const actor = draft.require("members", memberId);
     const family = draft.require("families", actor.familyId);
-    const commandId = commandIdOf(memberId, command.id);
-    runCommand(command.name, command.input, {
+    requireCurrency(family, input, currency);
+    runCommand(name, input, {
       draft,
       family,
       actor,
       today,
       now,
-      commandId,
-      madeOn: command.madeOn,
+      commandId: commandIdOf(memberId, id),
+      madeOn,
     });
-    return draft
-      .changes()
-      .map((change) =>
-        !change.after || canSee(actor, change.collection, change.after)
-          ? change
-          : { ...change, after: undefined },
-      );
+    const asReceived = (change: Change): Change =>
+      !change.after || canSee(actor, change.collection, change.after)
+        ? change
+        : { ...change, after: undefined };
+    return { ok: true, value: draft.changes().map(asReceived) };
   } catch (error) {
-    if (error instanceof Refused) return error.refusal;
-    throw error;
+    if (error instanceof Refused) return { ok: false, refusals: [error.refusal] };
+    // Records or an input of another release can break a rule. That must stop neither the app nor other writes.
+    console.error(`The rule of ${name} failed.`, error);
+    return { ok: false, refusals: [{ code: "rule_failed" }] };
   }
 }
 
@@ -71,16 +78,20 @@ function previewOne(
 export function preview(
   records: RecordMaps,
   commands: readonly QueuedCommand[],
-  vantage: Vantage,
-): { changes: Change[]; refusals: Refusal[] } {
+  whoAndWhen: WhoAndWhen,
+): Trial {
   const draft = new Draft(sourceOf(records));
-  const refusals: Refusal[] = [];
-  for (const command of commands) {
-    const outcome = previewOne(draft, command, vantage);
-    if (Array.isArray(outcome)) draft.absorb(outcome);
-    else refusals.push(outcome);
-  }
-  return { changes: draft.changes(), refusals };
+  const outcomes = commands.map((command) => {
+    const outcome = previewOne(draft, command, whoAndWhen);
+    if (outcome.ok) draft.absorb(outcome.value);
+    return outcome;
+  });
+  const refusals = outcomes.flatMap((outcome) => (outcome.ok ? [] : outcome.refusals));
+  return { changes: draft.changes(), refusals, outcomes };
+}
+
+export function refusalIn(outcome: Outcome<unknown> | undefined): Refusal | undefined {
+  return outcome && !outcome.ok ? outcome.refusals[0] : undefined;
 }
 
 export function withPending({ records, pending }: View, changes: Change[]): View {
@@ -89,7 +100,19 @@ export function withPending({ records, pending }: View, changes: Change[]): View
 }
 
 /** A command that the records no longer allow shows nothing. It is still sent: the server decides. */
-export function replay(records: RecordMaps, queue: readonly QueuedCommand[], vantage: Vantage): View {
-  const { changes } = preview(records, queue.filter(isPending), vantage);
-  return withPending({ records, pending: new Set() }, changes);
+export function replay(
+  records: RecordMaps,
+  queue: readonly QueuedCommand[],
+  whoAndWhen: WhoAndWhen,
+): View & { queue: readonly QueuedCommand[] } {
+  const commands = queue.filter(isPending);
+  const { changes, outcomes } = preview(records, commands, whoAndWhen);
+  const faulty = new Set(commands.filter((_, at) => refusalIn(outcomes[at])?.code === "rule_failed"));
+  const isMarkedRight = (each: QueuedCommand): boolean => faulty.has(each) === (each.isFaulty === true);
+  return {
+    ...withPending({ records, pending: new Set() }, changes),
+    queue: queue.every(isMarkedRight)
+      ? queue
+      : queue.map((each) => ({ ...each, isFaulty: faulty.has(each) })),
+  };
 }

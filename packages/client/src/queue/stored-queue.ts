@@ -1,6 +1,13 @@
 import type { KeyValueStorage } from "../device.ts";
 import { keysUnder, parseStored, queuePrefix } from "../storage-keys.ts";
-import type { QueuedCommand } from "./queued-command.ts";
+import { inOrder, isKnown, QUEUE_STATES, type QueuedCommand } from "./queued-command.ts";
+
+/** What this release cannot send is shown as refused. It stays stored as it is, for a release that can. */
+function readCommand(text: string | null | undefined): QueuedCommand | undefined {
+  const command = parseStored<QueuedCommand>(text);
+  if (!command || (isKnown(command) && QUEUE_STATES.includes(command.state))) return command;
+  return { ...command, state: "refused", refusal: { code: "unknown_command" } };
+}
 
 /** One member's queue in the device's storage. Each command has its own key, so tabs never overwrite each other. */
 export class StoredQueue {
@@ -14,13 +21,13 @@ export class StoredQueue {
 
   async load(): Promise<QueuedCommand[]> {
     const values = await this.storage.read(await keysUnder(this.storage, this.prefix));
-    return values
-      .flatMap((value) => parseStored<QueuedCommand>(value) ?? [])
-      .sort((a, b) => a.order - b.order);
+    return values.flatMap((value) => readCommand(value) ?? []).sort(inOrder);
   }
 
-  save(command: QueuedCommand): Promise<void> {
-    return this.storage.write(this.prefix + command.id, JSON.stringify(command));
+  /** In order, so that a crash leaves no later write without an earlier one. */
+  async save(commands: readonly QueuedCommand[]): Promise<void> {
+    for (const command of commands)
+      await this.storage.write(this.prefix + command.id, JSON.stringify(command));
   }
 
   remove(ids: readonly string[]): Promise<void> {
@@ -32,7 +39,7 @@ export class StoredQueue {
     return this.storage.watch(async (key) => {
       if (!key.startsWith(this.prefix)) return;
       const [value] = await this.storage.read([key]);
-      listener(key.slice(this.prefix.length), parseStored<QueuedCommand>(value));
+      listener(key.slice(this.prefix.length), readCommand(value));
     });
   }
 }

@@ -19,6 +19,7 @@ export function memoryDevice(now = Date.now): MemoryDevice {
     secretValues: secrets,
     largestValue: Infinity,
     storage: {
+      capacity: 3_000_000,
       keys: async () => [...values.keys()],
       read: async (keys) => keys.map((key) => values.get(key) ?? null),
       async write(key, value) {
@@ -27,6 +28,7 @@ export function memoryDevice(now = Date.now): MemoryDevice {
       },
       remove: async (keys) => keys.forEach((key) => values.delete(key)),
       watch: () => () => {},
+      persist() {},
     },
     secrets: {
       read: async (key) => secrets.get(key) ?? null,
@@ -34,7 +36,10 @@ export function memoryDevice(now = Date.now): MemoryDevice {
       remove: async (key) => void secrets.delete(key),
     },
     watchConnection: () => () => {},
+    meetsSignInProxy: async () => false,
+    lookForUpdate() {},
     exclusively: (_lock, _signal, work) => work(),
+    whenLeading: (_lock, signal, work) => void work(signal),
     randomUuid: randomUUID,
     randomBytes,
     now,

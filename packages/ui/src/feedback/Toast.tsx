@@ -1,15 +1,41 @@
 import { shadows } from "@pocket/theme";
-import type { ReactElement } from "react";
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Notice } from "./Notice.tsx";
-import { hideToast, useHostedToast } from "./toast-store.ts";
+import { hideToast, keepToastsBelow, useHostedToast, useToastClearance } from "./toast-store.ts";
 
-/** Toasts sit just under the header, clear of the back button, the keyboard and pinned buttons. */
+const HEADER_HEIGHT = 66;
+const GAP = 6;
+
+/** For lasting notices under the header: while their screen is in front, toasts appear below them. */
+export function ClearOfToasts({
+  isInFront,
+  children,
+}: {
+  isInFront: boolean;
+  children: ReactNode;
+}): ReactElement {
+  const frame = useRef<View>(null);
+  const [height, setHeight] = useState(0);
+  useEffect(() => {
+    if (!isInFront || height === 0) return;
+    frame.current?.measureInWindow((_x, y) => keepToastsBelow(y + height + GAP));
+    return () => keepToastsBelow(0);
+  }, [isInFront, height]);
+  return (
+    <View ref={frame} className="gap-2" onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+      {children}
+    </View>
+  );
+}
+
+/** Toasts sit just under the header and its notices, clear of the back button, the keyboard and pinned buttons. */
 export function ToastHost(): ReactElement {
   const toast = useHostedToast();
   const { top } = useSafeAreaInsets();
+  const clearance = useToastClearance();
   const action = toast?.action && {
     ...toast.action,
     onPress() {
@@ -22,7 +48,7 @@ export function ToastHost(): ReactElement {
       aria-live="polite"
       pointerEvents="box-none"
       className="absolute left-0 right-0 items-center px-gutter"
-      style={{ top: top + 66 }}
+      style={{ top: Math.max(top + HEADER_HEIGHT, clearance) }}
     >
       {toast && (
         <View className="w-full max-w-96 rounded-field" style={{ boxShadow: shadows.floating }}>

@@ -9,7 +9,11 @@ export type Toast = Pick<NoticeProps, "title" | "message" | "tone" | "icon" | "a
 const GLANCE_MS = 4000;
 const READ_MS = 9000;
 
-const store = createStore<{ toast: Toast | null; hosts: string[] }>(() => ({ toast: null, hosts: [] }));
+const store = createStore<{ toast: Toast | null; hosts: string[]; clearUntil: number }>(() => ({
+  toast: null,
+  hosts: [],
+  clearUntil: 0,
+}));
 let timer: ReturnType<typeof setTimeout> | undefined;
 
 export function hideToast(): void {
@@ -23,6 +27,15 @@ export function showToast(toast: Toast): void {
   timer = setTimeout(hideToast, toast.action || toast.tone === "danger" ? READ_MS : GLANCE_MS);
   AccessibilityInfo.announceForAccessibility(toast.message);
   store.setState({ toast });
+}
+
+/** Toasts stay below this height of the window. */
+export function keepToastsBelow(clearUntil: number): void {
+  store.setState({ clearUntil });
+}
+
+export function useToastClearance(): number {
+  return useStore(store, ({ clearUntil }) => clearUntil);
 }
 
 /** The toast, for the newest host only: an open sheet covers the hosts below it. */

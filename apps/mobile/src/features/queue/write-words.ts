@@ -1,5 +1,5 @@
 import type { QueuedCommand } from "@pocket/client";
-import type { COMMANDS } from "@pocket/rules";
+import { applyChanges, type COMMANDS } from "@pocket/rules";
 
 import { titled, type Wording, type WriteWording } from "../../frame/wording.ts";
 import { ALLOWANCE_WRITE_WORDS } from "../allowance/index.ts";
@@ -17,10 +17,15 @@ const WRITE_WORDS: WriteWording<typeof COMMANDS> = {
   readNews: titled("news.title"),
 };
 
-export function writeWords(
-  { name, input }: QueuedCommand,
-  wording: Wording,
-): { title: string; particulars: string[] } {
-  const { title, particulars } = WRITE_WORDS[name](input as never, wording);
-  return { title, particulars: particulars.flatMap((each) => each || []) };
+/** A write is worded by the records as they were when it was made, since what it names may have changed or gone. */
+export function writeWords(write: QueuedCommand, wording: Wording): { title: string; particulars: string[] } {
+  const { name, input, subjects = [] } = write;
+  try {
+    const records = applyChanges(wording.records, subjects);
+    const { title, particulars } = WRITE_WORDS[name](input as never, { ...wording, records });
+    return { title, particulars: particulars.flatMap((each) => each || []) };
+  } catch {
+    // Another release stored it. It must still be possible to see and discard it.
+    return { title: wording.t("queue.someChange"), particulars: [name] };
+  }
 }
