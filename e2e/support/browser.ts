@@ -4,8 +4,11 @@ import { join } from "node:path";
 import { chromium, expect } from "@playwright/test";
 
 import { ROOT } from "./processes.ts";
+import { unlessInstalled } from "./programs.ts";
 
 export const webRoot = join(ROOT, "services/server/dist/web");
+
+export const NEEDS_CHROMIUM = unlessInstalled(process.env.CHROMIUM ?? "chromium");
 
 export function launchChromium() {
   const executablePath =

@@ -1,24 +1,24 @@
 import assert from "node:assert/strict";
-import { after, before, test } from "node:test";
+import { after, test } from "node:test";
 
 import { newFamily, perform, startTestServer } from "@pocket/server/testing";
 
-import { Device, launchChromium, webRoot } from "./browser.ts";
+import { Device, launchChromium, NEEDS_CHROMIUM, webRoot } from "./browser.ts";
 
 export const TODAY = "2026-10-06";
 
 let browser;
-before(async () => (browser = await launchChromium()));
-after(() => browser.close());
+after(async () => (await browser)?.close());
 
 /** A test in Chromium against a real server whose clock stands on a Tuesday. A script error on any device fails it. */
 export function inBrowser(title, run, serverOptions = {}) {
-  test(title, async (t) => {
+  test(title, NEEDS_CHROMIUM, async (t) => {
+    browser ??= launchChromium();
     const server = await startTestServer({ now: `${TODAY}T10:00:00Z`, webRoot, ...serverOptions });
     const devices = [];
     t.after(() => Promise.all(devices.map(({ page }) => page.context().close())).then(server.close));
     const open = async (member, options) =>
-      devices[devices.push(await Device.open(browser, server.url, member, options)) - 1];
+      devices[devices.push(await Device.open(await browser, server.url, member, options)) - 1];
     try {
       await run({ server, open, ...(await newFamily(server)) });
     } catch (error) {
