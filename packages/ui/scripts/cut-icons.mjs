@@ -15,8 +15,12 @@ for (const [name, source] of Object.entries(ICON_SOURCES)) {
 }
 
 const font = readFileSync(require.resolve(`${VENDOR}/Fonts/MaterialCommunityIcons.ttf`));
-const subset = await subsetFont(font, String.fromCodePoint(...Object.values(glyphs)), {
-  targetFormat: "sfnt",
-});
-writeFileSync(new URL("../assets/pocket-icons.ttf", import.meta.url), subset);
-writeFileSync(new URL("../assets/glyphs.json", import.meta.url), `${JSON.stringify(glyphs, null, 2)}\n`);
+const cut = (targetFormat) =>
+  subsetFont(font, String.fromCodePoint(...Object.values(glyphs)), { targetFormat });
+const write = (name, content) => writeFileSync(new URL(`../assets/${name}`, import.meta.url), content);
+const asJson = (value) => `${JSON.stringify(value, null, 2)}\n`;
+
+write("pocket-icons.ttf", await cut("sfnt"));
+write("glyphs.json", asJson(glyphs));
+// A printed page cannot reach a phone app's files, so it carries the font in itself.
+write("printed-icons.json", asJson({ woff2: (await cut("woff2")).toString("base64") }));

@@ -1,3 +1,4 @@
+import { initialOf } from "@pocket/rules";
 import { textColorOn, type Tone, tones } from "@pocket/theme";
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";
@@ -39,7 +40,6 @@ export const Avatar = memo(function Avatar({
   color,
   size = 38,
 }: Person & { size?: number }): ReactElement {
-  const [initial = ""] = name.trim().normalize();
   const fontSize = Math.max(12, Math.round(size * 0.44));
   return (
     <View aria-hidden className={ROUND} style={{ width: size, height: size, backgroundColor: color }}>
@@ -48,7 +48,7 @@ export const Avatar = memo(function Avatar({
         allowFontScaling={false}
         style={{ color: textColorOn(color), fontSize, lineHeight: Math.round(fontSize * 1.35) }}
       >
-        {initial.toUpperCase()}
+        {initialOf(name)}
       </Text>
     </View>
   );

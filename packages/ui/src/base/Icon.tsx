@@ -23,3 +23,18 @@ export interface IconProps {
 export const Icon = memo(function Icon({ name, size = 22, color = colors.ink }: IconProps): ReactElement {
   return <Glyph aria-hidden name={name} size={size} color={color} />;
 });
+
+export interface PrintedIcons {
+  /** CSS that defines the font family "icons". */
+  fontFace: string;
+  characterOf: (name: IconName) => string;
+}
+
+/** The icons for a page that is printed. They load late, since few visits print. */
+export async function loadPrintedIcons(): Promise<PrintedIcons> {
+  const { woff2 } = (await import("../../assets/printed-icons.json")).default;
+  return {
+    fontFace: `@font-face { font-family: icons; src: url(data:font/woff2;base64,${woff2}); }`,
+    characterOf: (name) => String.fromCodePoint(glyphs[name]),
+  };
+}

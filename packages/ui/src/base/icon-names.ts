@@ -70,6 +70,7 @@ export const ICON_SOURCES = {
   missed: "clock-alert-outline",
   skip: "skip-next-outline",
   move: "calendar-arrow-right",
+  moved: "selection-ellipse",
   swap: "swap-horizontal",
   repeat: "repeat",
   grab: "hand-back-right-outline",

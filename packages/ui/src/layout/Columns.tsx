@@ -3,6 +3,7 @@ import { Children, isValidElement, type ReactElement, type ReactNode } from "rea
 import { useWindowDimensions, View } from "react-native";
 
 const NARROWEST_COLUMN = 340;
+const NARROWEST_CARD = 300;
 
 /** How many columns of at least `narrowest` fit a wide page. Large text needs wider ones. */
 export function useColumnCount(narrowest = NARROWEST_COLUMN): number {
@@ -16,18 +17,26 @@ export function useIsWide(): boolean {
   return useColumnCount() > 1;
 }
 
+/** How many columns a page gives to one card for each of `count` children. */
+export function useCardColumns(count: number): number {
+  const fitting = useColumnCount(NARROWEST_CARD);
+  return useIsWide() ? Math.max(1, Math.min(fitting, count)) : 1;
+}
+
 export interface ColumnsProps {
   /** How many stand side by side. Two in a wide window unless given, and otherwise one. */
   count?: number;
+  /** Less room between rows, for things that belong together. */
+  close?: boolean;
   children: ReactNode;
 }
 
 /** Its children in equal columns, row by row. Turning a tablet rearranges them and keeps their state. */
-export function Columns({ count, children }: ColumnsProps): ReactElement {
+export function Columns({ count, close, children }: ColumnsProps): ReactElement {
   const fitting = useIsWide() ? 2 : 1;
   const width = `${100 / (count ?? fitting)}%` as const;
   return (
-    <View className="-mx-2.5 flex-row flex-wrap gap-y-section">
+    <View className={`-mx-2.5 flex-row flex-wrap ${close ? "gap-y-2" : "gap-y-section"}`}>
       {Children.toArray(children).map((child, index) => (
         <View
           key={isValidElement(child) ? child.key : index}

@@ -15,15 +15,11 @@ const LETTER_WIDTH_EM = 0.53;
 /** The `contentContainerStyle` of a list that fills a page with `scroll={false}`. */
 export const pageListStyle = { paddingHorizontal: space.gutter, paddingBottom: ROOM_FOR_FLOATING_BUTTON };
 
-export { Columns, useColumnCount, useIsWide } from "./Columns.tsx";
-
 export interface PageProps {
   title?: string;
   subtitle?: string;
   onBack?: () => void;
   actions?: readonly IconActionProps[];
-  /** One more round button after the actions, for one that keeps its own state. */
-  headerEnd?: ReactNode;
   /** Stays between the header and the body, as the offline notice does. */
   banner?: ReactNode;
   /** When false the body fills the page without a gutter, for a list that scrolls by itself. */
@@ -112,17 +108,12 @@ function Heading({
   subtitle,
   onBack,
   actions = [],
-  headerEnd,
   pageWidth,
-}: Pick<PageProps, "title" | "subtitle" | "onBack" | "actions" | "headerEnd"> & {
+}: Pick<PageProps, "title" | "subtitle" | "onBack" | "actions"> & {
   pageWidth: keyof typeof WIDTHS;
 }): ReactElement | null {
   const labels = useLabels();
-  const size = useTitleSize(
-    title ?? "",
-    actions.length + (onBack ? 1 : 0) + (headerEnd ? 1 : 0),
-    space[pageWidth],
-  );
+  const size = useTitleSize(title ?? "", actions.length + (onBack ? 1 : 0), space[pageWidth]);
   if (!title && !onBack && actions.length === 0) return null;
   return (
     <View className={`${WIDTHS[pageWidth]} min-h-17 flex-row items-center gap-2 px-gutter pb-2 pt-4`}>
@@ -142,7 +133,6 @@ function Heading({
       {actions.map((action) => (
         <IconAction key={action.icon} {...action} />
       ))}
-      {headerEnd}
     </View>
   );
 }

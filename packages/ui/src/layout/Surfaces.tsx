@@ -39,13 +39,13 @@ export function Section({ title, trailing, action, children }: SectionProps): Re
 }
 
 /** A card that can be pressed needs a name, and must hold no other control. */
-export type CardProps = { className?: string; testID?: string; children: ReactNode } & (
+export type CardProps = { className?: string; low?: boolean; testID?: string; children: ReactNode } & (
   Action | { onPress?: undefined }
 );
 
-export function Card({ className = "", ...props }: CardProps): ReactElement {
+export function Card({ className = "", low, ...props }: CardProps): ReactElement {
   const look = {
-    className: `gap-3 rounded-card border border-line bg-surface p-4 ${className}`,
+    className: `rounded-card border border-line bg-surface px-4 ${low ? "gap-2 py-3" : "gap-3 py-4"} ${className}`,
     style: { boxShadow: shadows.card },
   };
   return props.onPress ? <Touchable namedByContent {...look} {...props} /> : <View {...look} {...props} />;

@@ -1,0 +1,1 @@
+export { byRoutine, routineOf } from "./routine.ts";
