@@ -2,7 +2,6 @@ import { hash, verify } from "@node-rs/argon2";
 import {
   ACCOUNT_INPUTS,
   type AccountInfo,
-  type Change,
   foundFamily,
   LIMITS,
   refuse,
@@ -13,9 +12,10 @@ import type { FastifyInstance } from "fastify";
 
 import { eraseAccount } from "../writes/effects.ts";
 import { read } from "../http/input.ts";
-import { dateInZone, nextDueAt, readZone } from "../payday/zones.ts";
+import { dateInZone, readZone } from "../payday/zones.ts";
 import type { Services } from "../services.ts";
-import { storeChanges } from "../store/changes.ts";
+import { deviceDateOf } from "../sync/headers.ts";
+import { storeNewFamily } from "../writes/store-versions.ts";
 import { findAccount, requireAccount, requireAccountWithoutFamily, requirePassword } from "./accounts.ts";
 import { lookUpCode, openAccount, openInvitedAccount, requireOpenSignUp } from "./admission.ts";
 import { issueToken, requireCaller } from "./tokens.ts";
@@ -42,7 +42,8 @@ export function accountRoutes(app: FastifyInstance, services: Services): void {
     });
   }
 
-  app.post("/auth/email", async ({ body, ip }): Promise<SignedIn> => {
+  app.post("/auth/email", async (request): Promise<SignedIn> => {
+    const { body, ip } = request;
     const input = read(ACCOUNT_INPUTS.emailAuth, body);
     const { email, password } = input;
     if (input.mode === "signIn") return signIn(email, password, ip);
@@ -53,7 +54,9 @@ export function accountRoutes(app: FastifyInstance, services: Services): void {
     const account = { email, displayName, passwordHash: await hash(password) };
     if (code) {
       const { family } = await lookUpCode(services, code, ip);
-      return openInvitedAccount(services, family.id, { code, locale }, account);
+      return openInvitedAccount(services, family.id, { code, locale }, account, {
+        deviceDate: deviceDateOf(request),
+      });
     }
     return database.write(async (tx) => {
       await requireOpenSignUp(services, tx);
@@ -107,15 +110,7 @@ export function accountRoutes(app: FastifyInstance, services: Services): void {
     const { family, owner } = foundFamily(input, account, dateInZone(input.timeZone, now), now.toISOString());
     await database.write(async (tx) => {
       await requireOpenSignUp(services, tx);
-      const changes: Change[] = [
-        { collection: "families", id: family.id, after: family },
-        { collection: "members", id: owner.id, after: owner },
-      ];
-      await storeChanges(tx, [{ familyId: family.id, version: 1, changes }]);
-      await tx
-        .insertInto("clocks")
-        .values({ familyId: family.id, version: 1, resetVersion: 1, dueAt: nextDueAt(family) })
-        .execute();
+      await storeNewFamily(tx, family, owner);
     });
     await database.announce([account.id]);
     return OK;

@@ -3,19 +3,21 @@ import { randomUUID } from "node:crypto";
 import {
   type AccountInput,
   admitCoparent,
-  liveCode,
   type Family,
+  liveCode,
   type Member,
   refuse,
   refuseField,
   type SignedIn,
+  type Witness,
 } from "@pocket/rules";
 
 import type { Tables, Tx } from "../db/tables.ts";
 import type { Services } from "../services.ts";
 import { findRecords, requireRecord } from "../store/records.ts";
 import { applyEffect } from "../writes/effects.ts";
-import { writeFamily } from "../writes/write.ts";
+import { finishErasure } from "../writes/erasure.ts";
+import { type FamilyWrite, writeFamily } from "../writes/write.ts";
 import { issueToken } from "./tokens.ts";
 import { codeLimits, limitTries } from "./tries.ts";
 
@@ -74,17 +76,20 @@ async function eraseEmptyFamily(tx: Tx, familyId: string): Promise<void> {
  * Opens an account as the co-parent, in the step that uses up the invitation. One who comes from an empty family
  * gets a new id, so that no device takes what it holds of that family for this one's.
  */
-export function openInvitedAccount(
+export async function openInvitedAccount(
   services: Services,
   familyId: string,
   invitation: AccountInput<"joinAsCoparent">,
-  account: NewAccount,
-  emptyFamilyId?: string,
+  { emptyFamilyId, ...account }: NewAccount & { emptyFamilyId?: string },
+  witness: Witness,
 ): Promise<SignedIn> {
-  return writeFamily(services, familyId, async ({ tx, apply }) => {
+  const open = async ({ tx, apply }: FamilyWrite): Promise<SignedIn> => {
     if (emptyFamilyId) await eraseEmptyFamily(tx, emptyFamilyId);
-    const signedIn = await openAccount(tx, account);
-    await apply((scope) => admitCoparent(scope, invitation, { ...account, id: signedIn.memberId }));
-    return signedIn;
-  });
+    const opened = await openAccount(tx, account);
+    await apply((scope) => admitCoparent(scope, invitation, { ...account, id: opened.memberId }));
+    return opened;
+  };
+  const signedIn = await writeFamily(services, familyId, open, witness);
+  if (emptyFamilyId) await finishErasure(services.database, emptyFamilyId);
+  return signedIn;
 }

@@ -13,7 +13,8 @@ import {
 } from "@pocket/rules";
 import type { FastifyInstance } from "fastify";
 
-import { writeFamily } from "../writes/write.ts";
+import { deviceDateOf } from "../sync/headers.ts";
+import { type FamilyWrite, writeFamily } from "../writes/write.ts";
 import { read } from "../http/input.ts";
 import type { Services } from "../services.ts";
 import { requireAccount } from "./accounts.ts";
@@ -30,7 +31,9 @@ export function joinRoutes(app: FastifyInstance, services: Services): void {
       : { displayName: family.name, hasPin: false, invitation: true };
   });
 
-  app.post("/auth/join", async ({ body, ip }): Promise<JoinedChild> => {
+  app.post("/auth/join", async (request): Promise<JoinedChild> => {
+    const { body, ip } = request;
+    const witness = { deviceDate: deviceDateOf(request) };
     const { code, pinHash, locale } = read(ACCOUNT_INPUTS.joinAsChild, body);
     const { child = unknownCode() } = await lookUpCode(services, code, ip);
     const { familyId, displayName, color } = child;
@@ -54,12 +57,17 @@ export function joinRoutes(app: FastifyInstance, services: Services): void {
     if (triesLeft < 0) refuse("code_locked");
     if (pin && !(await verify(pin.pinHash, pinHash))) {
       if (triesLeft > 0) refuseField("pin", "wrong_pin", { triesLeft });
-      await writeFamily(services, familyId, ({ apply }) => apply((scope) => endCode(scope, child.id)));
+      await writeFamily(
+        services,
+        familyId,
+        ({ apply }) => apply((scope) => endCode(scope, child.id)),
+        witness,
+      );
       refuse("code_locked");
     }
 
     const chosen = pin ? undefined : { memberId: child.id, pinHash: await hash(pinHash) };
-    return writeFamily(services, familyId, async ({ tx, apply }) => {
+    const admit = async ({ tx, apply }: FamilyWrite): Promise<JoinedChild> => {
       await apply(({ draft, family, now }) => {
         if (!liveCode(family, code, now)) unknownCode();
         const member = draft.require("members", child.id);
@@ -74,7 +82,8 @@ export function joinRoutes(app: FastifyInstance, services: Services): void {
         .where("code", "=", code)
         .execute();
       return { ...(await issueToken(tx, child.id)), displayName, color };
-    });
+    };
+    return writeFamily(services, familyId, admit, witness);
   });
 
   app.post("/families/join", async (request): Promise<JoinedFamily> => {
@@ -82,17 +91,19 @@ export function joinRoutes(app: FastifyInstance, services: Services): void {
     if (member && !(await database.read((tx) => isEmptyFamily(tx, member.familyId)))) refuse("has_family");
     const input = read(ACCOUNT_INPUTS.joinAsCoparent, request.body);
     const { family } = await lookUpCode(services, input.code, request.ip);
+    const witness = { deviceDate: deviceDateOf(request) };
     if (!member) {
-      await writeFamily(services, family.id, ({ apply }) =>
-        apply((scope) => admitCoparent(scope, input, { id, displayName })),
+      await writeFamily(
+        services,
+        family.id,
+        ({ apply }) => apply((scope) => admitCoparent(scope, input, { id, displayName })),
+        witness,
       );
       await database.announce([id]);
       return { ok: true };
     }
     if (member.familyId === family.id) refuse("has_family");
-    const account = { email, displayName: member.displayName, passwordHash };
-    const signedIn = await openInvitedAccount(services, family.id, input, account, member.familyId);
-    await database.scrub();
-    return { ok: true, ...signedIn };
+    const account = { email, displayName: member.displayName, passwordHash, emptyFamilyId: member.familyId };
+    return { ok: true, ...(await openInvitedAccount(services, family.id, input, account, witness)) };
   });
 }

@@ -49,7 +49,7 @@ export async function callerWith(tx: Tx, tokenHash: string): Promise<Caller> {
 }
 
 export function requireCaller({ database }: Services, request: FastifyRequest): Promise<Caller> {
-  return database.read((tx) => callerWith(tx, tokenHashOf(request)));
+  return database.peek((tx) => callerWith(tx, tokenHashOf(request)));
 }
 
 export async function requireMember(services: Services, request: FastifyRequest): Promise<Member> {
