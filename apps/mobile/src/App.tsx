@@ -5,6 +5,7 @@ import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { type ReactElement, useEffect, useState } from "react";
 
+import { SharedDevice } from "./features/account/index.ts";
 import { Language } from "./frame/Language.tsx";
 import { SignedIn } from "./navigation/SignedIn.tsx";
 import { SignedOutNavigator } from "./navigation/SignedOutNavigator.tsx";
@@ -26,7 +27,9 @@ export function App({ makeClient = deviceClient }: { makeClient?: () => PocketCl
   return (
     <ClientProvider client={client}>
       <StatusBar style="dark" />
-      <Stage />
+      <SharedDevice>
+        <Stage />
+      </SharedDevice>
     </ClientProvider>
   );
 }

@@ -2,24 +2,28 @@ import { oneAtATime, type SignedIn } from "@pocket/rules";
 import type { AxiosAdapter } from "axios";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
+import { IdleWatch } from "./account/idle-watch.ts";
+import type { JoinLink } from "./account/join-link.ts";
+import { countUnsent, findLeftBehind, type LeftBehind } from "./account/left-behind.ts";
+import { OpenSessions } from "./account/open-sessions.ts";
 import {
+  isBehindPin,
   type Profile,
   readCredentials,
   readSetup,
   type Setup,
   wipeMember,
+  withoutMember,
   writeCredentials,
   writeSetup,
 } from "./account/profiles.ts";
 import { readServerAddress } from "./account/server-address.ts";
+import { TokenEnder } from "./account/token-ender.ts";
 import { Api } from "./api.ts";
 import type { Device } from "./device.ts";
 import { Session } from "./session/session.ts";
 import { SessionContext, type SessionEvent } from "./session/state.ts";
-import { SETUP_KEY } from "./storage-keys.ts";
-
-// Android's storage holds 6 MB and a browser's 5, and the queue must always have room.
-const CACHE_BUDGET_BYTES = 3_000_000;
+import { cachePrefix, removeUnder, SETUP_KEY } from "./storage-keys.ts";
 
 export interface ClientOptions {
   device: Device;
@@ -38,6 +42,9 @@ export interface ClientState extends Setup {
   session?: Session;
   /** Why the server ended the last session, until the next one opens. */
   endedBy?: "unauthenticated" | "deleted";
+  leftBehind: LeftBehind[];
+  /** A link that was opened, until it is used or turned down. */
+  link?: JoinLink;
 }
 
 /** Who is signed in on this device, and whose session is open. */
@@ -45,14 +52,24 @@ export class PocketClient {
   readonly store: StoreApi<ClientState> = createStore<ClientState>(() => ({
     isStarted: false,
     profiles: [],
+    leftBehind: [],
   }));
   readonly options: ClientOptions;
+  /** Locks a shared tablet. The app reports every touch to it. */
+  readonly idleWatch: IdleWatch;
+  private readonly tokenEnder: TokenEnder;
+  private readonly sessions: OpenSessions;
   private readonly listeners = new Set<(event: SessionEvent) => void>();
   private readonly inTurn = oneAtATime();
+  private setup: Setup = { profiles: [] };
   private stops: (() => void)[] = [];
 
   constructor(options: ClientOptions) {
-    this.options = options;
+    const { device } = (this.options = options);
+    const lock = (): void => void this.changeSetup(() => ({ activeId: undefined }));
+    this.idleWatch = new IdleWatch(() => device.now(), lock);
+    this.tokenEnder = new TokenEnder(device.secrets, (token, serverUrl) => this.api(token, serverUrl));
+    this.sessions = new OpenSessions(device, (...member) => this.open(...member));
   }
 
   get state(): ClientState {
@@ -68,19 +85,27 @@ export class PocketClient {
 
   /** Opens the last member's session from storage, without waiting for the network. */
   async start(): Promise<void> {
-    const { device } = this.options;
-    const follow = (): Promise<void> => this.inTurn(async () => this.follow(await readSetup(device)));
+    const { device, stepByStep } = this.options;
+    const follow = (): Promise<void> =>
+      this.inTurn(async () => this.follow(await readSetup(device, this.state.activeId)));
     this.stops = [
       device.storage.watch((key) => key === SETUP_KEY && void follow()),
-      device.watchConnection(() => void this.visitRestingProfiles()),
+      device.watchConnection(() => {
+        this.idleWatch.look();
+        void this.tokenEnder.send();
+      }),
     ];
+    if (!stepByStep) this.tokenEnder.start();
     await follow();
-    void this.visitRestingProfiles();
   }
 
   stop(): Promise<void> {
     for (const stop of this.stops) stop();
-    return this.inTurn(async () => this.state.session?.close());
+    this.tokenEnder.stop();
+    return this.inTurn(async () => {
+      this.idleWatch.stop();
+      await this.sessions.closeAllBut([]);
+    });
   }
 
   /** Events of the open session. */
@@ -90,98 +115,124 @@ export class PocketClient {
   }
 
   api(token?: string, serverUrl = this.serverUrl ?? ""): Api {
-    return new Api({ serverUrl, token, adapter: this.options.adapter });
+    const { adapter, device } = this.options;
+    return new Api({ serverUrl, token, adapter, now: () => device.now() });
   }
 
   changeSetup(change: (setup: Setup) => Partial<Setup>): Promise<void> {
-    return this.inTurn(() => this.writeAndFollow(change));
+    return this.inTurn(() => this.writeAndFollow({ ...this.setup, ...change(this.setup) }));
   }
 
   /** Puts a member on this device and opens their session. */
-  async admit({ token, memberId }: SignedIn, pinHash?: string): Promise<void> {
-    const profile: Profile = { memberId, isChild: pinHash !== undefined, displayName: "" };
-    await writeCredentials(this.options.device, memberId, { token, pinHash });
-    await this.changeSetup(({ profiles }) => ({
-      profiles: [...profiles.filter((each) => each.memberId !== memberId), profile],
-      activeId: memberId,
-    }));
+  admit(
+    signedIn: SignedIn & Partial<Pick<Profile, "displayName" | "color">>,
+    pinHash?: string,
+  ): Promise<void> {
+    const { token, memberId, displayName = "", color } = signedIn;
+    const { device } = this.options;
+    return this.inTurn(async () => {
+      const earlier = await readCredentials(device, memberId);
+      await writeCredentials(device, memberId, { token, pinHash });
+      const setup = withoutMember(this.setup, memberId);
+      const profiles = [...setup.profiles, { memberId, isChild: pinHash !== undefined, displayName, color }];
+      await this.writeAndFollow({ ...setup, profiles, activeId: memberId, isLocalePicked: undefined });
+      if (earlier && earlier.token !== token) void this.endToken(earlier.token);
+    });
+  }
+
+  /** Takes a member off this device, and ends their token now or when the server can next be reached. */
+  async signOut(memberId: string, withQueue: boolean): Promise<void> {
+    const credentials = await readCredentials(this.options.device, memberId);
+    await this.forget(memberId, withQueue);
+    if (credentials) await this.endToken(credentials.token);
   }
 
   /** Takes a member off this device. */
   forget(memberId: string, withQueue: boolean): Promise<void> {
-    return this.inTurn(async () => {
-      await this.writeAndFollow(({ profiles, activeId }) => ({
-        profiles: profiles.filter((profile) => profile.memberId !== memberId),
-        activeId: activeId === memberId ? undefined : activeId,
-      }));
-      await wipeMember(this.options.device, memberId, withQueue);
-    });
+    return this.inTurn(() => this.wipe(memberId, withQueue));
   }
 
-  private async writeAndFollow(change: (setup: Setup) => Partial<Setup>): Promise<void> {
-    const { isStarted, session, endedBy, ...current } = this.state;
-    const setup = { ...current, ...change(current) };
+  private endToken(token: string): Promise<void> {
+    return this.tokenEnder.end({ token, serverUrl: this.serverUrl ?? "" });
+  }
+
+  private async wipe(memberId: string, withQueue: boolean): Promise<void> {
+    const { device } = this.options;
+    const leavesWrites = !withQueue && (await countUnsent(device, memberId)) > 0;
+    await this.sessions.close(memberId);
+    await wipeMember(device, memberId, withQueue);
+    await this.writeAndFollow(withoutMember(this.setup, memberId, leavesWrites));
+  }
+
+  private async writeAndFollow(setup: Setup): Promise<void> {
     // With a full storage the change still holds until the app restarts.
     await writeSetup(this.options.device, setup).catch(() => undefined);
     await this.follow(setup);
   }
 
-  /** Makes the open session the one that the setup names. */
+  /** Makes the open session the one that the setup names. The others rest: they send, and hear when they are ended. */
   private async follow(setup: Setup): Promise<void> {
-    const { serverUrl, locale, profiles, activeId } = setup;
-    let { session } = this.state;
-    this.store.setState({ serverUrl, locale, profiles });
-    if (session?.memberId !== activeId) {
-      await session?.close();
-      session = activeId ? await this.open(activeId) : undefined;
-      if (session) this.activate(session);
-    }
+    const { device, stepByStep } = this.options;
+    const { serverUrl, locale, isLocalePicked, profiles, activeId } = (this.setup = setup);
+    // A lock takes the screens away before anything is stored.
+    this.store.setState({
+      serverUrl,
+      locale,
+      isLocalePicked,
+      profiles,
+      ...(!activeId && { session: undefined }),
+    });
+    const session = activeId ? await this.sessions.keep(activeId, "active") : undefined;
+    if (session && session !== this.state.session) this.store.setState({ endedBy: undefined });
     this.store.setState({ isStarted: true, activeId: session?.memberId, session });
+    if (session && isBehindPin(setup, activeId)) this.idleWatch.start();
+    else this.idleWatch.stop();
+
+    const resting = stepByStep
+      ? []
+      : profiles.map(({ memberId }) => memberId).filter((id) => id !== activeId);
+    for (const closed of await this.sessions.closeAllBut([activeId, ...resting])) {
+      // Another tab has wiped them, and closing has stored their cache once more.
+      if (!profiles.some(({ memberId }) => memberId === closed))
+        await removeUnder(device.storage, cachePrefix(closed));
+    }
+    for (const memberId of resting) await this.sessions.keep(memberId, "resting");
+    this.store.setState({ leftBehind: await findLeftBehind(device, setup) });
   }
 
-  private async open(memberId: string): Promise<Session | undefined> {
-    const { device } = this.options;
-    const credentials = await readCredentials(device, memberId);
-    if (!credentials) return undefined;
+  private async open(memberId: string, token: string, resting: boolean): Promise<Session> {
+    const { device, stepByStep } = this.options;
     const emit = (event: SessionEvent): void => {
-      const isActive = memberId === this.state.activeId;
-      if (event.type === "revoked") {
-        if (isActive) this.store.setState({ endedBy: event.code });
-        void this.forget(memberId, event.code === "deleted");
-      }
-      // Deleting a child resets everyone's sync, and their profile may rest on this tablet.
-      if (event.type === "snapshot" && isActive) void this.visitRestingProfiles();
-      if (isActive) for (const listener of this.listeners) listener(event);
+      if (event.type === "revoked") void this.inTurn(() => this.revoke(memberId, token, event.code));
+      if (!resting) for (const listener of this.listeners) listener(event);
     };
-    const context = new SessionContext({ memberId, device, emit, api: this.api(credentials.token) });
-    return Session.open(context, CACHE_BUDGET_BYTES / Math.max(1, this.state.profiles.length));
-  }
-
-  private activate(session: Session): void {
-    const { memberId } = session;
-    this.store.setState({ endedBy: undefined });
+    const context = new SessionContext({ memberId, device, emit, api: this.api(token) });
+    const session = await Session.open(
+      context,
+      device.storage.capacity / Math.max(1, this.setup.profiles.length),
+    );
     session.store.subscribe(({ records }, before) => {
       const member = records.members.get(memberId);
       if (!member || member === before.records.members.get(memberId)) return;
       const { displayName, color, locale } = member;
       void this.changeSetup(({ profiles }) => ({
-        locale,
+        ...(!resting && { locale }),
         profiles: profiles.map((each) =>
           each.memberId === memberId ? { ...each, displayName, color } : each,
         ),
       }));
     });
-    if (this.options.stepByStep) session.takeCharge();
-    else session.goLive();
+    if (stepByStep) session.takeCharge();
+    else session.goLive({ resting });
+    return session;
   }
 
-  /** Sends what the tablet's other children left unsent, and wipes those who were signed out or deleted. */
-  private async visitRestingProfiles(): Promise<void> {
-    if (this.options.stepByStep) return;
-    for (const { memberId } of this.state.profiles) {
-      const session = memberId === this.state.activeId ? undefined : await this.open(memberId);
-      // It is not in charge, so it stores no cache and tells no news. What it sends is repeated harmlessly later.
-      await session?.catchUp();
-    }
+  private async revoke(memberId: string, token: string, code: "unauthenticated" | "deleted"): Promise<void> {
+    const credentials = await readCredentials(this.options.device, memberId);
+    // They have left or signed in anew since, so the answer is about a token that no longer matters.
+    if (credentials?.token !== token)
+      return this.follow(await readSetup(this.options.device, this.state.activeId));
+    if (memberId === this.state.activeId || !this.state.session) this.store.setState({ endedBy: code });
+    await this.wipe(memberId, code === "deleted");
   }
 }

@@ -1,6 +1,4 @@
-export { Account } from "./account/account.ts";
-export type { Profile } from "./account/profiles.ts";
-export * from "./account/subscription.ts";
+export * from "./account/index.ts";
 export { type ClientOptions, type ClientState, PocketClient } from "./client.ts";
 export type { Device, KeyValueStorage, SecretStorage } from "./device.ts";
 export * from "./hooks/chores.ts";
@@ -17,4 +15,3 @@ export * from "./outcome.ts";
 export * from "./queue/queued-command.ts";
 export type { Session } from "./session/session.ts";
 export type { SessionEvent, SessionState } from "./session/state.ts";
-export { isTrialsLastDay } from "@pocket/rules";

@@ -3,7 +3,9 @@ import type { KeyValueStorage } from "./device.ts";
 // The number is the stored format. A later release that changes one must still read these.
 export const SETUP_KEY = "pocket.1.setup";
 export const credentialsKey = (memberId: string): string => `pocket.1.credentials.${memberId}`;
-export const queuePrefix = (memberId: string): string => `pocket.1.queue.${memberId}.`;
+export const ENDING_TOKENS_KEY = "pocket.1.ending-tokens";
+export const QUEUES_PREFIX = "pocket.1.queue.";
+export const queuePrefix = (memberId: string): string => `${QUEUES_PREFIX}${memberId}.`;
 /** What a device needs if the server goes back in time. It lives as long as the queue. */
 export const keptPrefix = (memberId: string): string => `pocket.1.kept.${memberId}.`;
 export const cachePrefix = (memberId: string): string => `pocket.1.cache.${memberId}.`;

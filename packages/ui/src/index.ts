@@ -1,4 +1,5 @@
 export * from "./base/Bubbles.tsx";
+export * from "./base/QrCode.tsx";
 export * from "./base/Tags.tsx";
 export * from "./base/Text.tsx";
 export * from "./base/Touchable.tsx";

@@ -3,6 +3,7 @@ import { useText } from "@pocket/i18n";
 import { Button, ErrorState, LoadingState, Page } from "@pocket/ui";
 import { type ReactElement, useState } from "react";
 
+import { JoinLinkSheet } from "../features/account/index.ts";
 import { Language } from "../frame/Language.tsx";
 import { ConnectionNotice } from "../frame/QueueNotice.tsx";
 import { MemberNames } from "../frame/refusals.tsx";
@@ -20,6 +21,7 @@ export function SignedIn(): ReactElement {
     <Language locale={me?.locale} currency={family?.currency}>
       <MemberNames>
         {family ? <FamilyNavigator isNew={lackedFamily && me?.role === "parent"} /> : beforeAFamily}
+        {hasCache && <JoinLinkSheet />}
       </MemberNames>
     </Language>
   );

@@ -1,23 +1,22 @@
-import type { CodeInfo } from "@pocket/rules";
-
 import type { Addresses } from "./address.ts";
 
 export type AccountRoutes = {
   Account: undefined;
+  Email: undefined;
   Password: undefined;
 };
 
 export const ACCOUNT_ADDRESSES: Addresses<AccountRoutes> = {
-  Account: { path: "account" },
+  Account: { path: "account", who: "parent" },
+  Email: { path: "account/email", who: "parent" },
   Password: { path: "account/password", who: "parent" },
 };
 
 export type SignedOutRoutes = {
   Welcome: undefined;
   SignIn: { mode: "signUp" | "signIn" };
-  Reset: { email: string };
+  Reset: undefined;
   JoinCode: undefined;
-  JoinPin: { code: string; child: CodeInfo };
 };
 
 export const SIGNED_OUT_ADDRESSES: Addresses<SignedOutRoutes> = {
@@ -25,5 +24,4 @@ export const SIGNED_OUT_ADDRESSES: Addresses<SignedOutRoutes> = {
   SignIn: { path: "sign-in/:mode" },
   Reset: { path: "reset" },
   JoinCode: { path: "join" },
-  JoinPin: { path: "join/pin", json: ["child"] },
 };

@@ -16,10 +16,8 @@ export const FAMILY_ADDRESSES: Addresses<FamilyRoutes> = {
 
 export type NoFamilyRoutes = {
   CreateFamily: undefined;
-  JoinFamily: undefined;
 };
 
 export const NO_FAMILY_ADDRESSES: Addresses<NoFamilyRoutes> = {
   CreateFamily: { path: "create-family" },
-  JoinFamily: { path: "join-family" },
 };

@@ -1,22 +1,22 @@
 import {
   ACCOUNT_INPUTS,
   checkInput,
-  type CodeInfo,
   drawJoinCode,
+  type FoundCode,
+  type JoinedFamily,
   type Locale,
   type SignedIn,
 } from "@pocket/rules";
 
 import type { PocketClient } from "../client.ts";
 import { DONE, failure, type Outcome } from "../outcome.ts";
+import type { JoinLink } from "./join-link.ts";
 import { hashPin } from "./pin.ts";
-import { checkStoredPin, readCredentials } from "./profiles.ts";
+import { checkStoredPin } from "./profiles.ts";
 import { readServerAddress } from "./server-address.ts";
 
 type InputName = keyof typeof ACCOUNT_INPUTS;
 type Input<Name extends InputName> = (typeof ACCOUNT_INPUTS)[Name]["_zod"]["input"];
-
-const SIGN_OUT_PATIENCE_MS = 3000;
 
 /** Signing in and out, and everything else that stands outside a family's commands. It needs a connection. */
 export class Account {
@@ -44,14 +44,19 @@ export class Account {
     if (!health.ok) return failure({ code: "not_our_server", field: "address" });
     // A token must never be sent to another server than its own.
     if (url.value !== client.serverUrl)
-      for (const { memberId } of client.state.profiles) await client.forget(memberId, false);
+      await Promise.all(client.state.profiles.map(({ memberId }) => client.signOut(memberId, false)));
     await client.changeSetup(() => ({ serverUrl: url.value }));
     return DONE;
   }
 
-  /** The language of the screens before sign-in. */
+  /** The language of the screens before sign-in, which a child who joins then keeps. */
   chooseLocale(locale: Locale): Promise<void> {
-    return this.client.changeSetup(() => ({ locale }));
+    return this.client.changeSetup(() => ({ locale, isLocalePicked: true }));
+  }
+
+  /** Keeps a link until a screen has used it. Without one, lets it go. */
+  holdLink(link?: JoinLink): void {
+    this.client.store.setState({ link });
   }
 
   signInWithEmail(input: Input<"emailAuth">): Promise<Outcome> {
@@ -66,23 +71,40 @@ export class Account {
     return this.signIn("resetPassword", "/auth/reset", input);
   }
 
-  lookUpCode(input: Input<"lookUpCode">): Promise<Outcome<CodeInfo>> {
-    return this.post<CodeInfo>("lookUpCode", "/auth/code", "hasPin", input);
+  lookUpCode(input: Input<"lookUpCode">): Promise<Outcome<FoundCode>> {
+    return this.post<FoundCode>("lookUpCode", "/auth/code", "hasPin", input);
   }
 
   async joinAsChild({ code, pin }: { code: string; pin: string }): Promise<Outcome> {
     const pinHash = await hashPin(pin);
-    return pinHash.ok
-      ? this.signIn("joinAsChild", "/auth/join", { code, pinHash: pinHash.value }, pinHash.value)
-      : pinHash;
+    if (!pinHash.ok) return pinHash;
+    const { locale, isLocalePicked } = this.client.state;
+    const input = { code, pinHash: pinHash.value, locale: isLocalePicked && locale };
+    return this.signIn("joinAsChild", "/auth/join", input, pinHash.value);
   }
 
   createFamily(input: Input<"createFamily">): Promise<Outcome> {
     return this.postAndSync("createFamily", "/families", input);
   }
 
-  joinAsCoparent(input: Input<"joinAsCoparent">): Promise<Outcome> {
-    return this.postAndSync("joinAsCoparent", "/families/join", input);
+  /** The owner of an empty family leaves it, and comes in as a new member. */
+  async joinAsCoparent(input: Input<"joinAsCoparent">): Promise<Outcome> {
+    const { client } = this;
+    const { session } = client.state;
+    const outcome = await this.post<JoinedFamily>("joinAsCoparent", "/families/join", "ok", input);
+    if (!outcome.ok) return outcome;
+    this.holdLink();
+    const { token, memberId } = outcome.value;
+    if (!token || !memberId) await session?.sync();
+    else {
+      await client.admit({ token, memberId });
+      if (session) await client.forget(session.memberId, true);
+    }
+    return DONE;
+  }
+
+  changeEmail(input: Input<"changeEmail">): Promise<Outcome<unknown>> {
+    return this.post<{ ok: true }>("changeEmail", "/account", "ok", input, "PATCH");
   }
 
   changePassword(input: Input<"changePassword">): Promise<Outcome> {
@@ -97,21 +119,24 @@ export class Account {
     return outcome.ok ? this.client.forget(session.memberId, true).then(() => DONE) : outcome;
   }
 
-  /** Wipes the member from this device, unsent writes included. Offline, their token simply goes unused. */
+  /** Wipes the member from this device, unsent writes included. */
   async signOut(): Promise<void> {
-    const { client } = this;
-    const { activeId } = client.state;
-    if (!activeId) return;
-    const credentials = await readCredentials(client.options.device, activeId);
-    await client.forget(activeId, true);
-    await client
-      .api(credentials?.token)
-      .perform({ method: "POST", url: "/auth/sign-out", timeout: SIGN_OUT_PATIENCE_MS });
+    const { activeId } = this.client.state;
+    if (activeId) await this.client.signOut(activeId, true);
   }
 
-  /** Closes a child's session but keeps them on this tablet, behind their PIN. */
+  /** Goes back to the start. A child stays on this device behind their PIN; a parent has none, and must sign in again. */
   stepAside(): Promise<void> {
-    return this.client.changeSetup(() => ({ activeId: undefined }));
+    const { client } = this;
+    const profile = client.state.profiles.find(({ memberId }) => memberId === client.state.activeId);
+    return profile && !profile.isChild
+      ? client.signOut(profile.memberId, false)
+      : client.changeSetup(() => ({ activeId: undefined }));
+  }
+
+  /** Drops the writes that a signed-out member left on this device. */
+  discardLeftBehind(memberId: string): Promise<void> {
+    return this.client.forget(memberId, true);
   }
 
   async switchTo(memberId: string, pin: string): Promise<Outcome> {
@@ -119,20 +144,30 @@ export class Account {
     const outcome = pinHash.ok
       ? await checkStoredPin(this.client.options.device, memberId, pinHash.value)
       : pinHash;
-    if (outcome.ok) await this.client.changeSetup(() => ({ activeId: memberId }));
+    if (outcome.ok) await this.client.changeSetup(() => ({ activeId: memberId, isLocalePicked: undefined }));
     return outcome;
   }
 
-  private async post<T>(name: InputName, url: string, proof: keyof T, input: unknown): Promise<Outcome<T>> {
+  private async post<T>(
+    name: InputName,
+    url: string,
+    expectedField: keyof T,
+    input: unknown,
+    method = "POST",
+  ): Promise<Outcome<T>> {
     const checked = checkInput(ACCOUNT_INPUTS[name], input);
     if (!checked.ok) return checked;
     const caller = this.client.state.session ?? this.client.api();
-    return caller.request<T>(proof, { method: "POST", url, data: checked.value });
+    return caller.request<T>(expectedField, { method, url, data: checked.value });
   }
 
-  private async signIn(name: InputName, url: string, input: unknown, pinHash?: string): Promise<Outcome> {
+  private async signIn(name: InputName, url: string, input: object, pinHash?: string): Promise<Outcome> {
     const outcome = await this.post<SignedIn>(name, url, "token", input);
-    return outcome.ok ? this.client.admit(outcome.value, pinHash).then(() => DONE) : outcome;
+    if (!outcome.ok) return outcome;
+    // An invitation waits for a parent who only signs in.
+    if ("code" in input) this.holdLink();
+    await this.client.admit(outcome.value, pinHash);
+    return DONE;
   }
 
   private async postAndSync(name: InputName, url: string, input: unknown): Promise<Outcome> {

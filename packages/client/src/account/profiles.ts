@@ -29,8 +29,12 @@ export interface Setup {
   serverUrl?: string;
   /** The language before anyone is signed in. Absent while the device's is used. */
   locale?: Locale;
+  /** Someone has picked that language, and not just left it behind. */
+  isLocalePicked?: true;
   profiles: Profile[];
   activeId?: string;
+  /** By id, of those who were signed out with writes unsent. */
+  formerNames?: Record<string, string>;
 }
 
 export interface Credentials {
@@ -41,12 +45,33 @@ export interface Credentials {
   lockedAtMs?: number;
 }
 
-export async function readSetup({ storage }: Device): Promise<Setup> {
-  return parseStored<Setup>((await storage.read([SETUP_KEY]))[0]) ?? { profiles: [] };
+/** Whether the member is one of several children on this device. */
+export function isBehindPin({ profiles }: Setup, memberId: string | undefined): boolean {
+  const children = profiles.filter(({ isChild }) => isChild);
+  return children.length > 1 && children.some((child) => child.memberId === memberId);
+}
+
+/** A PIN opens only the running app or tab that it was typed into, so only `unlockedId` can be active behind one. */
+export async function readSetup({ storage }: Device, unlockedId?: string): Promise<Setup> {
+  const setup = parseStored<Setup>((await storage.read([SETUP_KEY]))[0]) ?? { profiles: [] };
+  if (setup.activeId && !isBehindPin(setup, setup.activeId)) return setup;
+  return { ...setup, activeId: isBehindPin(setup, unlockedId) ? unlockedId : undefined };
 }
 
 export function writeSetup({ storage }: Device, setup: Setup): Promise<void> {
-  return storage.write(SETUP_KEY, JSON.stringify(setup));
+  const activeId = isBehindPin(setup, setup.activeId) ? undefined : setup.activeId;
+  return storage.write(SETUP_KEY, JSON.stringify({ ...setup, activeId }));
+}
+
+export function withoutMember(setup: Setup, memberId: string, keepsName = false): Setup {
+  const name = setup.profiles.find((each) => each.memberId === memberId)?.displayName;
+  const names = Object.entries(setup.formerNames ?? {}).filter(([id]) => id !== memberId);
+  return {
+    ...setup,
+    profiles: setup.profiles.filter((each) => each.memberId !== memberId),
+    activeId: setup.activeId === memberId ? undefined : setup.activeId,
+    formerNames: Object.fromEntries(keepsName && name ? [...names, [memberId, name]] : names),
+  };
 }
 
 export async function readCredentials(

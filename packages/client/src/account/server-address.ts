@@ -10,6 +10,11 @@ function parse(text: string): URL | undefined {
   }
 }
 
+/** No other device can reach such an address. */
+export function isOwnMachine(serverUrl: string): boolean {
+  return LOOPBACK.test(serverUrl.replace(/^\w+:\/\//, ""));
+}
+
 /** Reads a server's address as people type it. Plain HTTP is for this device itself, and for development. */
 export function readServerAddress(typed: string, allowsPlainHttp: boolean): Outcome<string> {
   const [, scheme, rest = ""] = /^(?:([a-z]+):\/\/)?(.*)$/is.exec(typed.trim()) ?? [];

@@ -13,6 +13,8 @@ export interface Plan {
 export interface Purchase {
   planId: PlanId;
   receipt: string;
+  /** The family that it was bought for, as the store noted it. */
+  familyId?: string;
 }
 
 export type PurchaseResult = ({ result: "purchased" } & Purchase) | { result: "cancelled" | "failed" };
@@ -22,16 +24,21 @@ export type BillingStatus = "active" | "none";
 export interface Billing {
   /** Whether a purchase costs real money. */
   readonly charges: boolean;
-  getPlans(): Promise<Plan[]>;
-  purchase(planId: PlanId): Promise<PurchaseResult>;
+  /** A real store prices in its own currency. */
+  getPlans(familyCurrency?: string): Promise<Plan[]>;
+  purchase(planId: PlanId, familyId?: string): Promise<PurchaseResult>;
   restore(): Promise<Purchase | undefined>;
   status(): Promise<BillingStatus>;
+}
+
+function familyIdOf({ store, memberId }: Session): string | undefined {
+  return store.getState().records.members.get(memberId)?.familyId;
 }
 
 export async function buyPlan(session: Session, billing: Billing, planId: PlanId): Promise<Outcome> {
   // The store must take no payment that the server cannot be told of.
   if (!(await session.sync())) return failure({ code: "offline" });
-  const purchase = await billing.purchase(planId);
+  const purchase = await billing.purchase(planId, familyIdOf(session));
   if (purchase.result === "purchased") return session.submit("subscribe", purchase);
   return failure({ code: purchase.result === "cancelled" ? "purchase_cancelled" : "purchase_failed" });
 }
@@ -39,4 +46,11 @@ export async function buyPlan(session: Session, billing: Billing, planId: PlanId
 export async function restorePlan(session: Session, billing: Billing): Promise<Outcome> {
   const purchase = await billing.restore();
   return purchase ? session.submit("subscribe", purchase) : failure({ code: "nothing_to_restore" });
+}
+
+/** Sends a payment or renewal that never reached the server. Another family's purchase on this device is left alone. */
+export async function recordOwnPurchase(session: Session, billing: Billing): Promise<void> {
+  const purchase = (await billing.status()) === "active" ? await billing.restore() : undefined;
+  if (purchase?.familyId && purchase.familyId === familyIdOf(session))
+    await session.submit("subscribe", purchase);
 }

@@ -6,7 +6,7 @@ export const paywall = inThreeLanguages({
     askAParent: "Ask a parent",
     askOwner: "Ask {{name}}",
     expired: "The subscription has ended. You can look at everything, but add nothing.",
-    ownerOnly: "The family's owner manages the subscription.",
+    ownerOnly: "Whoever created the family manages the subscription.",
     covers: "One plan covers the whole family.",
     plan: "Plan",
     plans: {
@@ -27,6 +27,12 @@ export const paywall = inThreeLanguages({
     switch: "Switch to this plan",
     trialEnding: "The trial ends within a day",
     trialEnds: "The trial ends {{moment}}",
+    trialEnded: "The trial has ended. You can look at everything, but add nothing.",
+    periods: { monthly: "a month", yearly: "a year" },
+    cancelInStore:
+      "Cancel at any time under Subscriptions in your App Store or Google Play account. The plan runs to the end of what you have paid for.",
+    nothingToCancel:
+      "A plan from the App Store or Google Play is cancelled there, under Subscriptions. This one needs no cancelling.",
   },
   de: {
     title: "Abo",
@@ -54,13 +60,19 @@ export const paywall = inThreeLanguages({
     switch: "Zu diesem Tarif wechseln",
     trialEnding: "Die Testzeit endet in weniger als einem Tag",
     trialEnds: "Die Testzeit endet {{moment}}",
+    trialEnded: "Die Testzeit ist vorbei. Du kannst alles ansehen, aber nichts hinzufügen.",
+    periods: { monthly: "im Monat", yearly: "im Jahr" },
+    cancelInStore:
+      "Kündigen kannst du jederzeit unter „Abos“ in deinem Konto im App Store oder bei Google Play. Der Tarif läuft bis zum Ende der bezahlten Zeit.",
+    nothingToCancel:
+      "Ein Abo aus dem App Store oder von Google Play kündigst du dort unter „Abos“. Dieses musst du nicht kündigen.",
   },
   da: {
     title: "Abonnement",
-    askAParent: "Spørg en forælder",
+    askAParent: "Spørg en voksen",
     askOwner: "Spørg {{name}}",
     expired: "Abonnementet er udløbet. Du kan se alt, men ikke tilføje noget.",
-    ownerOnly: "Familiens ejer styrer abonnementet.",
+    ownerOnly: "Den, der oprettede familien, styrer abonnementet.",
     covers: "Ét abonnement dækker hele familien.",
     plan: "Plan",
     plans: {
@@ -81,5 +93,11 @@ export const paywall = inThreeLanguages({
     switch: "Skift til dette abonnement",
     trialEnding: "Prøvetiden slutter inden for et døgn",
     trialEnds: "Prøvetiden slutter {{moment}}",
+    trialEnded: "Prøvetiden er slut. Du kan se alt, men ikke tilføje noget.",
+    periods: { monthly: "om måneden", yearly: "om året" },
+    cancelInStore:
+      "Du kan altid opsige under Abonnementer på din konto i App Store eller Google Play. Abonnementet løber, så længe der er betalt.",
+    nothingToCancel:
+      "Et abonnement fra App Store eller Google Play opsiges dér, under Abonnementer. Dette behøver du ikke opsige.",
   },
 });

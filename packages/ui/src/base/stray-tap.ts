@@ -1,3 +1,4 @@
+import { useState } from "react";
 import type { GestureResponderEvent } from "react-native";
 
 const DOUBLE_TAP_MS = 450;
@@ -25,9 +26,18 @@ export function isStrayTap(control: string, event?: GestureResponderEvent): bool
 const CENTRED_BUTTON = { above: 90, below: 170 };
 const LOW_BUTTON_REACH = 240;
 
-/** Where a dialog goes, so that its confirming button does not appear under the finger that opened it. */
-export function placeClearOfFinger(windowHeight: number): "top" | "center" | "bottom" {
+type Place = "flex-start" | "center" | "flex-end";
+
+function placeClearOfFinger(windowHeight: number): Place {
   const fromMiddle = last.y - windowHeight / 2;
   if (fromMiddle < -CENTRED_BUTTON.above || fromMiddle > CENTRED_BUTTON.below) return "center";
-  return last.y < windowHeight - LOW_BUTTON_REACH ? "bottom" : "top";
+  return last.y < windowHeight - LOW_BUTTON_REACH ? "flex-end" : "flex-start";
+}
+
+/** Where a dialog goes, so that its confirming button does not appear under the finger that opened it. */
+export function usePlaceClearOfFinger(isOpen: boolean, windowHeight: number): Place {
+  const [{ wasOpen, place }, setState] = useState({ wasOpen: false, place: "center" as Place });
+  if (isOpen !== wasOpen)
+    setState({ wasOpen: isOpen, place: isOpen ? placeClearOfFinger(windowHeight) : place });
+  return place;
 }

@@ -5,6 +5,7 @@ import Modal from "react-native-modal";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useReducedMotion } from "../base/motion.ts";
+import { usePlaceClearOfFinger } from "../base/stray-tap.ts";
 import { ToastHost } from "../feedback/Toast.tsx";
 import { ParentOverlay, useOverlayTurn } from "./open-overlays.ts";
 
@@ -28,14 +29,15 @@ export function Overlay({
   onClose,
   holdsInput,
   answersBack,
-  place,
+  kind,
   children,
-}: OverlayProps & { place: "bottom" | "center" }): ReactElement {
+}: OverlayProps & { kind: "sheet" | "dialog" }): ReactElement {
   const { width, height } = useWindowDimensions();
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const reducedMotion = useReducedMotion();
   const { id, isShown, onHidden } = useOverlayTurn(visible, onClose, !answersBack);
-  const slides = place === "bottom" && !reducedMotion;
+  const dialogPlace = usePlaceClearOfFinger(visible, height);
+  const slides = kind === "sheet" && !reducedMotion;
   // react-native-modal hands these on to React Native's Modal, which calls onRequestClose on Escape.
   const passedOn = { onRequestClose: onClose, "aria-label": title, navigationBarTranslucent: true };
   return (
@@ -72,7 +74,8 @@ export function Overlay({
           flex: 1,
           paddingTop: top + 24,
           alignItems: "center",
-          justifyContent: place === "bottom" ? "flex-end" : "center",
+          justifyContent: kind === "sheet" ? "flex-end" : dialogPlace,
+          marginBottom: kind === "sheet" ? 0 : bottom,
         }}
       >
         <ParentOverlay value={id}>{children}</ParentOverlay>

@@ -12,7 +12,7 @@ export function Sheet({ footer, children, ...overlay }: OverlayProps & { footer?
   const labels = useLabels();
   const { bottom } = useSafeAreaInsets();
   return (
-    <Overlay place="bottom" {...overlay}>
+    <Overlay kind="sheet" {...overlay}>
       <View
         className="w-full max-w-column shrink rounded-t-sheet bg-page"
         style={{ paddingBottom: bottom + 12 }}
@@ -57,7 +57,7 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactElement {
   const labels = useLabels();
   return (
-    <Overlay place="center" {...overlay}>
+    <Overlay kind="dialog" {...overlay}>
       <View className="mb-6 w-[88%] max-w-96 shrink rounded-group bg-surface">
         <ScrollView keyboardShouldPersistTaps="handled">
           <View className="gap-3 p-gutter pb-3">

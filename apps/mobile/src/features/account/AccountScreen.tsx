@@ -1,7 +1,8 @@
-import { useCommand, useMe, useSession } from "@pocket/client";
+import { useIsOnline, useMe, useServerFact, useSession } from "@pocket/client";
 import { useText } from "@pocket/i18n";
+import { type AccountInfo, editBetween } from "@pocket/rules";
 import { ColorPicker, List, ListRow, TextField } from "@pocket/ui";
-import { useNavigation } from "@react-navigation/native";
+import { useFocusEffect, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { ConfirmButton } from "../../frame/ConfirmButton.tsx";
@@ -15,9 +16,12 @@ export function AccountScreen(): ReactElement {
   const session = useSession();
   const navigation = useNavigation();
   const { id, displayName, color } = useMe();
+  const isOnline = useIsOnline();
+  const { fact, refresh } = useServerFact<AccountInfo>("/account", "email");
+  useFocusEffect(refresh);
   const form = useCommandForm({
     initial: { displayName, color },
-    save: useCommand("editMyself"),
+    save: (values, _amount, seen) => session.submit("editMyself", editBetween(seen, values)),
     onSaved: () => navigation.goBack(),
   });
   return (
@@ -29,6 +33,13 @@ export function AccountScreen(): ReactElement {
         {...form.field("color")}
       />
       <List>
+        <ListRow
+          chevron
+          icon="mail"
+          title={t("account.email")}
+          subtitle={fact?.email ?? t(isOnline ? "common.loading" : "settings.needsConnection")}
+          onPress={() => navigation.navigate("Email")}
+        />
         <ListRow
           chevron
           icon="key"

@@ -1,15 +1,23 @@
-import { DONE, type Outcome, useAccount, useClient } from "@pocket/client";
+import {
+  DONE,
+  type JoinLink,
+  type Outcome,
+  readJoinLink,
+  useAccount,
+  useClient,
+  useClientState,
+} from "@pocket/client";
 import { ownServerUrl } from "@pocket/device";
 import { useText } from "@pocket/i18n";
 import { LIMITS } from "@pocket/rules";
-import { TextField, type TextFieldProps } from "@pocket/ui";
+import { Notice, Text, TextField, type TextFieldProps } from "@pocket/ui";
 import type { ReactElement } from "react";
 
 const VERBATIM = { autoCapitalize: "none", autoCorrect: false } as const;
 
 type FieldProps = Omit<TextFieldProps, "label">;
 
-export function EmailField(field: FieldProps): ReactElement {
+export function EmailField(field: FieldProps & { label?: string }): ReactElement {
   return (
     <TextField
       label={useText()("account.email")}
@@ -32,7 +40,16 @@ export function NewPasswordField(field: TextFieldProps): ReactElement {
   );
 }
 
-export function CodeField(field: TextFieldProps): ReactElement {
+/** It also takes a pasted link. */
+export function CodeField({
+  onLink,
+  ...field
+}: TextFieldProps & { onLink?: (link: JoinLink) => void }): ReactElement {
+  const onChange = (text: string): void => {
+    const link = readJoinLink(text);
+    if (link && onLink) onLink(link);
+    else field.onChange(link?.code ?? text);
+  };
   return (
     <TextField
       {...VERBATIM}
@@ -40,21 +57,37 @@ export function CodeField(field: TextFieldProps): ReactElement {
       autoComplete="off"
       placeholder="XXXX-XXXX"
       {...field}
+      onChange={onChange}
     />
+  );
+}
+
+export function ForgottenPin({ name }: { name: string }): ReactElement {
+  return (
+    <Text variant="caption" tone="muted">
+      {useText()("account.forgotPin", { name })}
+    </Text>
   );
 }
 
 /** A browser knows its server. A phone is told. */
 export function ServerField(field: FieldProps): ReactElement | null {
   const t = useText();
+  const { serverUrl } = useClient();
+  const hasProfiles = useClientState(({ profiles }) => profiles.length > 0);
   return ownServerUrl ? null : (
-    <TextField
-      label={t("account.server")}
-      hint={t("account.serverHint")}
-      inputMode="url"
-      {...VERBATIM}
-      {...field}
-    />
+    <>
+      <TextField
+        label={t("account.server")}
+        hint={t("account.serverHint")}
+        inputMode="url"
+        {...VERBATIM}
+        {...field}
+      />
+      {hasProfiles && field.value !== serverUrl && (
+        <Notice tone="warning" message={t("account.serverChanges")} />
+      )}
+    </>
   );
 }
 

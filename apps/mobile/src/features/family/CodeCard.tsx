@@ -1,24 +1,26 @@
-import { useClient, useIsPending, useOwnFamily } from "@pocket/client";
+import { browserLink, isOwnMachine, useClient, useIsPending, useOwnFamily } from "@pocket/client";
 import { canShare, copyText, shareText } from "@pocket/device";
 import { useText } from "@pocket/i18n";
 import { groupedCode } from "@pocket/rules";
-import { Button, Card, showToast, PendingTag, Text } from "@pocket/ui";
+import { Button, Card, Notice, PendingTag, QrCode, showToast, Text } from "@pocket/ui";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-/** A join code or an invitation, to read out, copy or share. */
+/** A join code or an invitation, to scan, read out, copy or share. */
 export function CodeCard({ code, title, hint }: { code: string; title: string; hint: string }): ReactElement {
   const t = useText();
-  const { serverUrl } = useClient();
+  const { serverUrl = "" } = useClient();
   // A code works only once the server has it.
   const isPending = useIsPending("families", useOwnFamily().id);
   const shown = groupedCode(code);
-  const address = `${t("account.server")}: ${serverUrl}`;
+  const link = browserLink({ code, serverUrl });
+  const copy = (text: string) => () => copyText(text).then(() => showToast({ message: t("account.copied") }));
   return (
     <Card>
       <Text variant="overline" tone="muted" center>
         {title}
       </Text>
+      <QrCode text={link} label={t("account.qrCode")} />
       <Text variant="balance" center selectable testID="join-code">
         {shown}
       </Text>
@@ -27,25 +29,30 @@ export function CodeCard({ code, title, hint }: { code: string; title: string; h
           <PendingTag />
         </View>
       )}
-      <Text tone="muted" center>
+      <Text variant="caption" tone="muted" center>
         {hint}
       </Text>
       <Text variant="caption" tone="muted" center selectable>
-        {address}
+        {`${t("account.server")}: ${serverUrl}`}
       </Text>
-      <Button
-        icon="copy"
-        label={t("account.copy")}
-        onPress={() => copyText(shown).then(() => showToast({ message: t("account.copied") }))}
-      />
+      {isOwnMachine(serverUrl) && <Notice message={t("account.ownMachineOnly")} />}
       {canShare && (
         <Button
-          variant="outline"
           icon="share"
           label={t("account.share")}
-          onPress={() => shareText(`${title}: ${shown}\n${address}`)}
+          onPress={() => shareText(`${title}: ${shown}\n${link}`)}
         />
       )}
+      <View className="flex-row flex-wrap justify-center gap-2">
+        <Button
+          variant="outline"
+          size="small"
+          icon="link"
+          label={t("account.copyLink")}
+          onPress={copy(link)}
+        />
+        <Button variant="outline" size="small" icon="copy" label={t("account.copy")} onPress={copy(shown)} />
+      </View>
     </Card>
   );
 }

@@ -1,5 +1,6 @@
-import { useAccount, useMembers, useSession } from "@pocket/client";
+import { useAccount, useMe, useMembers, useSession } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
+import { isOwner } from "@pocket/rules";
 import { Button, List, ListRow, Text } from "@pocket/ui";
 import type { ReactElement } from "react";
 
@@ -17,6 +18,7 @@ export function CoparentScreen(): ReactElement {
   const account = useAccount();
   const session = useSession();
   const coparent = useMembers().find(({ role }) => role === "coparent");
+  const canRemove = isOwner(useMe());
   const invitation = useLiveCode();
   return (
     <Screen title={t("settings.coparent")}>
@@ -26,11 +28,13 @@ export function CoparentScreen(): ReactElement {
           <List>
             <ListRow avatar={personOf(coparent)} title={coparent.displayName} />
           </List>
-          <ConfirmButton
-            label={t("settings.removeCoparent")}
-            message={t("settings.removeCoparentBody")}
-            onConfirm={() => report(session.submit("removeCoparent", { id: coparent.id }))}
-          />
+          {canRemove && (
+            <ConfirmButton
+              label={t("settings.removeCoparent")}
+              message={t("settings.removeCoparentBody")}
+              onConfirm={() => report(session.submit("removeCoparent", { id: coparent.id }))}
+            />
+          )}
         </>
       ) : (
         <>
@@ -46,6 +50,13 @@ export function CoparentScreen(): ReactElement {
             label={t(invitation ? "account.newCode" : "account.makeInvitation")}
             onPress={() => report(session.submit("inviteCoparent", { joinCode: account.newJoinCode() }))}
           />
+          {invitation && (
+            <Button
+              variant="quietDanger"
+              label={t("settings.withdrawInvitation")}
+              onPress={() => report(session.submit("withdrawInvitation", {}))}
+            />
+          )}
         </>
       )}
     </Screen>

@@ -1,12 +1,14 @@
 import { useAccount, useAllowance, useRecord, useSession } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
+import { isChild } from "@pocket/rules";
 import { List, ListRow, Notice } from "@pocket/ui";
 import { StackActions, useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
 import { ConfirmButton } from "../../frame/ConfirmButton.tsx";
 import { Gone } from "../../frame/Gone.tsx";
+import { ReasonSheet } from "../../frame/ReasonSheet.tsx";
 import { useReport } from "../../frame/refusals.tsx";
 import { Screen } from "../../frame/Screen.tsx";
 import type { ScreenProps } from "../../routes/index.ts";
@@ -26,7 +28,8 @@ export function MemberScreen({ route }: ScreenProps<"Member">): ReactElement {
   const child = useRecord("members", id);
   const invitation = useLiveCode(id);
   const hasAllowance = useAllowance(id) !== undefined;
-  if (!child) return <Gone />;
+  const [isDeclining, setDeclining] = useState(false);
+  if (!child || !isChild(child)) return <Gone />;
   const name = child.displayName;
   const withNewCode = (): { id: string; joinCode: string } => ({ id, joinCode: account.newJoinCode() });
   return (
@@ -43,11 +46,19 @@ export function MemberScreen({ route }: ScreenProps<"Member">): ReactElement {
       {child.deletionAskedAt && (
         <Notice
           tone="warning"
-          message={t("news.deletionAsked", { name })}
+          message={t("settings.asksForDeletion", { name })}
           action={{
-            label: t("approvals.decline"),
-            onPress: () => report(session.submit("dropDeletionRequest", { id })),
+            label: t("settings.declineDeletion"),
+            onPress: () => setDeclining(true),
           }}
+        />
+      )}
+      {isDeclining && (
+        <ReasonSheet
+          title={t("settings.asksForDeletion", { name })}
+          confirmLabel={t("settings.declineDeletion")}
+          onConfirm={(reason) => session.submit("dropDeletionRequest", { id, reason })}
+          onClose={() => setDeclining(false)}
         />
       )}
       {invitation && (
@@ -63,7 +74,7 @@ export function MemberScreen({ route }: ScreenProps<"Member">): ReactElement {
             chevron
             icon="payday"
             tone="positive"
-            title={t("allowance.set")}
+            title={t("account.setAllowance")}
             onPress={whenSubscribed(() => navigation.navigate("Allowance", { childId: id }))}
           />
         )}

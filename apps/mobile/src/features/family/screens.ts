@@ -3,7 +3,6 @@ import type { Screens } from "../../routes/index.ts";
 import { ChildEditorScreen } from "./ChildEditorScreen.tsx";
 import { CoparentScreen } from "./CoparentScreen.tsx";
 import { CreateFamilyScreen } from "./founding/CreateFamilyScreen.tsx";
-import { JoinFamilyScreen } from "./founding/JoinFamilyScreen.tsx";
 import { MemberScreen } from "./MemberScreen.tsx";
 import { FamilyEditorScreen } from "./settings/FamilyEditorScreen.tsx";
 
@@ -18,5 +17,4 @@ export const FAMILY_SCREENS: Screens<FamilyRoutes> = {
 
 export const NO_FAMILY_SCREENS: Screens<NoFamilyRoutes> = {
   CreateFamily: CreateFamilyScreen,
-  JoinFamily: JoinFamilyScreen,
 };

@@ -9,6 +9,7 @@ import { View } from "react-native";
 import { SubmitButton } from "../../frame/forms/SubmitButton.tsx";
 import { useCommandForm } from "../../frame/forms/use-command-form.ts";
 import { useReport } from "../../frame/refusals.tsx";
+import { whatEnded } from "./ended-words.ts";
 
 export function PlanChoice({ onSubscribed }: { onSubscribed: () => void }): ReactElement {
   const t = useText();
@@ -18,7 +19,7 @@ export function PlanChoice({ onSubscribed }: { onSubscribed: () => void }): Reac
   const isOnline = useIsOnline();
   const family = useOwnFamily();
   const [plans, setPlans] = useState<Plan[]>([]);
-  useEffect(() => void billing.getPlans().then(setPlans), []);
+  useEffect(() => void billing.getPlans(family.currency).then(setPlans), [family.currency]);
 
   const form = useCommandForm({
     initial: { planId: (family.planId ?? "yearly") as PlanId },
@@ -37,7 +38,7 @@ export function PlanChoice({ onSubscribed }: { onSubscribed: () => void }): Reac
   return (
     <>
       <Text tone="muted">
-        {t(family.subscriptionStatus === "expired" ? "paywall.expired" : "paywall.covers")}
+        {t(family.subscriptionStatus === "expired" ? whatEnded(family) : "paywall.covers")}
       </Text>
       <Segments
         label={t("paywall.plan")}
@@ -49,10 +50,15 @@ export function PlanChoice({ onSubscribed }: { onSubscribed: () => void }): Reac
         <View className="items-center gap-1 py-2">
           <Text variant="balance">{formatsFor(locale, plan.currency).money(plan.priceMinor)}</Text>
           <Text tone="muted" center>
-            {t(`paywall.terms.${plan.id}`, { days: plan.trialDays })}
+            {t(`paywall.${family.subscriptionStatus === "trial" ? "terms" : "periods"}.${plan.id}`, {
+              days: plan.trialDays,
+            })}
           </Text>
         </View>
       )}
+      <Text variant="caption" tone="muted" center>
+        {t(billing.charges ? "paywall.cancelInStore" : "paywall.nothingToCancel")}
+      </Text>
       {!billing.charges && <Notice message={t("paywall.chargesNothing")} />}
       {!isOnline && <Notice tone="warning" icon="offline" message={t("paywall.offline")} />}
       <View className="gap-1">

@@ -1,8 +1,10 @@
-import { isTrialsLastDay, useIsParent, useOwnFamily, useSessionState } from "@pocket/client";
+import { useIsParent, useOwnFamily, useSessionState } from "@pocket/client";
 import { useText } from "@pocket/i18n";
+import { isTrialsLastDay } from "@pocket/rules";
 import { Notice } from "@pocket/ui";
 import type { ReactElement } from "react";
 
+import { whatEnded } from "./ended-words.ts";
 import { useOpenPaywall } from "./paywall.tsx";
 
 /** So that nobody learns of the trial's end from a refused tap, with or without notifications. */
@@ -18,7 +20,7 @@ export function SubscriptionNotice(): ReactElement | null {
     <Notice
       tone="warning"
       icon="subscription"
-      message={t(isExpired ? "errors.subscription_expired" : "news.trialEnding")}
+      message={t(isExpired ? whatEnded(family) : "paywall.trialEnding")}
       action={{ label: t(isParent ? "paywall.choose" : "common.more"), onPress: openPaywall }}
     />
   );

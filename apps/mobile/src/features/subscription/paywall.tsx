@@ -1,5 +1,13 @@
-import { restorePlan, useIsOnline, useMe, useOwnFamily, useSession, useSessionEvents } from "@pocket/client";
+import {
+  recordOwnPurchase,
+  useIsOnline,
+  useMe,
+  useOwnFamily,
+  useSession,
+  useSessionEvents,
+} from "@pocket/client";
 import { billing } from "@pocket/device";
+import { isOwner } from "@pocket/rules";
 import {
   createContext,
   type ReactElement,
@@ -18,6 +26,13 @@ export function PaywallProvider({ children }: { children: ReactNode }): ReactEle
   const [visible, setVisible] = useState(false);
   const open = useCallback(() => setVisible(true), []);
   useSessionEvents(({ type }) => type === "subscriptionNeeded" && open());
+  const isActive = useOwnFamily().subscriptionStatus === "active";
+  const [wasActive, setWasActive] = useState(isActive);
+  if (isActive !== wasActive) {
+    setWasActive(isActive);
+    // The owner may have subscribed on another device.
+    if (isActive) setVisible(false);
+  }
   useUnrecordedPurchase();
   return (
     <OpenPaywallContext value={open}>
@@ -41,13 +56,10 @@ export function useWhenSubscribed(): (handler: () => void) => () => void {
 /** The store may have taken a payment whose receipt never reached the server. */
 function useUnrecordedPurchase(): void {
   const session = useSession();
-  const isOwner = useMe().role === "parent";
   const isRecorded = useOwnFamily().subscriptionStatus === "active";
-  const isDue = useIsOnline() && isOwner && !isRecorded;
+  const me = useMe();
+  const isDue = useIsOnline() && isOwner(me) && !isRecorded;
   useEffect(() => {
-    if (isDue)
-      void billing.status().then((status) => {
-        if (status === "active") void restorePlan(session, billing);
-      });
+    if (isDue) void recordOwnPurchase(session, billing);
   }, [isDue, session]);
 }

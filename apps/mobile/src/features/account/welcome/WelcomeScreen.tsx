@@ -2,11 +2,12 @@ import { useAccount, useClientState } from "@pocket/client";
 import { useText } from "@pocket/i18n";
 import { Button, Notice, Text, WelcomeArt } from "@pocket/ui";
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect } from "react";
 import { View } from "react-native";
 
 import { LanguageChoice } from "../../../frame/LanguageChoice.tsx";
 import { Screen } from "../../../frame/Screen.tsx";
+import { LeftBehindWrites } from "../LeftBehindWrites.tsx";
 import { Profiles } from "./Profiles.tsx";
 
 export function WelcomeScreen(): ReactElement {
@@ -14,10 +15,15 @@ export function WelcomeScreen(): ReactElement {
   const navigation = useNavigation();
   const account = useAccount();
   const endedBy = useClientState((state) => state.endedBy);
+  const link = useClientState((state) => state.link);
+  const isTablet = useClientState(({ profiles }) => profiles.some(({ isChild }) => isChild));
+  useEffect(() => {
+    if (link) navigation.navigate("JoinCode");
+  }, [link, navigation]);
   return (
     <Screen>
       <View className="grow items-center justify-center gap-2 pt-6">
-        <WelcomeArt />
+        {!isTablet && <WelcomeArt />}
         <Text role="heading" variant="display" center>
           {t("common.appName")}
         </Text>
@@ -27,8 +33,10 @@ export function WelcomeScreen(): ReactElement {
       </View>
       {endedBy && <Notice message={t(`errors.${endedBy}`)} />}
       <Profiles />
+      <LeftBehindWrites />
       <View className="gap-2">
         <Button
+          variant={isTablet ? "outline" : "primary"}
           label={t("account.signUp")}
           onPress={() => navigation.navigate("SignIn", { mode: "signUp" })}
         />

@@ -2,8 +2,7 @@ import { useAccount } from "@pocket/client";
 import { regionalDefaults } from "@pocket/device";
 import { useFormat, useText } from "@pocket/i18n";
 import { Button, FieldFrame, TextField } from "@pocket/ui";
-import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
 import { ConfirmButton } from "../../../frame/ConfirmButton.tsx";
@@ -12,12 +11,13 @@ import { useCommandForm } from "../../../frame/forms/use-command-form.ts";
 import { LanguageChoice } from "../../../frame/LanguageChoice.tsx";
 import { useReport } from "../../../frame/refusals.tsx";
 import { CurrencyField } from "../CurrencyField.tsx";
+import { InvitationSheet } from "./InvitationSheet.tsx";
 
 export function CreateFamilyScreen(): ReactElement {
   const t = useText();
   const report = useReport();
   const account = useAccount();
-  const navigation = useNavigation();
+  const [isInvited, setInvited] = useState(false);
   const { locale, currency } = useFormat();
   const form = useCommandForm({
     initial: { name: "", currency },
@@ -32,11 +32,7 @@ export function CreateFamilyScreen(): ReactElement {
         <LanguageChoice onChange={(chosen) => account.chooseLocale(chosen)} />
       </FieldFrame>
       <View>
-        <Button
-          variant="outline"
-          label={t("account.haveInvitation")}
-          onPress={() => navigation.navigate("JoinFamily")}
-        />
+        <Button variant="outline" label={t("account.haveInvitation")} onPress={() => setInvited(true)} />
         <Button variant="quiet" label={t("settings.signOut")} onPress={() => account.signOut()} />
         <ConfirmButton
           label={t("settings.deleteMyData")}
@@ -44,6 +40,7 @@ export function CreateFamilyScreen(): ReactElement {
           onConfirm={() => report(account.deleteAccount())}
         />
       </View>
+      {isInvited && <InvitationSheet onClose={() => setInvited(false)} />}
     </FormScreen>
   );
 }

@@ -1,5 +1,6 @@
 import { useMe, useSession } from "@pocket/client";
 import { useText } from "@pocket/i18n";
+import { isOwner, isParent } from "@pocket/rules";
 import { Notice } from "@pocket/ui";
 import type { ReactElement } from "react";
 
@@ -12,7 +13,7 @@ export function DeleteData(): ReactElement {
   const report = useReport();
   const session = useSession();
   const { id, role, deletionAskedAt } = useMe();
-  if (role === "parent")
+  if (isOwner({ role }))
     return (
       <ConfirmButton
         label={t("settings.deleteFamily")}
@@ -20,7 +21,7 @@ export function DeleteData(): ReactElement {
         onConfirm={() => report(session.submit("deleteFamily", {}))}
       />
     );
-  if (role === "coparent")
+  if (isParent({ role }))
     return (
       <ConfirmButton
         label={t("settings.deleteMyData")}
@@ -33,7 +34,7 @@ export function DeleteData(): ReactElement {
       <Notice
         message={t("settings.deletionAsked")}
         action={{
-          label: t("chores.withdraw"),
+          label: t("settings.withdrawDeletion"),
           onPress: () => report(session.submit("dropDeletionRequest", { id })),
         }}
       />

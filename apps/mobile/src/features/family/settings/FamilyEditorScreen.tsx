@@ -1,6 +1,7 @@
 import { useCommand, useOwnFamily, useRecords } from "@pocket/client";
 import { regionalDefaults } from "@pocket/device";
 import { useText } from "@pocket/i18n";
+import { editBetween } from "@pocket/rules";
 import { Button, TextField } from "@pocket/ui";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
@@ -17,7 +18,7 @@ export function FamilyEditorScreen(): ReactElement {
   const isCurrencyFixed = [...useRecords("balances").values()].some(({ rowCount }) => rowCount > 0);
   const form = useCommandForm({
     initial: { name, currency, timeZone },
-    save: editFamily,
+    save: (values, _amount, seen) => editFamily(editBetween(seen, values)),
     onSaved: () => navigation.goBack(),
   });
   const deviceZone = regionalDefaults().timeZone;

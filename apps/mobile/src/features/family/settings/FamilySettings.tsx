@@ -1,12 +1,14 @@
 import { useMe, useMembers, useOwnFamily } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
-import { isParent, type Member } from "@pocket/rules";
+import { isChild, isOwner, isParent, type Member } from "@pocket/rules";
 import { List, ListRow, Section } from "@pocket/ui";
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 
 import { personOf } from "../../../frame/people.ts";
 import { useOpenPaywall, useWhenSubscribed } from "../../subscription/index.ts";
+import { InvitationSheet } from "../founding/InvitationSheet.tsx";
+import { BackupRow } from "./BackupRow.tsx";
 
 export function FamilySettings(): ReactElement {
   const t = useText();
@@ -17,9 +19,10 @@ export function FamilySettings(): ReactElement {
   const me = useMe();
   const members = useMembers();
   const { name, currency, timeZone, subscriptionStatus, planId, trialEndsAt } = useOwnFamily();
+  const [isInvited, setInvited] = useState(false);
   const opener = ({ id, role }: Member): (() => void) | undefined => {
-    if (role === "child") return isParent(me) ? () => navigation.navigate("Member", { id }) : undefined;
-    return role === "coparent" && me.role === "parent" ? () => navigation.navigate("Coparent") : undefined;
+    if (isChild({ role })) return isParent(me) ? () => navigation.navigate("Member", { id }) : undefined;
+    return isOwner(me) ? () => navigation.navigate("Coparent") : undefined;
   };
   return (
     <>
@@ -51,7 +54,11 @@ export function FamilySettings(): ReactElement {
               onPress={() => navigation.navigate("Coparent")}
             />
           )}
+          {members.length === 1 && (
+            <ListRow icon="family" title={t("account.haveInvitation")} onPress={() => setInvited(true)} />
+          )}
         </List>
+        {isInvited && <InvitationSheet onClose={() => setInvited(false)} />}
       </Section>
       {isParent(me) && (
         <List>
@@ -66,12 +73,16 @@ export function FamilySettings(): ReactElement {
             chevron
             icon="subscription"
             title={t("paywall.title")}
-            subtitle={t(`settings.${subscriptionStatus}`, {
-              day: format.moment(trialEndsAt),
-              plan: planId && t(`paywall.plans.${planId}`),
-            })}
+            subtitle={t(
+              `settings.${subscriptionStatus === "expired" && !planId ? "trialEnded" : subscriptionStatus}`,
+              {
+                day: format.moment(trialEndsAt),
+                plan: planId && t(`paywall.plans.${planId}`),
+              },
+            )}
             onPress={openPaywall}
           />
+          {isOwner(me) && <BackupRow />}
         </List>
       )}
     </>

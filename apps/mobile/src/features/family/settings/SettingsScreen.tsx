@@ -1,4 +1,4 @@
-import { useAccount, useCommand, useMe, useSessionState } from "@pocket/client";
+import { useAccount, useCommand, useMe } from "@pocket/client";
 import { useText } from "@pocket/i18n";
 import { isParent } from "@pocket/rules";
 import { List, ListRow, Section, SwitchRow } from "@pocket/ui";
@@ -6,11 +6,11 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { ConfirmButton } from "../../../frame/ConfirmButton.tsx";
 import { LanguageChoice } from "../../../frame/LanguageChoice.tsx";
 import { personOf } from "../../../frame/people.ts";
 import { useReport } from "../../../frame/refusals.tsx";
 import { Screen } from "../../../frame/Screen.tsx";
+import { LeftBehindWrites, SignOutButton } from "../../account/index.ts";
 import { DeleteData } from "./DeleteData.tsx";
 import { FamilySettings } from "./FamilySettings.tsx";
 
@@ -21,13 +21,6 @@ export function SettingsScreen(): ReactElement {
   const navigation = useNavigation();
   const editMyself = useCommand("editMyself");
   const me = useMe();
-  const unsent = useSessionState(
-    ({ queue }) => queue.filter(({ state }) => state !== "sent" && state !== "refused").length,
-  );
-  const signOutBody = [
-    unsent > 0 && t("settings.unsentLost", { count: unsent }),
-    !isParent(me) && t("settings.signOutAsChild"),
-  ];
   return (
     <Screen title={t("common.tabs.settings")}>
       <List>
@@ -57,13 +50,10 @@ export function SettingsScreen(): ReactElement {
         <LanguageChoice onChange={(locale) => report(editMyself({ locale }))} />
       </Section>
       <FamilySettings />
+      {isParent(me) && <LeftBehindWrites />}
       <View>
         <DeleteData />
-        <ConfirmButton
-          label={t("settings.signOut")}
-          message={signOutBody.filter(Boolean).join(" ")}
-          onConfirm={() => account.signOut()}
-        />
+        <SignOutButton note={isParent(me) ? undefined : t("settings.signOutAsChild")} />
       </View>
     </Screen>
   );
