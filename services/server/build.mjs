@@ -5,7 +5,7 @@ import { build } from "esbuild";
 
 rmSync("dist", { recursive: true, force: true });
 await build({
-  entryPoints: ["src/cli.ts"],
+  entryPoints: { cli: "src/cli.ts", "check-pages": "src/operator/check-pages.js" },
   outdir: "dist",
   bundle: true,
   splitting: true,

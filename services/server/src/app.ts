@@ -16,6 +16,7 @@ import { historyRoutes } from "./history/routes.ts";
 import { answerError } from "./http/errors.ts";
 import { isLoopback } from "./http/loopback.ts";
 import { openApiDocument } from "./http/openapi.ts";
+import { httpTimeouts } from "./http/timeouts.ts";
 import { statusRoutes } from "./operator/status-routes.ts";
 import type { Services } from "./services.ts";
 import { syncRoutes } from "./sync/routes.ts";
@@ -26,7 +27,9 @@ const COMPRESSED_FROM_BYTES = 8192;
 
 export interface AppOptions {
   webRoot?: string;
-  tls?: { cert: Buffer; key: Buffer };
+  tls?: { cert: Buffer | string; key: Buffer | string };
+  /** Plain HTTP is served under the same name, which browsers must therefore not be told to avoid. */
+  hasPlainNeighbour?: boolean;
   /** The proxies' addresses, or true for whatever connects directly. */
   trustProxy?: string | true;
   /** For development on a home network. */
@@ -38,10 +41,18 @@ export interface AppOptions {
 
 export async function buildApp(
   services: Services,
-  { webRoot, tls, trustProxy, allowsPlainHttp, logs, isHealthy = () => true }: AppOptions = {},
+  {
+    webRoot,
+    tls,
+    trustProxy,
+    allowsPlainHttp,
+    hasPlainNeighbour,
+    logs,
+    isHealthy = () => true,
+  }: AppOptions = {},
 ): Promise<FastifyInstance> {
   const app = Fastify({
-    ...(tls && ({ https: tls } as object)),
+    ...httpTimeouts(tls),
     trustProxy: trustProxy === true ? (_address, hop) => hop === 0 : trustProxy,
     bodyLimit: LIMITS.requestBytes,
     genReqId: () => randomUUID(),
@@ -57,7 +68,11 @@ export async function buildApp(
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(async () => refuse("not_found"));
 
-  const secure = helmet({ contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } });
+  const secure = helmet({
+    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+    // The names below this one may be the operator's other sites.
+    strictTransportSecurity: { includeSubDomains: false, ...(hasPlainNeighbour && { maxAge: 0 }) },
+  });
   app.addHook("onRequest", (request, reply, done) => secure(request.raw, reply.raw, () => done()));
   // Tokens travel in a header and never in a cookie, so another origin gains nothing.
   await app.register(cors, { methods: ["GET", "POST", "PUT", "PATCH", "DELETE"] });

@@ -1,5 +1,6 @@
 import type { BackupStatus, PaidPlan, PlanId } from "@pocket/rules";
 
+import type { MailSender } from "./auth/mail.ts";
 import type { Database } from "./db/database.ts";
 
 /** Asks the store whether a receipt is good. The server takes a subscription's status from nowhere else. */
@@ -18,11 +19,5 @@ export interface Services {
   /** Absent where the operator makes backups by other means. */
   backups?: () => BackupStatus;
   /** Absent where the operator has set no SMTP server. */
-  sendMail?: (mail: { to: string; subject: string; text: string }) => Promise<unknown>;
-}
-
-export async function smtpSender(url: string, from: string): Promise<Services["sendMail"]> {
-  const { default: nodemailer } = await import("nodemailer");
-  const transport = nodemailer.createTransport(url);
-  return ({ to, ...mail }) => transport.sendMail({ ...mail, from, to: { name: "", address: to } });
+  sendMail?: MailSender;
 }

@@ -3,14 +3,17 @@ import { sql } from "kysely";
 import { openSqlite } from "../db/sqlite.ts";
 
 /** Short-lived rows. Without its tokens, a restore signs every device out. */
-export const LEFT_OUT = ["tokens", "tickets", "tries", "removals"];
+export const LEFT_OUT = ["tokens", "tickets", "tries"];
+
+/** Each table's primary key, by the table's name. */
+export type TableKeys = Map<string, string[]>;
 
 /**
- * Each table that is backed up, with its primary key. They are read from a scratch database, so that they are what the
+ * The tables that a backup of this schema holds. They are read from a scratch database, so that they are what the
  * migrations make, whatever else shares the operator's database.
  */
-export async function backedUpTables(): Promise<Map<string, string[]>> {
-  const scratch = await openSqlite(":memory:");
+export async function backedUpTables(schema: string): Promise<TableKeys> {
+  const scratch = await openSqlite(":memory:", schema);
   const { rows } = await scratch
     .read((tx) =>
       sql<{ name: string; key: string }>`

@@ -1,25 +1,101 @@
-import { existsSync, mkdirSync } from "node:fs";
+import { mkdirSync, statSync } from "node:fs";
 import { join } from "node:path";
 
-import type { Database } from "../db/database.ts";
-import { openPostgres } from "../db/postgres.ts";
-import { openSqlite } from "../db/sqlite.ts";
+import { type Database, isDamage, migrated } from "../db/database.ts";
+import { connectPostgres } from "../db/postgres.ts";
+import { CURRENT_SCHEMA, schemaOf } from "../db/schema.ts";
+import { connectSqlite } from "../db/sqlite.ts";
+import { addBackupBeforeUpgrade, backupsIn } from "./backup-folder.ts";
 import type { Settings } from "./settings.ts";
+
+// SQLite takes a file that is empty, or nearly so, for a new database.
+const SMALLEST_DATABASE_BYTES = 512;
+
+/** What to do where there is no database: refuse, make one unless one was lost, or make one to restore into. */
+type WhenAbsent = "refuse" | "begin" | "restore";
 
 export function placeOfData({ databaseUrl, dataDir }: Settings): string {
   return databaseUrl ? "PostgreSQL" : dataDir;
 }
 
-/** Without `mayCreate`, a mistyped folder is an error and not an empty database. */
-export async function openDatabase(settings: Settings, mayCreate: boolean): Promise<Database> {
-  const file = join(settings.dataDir, "pocket-money.sqlite");
+export function sqliteFile({ dataDir }: Settings): string {
+  return join(dataDir, "pocket-money.sqlite");
+}
+
+function newestBackup({ backupDir }: Settings): string | undefined {
+  return backupDir && backupsIn(backupDir)[0]?.file;
+}
+
+function restoreCommand(settings: Settings): string {
+  const newest = newestBackup(settings);
+  return newest ? `pocket-money restore "${newest}"` : "pocket-money restore FILE, with your latest backup";
+}
+
+function wayOutOfDamage(settings: Settings): string {
+  const first = settings.databaseUrl
+    ? "set DATABASE_URL to an empty database"
+    : `move ${sqliteFile(settings)}* into another folder`;
+  return `Stop the server, ${first}, and run: ${restoreCommand(settings)}`;
+}
+
+export function damageAndWayOut(settings: Settings): string {
+  return `The data in ${placeOfData(settings)} is damaged. ${wayOutOfDamage(settings)}`;
+}
+
+/** A mistyped folder or a lost file is an error, and not a new and empty server. */
+function requireSqliteFile(settings: Settings, whenAbsent: WhenAbsent): void {
+  const size = statSync(sqliteFile(settings), { throwIfNoEntry: false })?.size;
+  if (whenAbsent === "restore" || (size ?? 0) >= SMALLEST_DATABASE_BYTES) return;
+  if (size !== undefined)
+    throw new Error(
+      `the database file has been emptied. To get its data back, run: ${restoreCommand(settings)}`,
+    );
+  if (newestBackup(settings))
+    throw new Error(
+      `the database is gone, but its backups are there. To begin anew, move them away. To get the data back, run: ${restoreCommand(settings)}`,
+    );
+  if (whenAbsent === "refuse") throw new Error("there is no database. Is DATA_DIR right?");
+}
+
+function explained(error: unknown, settings: Settings): never {
+  const { message, code } = error as NodeJS.ErrnoException;
+  const wayOut = isDamage(error) ? `. ${wayOutOfDamage(settings)}` : "";
+  throw new Error(`The data in ${placeOfData(settings)} cannot be opened: ${message || code}${wayOut}`);
+}
+
+/** Runs no migration, so that a backup changes nothing under a server of an older release. */
+export async function connectDatabase(
+  settings: Settings,
+  whenAbsent: WhenAbsent = "refuse",
+): Promise<Database> {
   try {
-    if (settings.databaseUrl) return await openPostgres(settings.databaseUrl);
-    if (!mayCreate && !existsSync(file)) throw new Error("there is no database. Is DATA_DIR right?");
+    if (settings.databaseUrl) return await connectPostgres(settings.databaseUrl);
+    requireSqliteFile(settings, whenAbsent);
     mkdirSync(settings.dataDir, { recursive: true, mode: 0o700 });
-    return await openSqlite(file);
+    return await connectSqlite(sqliteFile(settings));
   } catch (error) {
-    const { message, code } = error as NodeJS.ErrnoException;
-    throw new Error(`The data in ${placeOfData(settings)} cannot be opened: ${message || code}`);
+    return explained(error, settings);
+  }
+}
+
+async function backUpIfOutdated(database: Database, folder: string): Promise<void> {
+  const schema = await database.read(schemaOf);
+  if (!schema || schema === CURRENT_SCHEMA) return;
+  await addBackupBeforeUpgrade(database, folder, new Date()).catch((error: Error) => {
+    if (isDamage(error)) throw error;
+    throw new Error(
+      `it needs an upgrade, and the backup before that failed (${error.message}). See to BACKUP_DIR.`,
+    );
+  });
+}
+
+/** Brings the database to this release's schema, after a backup. */
+export async function openDatabase(settings: Settings, whenAbsent: WhenAbsent): Promise<Database> {
+  const database = await connectDatabase(settings, whenAbsent);
+  try {
+    if (settings.backupDir) await backUpIfOutdated(database, settings.backupDir);
+    return await migrated(database);
+  } catch (error) {
+    return explained(error, settings);
   }
 }

@@ -1,15 +1,21 @@
 import { readFileSync } from "node:fs";
 import { isIP } from "node:net";
 import { homedir } from "node:os";
-import { resolve } from "node:path";
+import { join, resolve } from "node:path";
 
 import type { AppOptions } from "../app.ts";
 import type { Services } from "../services.ts";
 
-export interface Settings extends Pick<AppOptions, "tls" | "trustProxy" | "allowsPlainHttp"> {
+export interface Settings extends Pick<
+  AppOptions,
+  "tls" | "trustProxy" | "allowsPlainHttp" | "hasPlainNeighbour"
+> {
   port: number;
+  setupPort: number;
   host: string;
   dataDir: string;
+  /** Absent where there are no automatic backups. */
+  backupDir?: string;
   databaseUrl?: string;
   signUp: Services["signUp"];
   smtp?: { url: string; from: string };
@@ -46,6 +52,16 @@ function readProxy(value = "false"): Settings["trustProxy"] {
     : fail(`TRUST_PROXY must be your proxy's IP address or range, or "true", not "${value}".`);
 }
 
+function readPort(name: string, value: string): number {
+  return /^\d+$/.test(value) && Number(value) <= 65535
+    ? Number(value)
+    : fail(`${name} must be a number from 0 to 65535, not "${value}".`);
+}
+
+function readFolder(path: string): string {
+  return resolve(path.replace(/^~(?=[/\\]|$)/, homedir()));
+}
+
 function readSignUp(value = "open"): Settings["signUp"] {
   const choice = value.toLowerCase();
   return choice === "open" || choice === "first"
@@ -54,10 +70,9 @@ function readSignUp(value = "open"): Settings["signUp"] {
 }
 
 /** Throws one line that names the setting at fault. A blank setting counts as unset. */
-export function readSettings(environment: Environment): Settings {
-  const set: Environment = Object.fromEntries(
-    Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]),
-  );
+export function readSettings(environment: Environment, defaults: Environment = {}): Settings {
+  const given = Object.entries(environment).map(([name, value]) => [name, value?.trim()]);
+  const set: Environment = { ...defaults, ...Object.fromEntries(given.filter(([, value]) => value)) };
   const {
     PORT = "4280",
     HOST = "localhost",
@@ -68,8 +83,9 @@ export function readSettings(environment: Environment): Settings {
     TLS_CERT,
     TLS_KEY,
   } = set;
-  if (!/^\d+$/.test(PORT) || Number(PORT) > 65535)
-    fail(`PORT must be a number from 0 to 65535, not "${PORT}".`);
+  const port = readPort("PORT", PORT);
+  const dataDir = readFolder(DATA_DIR);
+  const { BACKUP_DIR = DATABASE_URL ? "off" : join(dataDir, "backups") } = set;
   requireScheme("DATABASE_URL", DATABASE_URL, "postgres", "postgresql");
   requireScheme("SMTP_URL", SMTP_URL, "smtp", "smtps");
   const tls =
@@ -77,9 +93,11 @@ export function readSettings(environment: Environment): Settings {
       ? { cert: readPem("TLS_CERT", TLS_CERT), key: readPem("TLS_KEY", TLS_KEY) }
       : undefined;
   return {
-    port: Number(PORT),
+    port,
+    setupPort: set.SETUP_PORT ? readPort("SETUP_PORT", set.SETUP_PORT) : port && port + 1,
     host: HOST,
-    dataDir: resolve(DATA_DIR.replace(/^~(?=\/|$)/, homedir())),
+    dataDir,
+    backupDir: /^(off|false|no|none|0)$/i.test(BACKUP_DIR) ? undefined : readFolder(BACKUP_DIR),
     databaseUrl: DATABASE_URL,
     smtp: SMTP_URL
       ? { url: SMTP_URL, from: MAIL_FROM ?? `pocket-money@${new URL(SMTP_URL).hostname}` }

@@ -16,7 +16,8 @@ import { checkLocalReceipt, type Services } from "../services.ts";
 
 export * from "./family.ts";
 export * from "./long-history.ts";
-export { backUp, restore } from "../operator/backup.ts";
+export { backUp } from "../operator/backup.ts";
+export { restore } from "../operator/restore.ts";
 export { DEMO, liveSampleFamily } from "../demo/sample-family.ts";
 export { openSqlite } from "../db/sqlite.ts";
 export { issueToken } from "../auth/tokens.ts";
