@@ -1,13 +1,8 @@
-import type { BackupStatus, PaidPlan, PlanId } from "@pocket/rules";
+import type { BackupStatus } from "@pocket/rules";
 
 import type { MailSender } from "./auth/mail.ts";
 import type { Database } from "./db/database.ts";
-
-/** Asks the store whether a receipt is good. The server takes a subscription's status from nowhere else. */
-export type ReceiptChecker = (planId: PlanId, receipt: string) => Promise<PaidPlan | undefined>;
-
-export const checkLocalReceipt: ReceiptChecker = async (planId, receipt) =>
-  receipt === "local" ? { planId } : undefined;
+import type { ReceiptChecker } from "./subscription/receipts.ts";
 
 export interface Services {
   database: Database;
@@ -21,3 +16,5 @@ export interface Services {
   /** Absent where the operator has set no SMTP server. */
   sendMail?: MailSender;
 }
+
+export { checkLocalReceipt } from "./subscription/receipts.ts";

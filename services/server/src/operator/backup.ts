@@ -67,7 +67,7 @@ async function* textOf(tx: Tx, madeAt: Instant): AsyncGenerator<string> {
 async function* linesOf(file: string): AsyncGenerator<Line> {
   try {
     let rest = "";
-    for await (const chunk of createReadStream(file).compose(createGunzip().setEncoding("utf8"))) {
+    for await (const chunk of createReadStream(file).compose(createGunzip()).setEncoding("utf8")) {
       const [end, ...more] = (chunk as string).split("\n");
       const texts = [rest + end, ...more];
       rest = texts.pop() as string;

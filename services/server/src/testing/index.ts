@@ -12,7 +12,8 @@ import { openPostgres } from "../db/postgres.ts";
 import { openSqlite } from "../db/sqlite.ts";
 import { writeFamily } from "../writes/write.ts";
 import { payDueFamilies } from "../payday/clock.ts";
-import { checkLocalReceipt, type Services } from "../services.ts";
+import type { Services } from "../services.ts";
+import { checkLocalReceipt } from "../subscription/receipts.ts";
 
 export * from "./family.ts";
 export * from "./long-history.ts";
