@@ -33,5 +33,6 @@ export * from "./layout/tab-bar.tsx";
 export * from "./base/Icon.tsx";
 export type { BuiltInLabels } from "./base/labels.ts";
 export { Chip, ChipChoice, ChipMultiChoice, type ChipOption } from "./controls/Chips.tsx";
+export { ClearOfToasts } from "./feedback/Toast.tsx";
 export { hideToast, showToast, type Toast } from "./feedback/toast-store.ts";
 export { FieldFrame } from "./fields/FieldFrame.tsx";

@@ -8,8 +8,8 @@ import {
 } from "@pocket/client";
 import { updates } from "@pocket/device";
 import { useFormat, useText } from "@pocket/i18n";
-import { ConfirmDialog, Notice, type NoticeProps } from "@pocket/ui";
-import { useNavigation, useRoute } from "@react-navigation/native";
+import { ClearOfToasts, ConfirmDialog, Notice, type NoticeProps } from "@pocket/ui";
+import { useIsFocused, useNavigation, useRoute } from "@react-navigation/native";
 import { type ReactElement, useEffect, useState } from "react";
 
 import { useExplain, useReport } from "./refusals.tsx";
@@ -18,9 +18,9 @@ import { useExplain, useReport } from "./refusals.tsx";
 export function QueueNotice(): ReactElement {
   const hasFamily = useSessionState(({ records }) => records.families.size > 0);
   return (
-    <>
+    <ClearOfToasts isInFront={useIsFocused()}>
       {hasFamily ? <FamilyNotices /> : <ConnectionNotice />}
-    </>
+    </ClearOfToasts>
   );
 }
 
