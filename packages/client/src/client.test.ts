@@ -1,50 +1,14 @@
 import assert from "node:assert/strict";
-import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 
-import { newFamily, perform, plantHistory, startTestServer } from "@pocket/server/testing";
+import { perform, plantHistory } from "@pocket/server/testing";
 
 import { Account } from "./account/account.ts";
 import { PocketClient } from "./client.ts";
 import { launch, memoryDevice } from "./testing/index.ts";
+import { phoneWithTenKroner, TODAY } from "./testing/ten-kroner.ts";
 
-const TODAY = "2026-10-06";
 const DAY_MS = 86_400_000;
-
-async function phoneWithTenKroner(t) {
-  const server = await startTestServer({ now: `${TODAY}T10:00:00Z` });
-  t.after(server.close);
-  const family = await newFamily(server);
-  const { parent, ava } = family;
-  const entry = (type, amountMinor, date = TODAY) => ({
-    id: randomUUID(),
-    childId: ava.id,
-    type,
-    amountMinor,
-    date,
-  });
-  await parent("POST", "/transactions", entry("deposit", 1000));
-  const device = memoryDevice();
-  const options = { device, serverUrl: server.url, adapter: server.adapter, stepByStep: true };
-  const shown = (session) => {
-    const { records, queue } = session.store.getState();
-    return {
-      available: records.balances.get(ava.id).availableMinor,
-      rows: records.transactions.size,
-      queue: queue.map(({ state }) => state),
-    };
-  };
-  return {
-    ...family,
-    server,
-    device,
-    options,
-    entry,
-    shown,
-    restart: () => launch(options),
-    session: await launch(options, ava),
-  };
-}
 
 async function started(options) {
   const client = new PocketClient(options);
