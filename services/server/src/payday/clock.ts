@@ -1,5 +1,6 @@
+import { setTimeout as sleep } from "node:timers/promises";
+
 import { DAYS_WITHOUT_A_LEAP, isAtRest, isLeap } from "@pocket/rules";
-import { Cron } from "croner";
 import { sql } from "kysely";
 
 import { isDatabaseDown } from "../db/database.ts";
@@ -13,7 +14,7 @@ import { storeVersions } from "../writes/store-versions.ts";
 import { CHANGES_A_STEP, liveOneDay } from "./catch-up.ts";
 import { dateInZone } from "./zones.ts";
 
-const EVERY_THREE_SECONDS = "*/3 * * * * *";
+const PAUSE_MS = 2000;
 const STOPPED_AFTER_MS = 60_000;
 const FAMILIES_A_STEP = { first: 16, most: 128 };
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -114,23 +115,22 @@ export async function payDueFamilies(services: Services, onError: OnError): Prom
   while (!(await steps.next()).done);
 }
 
+/** Keeps time by timers alone. A schedule of dates would stand still after the machine's clock is set back. */
 export function startPaydayClock(services: Services, onError: OnError): PaydayClock {
-  // Not the date, which may leap.
+  const stopping = new AbortController();
+  const { signal } = stopping;
   let workedAt = performance.now();
-  let running = Promise.resolve();
-  async function tick(): Promise<void> {
+  async function work(): Promise<void> {
     const steps = round(services, onError);
-    for (let isDone = false; !isDone && !cron.isStopped(); workedAt = performance.now())
+    for (let isDone = false; !isDone && !signal.aborted; workedAt = performance.now())
       isDone = (await steps.next()).done === true;
   }
-  // In a zone with summer time, it would stand still through the hour that repeats.
-  const cron: Cron = new Cron(
-    EVERY_THREE_SECONDS,
-    { protect: true, utcOffset: 0 },
-    () => (running = tick().catch(onError)),
-  );
+  async function run(): Promise<void> {
+    while (await sleep(PAUSE_MS, true, { signal }).catch(() => false)) await work().catch(onError);
+  }
+  const running = run();
   return {
-    stop: () => (cron.stop(), running),
+    stop: () => (stopping.abort(), running),
     hasStopped: () => performance.now() - workedAt > STOPPED_AFTER_MS,
   };
 }

@@ -21,6 +21,7 @@ import { codeLimits, limitTries } from "../auth/tries.ts";
 import { read, readPathId } from "../http/input.ts";
 import { readZone } from "../payday/zones.ts";
 import type { Services } from "../services.ts";
+import { redeemReceipt } from "../subscription/receipts.ts";
 import { claimKeys, releaseKey } from "./keys.ts";
 import { type FamilyWrite, writeFamily } from "./write.ts";
 
@@ -124,7 +125,7 @@ export async function performAlone(services: Services, sender: Sender, command: 
   const { input } = command;
   const { needs = [] } = commandNamed(command.name);
   const paidPlan = needs.includes("receipt")
-    ? await services.checkReceipt(input.planId as PlanId, String(input.receipt))
+    ? await redeemReceipt(services, sender.member.familyId, input.planId as PlanId, String(input.receipt))
     : undefined;
   const write = async (): Promise<void> => {
     const [refusal] = await performTogether(services, sender, [{ ...command, paidPlan }]);
