@@ -10,10 +10,10 @@ export const webRoot = join(ROOT, "services/server/dist/web");
 
 export const NEEDS_CHROMIUM = unlessInstalled(process.env.CHROMIUM ?? "chromium");
 
-export function launchChromium() {
+export function launchChromium({ args = [], ...options } = {}) {
   const executablePath =
     process.env.CHROMIUM ?? execFileSync("which", ["chromium"], { encoding: "utf8" }).trim();
-  return chromium.launch({ executablePath, args: ["--no-proxy-server"] });
+  return chromium.launch({ executablePath, args: ["--no-proxy-server", ...args], ...options });
 }
 
 /** A page, with the few things that a person does on one. */

@@ -17,6 +17,7 @@ import { checkLocalReceipt } from "../subscription/receipts.ts";
 
 export * from "./family.ts";
 export * from "./long-history.ts";
+export * from "./put-back.ts";
 export { backUp } from "../operator/backup.ts";
 export { restore } from "../operator/restore.ts";
 export { DEMO, liveSampleFamily } from "../demo/sample-family.ts";
