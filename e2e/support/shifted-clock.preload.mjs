@@ -1,5 +1,5 @@
 // Loaded into a server before its own code. It moves `Date` by the milliseconds in the file CLOCK_SHIFT, which it
-// takes at the start and at each SIGUSR2.
+// takes at the start and at each SIGALRM.
 import { readFileSync, rmSync } from "node:fs";
 import process from "node:process";
 
@@ -18,4 +18,4 @@ globalThis.Date = new Proxy(RealDate, {
   get: (target, name) => (name === "now" ? now : target[name]),
 });
 takeShift();
-process.on("SIGUSR2", takeShift);
+process.on("SIGALRM", takeShift);

@@ -16,7 +16,7 @@ export async function startShiftedServer(t, settings, days: number, bin = CLI) {
   const server = await startServer(t, { ...settings, CLOCK_SHIFT, NODE_OPTIONS }, [], bin);
   async function shift(by: number) {
     write(by);
-    process.kill(server.pid, "SIGUSR2");
+    process.kill(server.pid, "SIGALRM");
     while (existsSync(CLOCK_SHIFT)) await sleep(1);
   }
   return { ...server, shift };
