@@ -6,16 +6,9 @@ import { derivedId } from "../core/ids.ts";
 import { refuseField } from "../core/refusal.ts";
 import { post, postReversal, withoutOverdraft } from "../ledger/post.ts";
 import { requireWithinLimit } from "../money/currency.ts";
-import { openOrMissed } from "./occurrence.ts";
-import {
-  beginAction,
-  doerOf,
-  finishAction,
-  FRESH_START,
-  occurrenceTarget,
-  requireOccurrence,
-  TRANSITIONS,
-} from "./transitions.ts";
+import { beginAction, doerOf, finishAction, occurrenceTarget, requireOccurrence } from "./actions.ts";
+import { FRESH_START, openOrMissed } from "./occurrence.ts";
+import { TRANSITIONS } from "./transitions.ts";
 
 /** Names the child when a parent acts on an occurrence that is up for grabs. */
 const childId = z.optional(id);
@@ -107,6 +100,7 @@ export const approveOccurrence = command({
         offeredTo: undefined,
         request: undefined,
         decidedBy: actor.id,
+        approvalId: derivedId(scope.commandId, "approval"),
         reason,
         rewardMinor,
         rewardCount,

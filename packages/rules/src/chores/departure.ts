@@ -1,78 +1,100 @@
 import type { Scope } from "../core/command.ts";
-import { type Day, plusDays } from "../time/days.ts";
-import { aroundAbsences, isUntouched } from "./occurrence.ts";
 import type { Chore, Occurrence } from "../records/chores.ts";
-import { replan } from "./replan.ts";
-import { nextScheduledDays, turnCarriedOver } from "./schedule.ts";
+import type { Day } from "../time/days.ts";
+import { isUntouched, offeredTo, onlyIdOf, ownedBy, ownerOf } from "./occurrence.ts";
+import { agreeingWith } from "./one-off.ts";
+import { ENDED } from "./plan.ts";
+import { circumstancesOf, reseat, type Revision, storePlan } from "./planner.ts";
+import { daysInReach, replanned } from "./replan.ts";
+import { orderFrom } from "./turns.ts";
 
-/** The occurrence without any trace of the child, or nothing when it goes with them. */
-function withoutChild(
-  occurrence: Occurrence,
-  childId: string,
-  heirs: string[],
-  today: Day,
-): Occurrence | undefined {
+const names = (record: object, childId: string): boolean => JSON.stringify(record).includes(childId);
+
+/** An occurrence that is not planned any more without any trace of the child, or nothing when it goes with them. */
+export function pastOccurrenceWithout(occurrence: Occurrence, childId: string): Occurrence | undefined {
   const others = (ids?: string[]): string[] | undefined => ids?.filter((id) => id !== childId);
-  const cleaned = {
+  const candidates = others(occurrence.candidates);
+  const holder = occurrence.childId;
+  if (holder === childId || (!holder && candidates?.length === 0)) return undefined;
+  const becomesOwner = holder && ownerOf(occurrence) === childId;
+  return {
     ...occurrence,
-    candidates: others(occurrence.candidates),
+    candidates: becomesOwner ? [holder] : candidates,
     offeredTo: others(occurrence.offeredTo),
-    history: occurrence.history?.filter((event) => event.childId !== childId && event.by !== childId),
+    standIns: becomesOwner
+      ? undefined
+      : occurrence.standIns
+          ?.filter((pick) => pick.childId !== childId)
+          .map((pick) => ({ ...pick, among: pick.among.filter((id) => id !== childId) })),
+    history: occurrence.history
+      ?.filter((event) => event.childId !== childId && event.by !== childId)
+      .map((event) => (event.formerChildId === childId ? { ...event, formerChildId: undefined } : event)),
   };
-  if (occurrence.childId !== childId) return cleaned.offeredTo?.length === 0 ? undefined : cleaned;
-
-  const candidates = cleaned.candidates?.length ? cleaned.candidates : heirs;
-  if (!isUntouched(occurrence) || occurrence.date < today || candidates.length === 0) return undefined;
-  const holder = occurrence.upForGrabs
-    ? { childId: undefined, offeredTo: candidates }
-    : { childId: candidates[0] };
-  return { ...cleaned, ...holder, candidates, handedOver: undefined, request: undefined };
 }
 
-function shrunk(chore: Chore, childIds: string[], today: Day): Chore {
+/** A coming day of the child's goes to the others who share the chore. `order` is that of its turns. */
+function without(occurrence: Occurrence, childId: string, order: string[], today: Day): Occurrence | undefined {
+  const heirs = orderFrom(order, childId).filter((id) => id !== childId);
+  const owner = ownerOf(occurrence);
+  const heir = owner === childId ? heirs[0] : owner;
+  if (occurrence.childId !== childId || !heir || !isUntouched(occurrence) || occurrence.date < today)
+    return pastOccurrenceWithout(occurrence, childId);
+  const passedOn = occurrence.upForGrabs ? offeredTo(heirs) : ownedBy(heir);
+  return pastOccurrenceWithout({ ...occurrence, ...passedOn, request: undefined }, childId);
+}
+
+function shrunk(chore: Chore, childId: string): Chore {
+  const childIds = chore.childIds.filter((id) => id !== childId);
   const isAlone = childIds.length === 1 && chore.assignment === "turns";
-  const [turnsFrom = chore.turnsFrom] = nextScheduledDays(chore, plusDays(today, 1), 1);
-  const firstTurn = turnCarriedOver(chore, childIds, turnsFrom);
+  const passed = Object.entries(chore.passedTurns ?? {}).filter(([id]) => id !== childId);
   return {
     ...chore,
-    childIds,
-    turnsFrom,
-    firstTurn,
     ...(isAlone && { assignment: "one", childId: childIds[0] }),
+    childIds,
+    passedTurns: passed.length > 0 ? Object.fromEntries(passed) : undefined,
+    createdBy: chore.createdBy === childId ? chore.editedBy : chore.createdBy,
+    revision: chore.revision + 1,
   };
 }
 
-/** Takes a child who is being deleted out of the plan. Shared chores go on among the others. */
+/**
+ * Takes a child who is being deleted out of the plan. Shared chores go on among the others.
+ * The server then takes them out of older occurrences in steps, with `pastOccurrenceWithout`.
+ */
 export function leaveThePlan(scope: Scope, childId: string): void {
   const { draft, today } = scope;
-  const chores = new Map(draft.find("chores").map((chore) => [chore.id, chore]));
-  const heirsOf = (chore?: Chore): string[] => chore?.childIds.filter((id) => id !== childId) ?? [];
-  const absences = draft.find("absences");
-  const erasedDates = new Map<string, Day[]>();
+  const inReach = (): Occurrence[] => draft.find("occurrences", { date: daysInReach(today) });
+  const formerChores = new Map(draft.find("chores").map((chore) => [chore.id, chore]));
+  const planned = inReach();
+  const now = circumstancesOf(scope, daysInReach(today).from);
 
-  for (const occurrence of draft.find("occurrences")) {
-    if (!JSON.stringify(occurrence).includes(childId)) continue;
-    const { choreId, originalDate } = occurrence;
-    const remaining = withoutChild(occurrence, childId, heirsOf(chores.get(choreId)), today);
-    if (remaining) draft.update("occurrences", occurrence, aroundAbsences(remaining, absences, today));
-    else draft.remove("occurrences", occurrence);
-    if (!remaining && originalDate >= today)
-      erasedDates.set(choreId, [...(erasedDates.get(choreId) ?? []), originalDate]);
+  for (const before of formerChores.values()) {
+    if (!names(before, childId)) continue;
+    const chore = shrunk(before, childId);
+    const existing = before.active ? planned.filter(({ choreId }) => choreId === before.id) : [];
+    if (chore.childIds.length === 0) draft.remove("chores", before);
+    else if (!before.active || before.repeat === "none") draft.update("chores", before, chore);
+    else storePlan(scope, before, replanned(scope, { before, chore, existing }));
   }
 
-  for (const chore of chores.values()) {
-    const heirs = heirsOf(chore);
-    const isShared = heirs.length < chore.childIds.length;
-    const erased = erasedDates.get(chore.id);
-    if (heirs.length === 0) draft.remove("chores", chore);
-    else if (isShared || erased || chore.createdBy === childId) {
-      const next = draft.update("chores", chore, {
-        ...(isShared && shrunk(chore, heirs, today)),
-        createdBy: chore.createdBy === childId ? chore.editedBy : chore.createdBy,
-        erasedDates: erased ? [...(chore.erasedDates ?? []), ...erased] : chore.erasedDates,
-        revision: chore.revision + 1,
+  const byChore = new Map<string, Revision[]>();
+  for (const before of inReach().filter((each) => names(each, childId))) {
+    const order = formerChores.get(before.choreId)?.childIds ?? [];
+    const revision = { before, after: without(before, childId, order, today) };
+    if (!byChore.get(before.choreId)?.push(revision)) byChore.set(before.choreId, [revision]);
+  }
+  for (const [choreId, revisions] of byChore) {
+    const chore = formerChores.has(choreId) ? draft.get("chores", choreId) : undefined;
+    const erased = revisions.flatMap(({ before, after }) =>
+      before && !after && before.originalDate >= today ? before.originalDate : [],
+    );
+    const only = chore && revisions.find(({ before }) => before?.id === onlyIdOf(chore));
+    const next =
+      chore &&
+      draft.update("chores", chore, {
+        ...(only && (only.after ? agreeingWith(chore, only.after) : ENDED)),
+        erasedDates: erased.length > 0 ? [...(chore.erasedDates ?? []), ...erased] : chore.erasedDates,
       });
-      if (isShared && chore.active) replan(scope, chore, next, false);
-    }
+    reseat(scope, next, now, revisions);
   }
 }

@@ -5,11 +5,15 @@ import * as planning from "./planning-commands.ts";
 
 export const CHORE_COMMANDS = { ...chores, ...approvals, ...planning, ...absences };
 
-export { type ChoreEdit, type ChoreFields, previewChore } from "./form.ts";
-export { daysAway, isAway } from "./away.ts";
+export { asShown } from "./actions.ts";
+export { comingStretch, daysAway, isAway, lastDayAway, type TurnlessChild, turnlessChild } from "./away.ts";
+export { pastOccurrenceWithout } from "./departure.ts";
+export { type ChoreFields, type ChoreTerms, choreTerms } from "./form.ts";
 export { childsList, inRoutineOrder } from "./lists.ts";
-export { occurrenceId } from "./occurrence.ts";
+export { byDate, isFinished, occurrenceId, onlyIdOf, ownerOf } from "./occurrence.ts";
+export { nextOpenDay } from "./one-off.ts";
 export { currentOccurrence } from "./replan.ts";
 export { DAYS_PLANNED_AHEAD, DAYS_UNTIL_MISSED, nextScheduledDays } from "./schedule.ts";
 export * from "./tallies.ts";
-export { asShown, availableActions } from "./transitions.ts";
+export { availableActions } from "./transitions.ts";
+export { swapsWeekly, type Turn } from "./turns.ts";

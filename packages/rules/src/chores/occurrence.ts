@@ -1,20 +1,26 @@
-import type { Scope } from "../core/command.ts";
 import { derivedId } from "../core/ids.ts";
+import type { Chore, ChoreDetails, Occurrence } from "../records/chores.ts";
 import { type Day, daysBetween } from "../time/days.ts";
-import type { Absence, Chore, Occurrence } from "../records/chores.ts";
-import { isAway } from "./away.ts";
-import { candidatesOn, DAYS_UNTIL_MISSED } from "./schedule.ts";
+import { DAYS_UNTIL_MISSED } from "./schedule.ts";
+import { childOn } from "./turns.ts";
 
 export function occurrenceId(choreId: string, originalDate: Day): string {
   return derivedId(choreId, originalDate);
 }
 
-export function openOrMissed(date: Day, today: Day): "open" | "missed" {
-  return daysBetween(date, today) >= DAYS_UNTIL_MISSED ? "missed" : "open";
+/** The id of an occurrence that is made for this day. */
+export function idOn({ id, spentDates = [] }: Chore, day: Day): string {
+  const spent = spentDates.filter((each) => each === day).length;
+  return spent === 0 ? occurrenceId(id, day) : derivedId(id, day, String(spent));
 }
 
-export function absencesFrom({ draft }: Scope, day: Day): Absence[] {
-  return draft.find("absences", { until: { from: day } });
+/** The id of a one-off chore's occurrence. */
+export function onlyIdOf(chore: Chore): string | undefined {
+  return chore.repeat === "none" ? (chore.onlyId ?? idOn(chore, chore.dueDate)) : undefined;
+}
+
+export function openOrMissed(date: Day, today: Day): "open" | "missed" {
+  return daysBetween(date, today) >= DAYS_UNTIL_MISSED ? "missed" : "open";
 }
 
 /** Nobody has done or decided anything, so the plan may still change it. */
@@ -22,77 +28,73 @@ export function isUntouched({ status, skippedForAbsence }: Occurrence): boolean 
   return status === "open" || status === "missed" || skippedForAbsence === true;
 }
 
-function holderAmong(
-  { childId, upForGrabs, handedOver, date }: Occurrence,
-  atHome: string[],
-  today: Day,
-): string | undefined {
-  // A claim is the child's own act, and a past turn is not handed to someone who can no longer do it on its day.
-  const staysPut = (upForGrabs && !handedOver) || date < today;
-  return staysPut ? atHome.find((candidate) => candidate === childId) : atHome[0];
+export function isFinished({ status }: Occurrence): boolean {
+  return status === "done" || status === "approved";
 }
 
-/** Gives an untouched occurrence to whoever is at home, or skips it when nobody is. */
-export function aroundAbsences(occurrence: Occurrence, absences: readonly Absence[], today: Day): Occurrence {
-  // A child's device has no candidates, and leaves this to the server.
-  if (!isUntouched(occurrence) || !occurrence.candidates) return occurrence;
-  const { date, candidates, upForGrabs, handedOver } = occurrence;
-  const atHome = candidates.filter((childId) => !isAway(absences, childId, date));
-  const childId = holderAmong(occurrence, atHome, today);
-  const isOnOffer = upForGrabs && !handedOver && !childId && atHome.length > 0;
-  if (!childId && !isOnOffer) {
-    return { ...occurrence, status: "skipped", skippedForAbsence: true, request: undefined };
-  }
-  return {
-    ...occurrence,
-    childId,
-    offeredTo: isOnOffer ? atHome : undefined,
-    status: openOrMissed(date, today),
-    skippedForAbsence: undefined,
-    request: childId === occurrence.childId ? occurrence.request : undefined,
-  };
+/** Whose it is when nobody is away. */
+export function ownerOf({ upForGrabs, childId, candidates }: Occurrence): string | undefined {
+  return upForGrabs ? childId : (candidates?.[0] ?? childId);
 }
+
+export function byDate(a: Occurrence, b: Occurrence): number {
+  return a.date + a.originalDate < b.date + b.originalDate ? -1 : 1;
+}
+
+/** Clears what belongs to an earlier attempt at an occurrence. */
+export const FRESH_START = {
+  doneAt: undefined,
+  decidedBy: undefined,
+  approvalId: undefined,
+  reason: undefined,
+  request: undefined,
+} as const;
 
 /** What an occurrence takes over from its chore until it is done. */
-export function termsOf({
-  title,
-  rewardMinor,
-  note,
-  needsApproval,
-}: Chore): Pick<Occurrence, "title" | "rewardMinor" | "note" | "selfApproving"> {
-  return { title, rewardMinor, note, selfApproving: needsApproval ? undefined : true };
+export function termsOf(chore: Chore): Pick<Occurrence, "title" | "rewardMinor" | "selfApproving"> {
+  const { title, rewardMinor, needsApproval } = chore;
+  return { title, rewardMinor, selfApproving: needsApproval ? undefined : true };
 }
 
-export function assignmentOn(
-  chore: Chore,
-  day: Day,
-): Pick<Occurrence, "childId" | "candidates" | "upForGrabs" | "offeredTo"> {
-  const candidates = candidatesOn(chore, day);
-  return chore.assignment === "grabs"
-    ? { candidates, childId: undefined, upForGrabs: true, offeredTo: candidates }
-    : { candidates, childId: candidates[0], upForGrabs: undefined, offeredTo: undefined };
+type Assigned = Pick<
+  Occurrence,
+  "childId" | "candidates" | "standIns" | "upForGrabs" | "offeredTo" | "handedOver"
+>;
+
+const UNASSIGNED = { standIns: undefined, upForGrabs: undefined, offeredTo: undefined, handedOver: undefined };
+
+export function offeredTo(childIds: string[]): Assigned {
+  return { ...UNASSIGNED, childId: undefined, candidates: childIds, upForGrabs: true, offeredTo: childIds };
 }
 
-export function addOccurrences(scope: Scope, chore: Chore, days: Day[], absences: readonly Absence[]): void {
-  for (const date of days) {
-    if (chore.erasedDates?.includes(date)) continue;
-    const planned: Occurrence = {
-      id: occurrenceId(chore.id, date),
-      choreId: chore.id,
-      originalDate: date,
-      date,
-      status: "open",
-      ...termsOf(chore),
-      ...assignmentOn(chore, date),
-    };
-    scope.draft.add("occurrences", aroundAbsences(planned, absences, scope.today));
-  }
+export function ownedBy(childId: string): Assigned {
+  return { ...UNASSIGNED, childId, candidates: [childId] };
 }
 
-/** Stores `next` unless it equals `current`, so that sync carries only what changed. */
-export function replaceOccurrence({ draft }: Scope, current: Occurrence, next: Occurrence): void {
-  const fields = Object.keys(next) as (keyof Occurrence)[];
-  const differs = (field: keyof Occurrence): boolean =>
-    next[field] !== current[field] && JSON.stringify(next[field]) !== JSON.stringify(current[field]);
-  if (fields.some(differs)) draft.update("occurrences", current, next);
+function assignmentOn(chore: Chore, day: Day): Assigned {
+  const childId = chore.assignment === "grabs" ? undefined : childOn(chore, day);
+  return childId ? ownedBy(childId) : offeredTo(chore.childIds);
+}
+
+export function newOccurrence(chore: Chore, date: Day): Occurrence {
+  const day = { id: idOn(chore, date), choreId: chore.id, originalDate: date, date };
+  return { ...day, status: "open", ...termsOf(chore), ...assignmentOn(chore, date) };
+}
+
+/** The occurrence with the child that its chore now gives it. A claim stands while that child may still claim. */
+export function reassigned(occurrence: Occurrence, chore: Chore): Occurrence {
+  const { childId, upForGrabs, originalDate } = occurrence;
+  const assigned = assignmentOn(chore, originalDate);
+  if (upForGrabs && assigned.upForGrabs && childId && chore.childIds.includes(childId))
+    return { ...occurrence, candidates: chore.childIds };
+  if (!upForGrabs && assigned.childId === ownerOf(occurrence)) return occurrence;
+  return { ...occurrence, ...assigned, request: undefined, reason: undefined };
+}
+
+/** A child who does not receive the chore, having been handed one day of it, finds its details on that day. */
+export function withDetails(occurrence: Occurrence, chore: Chore): Occurrence {
+  const { childId } = occurrence;
+  const isSeen = chore.active && (!childId || chore.childIds.includes(childId));
+  const { note, partOfDay, position, picture }: ChoreDetails = isSeen ? {} : chore;
+  return { ...occurrence, note, partOfDay, position, picture };
 }

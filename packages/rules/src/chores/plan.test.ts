@@ -4,7 +4,6 @@ import { test } from "node:test";
 import { derivedId } from "../core/ids.ts";
 import { asSeenBy } from "../records/visibility.ts";
 import { AVA, BEN, CARL, Household, MIA } from "../testing/household.ts";
-import { previewChore } from "./form.ts";
 import { occurrenceId } from "./occurrence.ts";
 
 const NAMES = { [AVA]: "A", [BEN]: "B", [CARL]: "C" };

@@ -1,59 +1,91 @@
 import type { Scope } from "../core/command.ts";
-import { type Day, earliest, latest, plusDays } from "../time/days.ts";
-import { absencesFrom, addOccurrences, occurrenceId } from "./occurrence.ts";
-import type { Chore } from "../records/chores.ts";
-import { DAYS_PLANNED_AHEAD, DAYS_UNTIL_MISSED, lastDayOf, scheduledDays } from "./schedule.ts";
+import type { Chore, Occurrence } from "../records/chores.ts";
+import { type Day, latest, plusDays } from "../time/days.ts";
+import { isFinished, onlyIdOf, openOrMissed, withDetails } from "./occurrence.ts";
+import {
+  circumstancesOf,
+  dayOfChange,
+  horizon,
+  planChore,
+  type PlanScope,
+  type Revision,
+  storePlan,
+} from "./planner.ts";
+import { DAYS_UNTIL_MISSED, lastDayOf } from "./schedule.ts";
+import { lapsed } from "./seating.ts";
 
 const DAYS_A_DECLINE_IS_SHOWN = 14;
-const DAYS_A_CHANGE_REACHES_BACK = 30;
+/** A one-off chore that was not done can get a new date for this long. */
+const DAYS_TO_PLAN_AGAIN = 30;
 
-export type PlanScope = Scope & { madeOn?: Day };
+export const ENDED = { state: "ended", active: false } as const;
 
-const horizon = (today: Day): Day => plusDays(today, DAYS_PLANNED_AHEAD);
-
-/** A change made offline counts from its own day, so that what was done under it meanwhile still fits the plan. */
-export function dayOfChange({ today, madeOn }: PlanScope): Day {
-  return latest(earliest(today, madeOn), plusDays(today, -DAYS_A_CHANGE_REACHES_BACK));
+/** Plans a chore that has just become active. A one-off gets its occurrence at once, whatever its date. */
+export function startPlan(scope: PlanScope, chore: Chore): Revision[] {
+  const days =
+    chore.repeat === "none"
+      ? { from: chore.dueDate, until: chore.dueDate }
+      : { from: dayOfChange(scope), until: horizon(scope.today) };
+  return storePlan(scope, chore, planChore(chore, circumstancesOf(scope, days.from), [], days));
 }
 
-/** A one-off chore gets its occurrence at once, whatever its date. */
-export function daysToPlan(chore: Chore, from: Day, today: Day): Day[] {
-  return chore.repeat === "none" ? [chore.dueDate] : scheduledDays(chore, { from, until: horizon(today) });
+/** What an occurrence needs to stand without its chore, which devices drop when it ends. */
+export function outliving(occurrence: Occurrence, chore: Chore): Occurrence {
+  const isFixed = occurrence.id === onlyIdOf(chore) || undefined;
+  return { ...withDetails(occurrence, { ...chore, ...ENDED }), isFixed };
 }
 
-/** Plans a chore that has just become active. */
-export function startPlan(scope: PlanScope, chore: Chore): void {
-  const days = daysToPlan(chore, dayOfChange(scope), scope.today);
-  addOccurrences(scope, chore, days, absencesFrom(scope, earliest(scope.today, days[0])));
+/** Marks what has been open for a week as missed, and withdraws offers that a later day has replaced. */
+function lapseOldDays({ draft, today }: Scope, formerToday: Day): void {
+  const from = plusDays(formerToday, -DAYS_UNTIL_MISSED);
+  const open = draft.find("occurrences", { status: "open", date: { from, until: plusDays(today, -1) } });
+  const latestDays = new Map<string, Day>();
+  if (open.some(({ childId }) => !childId)) {
+    const date = { from: plusDays(today, -DAYS_UNTIL_MISSED), until: today };
+    for (const each of draft.find("occurrences", { date }))
+      latestDays.set(each.choreId, latest(each.date, latestDays.get(each.choreId)));
+  }
+  for (const occurrence of open) {
+    const { childId, choreId, date } = occurrence;
+    const isReplaced = !childId && date < (latestDays.get(choreId) ?? date);
+    if (isReplaced || openOrMissed(date, today) === "missed")
+      draft.update("occurrences", occurrence, lapsed(occurrence));
+  }
 }
 
-function hasRunOut({ draft, today }: Scope, chore: Chore): boolean {
-  if (chore.state === "declined") return plusDays(chore.decidedOn ?? today, DAYS_A_DECLINE_IS_SHOWN) <= today;
-  const lastDay = lastDayOf(chore);
-  if (!lastDay || plusDays(lastDay, DAYS_UNTIL_MISSED) > today) return false;
-  return draft.find("occurrences", { choreId: chore.id, status: "open" }).length === 0;
+function endIfRunOut({ draft, today }: Scope, chore: Chore, formerToday: Day): void {
+  const lastDay = chore.active ? lastDayOf(chore) : chore.decidedOn;
+  if (!lastDay) return;
+  const dueToEnd = plusDays(lastDay, chore.active ? DAYS_UNTIL_MISSED : DAYS_A_DECLINE_IS_SHOWN);
+  if (today < dueToEnd) return;
+  const onlyId = chore.active && onlyIdOf(chore);
+  if (onlyId) {
+    const isOver = plusDays(lastDay, DAYS_TO_PLAN_AGAIN) <= today;
+    if (!isOver && dueToEnd <= formerToday) return;
+    const only = draft.get("occurrences", onlyId);
+    if (only && !isOver && !isFinished(only)) return;
+    if (only) draft.update("occurrences", only, outliving(only, chore));
+  } else if (chore.active) {
+    const date = { from: plusDays(today, -DAYS_UNTIL_MISSED) };
+    if (draft.find("occurrences", { date, choreId: chore.id, status: "open" }).length > 0) return;
+  }
+  draft.update("chores", chore, ENDED);
 }
 
-/** Moves the plan from `formerToday` to today: new occurrences, missed ones, and chores that have run out. */
+/**
+ * Moves the plan from `formerToday` to today: new occurrences, missed ones, and chores that have run out.
+ * However the days are split into steps, the plan is the same.
+ */
 export function advancePlan(scope: Scope, formerToday: Day): void {
   const { draft, today } = scope;
-  const lapsed = draft.find("occurrences", {
-    status: "open",
-    date: { until: plusDays(today, -DAYS_UNTIL_MISSED) },
-  });
-  for (const occurrence of lapsed) draft.update("occurrences", occurrence, { status: "missed" });
-
-  const chores = draft.find("chores", { state: ["active", "declined"] });
-  if (chores.length === 0) return;
-  const newDays = { from: plusDays(horizon(formerToday), 1), until: horizon(today) };
-  const absences = absencesFrom(scope, newDays.from);
-  // A chore that began as a one-off may already have an occurrence beyond the horizon.
-  const madeAhead = new Set(draft.find("occurrences", { originalDate: newDays }).map(({ id }) => id));
-  for (const chore of chores) {
-    const days = chore.active && chore.repeat !== "none" ? scheduledDays(chore, newDays) : [];
-    const untaken =
-      madeAhead.size > 0 ? days.filter((day) => !madeAhead.has(occurrenceId(chore.id, day))) : days;
-    addOccurrences(scope, chore, untaken, absences);
-    if (hasRunOut(scope, chore)) draft.update("chores", chore, { state: "ended", active: false });
+  const chores = (): Chore[] => draft.find("chores", { state: ["active", "declined"] });
+  const repeating = chores().filter(({ active, repeat }) => active && repeat !== "none");
+  if (repeating.length > 0) {
+    const newDays = { from: plusDays(horizon(formerToday), 1), until: horizon(today) };
+    const absences = draft.find("absences", { until: { from: newDays.from } });
+    for (const chore of repeating)
+      storePlan(scope, chore, planChore(chore, { today, since: formerToday, absences }, [], newDays));
   }
+  lapseOldDays(scope, formerToday);
+  for (const chore of chores()) endIfRunOut(scope, chore, formerToday);
 }

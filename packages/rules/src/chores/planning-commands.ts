@@ -2,34 +2,58 @@ import * as z from "zod/mini";
 
 import { requireChild } from "../core/access.ts";
 import { command, type CommandScope } from "../core/command.ts";
+import { isSameValue } from "../core/edit.ts";
 import { day, id, note } from "../core/fields.ts";
 import { refuseField } from "../core/refusal.ts";
-import { type Day, latest } from "../time/days.ts";
-import { isAway } from "./away.ts";
-import { absencesFrom, aroundAbsences, openOrMissed } from "./occurrence.ts";
 import type { Occurrence } from "../records/chores.ts";
-import { followChore } from "./replan.ts";
+import { isParent } from "../records/roles.ts";
+import { type Day, latest } from "../time/days.ts";
 import {
+  type ActionEvent,
   beginAction,
   doerOf,
   finishAction,
-  FRESH_START,
   occurrenceTarget,
   requireOccurrence,
-  TRANSITIONS,
-} from "./transitions.ts";
+} from "./actions.ts";
+import { isAway } from "./away.ts";
+import { FRESH_START, offeredTo, onlyIdOf, openOrMissed, ownedBy, ownerOf } from "./occurrence.ts";
+import { agreeingWith } from "./one-off.ts";
+import { circumstancesOf, reseat } from "./planner.ts";
+import { TRANSITIONS } from "./transitions.ts";
 
 const withReason = z.extend(occurrenceTarget, { reason: note });
 
-/** The occurrence as open again with these fields, around whoever is away. */
-function reopened(scope: CommandScope, occurrence: Occurrence, fields: Partial<Occurrence> = {}): Occurrence {
-  const next = { ...occurrence, ...FRESH_START, ...fields };
-  const status = openOrMissed(next.date, scope.today);
-  return aroundAbsences({ ...next, status }, absencesFrom(scope, next.date), scope.today);
+/** Opens the occurrence again with these fields, around whoever is away. A one-off chore goes along. */
+function reopen(
+  scope: CommandScope,
+  before: Occurrence,
+  event: ActionEvent,
+  fields: Partial<Occurrence> = {},
+): void {
+  const { draft, actor } = scope;
+  const after: Occurrence = { ...before, ...FRESH_START, status: "open", ...fields };
+  let chore = draft.get("chores", before.choreId);
+  if (chore?.active && isParent(actor) && onlyIdOf(chore) === before.id) {
+    const agreed = agreeingWith(chore, after);
+    if (!isSameValue({ ...agreed, onlyId: chore.onlyId }, chore))
+      chore = draft.update("chores", chore, { ...agreed, editedBy: actor.id, revision: chore.revision + 1 });
+  }
+  // Seating reads the history, to which this action is not added yet.
+  const history = event.action === "giveBack" ? undefined : before.history;
+  reseat(scope, chore, circumstancesOf(scope, after.date), [{ before, after: { ...after, history } }]);
+  finishAction(scope, before, event, draft.require("occurrences", before.id));
 }
 
-function handedTo(childId: string): Partial<Occurrence> {
-  return { childId, candidates: [childId], handedOver: true, offeredTo: undefined };
+/** One that was up for grabs remembers to whom, so that it can be offered again. */
+function handedTo({ upForGrabs }: Occurrence, childId: string): Partial<Occurrence> {
+  return { ...(upForGrabs ? { childId, offeredTo: undefined } : ownedBy(childId)), handedOver: true };
+}
+
+function handOver(scope: CommandScope, occurrence: Occurrence, childId: string, field: string): void {
+  requireAtHome(scope, childId, occurrence.date, field);
+  const event = { action: "handOver", formerChildId: occurrence.childId } as const;
+  reopen(scope, occurrence, event, handedTo(occurrence, childId));
 }
 
 /** A day that was still to come on an offline device may have passed when its command arrives. */
@@ -38,7 +62,7 @@ function requireComingDay({ today, madeOn }: CommandScope, date: Day): Day {
 }
 
 function requireAtHome(scope: CommandScope, childId: string | undefined, date: Day, field: string): void {
-  if (childId && isAway(absencesFrom(scope, date), childId, date)) refuseField(field, "child_away");
+  if (childId && isAway(circumstancesOf(scope, date).absences, childId, date)) refuseField(field, "child_away");
 }
 
 export const skipOccurrence = command({
@@ -49,7 +73,8 @@ export const skipOccurrence = command({
   input: withReason,
   rule(scope, input) {
     const occurrence = beginAction(scope, "skip", input);
-    const reason = input.reason || undefined;
+    // The words of a request stay the child's.
+    const reason = (input.reason !== occurrence.request?.reason && input.reason) || undefined;
     const skipped = { ...FRESH_START, status: "skipped", decidedBy: scope.actor.id, reason } as const;
     finishAction(scope, occurrence, { action: "skip", reason }, skipped);
   },
@@ -62,11 +87,7 @@ export const unskipOccurrence = command({
   who: TRANSITIONS.unskip.who,
   input: occurrenceTarget,
   rule(scope, input) {
-    const occurrence = beginAction(scope, "unskip", input);
-    // Edits pass a skipped occurrence by, so a coming one catches up with them.
-    const chore = occurrence.date > scope.today ? scope.draft.get("chores", occurrence.choreId) : undefined;
-    const current = chore ? followChore(occurrence, chore) : occurrence;
-    finishAction(scope, occurrence, { action: "unskip" }, reopened(scope, current));
+    reopen(scope, beginAction(scope, "unskip", input), { action: "unskip" });
   },
 });
 
@@ -81,14 +102,9 @@ export const moveOccurrence = command({
     const date = requireComingDay(scope, input.date);
     requireAtHome(scope, occurrence.childId, date, "date");
     // A child who stands in for one who is away keeps it, although the other may be back by then.
-    const { childId, candidates = [childId], upForGrabs } = occurrence;
-    const holder = childId && !upForGrabs && childId !== candidates[0] ? handedTo(childId) : {};
-    finishAction(
-      scope,
-      occurrence,
-      { action: "move", date },
-      reopened(scope, occurrence, { date, ...holder }),
-    );
+    const { childId } = occurrence;
+    const holder = childId && childId !== ownerOf(occurrence) ? handedTo(occurrence, childId) : {};
+    reopen(scope, occurrence, { action: "move", date, formerDate: occurrence.date }, { date, ...holder });
   },
 });
 
@@ -100,9 +116,7 @@ export const handOverOccurrence = command({
   input: z.extend(occurrenceTarget, { childId: id }),
   rule(scope, input) {
     const occurrence = beginAction(scope, "handOver", input);
-    const { id: childId } = requireChild(scope, input.childId);
-    requireAtHome(scope, childId, occurrence.date, "childId");
-    finishAction(scope, occurrence, { action: "handOver" }, reopened(scope, occurrence, handedTo(childId)));
+    handOver(scope, occurrence, requireChild(scope, input.childId).id, "childId");
   },
 });
 
@@ -116,14 +130,9 @@ export const swapOccurrences = command({
     const first = beginAction(scope, "handOver", input);
     const second = beginAction(scope, "handOver", input.other);
     if (!first.childId || !second.childId || first.childId === second.childId)
-      refuseField("other", "invalid");
-    for (const [occurrence, childId] of [
-      [first, second.childId],
-      [second, first.childId],
-    ] as const) {
-      requireAtHome(scope, childId, occurrence.date, "other");
-      finishAction(scope, occurrence, { action: "handOver" }, reopened(scope, occurrence, handedTo(childId)));
-    }
+      refuseField("other", "swap_needs_two");
+    handOver(scope, first, second.childId, "other");
+    handOver(scope, second, first.childId, "other");
   },
 });
 
@@ -138,21 +147,27 @@ export const claimOccurrence = command({
     const occurrence = beginAction(scope, "claim", input);
     const childId = doerOf(scope, occurrence, input.childId);
     requireAtHome(scope, childId, occurrence.date, "childId");
-    if (!occurrence.offeredTo?.includes(childId)) refuseField("childId", "not_found");
-    finishAction(scope, occurrence, { action: "claim" }, { childId, offeredTo: undefined });
+    const { offeredTo: mayClaim = occurrence.candidates, date } = occurrence;
+    if (!mayClaim?.includes(childId)) refuseField("childId", "not_found");
+    const status = openOrMissed(date, scope.today);
+    finishAction(scope, occurrence, { action: "claim" }, { childId, status, offeredTo: undefined });
   },
 });
 
 export const giveBackOccurrence = command({
-  summary: "Put a claimed occurrence up for grabs again",
+  summary: "Put an occurrence that was claimed or given to a child up for grabs again",
   method: "POST",
   path: "/occurrences/:id/give-back",
   who: TRANSITIONS.giveBack.who,
   input: occurrenceTarget,
   rule(scope, input) {
     const occurrence = beginAction(scope, "giveBack", input);
-    const offered = { childId: undefined, offeredTo: occurrence.candidates ?? [scope.actor.id] };
-    finishAction(scope, occurrence, { action: "giveBack" }, reopened(scope, occurrence, offered));
+    const chore = scope.draft.get("chores", occurrence.choreId);
+    const { candidates } = occurrence;
+    const childIds = chore?.active && chore.assignment === "grabs" ? chore.childIds : candidates;
+    // A child's device knows of no other candidates, and leaves them to the server.
+    const offer = { ...offeredTo(childIds ?? [scope.actor.id]), ...(!candidates && { candidates }) };
+    reopen(scope, occurrence, { action: "giveBack" }, offer);
   },
 });
 

@@ -3,7 +3,7 @@ import { test } from "node:test";
 
 import { AVA, BEN, CARL, Household, MIA, TOM } from "../testing/household.ts";
 import { occurrenceId } from "./occurrence.ts";
-import { asShown } from "./transitions.ts";
+import { asShown } from "./actions.ts";
 
 const STATUSES = ["open", "done", "approved", "rejected", "missed", "skipped"];
 

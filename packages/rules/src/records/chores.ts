@@ -15,21 +15,26 @@ export interface Schedule {
   weekdays: number[];
   /** 2 skips every second week, counted from the week of the due date. */
   everyWeeks: 1 | 2;
+  /** The weekday on which its weeks begin, and weekly turns swap. Monday unless given. */
+  weekStartsOn?: number;
   dueDate: Day;
   endDate?: Day;
 }
 
-export interface Chore extends Schedule {
-  id: string;
-  familyId: string;
-  title: string;
-  rewardMinor: number;
+/** What holds for all of a chore's occurrences at once. */
+export interface ChoreDetails {
   note?: string;
-  /** Like the note, these three hold for all its occurrences at once. */
   partOfDay?: PartOfDay;
   /** Its place among the chores of that part of the day, lowest first. */
   position?: number;
   picture?: string;
+}
+
+export interface Chore extends Schedule, ChoreDetails {
+  id: string;
+  familyId: string;
+  title: string;
+  rewardMinor: number;
   needsApproval: boolean;
   assignment: Assignment;
   /** Set when the chore is for one child. */
@@ -40,12 +45,20 @@ export interface Chore extends Schedule {
   /** Turns are counted from this day, on which the child at `firstTurn` in `childIds`, or else the first, has it. */
   turnsFrom: Day;
   firstTurn?: number;
+  /** How many turns each child has taken over from one who was away, coming ones included. */
+  passedTurns?: Record<string, number>;
+  /** A one-off chore's occurrence, once that may have left the date from which its id derives. */
+  onlyId?: string;
   /** An ended chore was deleted or has run out. It is kept so that its id is never used again. */
   state: "proposed" | "declined" | "active" | "ended";
   /** Whether `state` is "active". */
   active: boolean;
   /** Original dates whose occurrences were erased with a child, and must not come back. */
   erasedDates?: Day[];
+  /** Days of the schedule that an edit left out, as another occurrence stands for them. */
+  leftOutDates?: Day[];
+  /** Days whose derived id went along with a one-off chore to another day. */
+  spentDates?: Day[];
   /** What the child asked for, on a chore that began as a proposal. */
   proposedRewardMinor?: number;
   decidedBy?: string;
@@ -84,6 +97,9 @@ export interface OccurrenceEvent {
   reason?: string;
   /** Where it was moved, or asked to be moved. */
   date?: Day;
+  formerDate?: Day;
+  /** Whose it was before a hand-over. Children do not receive this. */
+  formerChildId?: string;
   /** The reward before an approval changed it. */
   formerRewardMinor?: number;
 }
@@ -94,30 +110,42 @@ export interface PlanRequest {
   reason?: string;
 }
 
-export interface Occurrence {
+/** A child who was picked for the turn of one who is away, and those who were at home to pick from. */
+export interface StandIn {
+  childId: string;
+  among: string[];
+}
+
+/** It holds its chore's details only where its child does not receive the chore. */
+export interface Occurrence extends ChoreDetails {
   id: string;
   choreId: string;
-  /** With `choreId`, the occurrence's identity for good. */
+  /** The day of the schedule that it stands for. */
   originalDate: Day;
   date: Day;
   status: OccurrenceStatus;
   title: string;
   rewardMinor: number;
-  note?: string;
   /** Done counts as approved. */
   selfApproving?: boolean;
   /** Absent while it is up for grabs. */
   childId?: string;
-  /** Who gets it, by precedence, when others are away. Children do not receive this. */
+  /** Who may claim it, or else first whose it is when nobody is away. Children do not receive this. */
   candidates?: string[];
+  /** The last has it. Earlier ones get it back when they are at home again. Children do not receive this. */
+  standIns?: StandIn[];
   upForGrabs?: boolean;
   /** Who may claim it now. */
   offeredTo?: string[];
   handedOver?: boolean;
   /** Skipped by an absence, and so restored when that is removed. */
   skippedForAbsence?: boolean;
+  /** Its one-off chore has ended, so its date and child are fixed. */
+  isFixed?: boolean;
   doneAt?: Instant;
   decidedBy?: string;
+  /** Tells one approval from the next, so that an undo can name it. */
+  approvalId?: string;
   reason?: string;
   request?: PlanRequest;
   /** How many rewards it has paid, undone ones included. */
@@ -140,7 +168,70 @@ export function awaitsDecision({ status, request }: Occurrence): boolean {
   return status === "done" || request !== undefined;
 }
 
-export type ChoreNews = never;
+export function isMoved({ date, originalDate }: Occurrence): boolean {
+  return date !== originalDate;
+}
+
+/** Something that happened to one occurrence. */
+export interface ChoreDayNews {
+  kind:
+    | "choreDone"
+    | "choreReopened"
+    | "choreApproved"
+    | "choreUndone"
+    | "choreRejected"
+    | "choreSkipped"
+    | "choreUnskipped"
+    | "choreMoved"
+    | "choreGiven"
+    | "choreTakenAway"
+    | "choreAsked"
+    | "choreAskDeclined"
+    | "offerTaken"
+    | "offerFree";
+  occurrenceId: string;
+  title: string;
+  date: Day;
+  rewardMinor: number;
+  formerRewardMinor?: number;
+  formerDate?: Day;
+  /** Where the child asked to move it. */
+  wantedDate?: Day;
+  /** The child's request was granted as asked. */
+  granted?: true;
+  reason?: string;
+}
+
+export interface ProposalNews {
+  kind: "choreProposed" | "proposalAccepted" | "proposalDeclined";
+  choreId: string;
+  title: string;
+  rewardMinor: number;
+  formerRewardMinor?: number;
+  /** It was accepted on other terms than were proposed. */
+  changed?: true;
+  reason?: string;
+}
+
+/** How one chore changed for one child in the coming week. */
+export interface ChorePlanNews {
+  kind: "chorePlanChanged";
+  title: string;
+  gained: Day[];
+  lost: Day[];
+  rewardMinor: number;
+  formerRewardMinor?: number;
+  formerTitle?: string;
+}
+
+export interface AwayNews extends DayRange {
+  kind: "awayAdded" | "awayRemoved";
+  everyWeeks?: 1 | 2;
+}
+
+export type ChoreNews = ChoreDayNews | ProposalNews | ChorePlanNews | AwayNews;
+
+const FOR_GOOD = "9999-12-31";
 
 export const CHORE_KINDS = {
   chores: recordKind<Chore>()({
@@ -149,6 +240,7 @@ export const CHORE_KINDS = {
       ...chore,
       childIds: [childId],
       erasedDates: undefined,
+      passedTurns: undefined,
       // What began as a sibling's proposal shows as the chore of the parent who accepted it.
       ...(chore.createdBy !== childId && {
         createdBy: chore.decidedBy ?? chore.createdBy,
@@ -165,8 +257,9 @@ export const CHORE_KINDS = {
     forAChild: (occurrence, childId) => ({
       ...occurrence,
       candidates: undefined,
+      standIns: undefined,
       offeredTo: occurrence.offeredTo && [childId],
-      history: occurrence.history?.filter((event) => event.childId === childId),
+      history: occurrence.history?.filter((event) => event.childId === childId).map((event) => ({ ...event, formerChildId: undefined })),
     }),
     columns: {
       status: field("status"),
@@ -182,7 +275,7 @@ export const CHORE_KINDS = {
   }),
   absences: recordKind<Absence>()({
     audience: itsChild,
-    columns: { until: field("until"), childId: field("childId") },
+    columns: { until: ({ until, everyWeeks, endDate = FOR_GOOD }) => (everyWeeks ? endDate : until), childId: field("childId") },
     snapshot: ({ occurrencesFrom }) => [{ until: { from: occurrencesFrom } }],
     chunks: "whole",
     whenChildIsDeleted: "erased",
