@@ -4,7 +4,8 @@ import type { Addresses } from "./address.ts";
 
 export type ChoreRoutes = {
   Chores: undefined;
-  ChoreEditor: { id?: string; date?: Day; childId?: string };
+  /** `like` names an occurrence to plan again. */
+  ChoreEditor: { id?: string; date?: Day; childId?: string; like?: string };
   Occurrence: { id: string };
   Away: undefined;
 };

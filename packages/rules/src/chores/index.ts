@@ -15,5 +15,5 @@ export { nextOpenDay } from "./one-off.ts";
 export { currentOccurrence } from "./replan.ts";
 export { DAYS_PLANNED_AHEAD, DAYS_UNTIL_MISSED, nextScheduledDays } from "./schedule.ts";
 export * from "./tallies.ts";
-export { availableActions } from "./transitions.ts";
-export { swapsWeekly, type Turn } from "./turns.ts";
+export { availableActions, obstacle } from "./transitions.ts";
+export { orderFrom, swapsWeekly, type Turn } from "./turns.ts";

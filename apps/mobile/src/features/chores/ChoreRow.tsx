@@ -5,8 +5,8 @@ import { ListRow } from "@pocket/ui";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
+import { pictureOf } from "../../frame/pictures/pictures.ts";
 import { useWhenSubscribed } from "../subscription/index.ts";
-import { chorePicture } from "./chore-picture.ts";
 import { STATUS_LOOKS } from "./looks.ts";
 import { scheduleWords } from "./schedule-words.ts";
 
@@ -38,6 +38,7 @@ export function ChoreRow({ chore }: { chore: Chore }): ReactElement {
   const isOwnProposal = !isParent(me) && createdBy === me.id;
   const facts = [
     scheduleWords(chore, t, format),
+    chore.partOfDay && t(`board.parts.${chore.partOfDay}`),
     assignment !== "one" && t(`chores.${assignment}`),
     isParent(me) && childIds.map(nameOf).join(", "),
     isOwnProposal &&
@@ -45,10 +46,11 @@ export function ChoreRow({ chore }: { chore: Chore }): ReactElement {
       t("chores.askedFor", { amount: format.money(proposedRewardMinor) }),
     reason && t("common.quoted", { text: reason }),
   ];
+  const { icon, tone } = pictureOf("chore", title, chore.picture);
   const canEdit = isParent(me) || state === "proposed";
   return (
     <ListRow
-      icon={isOwnProposal || state === "proposed" ? "idea" : chorePicture(title)}
+      {...(isOwnProposal || state === "proposed" ? { icon: "idea" } : { icon, tone })}
       title={title}
       subtitle={facts.filter(Boolean).join(" · ")}
       value={rewardMinor > 0 ? format.money(rewardMinor) : undefined}

@@ -1,29 +1,31 @@
-import { useIsPending, useNameOf, useRecords } from "@pocket/client";
+import { useIsPending, useNameOf, useRecords, useToday } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
-import type { Absence } from "@pocket/rules";
+import { type Absence, comingStretch, type Day } from "@pocket/rules";
 import { AddRow, List, ListRow, Text } from "@pocket/ui";
 import { type ReactElement, useState } from "react";
 
 import { Screen } from "../../../frame/Screen.tsx";
 import { useWhenSubscribed } from "../../subscription/index.ts";
+import { awayWords } from "../day-words.ts";
 import { AwaySheet } from "./AwaySheet.tsx";
 
 type Trip = [Absence, ...Absence[]];
 
-/** Children who are away on the same days are one trip. The latest comes first. */
-function tripsOf(absences: Iterable<Absence>): Trip[] {
+/** Children who are away on the same days are one trip. Those that repeat come first, and then the latest. */
+function tripsOf(absences: Iterable<Absence>, today: Day): Trip[] {
   const trips = new Map<string, Trip>();
   for (const absence of absences) {
-    const days = absence.from + absence.until;
-    if (!trips.get(days)?.push(absence)) trips.set(days, [absence]);
+    const { from, until, everyWeeks = 0, endDate = today } = absence;
+    const days = [everyWeeks, from, until, absence.endDate].join();
+    if (endDate >= today && !trips.get(days)?.push(absence)) trips.set(days, [absence]);
   }
-  return [...trips.values()].sort(([a], [b]) => b.from.localeCompare(a.from));
+  return [...trips].sort(([a], [b]) => (a < b ? 1 : -1)).map(([, trip]) => trip);
 }
 
 export function AwayScreen(): ReactElement {
   const t = useText();
   const whenSubscribed = useWhenSubscribed();
-  const trips = tripsOf(useRecords("absences").values());
+  const trips = tripsOf(useRecords("absences").values(), useToday());
   const [edited, setEdited] = useState<Absence[]>();
   return (
     <Screen title={t("away.title")}>
@@ -36,21 +38,27 @@ export function AwayScreen(): ReactElement {
         </List>
       )}
       <AddRow label={t("away.add")} onPress={whenSubscribed(() => setEdited([]))} />
-      {edited && <AwaySheet trip={edited} onClose={() => setEdited(undefined)} />}
+      {edited && <AwaySheet opened={edited} onClose={() => setEdited(undefined)} />}
     </Screen>
   );
 }
 
 function TripRow({ trip, onPress }: { trip: Trip; onPress: () => void }): ReactElement {
+  const t = useText();
+  const format = useFormat();
   const nameOf = useNameOf();
-  const names = trip.map(({ childId }) => nameOf(childId)).sort();
+  const today = useToday();
+  const [days] = trip;
+  const names = [...new Set(trip.map(({ childId }) => childId))].map(nameOf).sort();
+  const next = days.everyWeeks && t("away.next", { days: format.range(comingStretch(days, today)) });
+  const rhythm = awayWords(days, t, format);
   return (
     <ListRow
       chevron
-      icon="away"
-      title={useFormat().range(trip[0])}
-      subtitle={names.join(", ")}
-      pending={useIsPending("absences", trip[0].id)}
+      icon={days.everyWeeks ? "homes" : "away"}
+      title={days.endDate ? t("chores.untilDay", { rhythm, day: format.day(days.endDate) }) : rhythm}
+      subtitle={[names.join(", "), next].filter(Boolean).join("\n")}
+      pending={useIsPending("absences", days.id)}
       onPress={onPress}
     />
   );

@@ -1,142 +1,167 @@
-import {
-  type Outcome,
-  useAccount,
-  useChildren,
-  useCommand,
-  useIsParent,
-  useRecord,
-  useSession,
-  useSessionState,
-  useToday,
-} from "@pocket/client";
+import { useAccount, useChildren, useIsParent, useRecord, useRecords, useSession, useToday } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
-import { type Chore, type ChoreFields, currentOccurrence } from "@pocket/rules";
-import { Button, ConfirmDialog, showToast, TextField } from "@pocket/ui";
+import {
+  type Chore,
+  type ChoreTerms,
+  currentOccurrence,
+  derivedId,
+  isFinished,
+  nextOpenDay,
+  type Occurrence,
+  onlyIdOf,
+} from "@pocket/rules";
+import { List, Notice, showToast, SwitchRow } from "@pocket/ui";
 import { useNavigation } from "@react-navigation/native";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useMemo, useState } from "react";
 
 import { FormScreen } from "../../../frame/forms/FormScreen.tsx";
-import { useCommandForm } from "../../../frame/forms/use-command-form.ts";
-import { useEditedRecord } from "../../../frame/forms/use-edited-record.ts";
-import { useReport } from "../../../frame/refusals.tsx";
+import { type CommandForm, useCommandForm } from "../../../frame/forms/use-command-form.ts";
+import { Gone } from "../../../frame/Gone.tsx";
+import type { ChoreRoutes } from "../../../routes/chores.ts";
 import type { ScreenProps } from "../../../routes/index.ts";
-import { choresOf, choreValues } from "./chore-values.ts";
+import { choresOf, choreValues, type ChoreValues } from "./chore-values.ts";
+import { type ChoreWrites, choreWrites, firstDayChanged, type Saving } from "./chore-writes.ts";
 import { ChorePreview } from "./ChorePreview.tsx";
+import { DeleteChore } from "./DeleteChore.tsx";
+import { DetailFields } from "./DetailFields.tsx";
 import { WhatFields } from "./WhatFields.tsx";
 import { WhenFields } from "./WhenFields.tsx";
 import { WhoFields } from "./WhoFields.tsx";
 
+// These hold for all of a chore's days at once, so there is nothing to ask about today's.
+const DETAILS = ["note", "partOfDay", "picture"];
+
 export function ChoreEditorScreen({ route }: ScreenProps<"ChoreEditor">): ReactElement {
+  const { params = {} } = route;
+  const live = useRecord("chores", params.id);
+  const [lastSeen, setLastSeen] = useState(live);
+  if (live && live !== lastSeen) setLastSeen(live);
+  if (params.id && !lastSeen) return <Gone />;
+  return <ChoreEditor key={params.id ?? params.like} params={params} chore={lastSeen} isGone={!!params.id && !live} />;
+}
+
+/** What a new chore begins with: a day and a child from where it was opened, or all of one that is planned again. */
+function useDefaults({ date, childId, like }: ChoreRoutes["ChoreEditor"]): Parameters<typeof choreValues>[0] {
+  const children = useChildren().map(({ id }) => id);
+  const dueDate = useToday();
+  const model = useRecord("occurrences", like);
+  const { note, partOfDay, picture } = useRecord("chores", model?.choreId) ?? model ?? {};
+  const wanted = model?.upForGrabs ? (model.candidates ?? []) : [model?.childId ?? childId];
+  return {
+    dueDate: date ?? dueDate,
+    childIds: children.length === 1 ? children : children.filter((id) => wanted.includes(id)),
+    ...(model && { title: model.title, rewardMinor: model.rewardMinor, needsApproval: !model.selfApproving }),
+    ...{ note, partOfDay, picture, assignment: model?.upForGrabs ? "grabs" : undefined },
+  };
+}
+
+function useOccurrencesOf(choreId: string | undefined): Occurrence[] {
+  const all = useRecords("occurrences");
+  return useMemo(() => (choreId ? [...all.values()].filter((each) => each.choreId === choreId) : []), [all, choreId]);
+}
+
+/** Nothing while the reward cannot be read, since saving would be refused. */
+function previewWrites(form: CommandForm<ChoreValues>, saving: Saving): ChoreWrites | undefined {
+  const rewardMinor = form.values.isPaid ? form.amountOf("rewardMinor") : 0;
+  if (rewardMinor === undefined) return undefined;
+  const terms: [ChoreTerms[], ChoreTerms[]] = [
+    choresOf(form.seen, () => saving.chore?.rewardMinor ?? 0, saving),
+    choresOf(form.values, () => rewardMinor, saving),
+  ];
+  return choreWrites(form.values, terms, saving, (place) => derivedId("preview", String(place)));
+}
+
+function ChoreEditor(props: { params: ChoreRoutes["ChoreEditor"]; chore?: Chore; isGone: boolean }): ReactElement {
+  const { params, chore, isGone } = props;
   const t = useText();
   const format = useFormat();
-  const report = useReport();
   const today = useToday();
   const navigation = useNavigation();
+  const session = useSession();
+  const account = useAccount();
   const isParent = useIsParent();
-  const children = useChildren();
-  const deleteChore = useCommand("deleteChore");
-  const [chore, onStale] = useEditedRecord(useRecord("chores", route.params.id));
-  const current = useSessionState(
-    ({ records }) => chore && currentOccurrence(chore, records.occurrences.values(), today),
-  );
-  const [asking, setAsking] = useState<"save" | "delete">();
-  const onlyChild = route.params.childId ?? (children.length === 1 ? children[0]?.id : undefined);
-  const saveChores = useSaveChores(chore);
+  const defaults = useDefaults(params);
+  const occurrences = useOccurrencesOf(chore?.id);
+  const isProposal = chore?.state === "proposed";
+  const saving: Saving = {
+    chore,
+    today,
+    firstWeekday: format.firstWeekday,
+    accepts: isParent && isProposal,
+    isPlannedToday: occurrences.some(({ date }) => date === today),
+  };
+  const isAnswered = chore?.state === "declined" || (chore?.active && !isParent);
 
   const form = useCommandForm({
-    onStale,
-    initial: choreValues(
-      chore,
-      { dueDate: route.params.date ?? today, childIds: onlyChild ? [onlyChild] : [] },
-      format,
-    ),
+    initial: choreValues(chore ?? defaults, format),
+    closed: isGone || chore?.state === "ended" ? t("chores.gone") : isAnswered && t("errors.proposal_decided"),
     fieldFor: { childId: "childIds" },
-    // A one-off chore that was missed has nothing else for an edit to reach.
-    save: (values, amount) =>
-      saveChores(
-        choresOf(values, () => amount("rewardMinor")),
-        current ? values.includeCurrent : chore?.repeat === "none",
-      ),
+    save(values, amount, seen, seenAmount) {
+      const terms: [ChoreTerms[], ChoreTerms[]] = [
+        choresOf(seen, () => seenAmount("rewardMinor", 0), saving),
+        choresOf(values, () => amount("rewardMinor"), saving),
+      ];
+      const { name, inputs } = choreWrites(values, terms, saving, () => account.newId());
+      return session.queueAll(name, inputs);
+    },
     onSaved() {
       if (!isParent) showToast({ message: t("chores.proposed") });
       navigation.goBack();
     },
   });
 
-  async function answer(includeCurrent: boolean): Promise<void> {
-    setAsking(undefined);
-    if (asking === "save") {
-      form.set({ includeCurrent });
-      form.submit();
-    } else if (
-      chore &&
-      (await report(deleteChore({ id: chore.id, includeCurrent, expect: { revision: chore.revision } })))
-    ) {
-      form.abandon();
-      navigation.goBack();
-    }
-  }
-
-  const isProposal = chore?.state === "proposed";
-  const deleteLabel = t(isProposal ? "chores.withdraw" : "chores.delete");
-  const day = current && format.longDay(current.date);
+  const writes = form.closed ? undefined : previewWrites(form, saving);
+  const current = chore?.active ? currentOccurrence(chore, occurrences, today) : undefined;
+  const edit = writes?.name === "editChore" ? writes.inputs[0] : undefined;
+  const changesDays = edit?.turn || Object.keys(edit?.expect ?? {}).some((name) => !DETAILS.includes(name));
+  // A one-off is the day that it names, so that day is always part of the change.
+  const asksAboutToday = current && changesDays && !(edit?.repeat === "none" && edit.dueDate === today);
+  const settled = chore && occurrences.find((each) => each.id === onlyIdOf(chore) && isFinished(each));
   return (
     <FormScreen
-      long
-      form={current ? { ...form, submit: () => setAsking("save") } : form}
+      form={form}
       title={t(chore ? "chores.edit" : isParent ? "chores.add" : "chores.propose")}
       submitLabel={t(!isParent ? "chores.send" : isProposal ? "approvals.accept" : "common.save")}
+      footer={
+        current &&
+        (asksAboutToday || form.values.includeCurrent) && (
+          <List>
+            <SwitchRow label={t("chores.includeToday")} {...form.field("includeCurrent")} />
+          </List>
+        )
+      }
     >
-      <WhatFields form={form} suggests={!chore} />
-      <WhenFields form={form} />
-      {isParent && <WhoFields form={form} />}
-      <TextField label={t("ledger.note")} {...form.field("note")} />
-      <ChorePreview values={form.values} chore={chore} />
-      {chore && !(isProposal && isParent) && (
-        <Button variant="quietDanger" label={deleteLabel} onPress={() => setAsking("delete")} />
+      {settled && (
+        <Notice
+          message={t("errors.one_off_done")}
+          action={{
+            label: t("chores.planAgain"),
+            onPress: () => navigation.navigate("ChoreEditor", { like: settled.id }),
+          }}
+        />
       )}
-      {asking && (
-        <ConfirmDialog
-          visible
-          danger={asking === "delete"}
-          title={asking === "save" ? t("chores.includeTitle") : deleteLabel}
-          message={[
-            asking === "delete" && !isProposal && t("chores.deleteBody"),
-            current && t("chores.stillOpen", { day }),
-          ]
-            .filter(Boolean)
-            .join(" ")}
-          confirmLabel={
-            current ? t(asking === "save" ? "chores.changeItToo" : "chores.deleteItToo") : deleteLabel
-          }
-          alternative={
-            current && {
-              label: t(asking === "save" ? "chores.leaveIt" : "chores.deleteButIt"),
-              onPress: () => answer(false),
-            }
-          }
-          onConfirm={() => answer(!!current)}
-          onClose={() => setAsking(undefined)}
+      <WhatFields form={form} suggests={!chore && !params.like} />
+      <WhenFields form={form} editing={saving} nextOpen={nextOpenDay(occurrences, today)} />
+      {isParent && <WhoFields form={form} editing={saving} />}
+      {writes && (
+        <ChorePreview
+          writes={writes}
+          chore={chore}
+          firstDay={firstDayChanged(form.values, saving)}
+          onOtherOrder={(firstChildId) => form.set({ firstChildId })}
+        />
+      )}
+      <DetailFields form={form} />
+      {chore && !form.closed && !saving.accepts && (
+        <DeleteChore
+          chore={chore}
+          isOpenToday={!!current}
+          onDeleted={() => {
+            form.abandon();
+            navigation.goBack();
+          }}
         />
       )}
     </FormScreen>
   );
-}
-
-/** Adds the chores, or changes `edited`. A parent's change to a proposal accepts it. */
-function useSaveChores(
-  edited: Chore | undefined,
-): (chores: ChoreFields[], includeCurrent: boolean) => Promise<Outcome> {
-  const session = useSession();
-  const account = useAccount();
-  const accepts = useIsParent() && edited?.state === "proposed";
-  return (chores, includeCurrent) => {
-    if (!edited)
-      return session.queueAll(
-        "addChore",
-        chores.map((fields) => ({ ...fields, id: account.newId() })),
-      );
-    const change = { ...chores[0], id: edited.id, includeCurrent, expect: { revision: edited.revision } };
-    return session.submit(accepts ? "acceptProposal" : "editChore", change);
-  };
 }

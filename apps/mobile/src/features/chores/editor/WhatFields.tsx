@@ -6,7 +6,7 @@ import type { ReactElement } from "react";
 import { ScrollView, View } from "react-native";
 
 import type { CommandForm } from "../../../frame/forms/use-command-form.ts";
-import { chorePicture } from "../chore-picture.ts";
+import { pictureOf } from "../../../frame/pictures/pictures.ts";
 import type { ChoreValues } from "./chore-values.ts";
 
 export function WhatFields({
@@ -35,7 +35,7 @@ export function WhatFields({
             {Object.values(t("chores.suggestions", { returnObjects: true })).map((title) => (
               <Chip
                 key={title}
-                icon={chorePicture(title)}
+                icon={pictureOf("chore", title).icon}
                 label={title}
                 onPress={() => form.set({ title })}
               />

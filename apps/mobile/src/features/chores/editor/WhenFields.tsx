@@ -1,26 +1,43 @@
-import { useToday } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
-import { dayOfMonth, latest, REPEATS } from "@pocket/rules";
+import { dayOfMonth, latest, type Occurrence, type Repeat, REPEATS } from "@pocket/rules";
 import { ChipMultiChoice, DateField, FieldFrame, List, Segments, SwitchRow } from "@pocket/ui";
 import type { ReactElement } from "react";
 
 import type { CommandForm } from "../../../frame/forms/use-command-form.ts";
 import { useWeekdayOptions } from "../../../frame/weekdays.ts";
-import type { ChoreValues } from "./chore-values.ts";
+import { type ChoreValues, type Editing, weekdaysOf } from "./chore-values.ts";
 
-export function WhenFields({ form }: { form: CommandForm<ChoreValues> }): ReactElement {
+interface WhenFieldsProps {
+  form: CommandForm<ChoreValues>;
+  editing: Editing;
+  /** What stays of a repeating chore that becomes a one-off. */
+  nextOpen?: Occurrence;
+}
+
+export function WhenFields({ form, editing, nextOpen }: WhenFieldsProps): ReactElement {
   const t = useText();
   const format = useFormat();
-  const today = useToday();
   const weekdayOptions = useWeekdayOptions();
-  const { repeat, weekdays, everyWeeks, dueDate, endDate } = form.values;
+  const { chore, today } = editing;
+  const { repeat, everyWeeks, dueDate, endDate } = form.values;
+
+  function setRepeat(next: Repeat): void {
+    if (!chore?.active || chore.repeat === "none" || (next === "none") === (repeat === "none"))
+      return form.set({ repeat: next });
+    const { date = latest(chore.dueDate, today), childId } = nextOpen ?? {};
+    const isOnce = next === "none";
+    const childIds = isOnce && childId ? [childId] : chore.childIds;
+    form.set({ repeat: next, dueDate: isOnce ? date : chore.dueDate, ...(chore.assignment === "turns" && { childIds }) });
+  }
+
   return (
     <>
       <FieldFrame label={t("chores.repeat")}>
         <Segments
           label={t("chores.repeat")}
           options={REPEATS.map((value) => ({ value, label: t(`chores.repeats.${value}`) }))}
-          {...form.field("repeat")}
+          value={repeat}
+ onChange={setRepeat}
         />
       </FieldFrame>
       {repeat === "weekly" && (
@@ -28,7 +45,7 @@ export function WhenFields({ form }: { form: CommandForm<ChoreValues> }): ReactE
           inSevens
           label={t("chores.weekdays")}
           options={weekdayOptions}
-          values={weekdays}
+          values={weekdaysOf(form.values, editing)}
           {...form.field("weekdays")}
         />
       )}
@@ -53,7 +70,7 @@ export function WhenFields({ form }: { form: CommandForm<ChoreValues> }): ReactE
             onChange={(ends) => form.set({ ends, endDate: latest(endDate, dueDate, today) })}
           >
             <DateField
-              label={t("allowance.until")}
+              label={t("chores.until")}
               min={dueDate}
               text={format.day(endDate)}
               {...form.field("endDate")}

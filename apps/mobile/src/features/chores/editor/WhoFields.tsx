@@ -1,19 +1,22 @@
 import { useNameOf } from "@pocket/client";
 import { useText } from "@pocket/i18n";
+import { swapsWeekly } from "@pocket/rules";
 import { ChipChoice, ChipMultiChoice, Segments } from "@pocket/ui";
 import type { ReactElement } from "react";
 
 import type { CommandForm } from "../../../frame/forms/use-command-form.ts";
 import { useChildOptions } from "../../../frame/people.ts";
-import { type ChoreValues, sharingsOf } from "./chore-values.ts";
+import { useWeekdayOptions } from "../../../frame/weekdays.ts";
+import { type ChoreValues, type Editing, sharingsOf, weekStartOf } from "./chore-values.ts";
 
 const TURNS_BY = ["occurrence", "week"] as const;
 
-export function WhoFields({ form }: { form: CommandForm<ChoreValues> }): ReactElement {
+export function WhoFields({ form, editing }: { form: CommandForm<ChoreValues>; editing: Editing }): ReactElement {
   const t = useText();
   const nameOf = useNameOf();
   const { childIds, repeat } = form.values;
-  const { offered, chosen: sharing } = sharingsOf(form.values);
+  const { offered, chosen: sharing } = sharingsOf(form.values, editing);
+  const weekdays = useWeekdayOptions();
   const isShared = childIds.length > 1;
   const sharings = offered.map((value) => ({ value, label: t(`chores.${value}`) }));
   return (
@@ -38,6 +41,15 @@ export function WhoFields({ form }: { form: CommandForm<ChoreValues> }): ReactEl
           label={t("chores.turns")}
           options={TURNS_BY.map((value) => ({ value, label: t(`chores.turnBy.${value}`) }))}
           {...form.field("turnBy")}
+        />
+      )}
+      {isShared && sharing === "turns" && swapsWeekly(form.values) && (
+        <ChipChoice
+          inSevens
+          label={t("chores.swapsOn")}
+          options={weekdays}
+          {...form.field("weekStartsOn")}
+          value={weekStartOf(form.values, editing) ?? 1}
         />
       )}
     </>

@@ -1,15 +1,16 @@
 import { useNameOf, useSession } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
-import { asShown, type Occurrence } from "@pocket/rules";
+import { asShown } from "@pocket/rules";
 import { AmountField, Button, Text, TextField } from "@pocket/ui";
 import { type ReactElement, useState } from "react";
 
 import { FormSheet } from "../../../frame/forms/FormSheet.tsx";
 import { useCommandForm } from "../../../frame/forms/use-command-form.ts";
+import { type DaySheetProps, useClosed } from "./plan-sheets.tsx";
 import { useApprovalToast } from "./use-approve.ts";
 
 /** A parent's closer look at one occurrence: approve it, at another reward if wanted, or reject it. */
-export function DecisionSheet(props: { occurrence: Occurrence; onClose: () => void }): ReactElement {
+export function DecisionSheet(props: DaySheetProps): ReactElement {
   const t = useText();
   const format = useFormat();
   const session = useSession();
@@ -23,6 +24,7 @@ export function DecisionSheet(props: { occurrence: Occurrence; onClose: () => vo
       reason: "",
       rejects: false,
     },
+    closed: useClosed(props.occurrence, "approve"),
     save: ({ reason, rejects }, amount) =>
       rejects
         ? session.submit("rejectOccurrence", { ...asShown(occurrence), reason })
@@ -33,6 +35,7 @@ export function DecisionSheet(props: { occurrence: Occurrence; onClose: () => vo
           }),
     onSaved(_, { rejects }) {
       props.onClose();
+      props.onDone?.();
       if (!rejects) announce([occurrence]);
     },
   });

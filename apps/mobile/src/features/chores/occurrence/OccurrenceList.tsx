@@ -12,13 +12,14 @@ const SHOWN_AT_FIRST = 6;
 export function useFirstFew(
   occurrences: readonly Occurrence[],
   count: number,
+  order = inPlanOrder,
 ): [shown: Occurrence[], more: ReactNode] {
   const t = useText();
   const [showsAll, setShowsAll] = useState(false);
   const rest = occurrences.length - count;
   const isCut = !showsAll && rest > 1;
   return [
-    [...occurrences].sort(inPlanOrder).slice(0, isCut ? count : undefined),
+    [...occurrences].sort(order).slice(0, isCut ? count : undefined),
     isCut && (
       <Button
         variant="quiet"
@@ -33,11 +34,13 @@ export function useFirstFew(
 export function OccurrenceList({
   occurrences,
   showsDay,
+  order,
 }: {
   occurrences: readonly Occurrence[];
   showsDay?: boolean;
+  order?: typeof inPlanOrder;
 }): ReactElement {
-  const [shown, more] = useFirstFew(occurrences, SHOWN_AT_FIRST);
+  const [shown, more] = useFirstFew(occurrences, SHOWN_AT_FIRST, order);
   return (
     <List>
       {shown.map((each) => (

@@ -1,7 +1,7 @@
-import { useIsParent, useIsPending, useNameOf, useOlderRecord, useRecord } from "@pocket/client";
+import { useIsParent, useIsPending, useNameOf, useOlderRecord, useRecord, useRecords } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
-import type { Occurrence } from "@pocket/rules";
-import { type IconActionProps, List, ListRow, Section } from "@pocket/ui";
+import { isMoved, type Occurrence, ownerOf } from "@pocket/rules";
+import { EmptyState, type IconActionProps, List, ListRow } from "@pocket/ui";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
@@ -10,13 +10,28 @@ import { personOf } from "../../../frame/people.ts";
 import { Screen } from "../../../frame/Screen.tsx";
 import type { ScreenProps } from "../../../routes/index.ts";
 import { useWhenSubscribed } from "../../subscription/index.ts";
-import { STATUS_LOOKS } from "../looks.ts";
+import { statusTag } from "../looks.ts";
 import { OccurrenceActions } from "./OccurrenceActions.tsx";
+import { OccurrenceHistory } from "./OccurrenceHistory.tsx";
 import { RequestCard } from "./RequestCard.tsx";
 
 export function OccurrenceScreen({ route }: ScreenProps<"Occurrence">): ReactElement {
-  const { record, ...fetching } = useOlderRecord("occurrences", route.params.id);
-  return record ? <OccurrenceDetail occurrence={record} /> : <Gone fetching={fetching} />;
+  const t = useText();
+  const { id } = route.params;
+  const { record, ...fetching } = useOlderRecord("occurrences", id);
+  // A child loses sight of a day that goes to a sibling, and only their news says so.
+  const lastHeard = [...useRecords("news").values()]
+    .filter(({ about }) => "occurrenceId" in about && about.occurrenceId === id)
+    .sort((a, b) => a.at.localeCompare(b.at))
+    .at(-1)?.about.kind;
+  if (record) return <OccurrenceDetail occurrence={record} />;
+  if (lastHeard !== "offerTaken" && lastHeard !== "choreTakenAway") return <Gone fetching={fetching} />;
+  const what = lastHeard === "offerTaken" ? "taken" : "passedOn";
+  return (
+    <Screen>
+      <EmptyState icon="grab" title={t(`chores.${what}Title`)} message={t(`chores.${what}Body`)} />
+    </Screen>
+  );
 }
 
 function OccurrenceDetail({ occurrence }: { occurrence: Occurrence }): ReactElement {
@@ -24,27 +39,22 @@ function OccurrenceDetail({ occurrence }: { occurrence: Occurrence }): ReactElem
   const format = useFormat();
   const navigation = useNavigation();
   const nameOf = useNameOf();
-  const {
-    id,
-    title,
-    date,
-    status,
-    childId,
-    choreId,
-    rewardMinor,
-    note,
-    request,
-    skippedForAbsence,
-    history = [],
-  } = occurrence;
+  const { id, title, date, childId, choreId, rewardMinor, reason, request, history = [] } = occurrence;
   const chore = useRecord("chores", choreId);
+  const { note } = chore ?? occurrence;
+  const owner = ownerOf(occurrence);
   const holder = useRecord("members", childId);
   const edit: IconActionProps = {
     icon: "edit",
     label: t("chores.edit"),
     onPress: useWhenSubscribed()(() => navigation.navigate("ChoreEditor", { id: choreId })),
   };
-  const quoted = (text?: string): string | undefined => text && t("common.quoted", { text });
+  const facts = [
+    occurrence.skippedForAbsence && t("away.title"),
+    owner !== childId && t("chores.inPlaceOf", { name: nameOf(owner) }),
+    isMoved(occurrence) && t("chores.movedFrom", { day: format.shortDay(occurrence.originalDate) }),
+    reason && t("common.quoted", { text: reason }),
+  ];
   return (
     <Screen
       title={title}
@@ -56,39 +66,17 @@ function OccurrenceDetail({ occurrence }: { occurrence: Occurrence }): ReactElem
           icon="grab"
           avatar={holder && personOf(holder)}
           title={holder?.displayName ?? t("chores.grabs")}
-          subtitle={skippedForAbsence ? t("away.title") : quoted(occurrence.reason)}
+          subtitle={facts.filter(Boolean).join("\n")}
           value={rewardMinor > 0 ? format.money(rewardMinor) : t("chores.unpaid")}
           valueTone={rewardMinor > 0 ? "positive" : "muted"}
-          status={{ ...STATUS_LOOKS[status], label: t(`terms.statuses.${status}`) }}
+          status={statusTag(occurrence, t)}
           pending={useIsPending("occurrences", id)}
         />
         {!!note && <ListRow icon="note" tone="neutral" title={note} />}
       </List>
       {request && <RequestCard occurrence={occurrence} />}
       <OccurrenceActions occurrence={occurrence} />
-      {history.length > 0 && (
-        <Section title={t("chores.history")}>
-          <List>
-            {history.map(({ action, by, at, reason, date, formerRewardMinor }, index) => (
-              <ListRow
-                key={index}
-                title={[t(`chores.events.${action}`), date && format.shortDay(date)]
-                  .filter(Boolean)
-                  .join(": ")}
-                subtitle={[
-                  nameOf(by) ?? t("common.formerMember"),
-                  format.moment(at),
-                  formerRewardMinor !== undefined &&
-                    t("ledger.formerly", { amount: format.money(formerRewardMinor) }),
-                  quoted(reason),
-                ]
-                  .filter(Boolean)
-                  .join(" · ")}
-              />
-            ))}
-          </List>
-        </Section>
-      )}
+      {history.length > 0 && <OccurrenceHistory history={history} />}
     </Screen>
   );
 }

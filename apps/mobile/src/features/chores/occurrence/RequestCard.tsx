@@ -21,7 +21,7 @@ export function RequestCard({ occurrence }: { occurrence: Occurrence }): ReactEl
   const grant = (): Promise<Outcome> =>
     wanted
       ? session.submit("moveOccurrence", { ...shown, date: latest(wanted, today) })
-      : session.submit("skipOccurrence", { ...shown, reason });
+      : session.submit("skipOccurrence", shown);
   const days = { from: format.shortDay(date), to: wanted && format.shortDay(latest(wanted, today)) };
   return (
     <Card>

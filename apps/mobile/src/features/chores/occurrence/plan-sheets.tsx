@@ -1,15 +1,26 @@
-import { useCommand, useToday } from "@pocket/client";
+import { useCommand, useMe, useToday } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
-import { asShown, type Day, latest, type Occurrence, plusDays } from "@pocket/rules";
-import { ChipChoice, type ChipOption, DateField, Segments, TextField } from "@pocket/ui";
+import { asShown, type Day, latest, obstacle, type Occurrence, type OccurrenceAction, plusDays } from "@pocket/rules";
+import { DateField, Segments, TextField } from "@pocket/ui";
 import type { ReactElement } from "react";
 
 import { FormSheet } from "../../../frame/forms/FormSheet.tsx";
 import { useCommandForm } from "../../../frame/forms/use-command-form.ts";
+import { useExplain } from "../../../frame/refusals.tsx";
 
-interface PlanSheetProps {
+export interface DaySheetProps {
   occurrence: Occurrence;
   onClose: () => void;
+  /** Called after a save, once the sheet is closed. */
+  onDone?: () => void;
+}
+
+/** Why the action can no longer be taken, when that has changed under an open sheet. */
+export function useClosed(occurrence: Occurrence, action: OccurrenceAction): string | false {
+  const explain = useExplain();
+  const today = useToday();
+  const refusal = obstacle(action, occurrence, { actor: useMe(), today, madeOn: today });
+  return !!refusal && explain(refusal);
 }
 
 function useDayAfter({ date }: Occurrence): Day {
@@ -27,13 +38,17 @@ function NewDayField(field: { value: Day; onChange: (day: Day) => void; error?: 
   );
 }
 
-export function MoveSheet({ occurrence, onClose }: PlanSheetProps): ReactElement {
+export function MoveSheet({ occurrence, onClose, onDone }: DaySheetProps): ReactElement {
   const t = useText();
   const move = useCommand("moveOccurrence");
   const form = useCommandForm({
     initial: { date: useDayAfter(occurrence) },
+    closed: useClosed(occurrence, "move"),
     save: ({ date }) => move({ ...asShown(occurrence), date }),
-    onSaved: onClose,
+    onSaved() {
+ onClose();
+ onDone?.();
+ },
   });
   return (
     <FormSheet title={t("chores.move")} form={form} submit={{ label: t("common.save") }} onClose={onClose}>
@@ -42,38 +57,18 @@ export function MoveSheet({ occurrence, onClose }: PlanSheetProps): ReactElement
   );
 }
 
-export function HandOverSheet({
-  occurrence,
-  options,
-  onClose,
-}: PlanSheetProps & { options: ChipOption<string>[] }): ReactElement {
-  const t = useText();
-  const handOver = useCommand("handOverOccurrence");
-  const form = useCommandForm({
-    initial: { childId: options[0]?.value ?? "" },
-    save: ({ childId }) => handOver({ ...asShown(occurrence), childId }),
-    onSaved: onClose,
-  });
-  return (
-    <FormSheet
-      title={t(occurrence.childId ? "chores.handOver" : "chores.giveTo")}
-      form={form}
-      submit={{ label: t("common.save") }}
-      onClose={onClose}
-    >
-      <ChipChoice label={t("chores.whoThisTime")} options={options} {...form.field("childId")} />
-    </FormSheet>
-  );
-}
-
-export function AskSheet({ occurrence, onClose }: PlanSheetProps): ReactElement {
+export function AskSheet({ occurrence, onClose, onDone }: DaySheetProps): ReactElement {
   const t = useText();
   const ask = useCommand("askToChange");
   const form = useCommandForm({
     initial: { wish: "move", date: useDayAfter(occurrence), reason: "" },
+    closed: useClosed(occurrence, "ask"),
     save: ({ wish, date, reason }) =>
       ask({ ...asShown(occurrence), reason, date: wish === "move" ? date : null }),
-    onSaved: onClose,
+    onSaved() {
+ onClose();
+ onDone?.();
+ },
   });
   const wishes = [
     { value: "move", label: t("chores.anotherDay") },

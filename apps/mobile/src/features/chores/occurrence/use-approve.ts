@@ -1,32 +1,67 @@
 import { useSession } from "@pocket/client";
-import { useText } from "@pocket/i18n";
+import { useFormat, useText } from "@pocket/i18n";
 import { asShown, type Occurrence } from "@pocket/rules";
-import { showToast } from "@pocket/ui";
+import { showToast, type Toast } from "@pocket/ui";
 
 import { useReport } from "../../../frame/refusals.tsx";
+
+/** Undoes exactly these approvals. Where a child would owe afterwards, `ask` names them first. */
+export function useUndoApprovals(ask: (question: Toast) => void): (approved: Occurrence[]) => Promise<boolean> {
+  const t = useText();
+  const format = useFormat();
+  const report = useReport();
+  const session = useSession();
+
+  function debtsAfter(approved: Occurrence[]): [childId: string, owedMinor: number][] {
+    const { balances } = session.state.records;
+    const left = new Map<string, number>();
+    for (const { childId = "", rewardMinor } of approved.filter((each) => each.rewardMinor > 0))
+      left.set(childId, (left.get(childId) ?? balances.get(childId)?.availableMinor ?? 0) - rewardMinor);
+    return [...left].flatMap(([childId, minor]) => (minor < 0 ? [[childId, -minor]] : []));
+  }
+
+  return async function undo(approved, mayOwe: string[] = []): Promise<boolean> {
+    const inputs = approved.map((each) => ({ ...asShown(each), advance: mayOwe.includes(each.childId ?? "") }));
+    const undoing = session.queueAll("undoApproval", inputs);
+    const outcome = await undoing;
+    if (outcome.ok || outcome.refusals[0].code !== "undo_overdraws") return report(undoing);
+    const debts = debtsAfter(approved);
+    const sentences = debts.map(([childId, owedMinor]) =>
+      t("chores.willOwe", {
+        name: session.state.records.members.get(childId)?.displayName,
+        amount: format.money(owedMinor),
+      }),
+    );
+    const onPress = (): unknown => undo(approved, debts.map(([childId]) => childId));
+    ask({ tone: "warning", message: sentences.join(" "), action: { label: t("chores.undoAnyway"), onPress } });
+    return false;
+  };
+}
 
 /** Says that these were approved, and offers to undo it. */
 export function useApprovalToast(): (approved: Occurrence[]) => void {
   const t = useText();
-  const report = useReport();
   const session = useSession();
-  return (approved) =>
+  const undo = useUndoApprovals(showToast);
+  return (occurrences) => {
+    // As this member's approval left them, whatever sync brings before the tap.
+    const approved = occurrences.flatMap(({ id }) => session.state.records.occurrences.get(id) ?? []);
     showToast({
-      message: t("approvals.approved", { count: approved.length }),
-      action: {
-        label: t("common.undo"),
-        onPress: () => report(session.queueAll("undoApproval", approved)),
-      },
+      message: t("approvals.approved", { count: occurrences.length }),
+      action: { label: t("common.undo"), onPress: () => undo(approved) },
     });
+  };
 }
 
 /** Approves occurrences as they are shown. `childId` names who did one that nobody has claimed. */
-export function useApprove(): (occurrences: Occurrence[], childId?: string) => Promise<void> {
+export function useApprove(): (occurrences: Occurrence[], childId?: string) => Promise<boolean> {
   const report = useReport();
   const announce = useApprovalToast();
   const session = useSession();
   return async (occurrences, childId) => {
     const inputs = occurrences.map((each) => ({ ...asShown(each), childId }));
-    if (await report(session.queueAll("approveOccurrence", inputs))) announce(occurrences);
+    const isApproved = await report(session.queueAll("approveOccurrence", inputs));
+    if (isApproved) announce(occurrences);
+    return isApproved;
   };
 }

@@ -6,12 +6,13 @@ import { celebrate } from "@pocket/ui";
 import { useReport } from "../../../frame/refusals.tsx";
 
 /** Marks an occurrence as done, with a moment of delight. */
-export function useFinish(): (occurrence: Occurrence) => Promise<void> {
+export function useFinish(): (occurrence: Occurrence) => Promise<boolean> {
   const report = useReport();
   const markDone = useCommand("markDone");
   return async (occurrence) => {
-    if (!(await report(markDone(asShown(occurrence))))) return;
+    if (!(await report(markDone(asShown(occurrence))))) return false;
     feelSuccess();
     celebrate();
+    return true;
   };
 }
