@@ -8,6 +8,8 @@ export type ChoreRoutes = {
   ChoreEditor: { id?: string; date?: Day; childId?: string; like?: string };
   Occurrence: { id: string };
   Away: undefined;
+  Starters: undefined;
+  Routines: undefined;
 };
 
 export const CHORE_ADDRESSES: Addresses<ChoreRoutes> = {
@@ -15,4 +17,6 @@ export const CHORE_ADDRESSES: Addresses<ChoreRoutes> = {
   ChoreEditor: { path: "chore" },
   Occurrence: { path: "chore-days/:id" },
   Away: { path: "away" },
+  Starters: { path: "chores/ideas", who: "parent" },
+  Routines: { path: "chores/order", who: "parent" },
 };

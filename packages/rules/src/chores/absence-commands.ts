@@ -36,9 +36,18 @@ function rearrange(scope: CommandScope, changed: ChangedDays[]): void {
   const chores = scope.draft.find("chores", { state: "active" });
   const revisions = [...byChore].flatMap(([choreId, occurrences]) => {
     const chore = chores.find((each) => each.id === choreId);
-    return reseat(scope, chore, now, occurrences.map((each) => ({ before: each, after: each })));
+    return reseat(
+      scope,
+      chore,
+      now,
+      occurrences.map((each) => ({ before: each, after: each })),
+    );
   });
-  tellOfPlan(scope, revisions, changed.map(({ childId }) => childId));
+  tellOfPlan(
+    scope,
+    revisions,
+    changed.map(({ childId }) => childId),
+  );
 }
 
 function tellOfAbsence(scope: CommandScope, kind: "awayAdded" | "awayRemoved", absence: Absence): void {
@@ -50,7 +59,8 @@ function tellOfAbsence(scope: CommandScope, kind: "awayAdded" | "awayRemoved", a
 function remove(scope: CommandScope, absence: Absence): ChangedDays {
   const since = dayOfChange(scope);
   const hasBegun = absence.everyWeeks && absence.from < since;
-  if (hasBegun) scope.draft.update("absences", absence, { endDate: earliest(plusDays(since, -1), absence.endDate) });
+  if (hasBegun)
+    scope.draft.update("absences", absence, { endDate: earliest(plusDays(since, -1), absence.endDate) });
   else scope.draft.remove("absences", absence);
   return { childId: absence.childId, from: hasBegun ? since : absence.from, until: lastDayAway(absence) };
 }

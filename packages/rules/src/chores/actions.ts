@@ -62,7 +62,11 @@ function mindsReward(action: OccurrenceAction, seenMinor: number, rewardMinor: n
 }
 
 /** What has happened since the sender saw the occurrence, and contradicts the action. The first decision wins. */
-function overtaken(action: OccurrenceAction, occurrence: Occurrence, { expect = {} }: Intent): Refusal | undefined {
+function overtaken(
+  action: OccurrenceAction,
+  occurrence: Occurrence,
+  { expect = {} }: Intent,
+): Refusal | undefined {
   const { status, request, rewardMinor } = occurrence;
   const by = lastActor(occurrence);
   const differs = <T>(seen: T | undefined, present: T | undefined): boolean =>

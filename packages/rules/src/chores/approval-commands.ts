@@ -132,7 +132,7 @@ export const undoApproval = command({
   method: "POST",
   path: "/occurrences/:id/undo",
   who: TRANSITIONS.undoApproval.who,
-  input: occurrenceTarget,
+  input: z.extend(occurrenceTarget, { advance: z.optional(z.boolean()) }),
   rule(scope, input) {
     const occurrence = beginAction(scope, "undoApproval", input);
     if (occurrence.rewardMinor > 0) {

@@ -39,7 +39,11 @@ export interface TurnlessChild {
   otherOrder?: Turn;
 }
 
-export function turnlessChild(rota: Rota, absences: readonly Absence[], from: Day): TurnlessChild | undefined {
+export function turnlessChild(
+  rota: Rota,
+  absences: readonly Absence[],
+  from: Day,
+): TurnlessChild | undefined {
   const repeating = absences.filter(({ everyWeeks, endDate = from }) => everyWeeks && endDate >= from);
   if (rota.assignment !== "turns" || repeating.length === 0) return undefined;
   const start = latest(from, rota.dueDate, ...repeating.map((absence) => absence.from));

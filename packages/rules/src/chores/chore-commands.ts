@@ -89,7 +89,8 @@ export const addChore = command({
       revision: 1,
     };
 
-    if (isParent(actor)) return tellOfPlan(scope, startPlan(scope, draft.add("chores", started(scope, chore))));
+    if (isParent(actor))
+      return tellOfPlan(scope, startPlan(scope, draft.add("chores", started(scope, chore))));
     const limit = LIMITS.openProposals;
     const proposals = draft.find("chores", { state: "proposed", childId: actor.id });
     if (proposals.length >= limit) refuse("limit_proposals", { limit });

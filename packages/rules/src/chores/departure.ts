@@ -33,7 +33,12 @@ export function pastOccurrenceWithout(occurrence: Occurrence, childId: string): 
 }
 
 /** A coming day of the child's goes to the others who share the chore. `order` is that of its turns. */
-function without(occurrence: Occurrence, childId: string, order: string[], today: Day): Occurrence | undefined {
+function without(
+  occurrence: Occurrence,
+  childId: string,
+  order: string[],
+  today: Day,
+): Occurrence | undefined {
   const heirs = orderFrom(order, childId).filter((id) => id !== childId);
   const owner = ownerOf(occurrence);
   const heir = owner === childId ? heirs[0] : owner;

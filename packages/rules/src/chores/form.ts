@@ -52,7 +52,8 @@ export function choreTerms(fields: ChoreFields, current?: ChoreTerms): ChoreTerm
     weekStartsOn: edited(fields.weekStartsOn, current?.weekStartsOn),
     assignment,
     childId,
-    childIds: assignment === "one" ? [childId ?? []].flat() : [...new Set(fields.childIds ?? current?.childIds)],
+    childIds:
+      assignment === "one" ? [childId ?? []].flat() : [...new Set(fields.childIds ?? current?.childIds)],
     turnBy: fields.turnBy ?? current?.turnBy ?? "occurrence",
     note: edited(fields.note, current?.note),
     partOfDay: edited(fields.partOfDay, current?.partOfDay),

@@ -39,7 +39,11 @@ export function tellOfPlan(scope: CommandScope, revisions: readonly Revision[], 
       formerRewardMinor: former?.rewardMinor === rewardMinor ? undefined : former?.rewardMinor,
       formerTitle: former?.title === title ? undefined : former?.title,
     };
-    if (Object.values(about).flat().some((value) => value !== undefined))
+    if (
+      Object.values(about)
+        .flat()
+        .some((value) => value !== undefined)
+    )
       tell(scope, "child", { kind: "chorePlanChanged", childId, title, rewardMinor, ...about });
   }
 }
@@ -54,8 +58,10 @@ export function tellOfAction(
   const { id: occurrenceId, title, date, rewardMinor, childId } = after;
   const { request } = before;
   const day = { occurrenceId, title, date, rewardMinor };
-  const say = (readers: Parameters<typeof tell>[1], about: Pick<ChoreDayNews, "kind"> & Partial<ChoreDayNews>): void =>
-    tell(scope, readers, { ...day, childId, reason, ...about });
+  const say = (
+    readers: Parameters<typeof tell>[1],
+    about: Pick<ChoreDayNews, "kind"> & Partial<ChoreDayNews>,
+  ): void => tell(scope, readers, { ...day, childId, reason, ...about });
   const lastDayTold = plusDays(scope.today, DAYS_OF_THE_COMING_WEEK);
   const isSoon = request !== undefined || date <= lastDayTold || before.date <= lastDayTold;
 
@@ -98,7 +104,11 @@ export function tellOfAction(
     case "unskip":
       return say("child", { kind: "choreUnskipped" });
     case "move":
-      return say("child", { kind: "choreMoved", formerDate: before.date, granted: granted(request?.date === date) });
+      return say("child", {
+        kind: "choreMoved",
+        formerDate: before.date,
+        granted: granted(request?.date === date),
+      });
     case "handOver":
     case "claim":
       if (childId !== before.childId) say("child", { kind: "choreGiven" });

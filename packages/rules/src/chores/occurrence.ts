@@ -61,7 +61,12 @@ type Assigned = Pick<
   "childId" | "candidates" | "standIns" | "upForGrabs" | "offeredTo" | "handedOver"
 >;
 
-const UNASSIGNED = { standIns: undefined, upForGrabs: undefined, offeredTo: undefined, handedOver: undefined };
+const UNASSIGNED = {
+  standIns: undefined,
+  upForGrabs: undefined,
+  offeredTo: undefined,
+  handedOver: undefined,
+};
 
 export function offeredTo(childIds: string[]): Assigned {
   return { ...UNASSIGNED, childId: undefined, candidates: childIds, upForGrabs: true, offeredTo: childIds };

@@ -97,6 +97,9 @@ export function reseat(
   wanted: readonly Revision[],
 ): Revision[] {
   if (chore?.active) return storePlan(scope, chore, planChore(chore, now, wanted));
-  const placed = wanted.map(({ before, after }) => ({ before, after: after && seated(after, undefined, now) }));
+  const placed = wanted.map(({ before, after }) => ({
+    before,
+    after: after && seated(after, undefined, now),
+  }));
   return storeRevisions(scope, placed);
 }

@@ -62,7 +62,8 @@ function requireComingDay({ today, madeOn }: CommandScope, date: Day): Day {
 }
 
 function requireAtHome(scope: CommandScope, childId: string | undefined, date: Day, field: string): void {
-  if (childId && isAway(circumstancesOf(scope, date).absences, childId, date)) refuseField(field, "child_away");
+  if (childId && isAway(circumstancesOf(scope, date).absences, childId, date))
+    refuseField(field, "child_away");
 }
 
 export const skipOccurrence = command({

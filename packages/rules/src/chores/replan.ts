@@ -150,14 +150,17 @@ export function replanned(scope: PlanScope, edit: ChoreEdit): Plan {
   const chore = withTurns ?? withDays;
   const newEnd = chore.endDate === before.endDate ? undefined : chore.endDate;
   const wanted = reached.map((each): Revision => {
-    const hasNoPlace = isReplaced(each) && (!isScheduled(chore, each.date) || leftOutDates.includes(each.date));
+    const hasNoPlace =
+      isReplaced(each) && (!isScheduled(chore, each.date) || leftOutDates.includes(each.date));
     if (hasNoPlace || (newEnd && each.date > newEnd)) return { before: each };
     const assigned = withTurns && !keepsItsChild(each, chore) ? reassigned(each, chore) : each;
     return { before: each, after: { ...assigned, ...termsOf(chore) } };
   });
   // The nightly step looks at no occurrences, so it must be told of one that a one-off left beyond the horizon.
   const until = horizon(scope.today);
-  const madeAhead = wanted.flatMap(({ after }) => (after && after.originalDate > until ? after.originalDate : []));
+  const madeAhead = wanted.flatMap(({ after }) =>
+    after && after.originalDate > until ? after.originalDate : [],
+  );
   const all = [...new Set([...leftOutDates, ...madeAhead])].sort();
 
   const planned = { ...chore, leftOutDates: all.length > 0 ? all : undefined };

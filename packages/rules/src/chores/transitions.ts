@@ -49,7 +49,8 @@ export function obstacle(
   const from: readonly OccurrenceStatus[] = TRANSITIONS[action].from;
   if (!from.includes(status)) return statusRefusal(occurrence);
   // An offer lapses sooner than a child's own chore, but never on the day on which it still stood.
-  const isInTime = status !== "missed" || (openOrMissed(date, madeOn) === "open" && (childId || madeOn < today));
+  const isInTime =
+    status !== "missed" || (openOrMissed(date, madeOn) === "open" && (childId || madeOn < today));
   switch (action) {
     case "done":
     case "approve":
@@ -84,6 +85,8 @@ export function obstacle(
 export function availableActions(occurrence: Occurrence, member: Member, today: Day): OccurrenceAction[] {
   const excluded = isParent(member) ? "child" : "parent";
   return (Object.keys(TRANSITIONS) as OccurrenceAction[]).filter(
-    (action) => TRANSITIONS[action].who !== excluded && !obstacle(action, occurrence, { actor: member, today, madeOn: today }),
+    (action) =>
+      TRANSITIONS[action].who !== excluded &&
+      !obstacle(action, occurrence, { actor: member, today, madeOn: today }),
   );
 }

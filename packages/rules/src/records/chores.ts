@@ -259,7 +259,9 @@ export const CHORE_KINDS = {
       candidates: undefined,
       standIns: undefined,
       offeredTo: occurrence.offeredTo && [childId],
-      history: occurrence.history?.filter((event) => event.childId === childId).map((event) => ({ ...event, formerChildId: undefined })),
+      history: occurrence.history
+        ?.filter((event) => event.childId === childId)
+        .map((event) => ({ ...event, formerChildId: undefined })),
     }),
     columns: {
       status: field("status"),
@@ -275,7 +277,10 @@ export const CHORE_KINDS = {
   }),
   absences: recordKind<Absence>()({
     audience: itsChild,
-    columns: { until: ({ until, everyWeeks, endDate = FOR_GOOD }) => (everyWeeks ? endDate : until), childId: field("childId") },
+    columns: {
+      until: ({ until, everyWeeks, endDate = FOR_GOOD }) => (everyWeeks ? endDate : until),
+      childId: field("childId"),
+    },
     snapshot: ({ occurrencesFrom }) => [{ until: { from: occurrencesFrom } }],
     chunks: "whole",
     whenChildIsDeleted: "erased",

@@ -1,9 +1,9 @@
 import { useIsParent, useRecords } from "@pocket/client";
 import { useText } from "@pocket/i18n";
-import { EmptyState, ListSlice, pageListStyle } from "@pocket/ui";
+import { EmptyState, List, ListRow, ListSlice, pageListStyle } from "@pocket/ui";
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useMemo } from "react";
-import { FlatList } from "react-native";
+import { FlatList, View } from "react-native";
 
 import { Screen } from "../../frame/Screen.tsx";
 import { useWhenSubscribed } from "../subscription/index.ts";
@@ -13,6 +13,7 @@ export function ChoresScreen(): ReactElement {
   const t = useText();
   const navigation = useNavigation();
   const isParent = useIsParent();
+  const whenSubscribed = useWhenSubscribed();
   const all = useRecords("chores");
   const chores = useMemo(
     () =>
@@ -23,7 +24,7 @@ export function ChoresScreen(): ReactElement {
   );
   const add = {
     label: t(isParent ? "chores.add" : "chores.propose"),
-    onPress: useWhenSubscribed()(() => navigation.navigate("ChoreEditor", {})),
+    onPress: whenSubscribed(() => navigation.navigate("ChoreEditor", {})),
   };
   return (
     <Screen title={t("chores.all")} scroll={false} add={add}>
@@ -31,6 +32,28 @@ export function ChoresScreen(): ReactElement {
         data={chores}
         initialNumToRender={8}
         contentContainerStyle={{ ...pageListStyle, paddingTop: 8 }}
+        ListHeaderComponent={
+          isParent ? (
+            <View className="pb-section">
+              <List>
+                <ListRow
+                  chevron
+                  icon="idea"
+                  title={t("starters.title")}
+                  onPress={whenSubscribed(() => navigation.navigate("Starters"))}
+                />
+                {chores.length > 1 && (
+                  <ListRow
+                    chevron
+                    icon="clock"
+                    title={t("board.routines")}
+                    onPress={whenSubscribed(() => navigation.navigate("Routines"))}
+                  />
+                )}
+              </List>
+            </View>
+          ) : undefined
+        }
         renderItem={({ item, index }) => (
           <ListSlice first={index === 0} last={index === chores.length - 1}>
             <ChoreRow chore={item} />

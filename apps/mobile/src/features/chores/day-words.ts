@@ -16,5 +16,5 @@ export function awayWords(
 ): string {
   if (!everyWeeks) return format.range({ from, until });
   const weekdays = [...new Set([from, until])].map((day) => format.weekday(weekdayOf(day), "short"));
-  return `${t(`away.repeats.${everyWeeks}`)}: ${weekdays.join(" – ")}`;
+  return `${t(`away.repeats.every${everyWeeks}`)}: ${weekdays.join(" – ")}`;
 }

@@ -1,16 +1,17 @@
-import type { Messages } from "@pocket/i18n";
+import type { MessageKey } from "@pocket/i18n";
 import type { AwayNews, ChoreDayNews, ChoreNews, News, ProposalNews } from "@pocket/rules";
 import type { IconName } from "@pocket/ui";
 
 import type { NewsWording, NewsWords, Wording } from "../../frame/wording.ts";
 import { awayWords, daysWords } from "./day-words.ts";
 
-type Sentence = keyof Messages["chores"]["news"];
+type Under<Key> = Key extends `chores.news.${infer Name}` ? Name : never;
+type Sentence = Under<MessageKey>;
 type Rewarded = { rewardMinor: number; formerRewardMinor?: number };
 
 function sentence(key: Sentence, news: News<object>, { t, nameOf }: Wording, more?: object): string {
   const replace = { ...news.about, by: nameOf(news.by), child: nameOf(news.childId), ...more };
-  return t(`chores.news.${key}` as "chores.news.offerFree", { replace });
+  return t(`chores.news.${key}`, { replace });
 }
 
 function rewardWords({ rewardMinor, formerRewardMinor }: Rewarded, { t, format }: Wording): string | false {
@@ -81,7 +82,9 @@ const planChanges = counted("manyChanged");
 
 export const CHORE_NEWS_WORDS: NewsWording<ChoreNews> = {
   choreDone: {
-    one: ofADay("waiting", ({ childId }, { readerId }) => (childId === readerId ? "choreDoneForYou" : "choreDone")),
+    one: ofADay("waiting", ({ childId }, { readerId }) =>
+      childId === readerId ? "choreDoneForYou" : "choreDone",
+    ),
     many: counted("manyDone"),
   },
   choreReopened: { one: ofADay("undo") },

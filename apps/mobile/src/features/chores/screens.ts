@@ -4,6 +4,8 @@ import { AwayScreen } from "./away/AwayScreen.tsx";
 import { ChoresScreen } from "./ChoresScreen.tsx";
 import { ChoreEditorScreen } from "./editor/ChoreEditorScreen.tsx";
 import { OccurrenceScreen } from "./occurrence/OccurrenceScreen.tsx";
+import { RoutinesScreen } from "./routines/RoutinesScreen.tsx";
+import { StartersScreen } from "./starters/StartersScreen.tsx";
 
 export { CalendarScreen } from "./calendar/CalendarScreen.tsx";
 
@@ -12,4 +14,6 @@ export const CHORE_SCREENS: Screens<ChoreRoutes> = {
   ChoreEditor: ChoreEditorScreen,
   Occurrence: OccurrenceScreen,
   Away: AwayScreen,
+  Starters: StartersScreen,
+  Routines: RoutinesScreen,
 };

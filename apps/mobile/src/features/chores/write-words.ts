@@ -40,12 +40,16 @@ function onAChore(title: MessageKey): (input: ChoreInput, wording: Wording) => W
     const chore = records.chores.get(input.id);
     const { title: name = chore?.title ?? "", rewardMinor = chore?.rewardMinor ?? 0 } = input;
     const { repeat = chore?.repeat, dueDate = chore?.dueDate } = input;
-    const terms = repeat && dueDate && choreTerms({ ...input, title: name, rewardMinor, repeat, dueDate }, chore);
-    const says = (...fields: (keyof ChoreInput)[]): boolean => fields.some((field) => input[field] !== undefined);
+    const terms =
+      repeat && dueDate && choreTerms({ ...input, title: name, rewardMinor, repeat, dueDate }, chore);
+    const says = (...fields: (keyof ChoreInput)[]): boolean =>
+      fields.some((field) => input[field] !== undefined);
     const text = input.reason || input.note;
     const particulars = [
       chore && chore.title !== name ? t("chores.fromTo", { from: chore.title, to: name }) : name,
-      terms && says("repeat", "weekdays", "everyWeeks", "dueDate", "endDate") && scheduleWords(terms, t, format),
+      terms &&
+        says("repeat", "weekdays", "everyWeeks", "dueDate", "endDate") &&
+        scheduleWords(terms, t, format),
       terms && says("childId", "childIds", "assignment") && terms.childIds.map(nameOf).join(", "),
       says("rewardMinor") && (rewardMinor > 0 ? format.money(rewardMinor) : t("chores.unpaid")),
       input.partOfDay ? t(`board.parts.${input.partOfDay}`) : undefined,

@@ -54,9 +54,11 @@ export const choreErrors = inThreeLanguages({
     wrong_status: "Diese Aufgabe steht jetzt auf „{{status}}“.",
     wrong_status_named: "{{by}} hat diese Aufgabe geändert. Sie steht jetzt auf „{{status}}“.",
     child_away: "Das Kind ist an dem Tag nicht zu Hause.",
-    one_off_done: "Diese Aufgabe ist erledigt, darum bleiben Tag, Kind und Belohnung. Du kannst sie neu planen.",
+    one_off_done:
+      "Diese Aufgabe ist erledigt, darum bleiben Tag, Kind und Belohnung. Du kannst sie neu planen.",
     one_off_ended: "Diese Aufgabe ist beendet. Du kannst sie neu planen.",
-    one_off_needs_date: "Diese Aufgabe steht auf „{{status}}“. Wähle zum Ändern einen neuen Tag: heute oder später.",
+    one_off_needs_date:
+      "Diese Aufgabe steht auf „{{status}}“. Wähle zum Ändern einen neuen Tag: heute oder später.",
     swap_needs_two: "Wähle die Tage von zwei verschiedenen Kindern.",
     away_too_long: "Mit dieser Wiederholung gehen höchstens {{limit}} Tage am Stück.",
   },

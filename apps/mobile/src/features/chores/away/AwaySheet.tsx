@@ -13,7 +13,16 @@ import {
   type TurnlessChild,
   turnlessChild,
 } from "@pocket/rules";
-import { Button, ChipChoice, ChipMultiChoice, DateField, List, Notice, showToast, SwitchRow } from "@pocket/ui";
+import {
+  Button,
+  ChipChoice,
+  ChipMultiChoice,
+  DateField,
+  List,
+  Notice,
+  showToast,
+  SwitchRow,
+} from "@pocket/ui";
 import { Fragment, type ReactElement } from "react";
 
 import { FormSheet } from "../../../frame/forms/FormSheet.tsx";
@@ -65,7 +74,9 @@ export function AwaySheet({ opened, onClose }: { opened: Absence[]; onClose: () 
   const children = useChildOptions();
   const session = useSession();
   const absences = useRecords("absences");
-  const trip = opened.flatMap(({ id }) => absences.get(id) ?? []).filter(({ endDate = today }) => endDate >= today);
+  const trip = opened
+    .flatMap(({ id }) => absences.get(id) ?? [])
+    .filter(({ endDate = today }) => endDate >= today);
   const isNew = opened.length === 0;
   const initial = awayValues(trip, children.length === 1 ? children.map(({ value }) => value) : [], today);
 
@@ -88,7 +99,8 @@ export function AwaySheet({ opened, onClose }: { opened: Absence[]; onClose: () 
   async function remove(): Promise<void> {
     if (!(await report(session.queueAll("deleteAbsence", trip)))) return;
     onClose();
-    const undo = (): unknown => report(session.submit("addAbsence", absenceInput(initial, account.newId(), [])));
+    const undo = (): unknown =>
+      report(session.submit("addAbsence", absenceInput(initial, account.newId(), [])));
     showToast({ message: t("away.removed"), action: { label: t("common.undo"), onPress: undo } });
   }
 
@@ -97,14 +109,23 @@ export function AwaySheet({ opened, onClose }: { opened: Absence[]; onClose: () 
       title={t(isNew ? "away.add" : "away.title")}
       footer={
         trip.length > 0 && (
-          <Button variant="quietDanger" label={t(initial.everyWeeks ? "away.end" : "common.delete")} onPress={remove} />
+          <Button
+            variant="quietDanger"
+            label={t(initial.everyWeeks ? "away.end" : "common.delete")}
+            onPress={remove}
+          />
         )
       }
       form={form}
       submit={{ label: t("common.save") }}
       onClose={onClose}
     >
-      <ChipMultiChoice label={t("chores.who")} options={children} values={childIds} {...form.field("childIds")} />
+      <ChipMultiChoice
+        label={t("chores.who")}
+        options={children}
+        values={childIds}
+        {...form.field("childIds")}
+      />
       <DateField
         label={t("away.from")}
         text={format.longDay(from)}
@@ -114,7 +135,10 @@ export function AwaySheet({ opened, onClose }: { opened: Absence[]; onClose: () 
       <DateField label={t("away.until")} min={from} text={format.longDay(until)} {...form.field("until")} />
       <ChipChoice
         label={t("chores.repeat")}
-        options={EVERY_WEEKS.map((value) => ({ value, label: t(`away.repeats.${value}`) }))}
+        options={EVERY_WEEKS.map((value) => ({
+          value,
+          label: t(value ? `away.repeats.every${value}` : "away.repeats.once"),
+        }))}
         {...form.field("everyWeeks")}
       />
       {turnless.map(({ id, title, childId, otherOrder }) => (
@@ -138,7 +162,12 @@ export function AwaySheet({ opened, onClose }: { opened: Absence[]; onClose: () 
       {everyWeeks > 0 && (
         <List>
           <SwitchRow label={t("chores.ends")} {...form.field("ends")}>
-            <DateField label={t("away.lastDay")} min={from} text={format.day(endDate)} {...form.field("endDate")} />
+            <DateField
+              label={t("away.lastDay")}
+              min={from}
+              text={format.day(endDate)}
+              {...form.field("endDate")}
+            />
           </SwitchRow>
         </List>
       )}
@@ -147,13 +176,17 @@ export function AwaySheet({ opened, onClose }: { opened: Absence[]; onClose: () 
 }
 
 /** The chores at which these days away would leave one of their children with no turn. */
-function useTurnless(input: CommandInput<"addAbsence"> | undefined): (TurnlessChild & Pick<Chore, "id" | "title">)[] {
+function useTurnless(
+  input: CommandInput<"addAbsence"> | undefined,
+): (TurnlessChild & Pick<Chore, "id" | "title">)[] {
   const tomorrow = plusDays(useToday(), 1);
   const preview = usePreview("addAbsence", input);
   if (!preview?.ok) return [];
   const { chores, absences } = preview.value.records;
   return [...chores.values()].flatMap((chore) => {
     const found = chore.active && turnlessChild(chore, [...absences.values()], tomorrow);
-    return found && input?.childIds.includes(found.childId) ? { ...found, id: chore.id, title: chore.title } : [];
+    return found && input?.childIds.includes(found.childId)
+      ? { ...found, id: chore.id, title: chore.title }
+      : [];
   });
 }

@@ -1,4 +1,12 @@
-import { useAccount, useChildren, useIsParent, useRecord, useRecords, useSession, useToday } from "@pocket/client";
+import {
+  useAccount,
+  useChildren,
+  useIsParent,
+  useRecord,
+  useRecords,
+  useSession,
+  useToday,
+} from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
 import {
   type Chore,
@@ -37,7 +45,14 @@ export function ChoreEditorScreen({ route }: ScreenProps<"ChoreEditor">): ReactE
   const [lastSeen, setLastSeen] = useState(live);
   if (live && live !== lastSeen) setLastSeen(live);
   if (params.id && !lastSeen) return <Gone />;
-  return <ChoreEditor key={params.id ?? params.like} params={params} chore={lastSeen} isGone={!!params.id && !live} />;
+  return (
+    <ChoreEditor
+      key={params.id ?? params.like}
+      params={params}
+      chore={lastSeen}
+      isGone={!!params.id && !live}
+    />
+  );
 }
 
 /** What a new chore begins with: a day and a child from where it was opened, or all of one that is planned again. */
@@ -57,7 +72,10 @@ function useDefaults({ date, childId, like }: ChoreRoutes["ChoreEditor"]): Param
 
 function useOccurrencesOf(choreId: string | undefined): Occurrence[] {
   const all = useRecords("occurrences");
-  return useMemo(() => (choreId ? [...all.values()].filter((each) => each.choreId === choreId) : []), [all, choreId]);
+  return useMemo(
+    () => (choreId ? [...all.values()].filter((each) => each.choreId === choreId) : []),
+    [all, choreId],
+  );
 }
 
 /** Nothing while the reward cannot be read, since saving would be refused. */
@@ -71,7 +89,11 @@ function previewWrites(form: CommandForm<ChoreValues>, saving: Saving): ChoreWri
   return choreWrites(form.values, terms, saving, (place) => derivedId("preview", String(place)));
 }
 
-function ChoreEditor(props: { params: ChoreRoutes["ChoreEditor"]; chore?: Chore; isGone: boolean }): ReactElement {
+function ChoreEditor(props: {
+  params: ChoreRoutes["ChoreEditor"];
+  chore?: Chore;
+  isGone: boolean;
+}): ReactElement {
   const { params, chore, isGone } = props;
   const t = useText();
   const format = useFormat();
@@ -94,7 +116,8 @@ function ChoreEditor(props: { params: ChoreRoutes["ChoreEditor"]; chore?: Chore;
 
   const form = useCommandForm({
     initial: choreValues(chore ?? defaults, format),
-    closed: isGone || chore?.state === "ended" ? t("chores.gone") : isAnswered && t("errors.proposal_decided"),
+    closed:
+      isGone || chore?.state === "ended" ? t("chores.gone") : isAnswered && t("errors.proposal_decided"),
     fieldFor: { childId: "childIds" },
     save(values, amount, seen, seenAmount) {
       const terms: [ChoreTerms[], ChoreTerms[]] = [

@@ -29,7 +29,12 @@ interface ChorePreviewProps {
 }
 
 /** The coming days as saving would leave them, and what an edit keeps and removes. */
-export function ChorePreview({ writes, chore, firstDay, onOtherOrder }: ChorePreviewProps): ReactElement | null {
+export function ChorePreview({
+  writes,
+  chore,
+  firstDay,
+  onOtherOrder,
+}: ChorePreviewProps): ReactElement | null {
   const t = useText();
   const format = useFormat();
   const nameOf = useNameOf();
@@ -54,7 +59,9 @@ export function ChorePreview({ writes, chore, firstDay, onOtherOrder }: ChorePre
         <Notice
           tone="warning"
           message={t("away.turnless", { name: nameOf(turnless.childId), title: plan.chore.title })}
-          action={otherOrder && { label: t("away.otherOrder"), onPress: () => onOtherOrder(otherOrder.childId) }}
+          action={
+            otherOrder && { label: t("away.otherOrder"), onPress: () => onOtherOrder(otherOrder.childId) }
+          }
         />
       )}
       {isEdit && <EditSummary plan={plan} before={chore} />}
@@ -107,7 +114,13 @@ function EditSummary({ plan, before }: { plan: Planned; before: Chore }): ReactE
 }
 
 /** One day, with an occurrence for each child who gets their own chore. */
-function DayRow({ occurrences, staysAsItIs }: { occurrences: Occurrence[]; staysAsItIs: boolean }): ReactElement | null {
+function DayRow({
+  occurrences,
+  staysAsItIs,
+}: {
+  occurrences: Occurrence[];
+  staysAsItIs: boolean;
+}): ReactElement | null {
   const t = useText();
   const format = useFormat();
   const nameOf = useNameOf();

@@ -39,7 +39,9 @@ export function DeleteChore({ chore, isOpenToday, onDeleted }: DeleteChoreProps)
         title={label}
         message={message.filter(Boolean).join(" ")}
         confirmLabel={isOpenToday ? t("chores.deleteItToo") : label}
-        alternative={isOpenToday ? { label: t("chores.deleteButIt"), onPress: () => answer(false) } : undefined}
+        alternative={
+          isOpenToday ? { label: t("chores.deleteButIt"), onPress: () => answer(false) } : undefined
+        }
         onConfirm={() => answer(isOpenToday || repeat === "none")}
         onClose={() => setAsking(false)}
       />

@@ -27,7 +27,11 @@ export function WhenFields({ form, editing, nextOpen }: WhenFieldsProps): ReactE
     const { date = latest(chore.dueDate, today), childId } = nextOpen ?? {};
     const isOnce = next === "none";
     const childIds = isOnce && childId ? [childId] : chore.childIds;
-    form.set({ repeat: next, dueDate: isOnce ? date : chore.dueDate, ...(chore.assignment === "turns" && { childIds }) });
+    form.set({
+      repeat: next,
+      dueDate: isOnce ? date : chore.dueDate,
+      ...(chore.assignment === "turns" && { childIds }),
+    });
   }
 
   return (
@@ -37,7 +41,7 @@ export function WhenFields({ form, editing, nextOpen }: WhenFieldsProps): ReactE
           label={t("chores.repeat")}
           options={REPEATS.map((value) => ({ value, label: t(`chores.repeats.${value}`) }))}
           value={repeat}
- onChange={setRepeat}
+          onChange={setRepeat}
         />
       </FieldFrame>
       {repeat === "weekly" && (

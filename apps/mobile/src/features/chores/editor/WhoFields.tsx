@@ -11,7 +11,13 @@ import { type ChoreValues, type Editing, sharingsOf, weekStartOf } from "./chore
 
 const TURNS_BY = ["occurrence", "week"] as const;
 
-export function WhoFields({ form, editing }: { form: CommandForm<ChoreValues>; editing: Editing }): ReactElement {
+export function WhoFields({
+  form,
+  editing,
+}: {
+  form: CommandForm<ChoreValues>;
+  editing: Editing;
+}): ReactElement {
   const t = useText();
   const nameOf = useNameOf();
   const { childIds, repeat } = form.values;

@@ -78,7 +78,9 @@ export function sharingsOf(
   { sharing, repeat }: ChoreValues,
   { chore }: Editing,
 ): { offered: Sharing[]; chosen: Sharing } {
-  const offered = SHARINGS.filter((each) => (each !== "turns" || repeat !== "none") && (each !== "each" || !chore));
+  const offered = SHARINGS.filter(
+    (each) => (each !== "turns" || repeat !== "none") && (each !== "each" || !chore),
+  );
   return { offered, chosen: offered.includes(sharing) ? sharing : (offered[0] ?? "grabs") };
 }
 

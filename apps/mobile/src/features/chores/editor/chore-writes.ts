@@ -47,7 +47,10 @@ export function choreWrites(
 
   const first = firstDayChanged(values, saving);
   const takesTurns = chore.active && after.assignment === "turns" && after.childIds.includes(firstChildId);
-  const [date] = takesTurns && (after.repeat !== "weekly" || after.weekdays.length > 0) ? nextScheduledDays(after, first, 1) : [];
+  const [date] =
+    takesTurns && (after.repeat !== "weekly" || after.weekdays.length > 0)
+      ? nextScheduledDays(after, first, 1)
+      : [];
   const isChanged = Object.keys(edit.expect).length > 0 || date || values.includeCurrent;
   const input = {
     ...edit,

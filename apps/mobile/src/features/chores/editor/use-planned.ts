@@ -25,7 +25,9 @@ export function usePlanned(writes: ChoreWrites, edited: Chore | undefined): Plan
     const comingOf = ({ id }: Chore, all: Iterable<Occurrence>): Occurrence[] =>
       [...all].filter(({ choreId, date }) => choreId === id && date >= today).sort(byDate);
     if (edited && inputs.length === 0)
-      return [{ chore: edited, coming: comingOf(edited, occurrences.values()), changedIds: new Set(), removed: [] }];
+      return [
+        { chore: edited, coming: comingOf(edited, occurrences.values()), changedIds: new Set(), removed: [] },
+      ];
 
     const plans = inputs.flatMap((input) => {
       const preview = previewOf(name, input);

@@ -9,7 +9,17 @@ import {
   type OccurrenceAction,
   onlyIdOf,
 } from "@pocket/rules";
-import { Button, Chip, FieldFrame, hideToast, type IconName, List, ListRow, Notice, type Toast } from "@pocket/ui";
+import {
+  Button,
+  Chip,
+  FieldFrame,
+  hideToast,
+  type IconName,
+  List,
+  ListRow,
+  Notice,
+  type Toast,
+} from "@pocket/ui";
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
@@ -65,7 +75,8 @@ export function OccurrenceActions({ occurrence, onDone }: OccurrenceActionsProps
     <ListRow key={title} icon={icon} title={title} onPress={onPress} />
   );
   const canApprove = can("approve") && !!childId;
-  const possibleDoers = can("approve") && !childId ? others.filter(({ value }) => candidates?.includes(value)) : [];
+  const possibleDoers =
+    can("approve") && !childId ? others.filter(({ value }) => candidates?.includes(value)) : [];
   const isSettledOneOff = occurrence.isFixed || (chore && onlyIdOf(chore) === id && isFinished(occurrence));
   const planAgain = whenSubscribed(() => {
     onDone?.();
@@ -75,14 +86,30 @@ export function OccurrenceActions({ occurrence, onDone }: OccurrenceActionsProps
   const rows = [
     canApprove &&
       row("edit", t(can("reject") ? "approvals.rejectOrChange" : "approvals.changeReward"), open("decide")),
-    isParent && childId && can("done") && row("check", t("chores.onlyDone"), taking(() => finish(occurrence))),
+    isParent &&
+      childId &&
+      can("done") &&
+      row(
+        "check",
+        t("chores.onlyDone"),
+        taking(() => finish(occurrence)),
+      ),
     can("move") && row("move", t("chores.move"), open("move")),
     can("ask") && !request && row("move", t("chores.ask"), open("ask")),
-    can("undoApproval") && row("undo", t("chores.actions.undoApproval"), taking(() => undo([occurrence]))),
+    can("undoApproval") &&
+      row(
+        "undo",
+        t("chores.actions.undoApproval"),
+        taking(() => undo([occurrence])),
+      ),
     ...(Object.keys(ONE_TAP) as (keyof typeof ONE_TAP)[]).filter(can).map((action) => {
       const [name, icon] = ONE_TAP[action];
       const title = t(isParent && action === "giveBack" ? "chores.offerAgain" : `chores.actions.${action}`);
-      return row(icon, title, taking(() => report(session.submit(name, asShown(occurrence)))));
+      return row(
+        icon,
+        title,
+        taking(() => report(session.submit(name, asShown(occurrence)))),
+      );
     }),
     isParent && isSettledOneOff && row("retry", t("chores.planAgain"), planAgain),
   ].filter(Boolean);
@@ -124,7 +151,11 @@ export function OccurrenceActions({ occurrence, onDone }: OccurrenceActionsProps
       {can("handOver") && others.length > 0 && (
         <HandOver
           occurrence={occurrence}
-          onPick={(to) => taking(() => report(session.submit("handOverOccurrence", { ...asShown(occurrence), childId: to })))()}
+          onPick={(to) =>
+            taking(() =>
+              report(session.submit("handOverOccurrence", { ...asShown(occurrence), childId: to })),
+            )()
+          }
         />
       )}
       {question && status === "approved" && <Notice {...question} onDismiss={() => setQuestion(undefined)} />}
@@ -137,7 +168,13 @@ export function OccurrenceActions({ occurrence, onDone }: OccurrenceActionsProps
 }
 
 /** One tap on a child gives them the day. */
-function HandOver({ occurrence, onPick }: { occurrence: Occurrence; onPick: (childId: string) => unknown }): ReactElement {
+function HandOver({
+  occurrence,
+  onPick,
+}: {
+  occurrence: Occurrence;
+  onPick: (childId: string) => unknown;
+}): ReactElement {
   const t = useText();
   const absences = [...useRecords("absences").values()];
   const others = useChildOptions().filter(({ value }) => value !== occurrence.childId);

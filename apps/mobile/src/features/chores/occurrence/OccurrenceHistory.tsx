@@ -10,7 +10,14 @@ export function OccurrenceHistory({ history }: { history: OccurrenceEvent[] }): 
   const format = useFormat();
   const nameOf = useNameOf();
 
-  function changeOf({ action, by, date, formerDate, childId, formerChildId }: OccurrenceEvent): string | undefined {
+  function changeOf({
+    action,
+    by,
+    date,
+    formerDate,
+    childId,
+    formerChildId,
+  }: OccurrenceEvent): string | undefined {
     const namesChild = action === "handOver" || (action === "claim" && by !== childId);
     const [from, to] = namesChild
       ? [nameOf(formerChildId), nameOf(childId)]
@@ -26,7 +33,8 @@ export function OccurrenceHistory({ history }: { history: OccurrenceEvent[] }): 
           const facts = [
             nameOf(by) ?? t("common.formerMember"),
             format.moment(at),
-            formerRewardMinor !== undefined && t("chores.formerly", { amount: format.money(formerRewardMinor) }),
+            formerRewardMinor !== undefined &&
+              t("chores.formerly", { amount: format.money(formerRewardMinor) }),
             reason && t("common.quoted", { text: reason }),
           ];
           return (

@@ -48,7 +48,10 @@ export const OccurrenceRow = memo(function OccurrenceRow({
     request && t("chores.events.ask"),
     occurrence.skippedForAbsence && t("away.title"),
   ];
-  const lines = [facts.filter(Boolean).join(" · "), reason ? t("common.quoted", { text: beginningOf(reason) }) : note && beginningOf(note)];
+  const lines = [
+    facts.filter(Boolean).join(" · "),
+    reason ? t("common.quoted", { text: beginningOf(reason) }) : note && beginningOf(note),
+  ];
   const action = useMainAction(occurrence);
   const { width, fontScale } = useWindowDimensions();
   const hasPicture = width >= ROOM_FOR_A_PICTURE * fontScale;
@@ -90,7 +93,10 @@ function useMainAction(occurrence: Occurrence): Action | undefined {
   const { childId, status } = occurrence;
   if (isParent(me))
     return childId && available.includes("approve")
-      ? { label: t(status === "done" ? "approvals.approve" : "chores.markDone"), onPress: () => approve([occurrence]) }
+      ? {
+          label: t(status === "done" ? "approvals.approve" : "chores.markDone"),
+          onPress: () => approve([occurrence]),
+        }
       : undefined;
   if (available.includes("claim"))
     return { label: t("chores.actions.claim"), onPress: () => report(claim(asShown(occurrence))) };

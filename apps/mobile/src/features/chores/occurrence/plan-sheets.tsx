@@ -1,6 +1,14 @@
 import { useCommand, useMe, useToday } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
-import { asShown, type Day, latest, obstacle, type Occurrence, type OccurrenceAction, plusDays } from "@pocket/rules";
+import {
+  asShown,
+  type Day,
+  latest,
+  obstacle,
+  type Occurrence,
+  type OccurrenceAction,
+  plusDays,
+} from "@pocket/rules";
 import { DateField, Segments, TextField } from "@pocket/ui";
 import type { ReactElement } from "react";
 
@@ -46,9 +54,9 @@ export function MoveSheet({ occurrence, onClose, onDone }: DaySheetProps): React
     closed: useClosed(occurrence, "move"),
     save: ({ date }) => move({ ...asShown(occurrence), date }),
     onSaved() {
- onClose();
- onDone?.();
- },
+      onClose();
+      onDone?.();
+    },
   });
   return (
     <FormSheet title={t("chores.move")} form={form} submit={{ label: t("common.save") }} onClose={onClose}>
@@ -66,9 +74,9 @@ export function AskSheet({ occurrence, onClose, onDone }: DaySheetProps): ReactE
     save: ({ wish, date, reason }) =>
       ask({ ...asShown(occurrence), reason, date: wish === "move" ? date : null }),
     onSaved() {
- onClose();
- onDone?.();
- },
+      onClose();
+      onDone?.();
+    },
   });
   const wishes = [
     { value: "move", label: t("chores.anotherDay") },

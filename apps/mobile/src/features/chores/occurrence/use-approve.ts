@@ -6,14 +6,16 @@ import { showToast, type Toast } from "@pocket/ui";
 import { useReport } from "../../../frame/refusals.tsx";
 
 /** Undoes exactly these approvals. Where a child would owe afterwards, `ask` names them first. */
-export function useUndoApprovals(ask: (question: Toast) => void): (approved: Occurrence[]) => Promise<boolean> {
+export function useUndoApprovals(
+  ask: (question: Toast) => void,
+): (approved: Occurrence[]) => Promise<boolean> {
   const t = useText();
   const format = useFormat();
   const report = useReport();
   const session = useSession();
 
   function debtsAfter(approved: Occurrence[]): [childId: string, owedMinor: number][] {
-    const { balances } = session.state.records;
+    const { balances } = session.store.getState().records;
     const left = new Map<string, number>();
     for (const { childId = "", rewardMinor } of approved.filter((each) => each.rewardMinor > 0))
       left.set(childId, (left.get(childId) ?? balances.get(childId)?.availableMinor ?? 0) - rewardMinor);
@@ -21,19 +23,30 @@ export function useUndoApprovals(ask: (question: Toast) => void): (approved: Occ
   }
 
   return async function undo(approved, mayOwe: string[] = []): Promise<boolean> {
-    const inputs = approved.map((each) => ({ ...asShown(each), advance: mayOwe.includes(each.childId ?? "") }));
+    const inputs = approved.map((each) => ({
+      ...asShown(each),
+      advance: mayOwe.includes(each.childId ?? ""),
+    }));
     const undoing = session.queueAll("undoApproval", inputs);
     const outcome = await undoing;
     if (outcome.ok || outcome.refusals[0].code !== "undo_overdraws") return report(undoing);
     const debts = debtsAfter(approved);
     const sentences = debts.map(([childId, owedMinor]) =>
       t("chores.willOwe", {
-        name: session.state.records.members.get(childId)?.displayName,
+        name: session.store.getState().records.members.get(childId)?.displayName,
         amount: format.money(owedMinor),
       }),
     );
-    const onPress = (): unknown => undo(approved, debts.map(([childId]) => childId));
-    ask({ tone: "warning", message: sentences.join(" "), action: { label: t("chores.undoAnyway"), onPress } });
+    const onPress = (): unknown =>
+      undo(
+        approved,
+        debts.map(([childId]) => childId),
+      );
+    ask({
+      tone: "warning",
+      message: sentences.join(" "),
+      action: { label: t("chores.undoAnyway"), onPress },
+    });
     return false;
   };
 }
@@ -45,7 +58,9 @@ export function useApprovalToast(): (approved: Occurrence[]) => void {
   const undo = useUndoApprovals(showToast);
   return (occurrences) => {
     // As this member's approval left them, whatever sync brings before the tap.
-    const approved = occurrences.flatMap(({ id }) => session.state.records.occurrences.get(id) ?? []);
+    const approved = occurrences.flatMap(
+      ({ id }) => session.store.getState().records.occurrences.get(id) ?? [],
+    );
     showToast({
       message: t("approvals.approved", { count: occurrences.length }),
       action: { label: t("common.undo"), onPress: () => undo(approved) },
