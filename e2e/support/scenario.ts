@@ -17,10 +17,10 @@ export function inBrowser(title, run, serverOptions = {}) {
     const server = await startTestServer({ now: `${TODAY}T10:00:00Z`, webRoot, ...serverOptions });
     const devices = [];
     t.after(() => Promise.all(devices.map(({ page }) => page.context().close())).then(server.close));
-    const open = async (member, options) =>
-      devices[devices.push(await Device.open(await browser, server.url, member, options)) - 1];
+    const open = async (member, { url = server.url, ...options } = {}) =>
+      devices[devices.push(await Device.open(await browser, url, member, options)) - 1];
     try {
-      await run({ server, open, ...(await newFamily(server)) });
+      await run({ server, open, cleanUp: t.after.bind(t), ...(await newFamily(server)) });
     } catch (error) {
       for (const [at, { page }] of devices.entries())
         await page.screenshot({
