@@ -1,28 +1,36 @@
 import * as z from "zod/mini";
 
 import { requireChild, requireVisible } from "../core/access.ts";
-import { command, type CommandScope, requireSeen } from "../core/command.ts";
-import { id, positiveAmount, requiredText, signedAmount } from "../core/fields.ts";
+import { command, type CommandScope } from "../core/command.ts";
+import { expected, requireUnchanged } from "../core/edit.ts";
+import { edited, id, positiveAmount, requiredText, signedAmount, text } from "../core/fields.ts";
 import { derivedId } from "../core/ids.ts";
 import { LIMITS } from "../core/limits.ts";
-import { refuse, refuseField } from "../core/refusal.ts";
-import { post, withoutOverdraft } from "../ledger/post.ts";
-import { CATEGORIES } from "../records/ledger.ts";
-import { requireWithinLimit } from "../money/currency.ts";
-import { moveRow } from "../ledger/goal-row.ts";
-import { type Goal, isLiveGoal, LIVE_GOAL_STATUSES, savingStatus } from "../records/goals.ts";
+import { alreadySo, refuse, refuseField } from "../core/refusal.ts";
+import { writeEntry } from "../ledger/counts.ts";
+import { answers, answersOf, category } from "../ledger/entries.ts";
+import { tellOf } from "../ledger/news.ts";
+import { moveRow, spendableMinor } from "../ledger/post.ts";
+import { shortfallMinor, spendRows } from "../ledger/spend.ts";
+import { writeRows } from "../ledger/write.ts";
+import { largestEntryMinor, requireWithinLimit } from "../money/currency.ts";
+import { tell } from "../news/tell.ts";
+import { type Goal, type GoalNews, isLiveGoal, LIVE_GOAL_STATUSES, savingStatus } from "../records/goals.ts";
 
 const name = requiredText(LIMITS.nameLength);
+const picture = z.nullish(text(LIMITS.nameLength));
 
 function requireLiveGoal(scope: CommandScope, goalId: string): Goal {
   const goal = requireVisible(scope, "goals", goalId);
   return isLiveGoal(goal) ? goal : refuse("goal_closed");
 }
 
-function close({ draft }: CommandScope, { id: goalId, childId }: Goal, status: "bought" | "archived"): void {
-  draft.update("goals", draft.require("goals", goalId), { status });
-  const [allowance] = draft.find("allowances", { childId });
-  if (allowance?.saving?.goalId === goalId) draft.update("allowances", allowance, { saving: undefined });
+function tellChild(scope: CommandScope, kind: GoalNews["kind"], { childId, name }: Goal, amountMinor: number): void {
+  tell(scope, "child", { kind, childId, name, amountMinor });
+}
+
+function close({ draft }: CommandScope, goalId: string, fields: Pick<Goal, "status" | "purchase">): void {
+  draft.update("goals", draft.require("goals", goalId), fields);
 }
 
 export const addGoal = command({
@@ -30,7 +38,7 @@ export const addGoal = command({
   method: "POST",
   path: "/goals",
   who: "anyone",
-  input: z.object({ id, childId: id, name, targetMinor: positiveAmount }),
+  input: z.object({ id, childId: id, name, targetMinor: positiveAmount, picture }),
   rule(scope, input) {
     const { draft, family, now } = scope;
     requireChild(scope, input.childId);
@@ -38,12 +46,14 @@ export const addGoal = command({
     requireWithinLimit(input.targetMinor, family.currency, "targetMinor");
     const live = draft.find("goals", { childId: input.childId, status: LIVE_GOAL_STATUSES });
     if (live.length >= LIMITS.liveGoals) refuse("limit_goals", { limit: LIMITS.liveGoals });
-    draft.add("goals", { ...input, savedMinor: 0, status: "active", createdAt: now });
+    const fields = { ...input, picture: input.picture || undefined };
+    const goal = draft.add("goals", { ...fields, savedMinor: 0, status: "active", createdAt: now });
+    tellChild(scope, "goalAdded", goal, goal.targetMinor);
   },
 });
 
 export const editGoal = command({
-  summary: "Rename a goal or change its target",
+  summary: "Change a goal's name, target or picture",
   method: "PATCH",
   path: "/goals/:id",
   who: "anyone",
@@ -51,15 +61,22 @@ export const editGoal = command({
     id,
     name: z.optional(name),
     targetMinor: z.optional(positiveAmount),
-    expect: z.optional(z.object({ name: z.optional(z.string()), targetMinor: z.optional(z.int()) })),
+    expect: expected,
+    picture,
   }),
   rule(scope, input) {
     const goal = requireLiveGoal(scope, input.id);
-    requireSeen(input.expect, goal);
-    const targetMinor = input.targetMinor ?? goal.targetMinor;
+    requireUnchanged(input, goal, goal.editedBy);
+    const { name = goal.name, targetMinor = goal.targetMinor } = input;
     requireWithinLimit(targetMinor, scope.family.currency, "targetMinor");
-    const status = savingStatus(goal.savedMinor, targetMinor);
-    scope.draft.update("goals", goal, { name: input.name ?? goal.name, targetMinor, status });
+    const changed = scope.draft.update("goals", goal, {
+      name,
+      targetMinor,
+      picture: edited(input.picture, goal.picture),
+      status: savingStatus(goal.savedMinor, targetMinor),
+      editedBy: scope.actor.id,
+    });
+    if (name !== goal.name || targetMinor !== goal.targetMinor) tellChild(scope, "goalEdited", changed, targetMinor);
   },
 });
 
@@ -71,41 +88,54 @@ export const moveGoalMoney = command({
   input: z.object({ id, amountMinor: signedAmount }),
   rule(scope, { id: goalId, amountMinor }) {
     const goal = requireLiveGoal(scope, goalId);
+    const limitMinor = largestEntryMinor(scope.family.currency);
     requireWithinLimit(amountMinor, scope.family.currency);
     if (-amountMinor > goal.savedMinor)
       refuseField("amountMinor", "goal_short", { savedMinor: goal.savedMinor });
-    withoutOverdraft(scope, goal.childId, { wantedMinor: amountMinor }, () =>
-      post(scope, moveRow(scope, goal, amountMinor)),
-    );
+    if (amountMinor > 0 && goal.savedMinor + amountMinor > limitMinor)
+      refuseField("amountMinor", "goal_full", { limitMinor });
+    writeRows(scope, [moveRow(scope, goal, amountMinor)]);
+    tellChild(scope, "goalMoneyMoved", goal, amountMinor);
   },
 });
 
 export const buyGoal = command({
-  summary: "Mark an achieved goal as bought, spending what it holds",
+  summary: "Mark a goal as bought, for what it holds or at its real price",
   method: "POST",
   path: "/goals/:id/bought",
   who: "anyone",
   input: z.object({
     id,
-    category: z.nullish(z.enum(CATEGORIES)),
+    category,
     expect: z.optional(z.object({ savedMinor: z.int() })),
+    priceMinor: z.optional(positiveAmount),
+    advance: answers.advance,
   }),
   rule(scope, input) {
-    const goal = requireLiveGoal(scope, input.id);
-    requireSeen(input.expect, goal);
-    if (goal.status !== "achieved") refuse("goal_not_reached");
-    const withdrawal = moveRow(scope, goal, -goal.savedMinor);
-    const spendId = derivedId(scope.commandId, "purchase");
-    post(scope, { ...withdrawal, linkedId: spendId });
-    post(scope, {
-      ...withdrawal,
-      id: spendId,
-      type: "spend",
-      amountMinor: -goal.savedMinor,
-      category: input.category ?? "other",
-      linkedId: withdrawal.id,
-    });
-    close(scope, goal, "bought");
+    const { draft, actor, today } = scope;
+    const { advance } = answersOf(scope, input);
+    if (requireVisible(scope, "goals", input.id).status === "bought") alreadySo("goal_closed");
+    const { id, childId, name, savedMinor, status } = requireLiveGoal(scope, input.id);
+    // Without a price, it cost what the buyer saw in the goal.
+    const priceMinor = input.priceMinor ?? input.expect?.savedMinor ?? savedMinor;
+    if (!input.priceMinor) {
+      if (priceMinor > savedMinor || (input.expect && priceMinor <= 0)) refuse("stale");
+      if (status !== "achieved") refuse("goal_not_reached");
+    }
+    requireWithinLimit(priceMinor, scope.family.currency, "priceMinor");
+    const spend = {
+      id: derivedId(scope.commandId, "purchase"),
+      childId,
+      amountMinor: -priceMinor,
+      date: today,
+      category: input.category ?? undefined,
+      note: name,
+      createdBy: actor.id,
+    };
+    const advanceMinor = advance ? shortfallMinor(priceMinor, savedMinor + spendableMinor(draft, childId)) : 0;
+    const rows = spendRows(spend, { advanceMinor, goal: { id, name, amountMinor: savedMinor } });
+    tellOf(scope, writeEntry(scope, { rows, advance }));
+    close(scope, id, { status: "bought", purchase: { id: spend.id, date: today, priceMinor } });
   },
 });
 
@@ -114,10 +144,12 @@ export const deleteGoal = command({
   method: "DELETE",
   path: "/goals/:id",
   who: "anyone",
-  input: z.object({ id }),
+  input: z.object({ id, expect: z.optional(z.object({ bought: z.boolean() })) }),
   rule(scope, input) {
     const goal = requireVisible(scope, "goals", input.id);
-    if (goal.savedMinor > 0) post(scope, moveRow(scope, goal, -goal.savedMinor));
-    close(scope, goal, "archived");
+    if (goal.status === "bought" && input.expect?.bought === false) refuse("goal_closed");
+    if (goal.savedMinor > 0) writeRows(scope, [moveRow(scope, goal, -goal.savedMinor)]);
+    close(scope, goal.id, { status: "archived", purchase: undefined });
+    if (isLiveGoal(goal)) tellChild(scope, "goalDeleted", goal, goal.savedMinor);
   },
 });

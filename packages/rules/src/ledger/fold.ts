@@ -1,7 +1,15 @@
+import {
+  type Balance,
+  lineOf,
+  type MonthTotals,
+  placeOf,
+  type StandingCount,
+  type Transaction,
+} from "../records/ledger.ts";
 import { type Month, monthOf } from "../time/days.ts";
-import type { Balance, Line, MonthTotals, Transaction } from "../records/ledger.ts";
+import { LINES } from "./lines.ts";
 
-export const EARNING_LINES = ["allowance", "reward", "deposit"] as const satisfies Line[];
+const COUNTS_KEPT = 12;
 
 export function emptyBalance(childId: string): Balance {
   return { id: childId, childId, availableMinor: 0, savedMinor: 0, rowCount: 0 };
@@ -19,12 +27,20 @@ export function emptyTotals(childId: string, month: Month): MonthTotals {
   return { id: totalsId(childId, month), childId, month, earnedMinor: 0, spentMinor: 0, lines: {} };
 }
 
-export function lineOf({ type, category, kind }: Pick<Transaction, "type" | "category" | "kind">): Line {
-  return type === "spend" ? (category ?? "other") : (kind ?? type);
+export function sumMinor(amounts: readonly { amountMinor: number }[]): number {
+  return amounts.reduce((sum, { amountMinor }) => sum + amountMinor, 0);
 }
 
 export function isGoalMove({ type }: Pick<Transaction, "type">): boolean {
   return type === "toGoal" || type === "fromGoal";
+}
+
+function countsAfter(row: Transaction, counts: StandingCount[] = []): StandingCount[] {
+  const { id, date, countedMinor, reversesId } = row;
+  if (countedMinor === undefined) return counts.filter((count) => count.id !== reversesId);
+  return [...counts, { id, date, place: placeOf(row), countedMinor }]
+    .sort((a, b) => (a.date === b.date ? a.place - b.place : a.date < b.date ? -1 : 1))
+    .slice(-COUNTS_KEPT);
 }
 
 /** The one fold from ledger rows to balances and monthly totals. */
@@ -35,21 +51,20 @@ export function foldRow(
 ): { balance: Balance; totals: MonthTotals } {
   const { amountMinor } = row;
   const line = lineOf(row);
-  const isEarned = EARNING_LINES.some((earning) => earning === line);
-  const isSpent = row.type === "spend" || line === "advance";
-  const openedOn = row.reversesId ? undefined : row.date;
+  const { group } = LINES[line];
   return {
     balance: {
       ...balance,
       availableMinor: balance.availableMinor + amountMinor,
-      savedMinor: balance.savedMinor - (isGoalMove(row) ? amountMinor : 0),
+      savedMinor: balance.savedMinor - (group === "saved" ? amountMinor : 0),
       rowCount: balance.rowCount + 1,
-      openedOn: line === "opening" ? openedOn : balance.openedOn,
+      ...(line === "opening" && { openedOn: row.reversesId ? undefined : row.date }),
+      ...(line === "count" && { counts: countsAfter(row, balance.counts) }),
     },
     totals: {
       ...totals,
-      earnedMinor: totals.earnedMinor + (isEarned ? amountMinor : 0),
-      spentMinor: totals.spentMinor - (isSpent ? amountMinor : 0),
+      earnedMinor: totals.earnedMinor + (group === "earned" ? amountMinor : 0),
+      spentMinor: totals.spentMinor - (group === "spent" ? amountMinor : 0),
       lines: { ...totals.lines, [line]: (totals.lines[line] ?? 0) + amountMinor },
     },
   };

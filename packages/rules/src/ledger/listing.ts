@@ -2,22 +2,26 @@ import * as z from "zod/mini";
 
 import { month, text } from "../core/fields.ts";
 import { LIMITS } from "../core/limits.ts";
+import { CATEGORIES, ENTRY_TYPES, type Line, lineOf, placeOf, type Transaction } from "../records/ledger.ts";
 import { type Day, monthOf } from "../time/days.ts";
-import { searchForm, CATEGORIES, ENTRY_TYPES, type Transaction } from "../records/ledger.ts";
+import { type Entry, foldEntries, type Position } from "./entry.ts";
+import { sumMinor } from "./fold.ts";
+import { ALL_LINES, LINES } from "./lines.ts";
 
-type Position = Pick<Transaction, "date" | "seq">;
-
-export function newestFirst(a: Position, b: Position): number {
-  return a.date === b.date ? b.seq - a.seq : a.date < b.date ? 1 : -1;
+/** A page cursor. It names an entry's place in the order, so rows that are added meanwhile shift nothing. */
+export function ledgerCursor(row: Position): string {
+  return `${row.date}_${placeOf(row)}`;
 }
 
-/** A page cursor. It names a place in the order, so rows that are added meanwhile shift nothing. */
-export function ledgerCursor({ date, seq }: Position): string {
-  return `${date}_${seq}`;
+/** Just below the rows of the entry that the cursor names. */
+export function cursorPosition(cursor: string): Required<Position> {
+  return { date: cursor.slice(0, 10), place: Number(cursor.slice(11)), seq: 0 };
 }
 
-export function cursorPosition(cursor: string): Position {
-  return { date: cursor.slice(0, 10), seq: Number(cursor.slice(11)) };
+/** At most `count` of the rows, which are given newest first, and never half an entry. */
+export function wholeEntryRows(rows: readonly Transaction[], count: number): Transaction[] {
+  const firstLeftOut = rows[count] && ledgerCursor(rows[count]);
+  return rows.slice(0, count).filter((row) => ledgerCursor(row) !== firstLeftOut);
 }
 
 export const ledgerQuery = z.object({
@@ -25,50 +29,46 @@ export const ledgerQuery = z.object({
   search: z.optional(text(LIMITS.noteLength)),
   type: z.optional(z.enum(ENTRY_TYPES)),
   category: z.optional(z.enum(CATEGORIES)),
+  line: z.optional(z.enum(ALL_LINES)),
   month: z.optional(month),
 });
 
 export type LedgerFilter = Omit<z.output<typeof ledgerQuery>, "before">;
 
-export function ledgerMatcher({
-  search,
-  type,
-  category,
-  month,
-}: LedgerFilter): (row: Transaction) => boolean {
-  const wanted = searchForm(search ?? "");
-  return (row) =>
-    (!type || row.type === type) &&
-    (!category || row.category === category) &&
-    (!month || monthOf(row.date) === month) &&
-    (!wanted || searchForm(row.note ?? "").includes(wanted));
+/** The lines that a filter asks for, unless it takes them all. */
+export function linesOf({ type, category, line }: LedgerFilter): Line[] | undefined {
+  if (!type && !category && !line) return undefined;
+  return ALL_LINES.filter(
+    (each) => LINES[each].type === (type ?? LINES[each].type) && each === (category ?? each) && each === (line ?? each),
+  );
 }
 
-export interface ListedEntry {
-  row: Transaction;
-  /** The row that undid it. The pair is one struck-through entry. */
-  reversal?: Transaction;
+export interface ListedEntry extends Entry {
+  /** The entry's amount, or under a filter its share of the lines asked for, such as what a payout saved. */
+  shownMinor: number;
   balanceAfterMinor?: number;
 }
 
 /**
- * Rows as the list shows them. A reversal shares its row's date and is newer, so it always comes first.
- * Pass `availableMinor` when `rows` runs from the child's newest row without a gap.
+ * The entries that the list shows: a correction stands for what it replaced. `isFound` does the filter's search.
+ * Pass `availableMinor` when the rows run from the child's newest without a gap.
  */
-export function listEntries(rows: readonly Transaction[], availableMinor?: number): ListedEntry[] {
-  const reversals = new Map<string, Transaction>();
-  const entries: ListedEntry[] = [];
-  let balanceAfterMinor = availableMinor;
-  for (const row of [...rows].sort(newestFirst)) {
-    const reversal = reversals.get(row.id);
-    if (row.reversesId) reversals.set(row.reversesId, row);
-    else if (reversal) entries.push({ row, reversal });
-    else {
-      entries.push({ row, balanceAfterMinor });
-      if (balanceAfterMinor !== undefined) balanceAfterMinor -= row.amountMinor;
-    }
+export function listEntries(
+  rows: Iterable<Transaction>,
+  { availableMinor, isFound, ...filter }: LedgerFilter & { availableMinor?: number; isFound?(entry: Entry): boolean } = {},
+): ListedEntry[] {
+  const lines = linesOf(filter);
+  const listed: ListedEntry[] = [];
+  let balanceMinor = availableMinor;
+  for (const entry of foldEntries(rows)) {
+    const balanceAfterMinor = entry.reversal ? undefined : balanceMinor;
+    if (balanceAfterMinor !== undefined) balanceMinor = balanceAfterMinor - sumMinor(entry.rows);
+    const asked = lines && entry.rows.filter((row) => lines.includes(lineOf(row)));
+    if (entry.reversal?.replacedBy || asked?.length === 0) continue;
+    if ((filter.month && monthOf(entry.lead.date) !== filter.month) || isFound?.(entry) === false) continue;
+    listed.push({ ...entry, shownMinor: asked ? sumMinor(asked) : entry.amountMinor, balanceAfterMinor });
   }
-  return entries;
+  return listed;
 }
 
 /** Entries that are listed newest first, day by day. An undone one adds nothing to its day. */
@@ -77,11 +77,11 @@ export function entriesByDay(
 ): { date: Day; totalMinor: number; entries: ListedEntry[] }[] {
   const days: ReturnType<typeof entriesByDay> = [];
   for (const entry of entries) {
-    const { date, amountMinor } = entry.row;
+    const { date } = entry.lead;
     if (days.at(-1)?.date !== date) days.push({ date, totalMinor: 0, entries: [] });
     const day = days.at(-1) as (typeof days)[number];
     day.entries.push(entry);
-    day.totalMinor += entry.reversal ? 0 : amountMinor;
+    day.totalMinor += entry.reversal ? 0 : entry.shownMinor;
   }
   return days;
 }

@@ -1,6 +1,7 @@
+import type { Balance, Line, MonthTotals } from "../records/ledger.ts";
 import type { Month } from "../time/days.ts";
-import { EARNING_LINES, emptyTotals } from "./fold.ts";
-import { type Balance, CATEGORIES, type Line, type MonthTotals } from "../records/ledger.ts";
+import { emptyTotals } from "./fold.ts";
+import { ALL_LINES, type LineGroup, LINES } from "./lines.ts";
 
 export interface StatementLine {
   line: Line;
@@ -9,13 +10,9 @@ export interface StatementLine {
 }
 
 /** The opening balance plus every line is the closing balance. */
-export interface Statement {
+export interface Statement extends Record<LineGroup, StatementLine[]> {
   month: Month;
   openingMinor: number;
-  earned: StatementLine[];
-  spent: StatementLine[];
-  saved: StatementLine[];
-  adjusted: StatementLine[];
   earnedMinor: number;
   spentMinor: number;
   closingMinor: number;
@@ -31,17 +28,17 @@ export function statementOf(balance: Balance, totals: readonly MonthTotals[], mo
   const current = own.find((each) => each.month === month) ?? emptyTotals(balance.childId, month);
   const sinceMinor = own.reduce((sum, each) => sum + (each.month > month ? netMinor(each) : 0), 0);
   const closingMinor = balance.availableMinor - sinceMinor;
-  const linesOf = (lines: readonly Line[]): StatementLine[] =>
-    lines
+  const linesOf = (group: LineGroup): StatementLine[] =>
+    ALL_LINES.filter((line) => LINES[line].group === group)
       .map((line) => ({ line, amountMinor: current.lines[line] ?? 0 }))
       .filter((each) => each.amountMinor !== 0);
   return {
     month,
     openingMinor: closingMinor - netMinor(current),
-    earned: linesOf(EARNING_LINES),
-    spent: linesOf([...CATEGORIES, "advance"]),
-    saved: linesOf(["toGoal", "fromGoal"]),
-    adjusted: linesOf(["opening", "cash", "count", "adjustment"]),
+    earned: linesOf("earned"),
+    spent: linesOf("spent"),
+    saved: linesOf("saved"),
+    adjusted: linesOf("adjusted"),
     earnedMinor: current.earnedMinor,
     spentMinor: current.spentMinor,
     closingMinor,

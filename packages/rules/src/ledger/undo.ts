@@ -1,125 +1,74 @@
 import * as z from "zod/mini";
 
-import { postPayout } from "../allowance/payout.ts";
-import { requireParent, requireVisible } from "../core/access.ts";
 import { command, type CommandScope } from "../core/command.ts";
-import { day, edited, id } from "../core/fields.ts";
-import { type RefusalCode, refuse, refuseField } from "../core/refusal.ts";
+import { id } from "../core/fields.ts";
+import { alreadySo, type RefusalCode, refuse } from "../core/refusal.ts";
 import type { Member } from "../records/family.ts";
-import { moveRow } from "./goal-row.ts";
-import { requireWithinLimit } from "../money/currency.ts";
-import type { Day } from "../time/days.ts";
-import { entryDate, entryFields, postEntry } from "./entries.ts";
-import { isGoalMove } from "./fold.ts";
-import { post, postReversal, reversalId, withoutOverdraft } from "./post.ts";
-import type { Transaction } from "../records/ledger.ts";
+import { type Goal, savingStatus } from "../records/goals.ts";
 import { isParent } from "../records/roles.ts";
+import type { Source } from "../records/source.ts";
+import type { Day } from "../time/days.ts";
+import { writeEntry } from "./counts.ts";
+import { answers, answersOf } from "./entries.ts";
+import type { Entry } from "./entry.ts";
+import { sumMinor } from "./fold.ts";
+import { LINES } from "./lines.ts";
+import { tellOf } from "./news.ts";
+import { moveRow, type NewRow, reversalOf, spendableMinor } from "./post.ts";
+import { requireEntry } from "./require-entry.ts";
 
-/** Why this member cannot undo or correct a standing row today, or nothing if they can. */
-export function undoObstacle(row: Transaction, member: Member, today: Day): RefusalCode | undefined {
-  if (!isParent(member) && row.type !== "spend") return "parents_only";
-  if (row.reversesId || row.type === "reward" || isGoalMove(row)) return "not_undoable";
-  if (!isParent(member) && (row.createdBy !== member.id || row.recordedOn !== today)) return "undo_too_late";
-  return undefined;
+/** Why this member cannot undo or correct a standing entry today, or nothing if they can. */
+export function undoObstacle(
+  source: Source,
+  { lead, line }: Entry,
+  member: Member,
+  today: Day,
+): RefusalCode | undefined {
+  const { undoneBy } = LINES[line];
+  if (!isParent(member)) {
+    if (undoneBy !== "its child") return "parents_only";
+    return lead.createdBy === member.id && lead.recordedOn === today ? undefined : "undo_too_late";
+  }
+  const hasLostItsSibling = lead.siblingId && !source.get("members", lead.siblingId);
+  return undoneBy === "nobody" || hasLostItsSibling ? "not_undoable" : undefined;
 }
 
-function requireUndoable(scope: CommandScope, rowId: string): Transaction {
-  const row = requireVisible(scope, "transactions", rowId);
-  const obstacle = undoObstacle(row, scope.actor, scope.today);
+export function requireUndoable({ draft, actor, today }: CommandScope, entry: Entry): void {
+  const obstacle = undoObstacle(draft, entry, actor, today);
   if (obstacle) refuse(obstacle);
-  const reversal = scope.draft.get("transactions", reversalId(row.id));
-  return reversal ? refuse("already_undone", { by: reversal.createdBy }) : row;
+  if (entry.reversal?.replacedBy) refuse("already_corrected", { by: entry.reversal.createdBy });
 }
 
-/** Reverses a row and the one written with it, as far as a goal can still give or take that one's money. */
-function reverseWithLinked(scope: CommandScope, row: Transaction): void {
-  const { draft, actor } = scope;
-  postReversal(scope, row, actor.id);
-  if (!row.linkedId) return;
-  const linked = draft.require("transactions", row.linkedId);
-  const goal = linked.goalId && isGoalMove(linked) ? draft.require("goals", linked.goalId) : undefined;
-  const canFollow =
-    !goal ||
-    (linked.type === "fromGoal" ? goal.status !== "archived" : goal.savedMinor >= -linked.amountMinor);
-  if (canFollow) postReversal(scope, linked, actor.id);
-  else if (goal.savedMinor > 0) post(scope, moveRow(scope, goal, -goal.savedMinor));
+/** The goal that the entry bought, unless it has been deleted since. */
+export function goalBoughtBy({ draft }: CommandScope, { lead }: Entry): Goal | undefined {
+  const goal = lead.goalId && !lead.leavesGoalOpen ? draft.get("goals", lead.goalId) : undefined;
+  return goal?.status === "bought" && goal.purchase?.id === lead.id ? goal : undefined;
+}
+
+/** The rows that undo an entry. A goal that it bought opens again, with as much of its money as is still there. */
+export function undoingRows(scope: CommandScope, entry: Entry): NewRow[] {
+  const rows = entry.rows.map((row) => reversalOf(row, scope.actor.id));
+  const goal = goalBoughtBy(scope, entry);
+  if (!goal) return rows;
+  scope.draft.update("goals", goal, { status: savingStatus(0, goal.targetMinor), purchase: undefined });
+  const goneMinor = -sumMinor(rows) - spendableMinor(scope.draft, goal.childId);
+  return goneMinor > 0 ? [...rows, moveRow(scope, goal, -goneMinor)] : rows;
 }
 
 export const undoEntry = command({
-  summary: "Undo an entry and the rows linked to it",
+  summary: "Undo an entry, with all its rows",
   method: "POST",
   path: "/transactions/:id/undo",
   who: "anyone",
-  input: z.object({ id }),
+  input: z.object({ id, ...answers }),
   rule(scope, input) {
-    const row = requireUndoable(scope, input.id);
-    withoutOverdraft(scope, row.childId, "undo", () => reverseWithLinked(scope, row));
-  },
-});
-
-const correction = z.object({ id, newId: id, date: z.optional(day), ...entryFields });
-type Correction = z.output<typeof correction>;
-
-function correctPayout(scope: CommandScope, payout: Transaction, input: Correction): void {
-  if (input.amountMinor < 0) refuseField("amountMinor", "amount_sign");
-  requireWithinLimit(input.amountMinor, scope.family.currency);
-  scope.draft.requireUnused("transactions", input.newId);
-  reverseWithLinked(scope, payout);
-  const { childId, date } = payout;
-  postPayout(
-    scope,
-    {
-      id: input.newId,
-      childId,
-      date,
-      amountMinor: input.amountMinor,
-      note: edited(input.note, payout.note),
-      createdBy: scope.actor.id,
-      correctsId: payout.id,
-      periodFrom: payout.periodFrom,
-    },
-    payout.saving,
-  );
-}
-
-function correctRecordedEntry(scope: CommandScope, row: Transaction, input: Correction): void {
-  // A purchase stays a purchase: only its price changes, and the goal's money stays taken out.
-  const isPurchase = row.goalId !== undefined && row.linkedId !== undefined;
-  if (isPurchase) postReversal(scope, row, scope.actor.id);
-  else reverseWithLinked(scope, row);
-  const isAdvance = row.kind === "advance";
-  postEntry(
-    scope,
-    {
-      id: input.newId,
-      childId: row.childId,
-      amountMinor: input.amountMinor,
-      correctsId: row.id,
-      ...(isAdvance ? { type: "spend" } : { type: row.type, kind: row.kind }),
-      ...(isPurchase && { goalId: row.goalId, linkedId: row.linkedId }),
-      date: entryDate(scope, input.date ?? row.date),
-      category: edited(input.category, row.category),
-      note: edited(input.note, row.note),
-    },
-    input.advance && !isPurchase,
-  );
-}
-
-export const correctEntry = command({
-  summary: "Undo an entry and record its replacement, in one write",
-  method: "POST",
-  path: "/transactions/:id/correct",
-  who: "anyone",
-  input: correction,
-  rule(scope, input) {
-    if (input.advance) requireParent(scope);
-    const row = requireUndoable(scope, input.id);
-    const isSpending = row.type === "spend" || row.kind === "advance";
-    const write = (): void =>
-      (row.type === "allowance" ? correctPayout : correctRecordedEntry)(scope, row, input);
-    const mayOverdraw = isSpending ? input.advance && !row.goalId : row.type === "adjustment";
-    if (mayOverdraw) write();
-    else
-      withoutOverdraft(scope, row.childId, isSpending ? { wantedMinor: -input.amountMinor } : "undo", write);
+    const given = answersOf(scope, input);
+    const entry = requireEntry(scope, input.id);
+    requireUndoable(scope, entry);
+    if (entry.reversal) alreadySo("already_undone", { by: entry.reversal.createdBy });
+    const { siblingId, linkedId } = entry.lead;
+    const sides = siblingId && linkedId ? [entry, requireEntry(scope, linkedId)] : [entry];
+    for (const former of sides)
+      tellOf(scope, writeEntry(scope, { ...given, former, rows: undoingRows(scope, former) }));
   },
 });

@@ -1,4 +1,4 @@
-import type { Instant } from "../time/days.ts";
+import type { Day, Instant } from "../time/days.ts";
 import { field, itsChild, recordKind } from "./kind.ts";
 
 export interface Goal {
@@ -9,6 +9,10 @@ export interface Goal {
   savedMinor: number;
   status: "active" | "achieved" | "bought" | "archived";
   createdAt: Instant;
+  picture?: string;
+  editedBy?: string;
+  /** While it is bought: the entry that bought it. */
+  purchase?: { id: string; date: Day; priceMinor: number };
 }
 
 export const LIVE_GOAL_STATUSES = ["active", "achieved"] as const;
@@ -25,7 +29,12 @@ export function stillNeededMinor({ savedMinor, targetMinor }: Goal): number {
   return Math.max(0, targetMinor - savedMinor);
 }
 
-export type GoalNews = never;
+/** `amountMinor` is the target, what moved into the goal (out of it, if negative), or what returned. */
+export type GoalNews = {
+  kind: "goalAdded" | "goalEdited" | "goalMoneyMoved" | "goalDeleted";
+  name: string;
+  amountMinor: number;
+};
 
 export const GOAL_KINDS = {
   goals: recordKind<Goal>()({

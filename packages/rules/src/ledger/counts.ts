@@ -1,0 +1,120 @@
+import type { CommandScope } from "../core/command.ts";
+import { derivedId } from "../core/ids.ts";
+import { tell } from "../news/tell.ts";
+import { type Balance, type CountQuestion, lineOf, placeOf, type StandingCount } from "../records/ledger.ts";
+import type { Day } from "../time/days.ts";
+import type { Entry } from "./entry.ts";
+import { isGoalMove, sumMinor } from "./fold.ts";
+import { LINES } from "./lines.ts";
+import { told } from "./news.ts";
+import type { NewRow } from "./post.ts";
+import { requireEntry } from "./require-entry.ts";
+import { writeRows } from "./write.ts";
+
+const QUESTIONS_KEPT = 20;
+
+/** Where something lies in the ledger's order. Without a place, it is the newest of its day. */
+type Moment = { date: Day; place?: number };
+
+/** The first standing count that comes after one of the moments. */
+function countAfter({ counts }: Balance, moments: readonly Moment[]): StandingCount | undefined {
+  return counts?.find((count) =>
+    moments.some(
+      ({ date, place = Infinity }) => date < count.date || (date === count.date && place < count.place),
+    ),
+  );
+}
+
+/** The count that no parent has yet said to hold this entry or not. */
+export function questionAbout(
+  { counts, countQuestions }: Balance,
+  { lead }: Entry,
+): (CountQuestion & { count: StandingCount }) | undefined {
+  const question = countQuestions?.find(({ place }) => place === placeOf(lead));
+  const count = counts?.find(({ place }) => place === question?.countPlace);
+  return question && count && { ...question, count };
+}
+
+/** A part of the count, so that its difference is what it would have been. */
+export function absorbingRow(scope: CommandScope, childId: string, count: StandingCount, changeMinor: number): NewRow {
+  return {
+    id: derivedId(scope.commandId, "counted", childId),
+    childId,
+    type: "adjustment",
+    kind: "count",
+    amountMinor: -changeMinor,
+    date: count.date,
+    place: count.place,
+    linkedId: count.id,
+    createdBy: scope.actor.id,
+  };
+}
+
+export function setQuestion({ draft }: CommandScope, { lead }: Entry, question?: CountQuestion): void {
+  const balance = draft.require("balances", lead.childId);
+  if (!question && !balance.countQuestions) return;
+  const others = (balance.countQuestions ?? []).filter(({ place }) => place !== placeOf(lead));
+  const open = [...others, ...(question ? [question] : [])].slice(-QUESTIONS_KEPT);
+  draft.update("balances", balance, { countQuestions: open.length > 0 ? open : undefined });
+}
+
+export interface Answers {
+  /** The child may owe afterwards. */
+  advance?: boolean;
+  /** Whether it had already happened at the count. */
+  counted?: boolean;
+}
+
+interface EntryChange extends Answers {
+  /** The entry that is undone or corrected. */
+  former?: Entry;
+  /** The reversals, and then the new entry with its lead first. */
+  rows: readonly NewRow[];
+  /** When it happened, if that is before its date. */
+  happened?: Moment;
+}
+
+/** Whether a count absorbs what happened on this day, given the parent's answer. */
+export function isAbsorbed(balance: Balance, date: Day, counted: boolean | undefined): boolean {
+  return !!counted && !!countAfter(balance, [{ date, place: 0 }]);
+}
+
+/**
+ * Writes a change of one child's entry, and returns the entry as it then is. A later count absorbs the change if a
+ * parent says that it held it already. Without an answer the change counts in full, and the parents are asked.
+ */
+export function writeEntry(scope: CommandScope, change: EntryChange): Entry {
+  const { former, rows, happened, advance } = change;
+  const fresh = rows.find((row) => !row.reversesId && !isGoalMove(row));
+  const lead = (fresh ?? former?.lead) as NewRow;
+  const balance = scope.draft.require("balances", lead.childId);
+  const { inLaterCount } = LINES[lineOf(lead)];
+  const counted = change.counted ?? (inLaterCount === "always" || undefined);
+
+  const open = former && questionAbout(balance, former);
+  const ownPlace = former && placeOf(former.lead);
+  const moments: Moment[] = fresh ? [fresh] : [];
+  if (former) moments.push({ date: former.lead.date, place: former.lead.counted ? 0 : ownPlace });
+  if (happened) moments.push(happened);
+  const others = { ...balance, counts: balance.counts?.filter(({ place }) => place !== ownPlace) };
+  // What is recorded after a count of the same day lies before it only if a parent says so.
+  const sameDay = change.counted ? [{ date: lead.date, place: 0 }] : [];
+  const count = open?.count ?? countAfter(others, moments) ?? countAfter(others, sameDay);
+  const changeMinor = (open?.amountMinor ?? 0) + sumMinor(rows.filter((row) => !isGoalMove(row)));
+  const isInDoubt = count !== undefined && changeMinor !== 0;
+
+  if (isInDoubt && counted) {
+    const marked = rows.map((row) => (row === lead && count.date === row.date && change.counted ? { ...row, counted: true as const } : row));
+    writeRows(scope, [...marked, absorbingRow(scope, lead.childId, count, changeMinor)], advance);
+  } else writeRows(scope, rows, advance);
+
+  const entry = requireEntry(scope, lead.id);
+  if (former) setQuestion(scope, former);
+  if (isInDoubt && counted === undefined && inLaterCount === "ask") {
+    setQuestion(scope, entry, { place: placeOf(entry.lead), countPlace: count.place, amountMinor: changeMinor });
+    // A parent who wrote it without knowing of the count is asked too.
+    const about = { childId: lead.childId, entry: told(entry), countedOn: count.date };
+    tell({ ...scope, actor: undefined }, "parents", { kind: "mayBeCounted", ...about });
+  }
+  return entry;
+}
