@@ -47,11 +47,15 @@ export function formatsFor(locale: Locale, currency: string, region?: string): F
   const numbers = new Intl.NumberFormat(locale, {
     style: "currency",
     currency,
+    currencyDisplay: "narrowSymbol",
     minimumFractionDigits: decimals,
     maximumFractionDigits: decimals,
   });
-  const money = (minor: number): string =>
-    (minor < 0 ? "−" : "") + numbers.format(Math.abs(minor) / 10 ** decimals);
+  const money = (minor: number): string => {
+    const size = numbers.format(Math.abs(minor) / 10 ** decimals);
+    // Only the Danish formats know that the krone's sign has a point.
+    return (minor < 0 ? "−" : "") + (currency === "DKK" ? size.replace(/kr\.?|DKK/, "kr.") : size);
+  };
 
   const dateLocale = locale === "en" && region ? `en-${region}` : locale;
   const dates = (options: Intl.DateTimeFormatOptions): ((date: string) => string) => {

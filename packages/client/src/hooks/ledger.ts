@@ -1,10 +1,13 @@
 import {
+  type Entry,
+  entryOf,
   LEDGER_PAGE_ROWS,
   type LedgerFilter,
-  ledgerMatcher,
   type ListedEntry,
   listEntries,
   type Month,
+  type MoneyRequest,
+  sourceOf,
   type Statement,
   statementOf,
 } from "@pocket/rules";
@@ -13,7 +16,7 @@ import { useMemo, useState } from "react";
 import { isAtOrAfter } from "../cache/chunks.ts";
 import type { Outcome } from "../outcome.ts";
 import { ledgerFloorOf } from "../session/history.ts";
-import { type Fetching, useFetching } from "./fetching.ts";
+import { type Fetching, useFetching, useOlderRecord } from "./fetching.ts";
 import { useClient, useSession, useSessionState } from "./providers.tsx";
 import { useBalance, useRecords } from "./records.ts";
 
@@ -25,11 +28,15 @@ export interface Ledger extends Fetching {
 }
 
 /** A child's entries, 50 more at a time: from the cache as far as it reaches, and then from the server. */
-export function useLedger(childId: string, { search, type, category, month }: LedgerFilter = {}): Ledger {
+export function useLedger(
+  childId: string,
+  { search, type, category, line, month }: LedgerFilter = {},
+  isFound?: (entry: Entry) => boolean,
+): Ledger {
   const { history } = useSession();
   const filter = useMemo(
-    () => ({ search: search?.trim() || undefined, type, category, month }),
-    [search, type, category, month],
+    () => ({ search: search?.trim() || undefined, type, category, line, month }),
+    [search, type, category, line, month],
   );
   const rows = useRecords("transactions");
   const { availableMinor } = useBalance(childId);
@@ -40,12 +47,9 @@ export function useLedger(childId: string, { search, type, category, month }: Le
   const count = shown.filter === filter ? shown.count : LEDGER_PAGE_ROWS;
 
   const held = useMemo(() => {
-    const matches = ledgerMatcher(filter);
-    const own = [...rows.values()].filter(
-      (row) => row.childId === childId && isAtOrAfter(row, floor) && matches(row),
-    );
-    return listEntries(own, Object.values(filter).some(Boolean) ? undefined : availableMinor);
-  }, [rows, childId, filter, floor, availableMinor]);
+    const own = [...rows.values()].filter((row) => row.childId === childId && isAtOrAfter(row, floor));
+    return listEntries(own, Object.values(filter).some(Boolean) ? { ...filter, isFound } : { availableMinor });
+  }, [rows, childId, filter, isFound, floor, availableMinor]);
 
   const isShort = floor !== null && held.length < count;
   return {
@@ -56,6 +60,26 @@ export function useLedger(childId: string, { search, type, category, month }: Le
     hasMore: floor !== null || held.length > count,
     showMore: () => held.length >= count && setShown({ filter, count: count + LEDGER_PAGE_ROWS }),
   };
+}
+
+/** The entry that a row belongs to, fetched if it is older than the cache. */
+export function useEntry(rowId: string | undefined): Fetching & { entry?: Entry } {
+  const records = useSessionState((state) => state.records);
+  const { record, ...fetching } = useOlderRecord("transactions", rowId);
+  const entry = useMemo(() => record && entryOf(sourceOf(records), record), [records, record]);
+  return { ...fetching, entry };
+}
+
+/** The requests that wait for a parent, oldest first: one child's, or all that the member sees. */
+export function useWaitingMoneyRequests(childId?: string): MoneyRequest[] {
+  const requests = useRecords("moneyRequests");
+  return useMemo(
+    () =>
+      [...requests.values()]
+        .filter((each) => each.status === "waiting" && each.childId === (childId ?? each.childId))
+        .sort((a, b) => a.createdAt.localeCompare(b.createdAt)),
+    [requests, childId],
+  );
 }
 
 /** The statement is absent while its month's totals are being fetched. */

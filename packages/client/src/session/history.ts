@@ -9,14 +9,15 @@ import {
   newestFirst,
   type Occurrence,
   type RecordLists,
+  type Transaction,
 } from "@pocket/rules";
 
 import { type Cache, changesOf, type Coverage } from "../cache/cache.ts";
 import { DONE, type Outcome } from "../outcome.ts";
 import type { SessionContext } from "./state.ts";
 
-function ledgerKey(childId: string, { search, type, category, month }: LedgerFilter): string {
-  const conditions = [search, type, category, month];
+function ledgerKey(childId: string, { search, type, category, line, month }: LedgerFilter): string {
+  const conditions = [search, type, category, line, month];
   return conditions.some(Boolean) ? JSON.stringify([childId, ...conditions]) : childId;
 }
 
@@ -28,6 +29,11 @@ export function ledgerFloorOf({ ledger }: Coverage, childId: string, filter: Led
   const floor =
     filtered && newestFirst(cursorPosition(filtered), cursorPosition(unfiltered)) > 0 ? filtered : unfiltered;
   return filter.month && floor < filter.month ? null : floor;
+}
+
+/** A row that the balance does not hold yet comes with the next sync. */
+function rowsHeldBy({ records }: Cache, rows: Transaction[]): Partial<RecordLists> {
+  return { transactions: rows.filter(({ childId, seq }) => seq <= (records.balances.get(childId)?.rowCount ?? 0)) };
 }
 
 export function holdsMonth({ occurrences, fetchedMonths }: Coverage, month: Month): boolean {
@@ -52,14 +58,20 @@ export class History {
       "items",
       `/children/${childId}/transactions`,
       params,
-      ({ items, next }, cache) => {
-        // A row that the balance does not hold yet comes with the next sync.
-        const rowCount = cache.records.balances.get(childId)?.rowCount ?? 0;
-        return {
-          lists: { transactions: items.filter(({ seq }) => seq <= rowCount) },
-          coverage: { ledger: { ...cache.coverage.ledger, [ledgerKey(childId, filter)]: next } },
-        };
-      },
+      ({ items, next }, cache) => ({
+        lists: rowsHeldBy(cache, items),
+        coverage: { ledger: { ...cache.coverage.ledger, [ledgerKey(childId, filter)]: next } },
+      }),
+    );
+  }
+
+  /** An entry is fetched with all its rows, so that the cache never holds half of one. */
+  private fetchEntry(rowId: string): Promise<Outcome> {
+    return this.fetch<{ items: Transaction[] }>(
+      "items",
+      `/transactions/${rowId}/rows`,
+      () => ({}),
+      ({ items }, cache) => ({ lists: rowsHeldBy(cache, items) }),
     );
   }
 
@@ -94,6 +106,7 @@ export class History {
   }
 
   fetchRecord(collection: "occurrences" | "transactions", id: string): Promise<Outcome> {
+    if (collection === "transactions") return this.fetchEntry(id);
     return this.fetch<{ id: string }>(
       "id",
       `/${collection}/${id}`,
@@ -103,7 +116,7 @@ export class History {
   }
 
   private async fetch<T>(
-    proof: keyof T,
+    expectedField: keyof T,
     url: string,
     params: (cache: Cache) => object,
     take: (reply: T, cache: Cache) => { lists: Partial<RecordLists>; coverage?: Partial<Coverage> },
@@ -111,11 +124,11 @@ export class History {
     const { context } = this;
     const before = context.state.cache;
     if (!before) return DONE;
-    const answer = await context.api.request<T>(proof, { url, params: params(before) });
+    const answer = await context.api.request<T>(expectedField, { url, params: params(before) });
     context.heed(answer);
     if (!answer.ok) return answer;
     const cache = context.state.cache ?? before;
-    if (cache.removals !== before.removals) return this.fetch(proof, url, params, take);
+    if (cache.removals !== before.removals) return this.fetch(expectedField, url, params, take);
 
     const { lists, coverage } = take(answer.value, cache);
     const unknown = changesOf(lists).filter(({ collection, id }) => !cache.records[collection].has(id));

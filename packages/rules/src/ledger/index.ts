@@ -18,6 +18,7 @@ export * from "./entry.ts";
 export * from "./fold.ts";
 export * from "./lines.ts";
 export * from "./listing.ts";
+export { told } from "./news.ts";
 export { type SavedShare, savedShares } from "./payout.ts";
 export { post, reversalId } from "./post.ts";
 export * from "./statement.ts";

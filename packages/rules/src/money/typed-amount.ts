@@ -1,6 +1,8 @@
 import type { Refusal, RefusalCode } from "../core/refusal.ts";
+import { plainTyping } from "../family/typing.ts";
 import type { Locale } from "../records/family.ts";
 import { decimalsOf, largestEntryMinor } from "./currency.ts";
+import { withoutUnit } from "./units.ts";
 
 export type TypedAmount = { ok: true; amountMinor: number } | { ok: false; refusal: Refusal };
 
@@ -8,15 +10,6 @@ const GROUPING_MARK: Record<Locale, string> = { en: ",", de: ".", da: "." };
 export const DECIMAL_MARK: Record<Locale, string> = { en: ".", de: ",", da: "," };
 
 const LONGEST_TEXT = 40;
-
-// Only what names a currency is dropped: "2k", "50 øre" and "50c" are other amounts than 2 and 50.
-const CURRENCY_WORDS = "kroner|krone|kronen|kronor|kr|euros?|dollars?|pounds?|franken|fr|yen|zł|kč|ft";
-const CURRENCY_SIGNS = "[a-z]{0,2}[$€£¥₹₩₺₴₪₽₫฿]";
-
-function withoutCurrency(text: string, currency: string): string {
-  const unit = `(?:${currency.toLowerCase()}|${CURRENCY_WORDS})\\.?|${CURRENCY_SIGNS}`;
-  return text.replace(new RegExp(`^(?:${unit})\\s*|\\s*(?:${unit})$`, "g"), "");
-}
 
 /** Splits at the decimal mark, if there is one. */
 function split(number: string, locale: Locale): [whole: string, fraction: string] {
@@ -33,17 +26,16 @@ export function readTypedAmount(typed: string, currency: string, locale: Locale)
     ok: false,
     refusal: { code, details },
   });
-  const text = typed.trim();
+  const text = plainTyping(typed).trim();
   if (text === "") return refused("required");
   if (text.length > LONGEST_TEXT) return refused("amount_unreadable");
 
-  const number = withoutCurrency(
-    text
-      .normalize("NFKC")
-      .toLowerCase()
-      .replace(/^\+\s*/, ""),
-    currency,
-  )
+  const bare = withoutUnit(text.normalize("NFKC").toLowerCase().replace(/^\+\s*/, ""), currency);
+  if (bare === undefined) return refused("amount_currency");
+  const number = bare
+    // Arabic keypads have marks of their own, which leave no doubt.
+    .replace(/٫/g, DECIMAL_MARK[locale])
+    .replace(/٬/g, " ")
     // A dash stands for the decimals, so in "1.000,-" the point can only group.
     .replace(/^([1-9]\d{0,2})[.,](?=\d{3}[.,][-–—])/, "$1")
     .replace(/[.,][-–—]{1,2}$/, "")

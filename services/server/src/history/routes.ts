@@ -8,7 +8,7 @@ import { idIn, readQuery } from "../http/input.ts";
 import type { Services } from "../services.ts";
 import { findRecords, requireRecord } from "../store/records.ts";
 import { seenBy } from "../sync/contents.ts";
-import { ledgerPage, requireLedgerOf } from "./ledger-page.ts";
+import { filteredPage, requireLedgerOf, rowsAround } from "./ledger-page.ts";
 
 const LONGEST_RANGE_DAYS = 92;
 
@@ -27,7 +27,13 @@ export function historyRoutes(app: FastifyInstance, services: Services): void {
 
   get("/children/:id/transactions", async (tx, member, request) => {
     const { childId } = await requireLedgerOf(tx, member, idIn(request));
-    return ledgerPage(tx, member.familyId, childId, readQuery(ledgerQuery, request));
+    return filteredPage(tx, member, childId, readQuery(ledgerQuery, request));
+  });
+
+  get("/transactions/:id/rows", async (tx, member, request) => {
+    const row = await requireRecord(tx, member.familyId, "transactions", idIn(request));
+    await requireLedgerOf(tx, member, row.childId);
+    return { items: await rowsAround(tx, member.familyId, row) };
   });
 
   get("/children/:id/totals", async (tx, member, request) => {
