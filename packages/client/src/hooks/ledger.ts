@@ -1,6 +1,7 @@
 import {
   type Entry,
   entryOf,
+  latestOf,
   LEDGER_PAGE_ROWS,
   type LedgerFilter,
   type ListedEntry,
@@ -31,7 +32,7 @@ export interface Ledger extends Fetching {
 export function useLedger(
   childId: string,
   { search, type, category, line, month }: LedgerFilter = {},
-  isFound?: (entry: Entry) => boolean,
+  { isFound, pageSize = LEDGER_PAGE_ROWS }: { isFound?: (entry: Entry) => boolean; pageSize?: number } = {},
 ): Ledger {
   const { history } = useSession();
   const filter = useMemo(
@@ -43,8 +44,8 @@ export function useLedger(
   const floor = useSessionState(({ cache }) =>
     cache ? ledgerFloorOf(cache.coverage, childId, filter) : null,
   );
-  const [shown, setShown] = useState({ filter, count: LEDGER_PAGE_ROWS });
-  const count = shown.filter === filter ? shown.count : LEDGER_PAGE_ROWS;
+  const [shown, setShown] = useState({ filter, count: pageSize });
+  const count = shown.filter === filter ? shown.count : pageSize;
 
   const held = useMemo(() => {
     const own = [...rows.values()].filter((row) => row.childId === childId && isAtOrAfter(row, floor));
@@ -58,16 +59,22 @@ export function useLedger(
     ),
     entries: useMemo(() => held.slice(0, count), [held, count]),
     hasMore: floor !== null || held.length > count,
-    showMore: () => held.length >= count && setShown({ filter, count: count + LEDGER_PAGE_ROWS }),
+    showMore: () => held.length >= count && setShown({ filter, count: count + pageSize }),
   };
 }
 
-/** The entry that a row belongs to, fetched if it is older than the cache. */
+/** The entry that a row belongs to, as its corrections have left it. What is older than the cache is fetched. */
 export function useEntry(rowId: string | undefined): Fetching & { entry?: Entry } {
   const records = useSessionState((state) => state.records);
   const { record, ...fetching } = useOlderRecord("transactions", rowId);
-  const entry = useMemo(() => record && entryOf(sourceOf(records), record), [records, record]);
-  return { ...fetching, entry };
+  const entry = useMemo(() => {
+    const source = sourceOf(records);
+    const named = record && entryOf(source, record);
+    return named && latestOf(source, named);
+  }, [records, record]);
+  const replacement = useOlderRecord("transactions", entry?.reversal?.replacedBy);
+  if (entry?.reversal?.replacedBy) return replacement;
+  return record && !entry ? { ...fetching, refusal: { code: "not_found" } } : { ...fetching, entry };
 }
 
 /** The requests that wait for a parent, oldest first: one child's, or all that the member sees. */
@@ -110,3 +117,5 @@ export function useExportLink(childId: string): () => Promise<Outcome<string>> {
     return link.ok ? { ok: true, value: serverUrl + link.value.path } : link;
   };
 }
+
+export { type MoneyWrite, useMoneyWrites } from "./ledger-writes.ts";

@@ -19,6 +19,8 @@ export const ledgerLines = inThreeLanguages({
     clothes: "Clothes",
     gifts: "Gifts",
     other: "Other",
+    transfer: "Between siblings",
+    interest: "Interest",
   },
   de: {
     allowance: "Taschengeld",
@@ -27,7 +29,7 @@ export const ledgerLines = inThreeLanguages({
     spend: "Ausgabe",
     toGoal: "Für ein Ziel gespart",
     fromGoal: "Aus einem Ziel genommen",
-    adjustment: "Anpassung",
+    adjustment: "Ausgleich",
     opening: "Startguthaben",
     cash: "Bar ausgezahlt",
     count: "Geld gezählt",
@@ -37,7 +39,9 @@ export const ledgerLines = inThreeLanguages({
     food: "Essen",
     clothes: "Kleidung",
     gifts: "Geschenke",
-    other: "Anderes",
+    other: "Sonstiges",
+    transfer: "Unter Geschwistern",
+    interest: "Zinsen",
   },
   da: {
     allowance: "Lommepenge",
@@ -57,5 +61,7 @@ export const ledgerLines = inThreeLanguages({
     clothes: "Tøj",
     gifts: "Gaver",
     other: "Andet",
+    transfer: "Mellem søskende",
+    interest: "Renter",
   },
 });

@@ -2,7 +2,7 @@ import * as z from "zod/mini";
 
 import { month, text } from "../core/fields.ts";
 import { LIMITS } from "../core/limits.ts";
-import { CATEGORIES, ENTRY_TYPES, type Line, lineOf, placeOf, type Transaction } from "../records/ledger.ts";
+import { CATEGORIES, ENTRY_TYPES, type Line, lineOf, placeOf, searchForm, type Transaction } from "../records/ledger.ts";
 import { type Day, monthOf } from "../time/days.ts";
 import { type Entry, foldEntries, type Position } from "./entry.ts";
 import { sumMinor } from "./fold.ts";
@@ -84,4 +84,19 @@ export function entriesByDay(
     day.totalMinor += entry.reversal ? 0 : entry.shownMinor;
   }
   return days;
+}
+
+const RECENT_OFFERED = 5;
+const LONGEST_RECENT_NOTE = 30;
+
+/** The newest different spends or deposits that a person typed, to be entered again. */
+export function recentEntries(rows: Iterable<Transaction>, type: "spend" | "deposit"): Entry[] {
+  const byName = new Map<string, Entry>();
+  for (const entry of listEntries(rows, { type })) {
+    const { note = "", regularId, goalId } = entry.lead;
+    const name = `${entry.line}/${searchForm(note)}`;
+    const isTyped = !entry.reversal && !regularId && !goalId && note.length <= LONGEST_RECENT_NOTE;
+    if (isTyped && !byName.has(name)) byName.set(name, entry);
+  }
+  return [...byName.values()].slice(0, RECENT_OFFERED);
 }

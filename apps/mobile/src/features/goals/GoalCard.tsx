@@ -6,6 +6,7 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
+import { pictureOf } from "../../frame/pictures/pictures.ts";
 import { useWhenSubscribed } from "../subscription/index.ts";
 import { GoalMoneySheet, PurchaseSheet } from "./goal-sheets.tsx";
 import { GoalProgress } from "./GoalProgress.tsx";
@@ -18,6 +19,7 @@ export function GoalCard({ goal }: { goal: Goal }): ReactElement {
   const whenSubscribed = useWhenSubscribed();
   const [sheet, setSheet] = useState<"in" | "out" | "bought">();
   const isAchieved = status === "achieved";
+  const picture = pictureOf("goal", name, goal.picture);
   const inSheet = { goal, onClose: () => setSheet(undefined) };
   const button = (opens: NonNullable<typeof sheet>, variant: ButtonProps["variant"]): ReactElement => (
     <Button
@@ -33,8 +35,8 @@ export function GoalCard({ goal }: { goal: Goal }): ReactElement {
     <Card>
       <View className="flex-row items-center gap-3">
         <IconBubble
-          icon={isAchieved ? "trophy" : "goal"}
-          tone={isAchieved ? "positive" : "primary"}
+          icon={picture.icon}
+          tone={isAchieved ? "positive" : picture.tone}
           filled={isAchieved}
         />
         <View className="flex-1">

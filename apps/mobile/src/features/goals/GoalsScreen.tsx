@@ -1,15 +1,16 @@
 import { useBalance, useChildren, useGoals, useIsParent } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
-import type { Member } from "@pocket/rules";
+import type { Goal, Member } from "@pocket/rules";
 import { AddRow, EmptyState, List, ListRow, Section } from "@pocket/ui";
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 
+import { pictureOf } from "../../frame/pictures/pictures.ts";
 import { Screen } from "../../frame/Screen.tsx";
 import { useWhenSubscribed } from "../subscription/index.ts";
 import { GoalCard } from "./GoalCard.tsx";
 
-const BOUGHT_SHOWN = 5;
+const BOUGHT_SHOWN_FIRST = 3;
 
 export function GoalsScreen(): ReactElement {
   const t = useText();
@@ -45,13 +46,35 @@ function ChildGoals({ child }: { child: Member }): ReactElement {
         <GoalCard key={goal.id} goal={goal} />
       ))}
       <AddRow label={t("goals.add")} spokenLabel={`${t("goals.add")}: ${child.displayName}`} onPress={add} />
-      {bought.length > 0 && (
-        <List>
-          {bought.slice(0, BOUGHT_SHOWN).map(({ id, name }) => (
-            <ListRow key={id} icon="bought" tone="positive" title={name} subtitle={t("goals.isBought")} />
-          ))}
-        </List>
-      )}
+      {bought.length > 0 && <BoughtGoals goals={bought} />}
     </Section>
+  );
+}
+
+function BoughtGoals({ goals }: { goals: Goal[] }): ReactElement {
+  const t = useText();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const [showsAll, setShowsAll] = useState(false);
+  const dayOf = ({ purchase }: Goal): string => purchase?.date ?? "";
+  const newestFirst = [...goals].sort((a, b) => dayOf(b).localeCompare(dayOf(a)));
+  const shown = showsAll ? newestFirst : newestFirst.slice(0, BOUGHT_SHOWN_FIRST);
+  return (
+    <List>
+      {shown.map(({ id, name, picture, purchase }) => (
+        <ListRow
+          key={id}
+          icon={pictureOf("goal", name, picture).icon}
+          tone="positive"
+          title={name}
+          subtitle={purchase ? t("goals.boughtOn", { day: format.day(purchase.date) }) : t("goals.isBought")}
+          value={purchase && format.money(purchase.priceMinor)}
+          onPress={purchase && (() => navigation.navigate("EntryDetail", { id: purchase.id }))}
+        />
+      ))}
+      {shown.length < goals.length && (
+        <ListRow icon="down" title={t("goals.allBought", { number: goals.length })} onPress={() => setShowsAll(true)} />
+      )}
+    </List>
   );
 }

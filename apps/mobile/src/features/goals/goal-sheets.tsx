@@ -1,14 +1,13 @@
 import { useBalance, useCommand } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
 import { type Category, type Goal, stillNeededMinor } from "@pocket/rules";
-import { AmountField, celebrate, Chip, Text } from "@pocket/ui";
+import { AmountField, celebrate, Chip, Notice, Text } from "@pocket/ui";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { FormSheet } from "../../frame/forms/FormSheet.tsx";
 import { useCommandForm } from "../../frame/forms/use-command-form.ts";
-import { useSaveLabel } from "../../frame/forms/use-save-label.ts";
-import { CategoryPicker } from "../ledger/index.ts";
+import { CategoryPicker, useMoneyForm } from "../ledger/index.ts";
 
 interface GoalSheetProps {
   goal: Goal;
@@ -31,11 +30,14 @@ export function GoalMoneySheet({ goal, way, onClose }: GoalSheetProps & { way: "
       onClose();
     },
   });
+  const typedMinor = form.amountOf("amountMinor") ?? 0;
+  const extraMinor = way === "in" && typedMinor <= mostMinor ? typedMinor - stillNeededMinor(goal) : 0;
+  const label = t(way === "in" ? "goals.putIn" : "goals.takeOut", { amount: format.money(typedMinor) });
   return (
     <FormSheet
       title={`${t(`goals.${way}`)}: ${goal.name}`}
       form={form}
-      submit={{ label: useSaveLabel(form.amountOf("amountMinor")) }}
+      submit={{ label: typedMinor ? label : t("common.save") }}
       onClose={onClose}
     >
       <AmountField
@@ -47,6 +49,9 @@ export function GoalMoneySheet({ goal, way, onClose }: GoalSheetProps & { way: "
         onSubmitEditing={form.submit}
         {...form.field("amountMinor")}
       />
+      {extraMinor > 0 && !form.isBusy && (
+        <Notice tone="info" message={t("goals.moreThanNeeded", { amount: format.money(extraMinor) })} />
+      )}
       {offeredMinor > 0 && (
         <View className="items-center">
           <Chip
@@ -59,22 +64,26 @@ export function GoalMoneySheet({ goal, way, onClose }: GoalSheetProps & { way: "
   );
 }
 
-export function PurchaseSheet({ goal: { id, name, savedMinor }, onClose }: GoalSheetProps): ReactElement {
+export function PurchaseSheet({ goal, onClose }: GoalSheetProps): ReactElement {
+  const { id, name, savedMinor, targetMinor } = goal;
   const t = useText();
-  const buyGoal = useCommand("buyGoal");
-  const form = useCommandForm({
-    initial: { category: "other" as Category },
-    save: ({ category }) => buyGoal({ id, category, expect: { savedMinor } }),
+  const format = useFormat();
+  const form = useMoneyForm({
+    initial: { amountMinor: format.editableAmount(targetMinor), category: "other" as Category },
+    writesOf: ({ category }, priceMinor) => [{ name: "buyGoal", input: { id, category, priceMinor } }],
     onSaved: onClose,
   });
+  const leftMinor = savedMinor - (form.amountMinor || savedMinor);
+  const amount = format.money(Math.abs(leftMinor));
   return (
-    <FormSheet
-      title={name}
-      form={form}
-      submit={{ variant: "positive", label: t("goals.bought") }}
-      onClose={onClose}
-    >
-      <Text tone="muted">{t("goals.boughtBody", { amount: useFormat().money(savedMinor) })}</Text>
+    <FormSheet title={name} form={form} submit={{ variant: "positive", label: t("goals.bought") }} onClose={onClose}>
+      <AmountField
+        label={t("goals.price")}
+        hint={t(savedMinor > targetMinor ? "goals.holdsMore" : "goals.holds", { amount: format.money(savedMinor) })}
+        currency={format.currencySign}
+        {...form.field("amountMinor")}
+      />
+      {leftMinor !== 0 && <Text variant="label">{t(leftMinor > 0 ? "goals.leftOver" : "goals.missing", { amount })}</Text>}
       <CategoryPicker {...form.field("category")} />
     </FormSheet>
   );

@@ -1,4 +1,5 @@
-import type { Line } from "@pocket/rules";
+import type { MessageKey } from "@pocket/i18n";
+import { type Line, type LineGroup, LINES } from "@pocket/rules";
 import type { IconName } from "@pocket/ui";
 
 export const LINE_ICONS: Record<Line, IconName> = {
@@ -11,7 +12,7 @@ export const LINE_ICONS: Record<Line, IconName> = {
   opening: "wallet",
   cash: "cash",
   count: "count",
-  advance: "advance",
+  transfer: "transfer",
   toys: "toys",
   games: "games",
   food: "food",
@@ -19,3 +20,15 @@ export const LINE_ICONS: Record<Line, IconName> = {
   gifts: "gifts",
   other: "other",
 };
+
+export const GROUP_TITLES = {
+  earned: "overview.earned",
+  spent: "overview.spent",
+  saved: "ledger.goalMoves",
+  adjusted: "ledger.adjusted",
+} as const satisfies Record<LineGroup, MessageKey>;
+
+export function toneOf(line: Line, amountMinor: number): "positive" | "info" | "primary" {
+  if (LINES[line].group === "saved") return "info";
+  return amountMinor > 0 ? "positive" : "primary";
+}

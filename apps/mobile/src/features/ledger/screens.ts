@@ -1,9 +1,9 @@
 import type { LedgerRoutes } from "../../routes/ledger.ts";
 import type { Screens } from "../../routes/index.ts";
 import { EntryDetailScreen } from "./detail/EntryDetailScreen.tsx";
-import { AdjustmentScreen } from "./entry/AdjustmentScreen.tsx";
 import { CorrectionScreen } from "./entry/CorrectionScreen.tsx";
-import { EntryScreen } from "./entry/EntryScreen.tsx";
+import { AdjustmentScreen, EntryScreen } from "./entry/EntryScreen.tsx";
+import { TransferScreen } from "./entry/TransferScreen.tsx";
 import { StatementScreen } from "./statement/StatementScreen.tsx";
 
 export const LEDGER_SCREENS: Screens<LedgerRoutes> = {
@@ -11,5 +11,6 @@ export const LEDGER_SCREENS: Screens<LedgerRoutes> = {
   EntryDetail: EntryDetailScreen,
   Correction: CorrectionScreen,
   Adjustment: AdjustmentScreen,
+  Transfer: TransferScreen,
   Statement: StatementScreen,
 };

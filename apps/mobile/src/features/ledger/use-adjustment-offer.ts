@@ -31,7 +31,7 @@ export function useAdjustmentOffer({
   const report = useReport();
   const navigation = useNavigation();
   const [overdraft, setOverdraft] = useState<RefusalDetails>();
-  const note = t("ledger.takesBack", { kind: t(`terms.lines.${line}`), day: format.day(date) });
+  const note = `${t(`terms.lines.${line}`)}, ${format.day(date)}`;
   return {
     async attempt(undo) {
       const outcome = await undo;
@@ -41,7 +41,7 @@ export function useAdjustmentOffer({
     },
     dialog: overdraft && {
       title: t("ledger.alreadyUsed"),
-      message: t("ledger.alreadyUsedBody", { amount: format.money(Number(overdraft.shortMinor)) }),
+      message: t("ledger.paidBack"),
       confirmLabel: t("ledger.adjust"),
       onConfirm: () =>
         navigation.dispatch(StackActions.replace("Adjustment", { childId, takeOffMinor, note })),

@@ -1,9 +1,10 @@
 import { useRecord } from "@pocket/client";
 import { useText } from "@pocket/i18n";
 import type { LedgerFilter } from "@pocket/rules";
+import { pageListStyle, useIsWide } from "@pocket/ui";
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 
 import { Gone } from "../../../frame/Gone.tsx";
 import { Screen } from "../../../frame/Screen.tsx";
@@ -18,11 +19,14 @@ export function ChildScreen({ route }: ScreenProps<"Child">): ReactElement {
   const child = useRecord("members", childId);
   const [filter, setFilter] = useState<LedgerFilter>(opensWith ?? {});
   const [isMenuOpen, setMenuOpen] = useState(false);
+  const isBeside = useIsWide() && !opensWith;
   if (!child) return <Gone />;
+  const summary = !opensWith && <ChildSummary childId={childId} />;
   return (
     <Screen
       title={child.displayName}
       scroll={false}
+      wide={isBeside}
       actions={[
         {
           icon: "statement",
@@ -32,16 +36,24 @@ export function ChildScreen({ route }: ScreenProps<"Child">): ReactElement {
         { icon: "more", label: t("common.more"), onPress: () => setMenuOpen(true) },
       ]}
     >
+      <View className="flex-1 flex-row">
+      {isBeside && (
+        <ScrollView tabIndex={0} className="flex-1" contentContainerStyle={pageListStyle}>
+          <View className="gap-4 pt-2">{summary}</View>
+        </ScrollView>
+      )}
+      <View className="flex-1">
       <LedgerList
         childId={childId}
         filter={filter}
         header={
           <View className="gap-4 pt-2">
-            {!opensWith && <ChildSummary childId={childId} />}
+            {!isBeside && summary}
             <LedgerFilters filter={filter} onChange={setFilter} />
           </View>
         }
       />
+      </View></View>
       {isMenuOpen && <LedgerMenu child={child} onClose={() => setMenuOpen(false)} />}
     </Screen>
   );

@@ -6,6 +6,7 @@ import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
+import { pictureOf } from "../../../frame/pictures/pictures.ts";
 import { paydayWords } from "../../allowance/index.ts";
 import { GoalProgress } from "../../goals/index.ts";
 import { AvailableFigure } from "../../ledger/index.ts";
@@ -72,7 +73,7 @@ export const ChildSummary = memo(function ChildSummary({ childId }: { childId: s
               className="flex-row items-center gap-3 px-4 py-3"
               onPress={() => navigation.navigate("GoalEditor", { childId, id: goal.id })}
             >
-              <IconBubble icon={goal.status === "achieved" ? "trophy" : "goal"} />
+              <IconBubble icon={pictureOf("goal", goal.name, goal.picture).icon} />
               <View className="flex-1 gap-1">
                 <Text variant="strong">{goal.name}</Text>
                 <GoalProgress goal={goal} />

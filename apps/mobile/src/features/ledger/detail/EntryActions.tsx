@@ -1,36 +1,23 @@
 import { useCommand } from "@pocket/client";
-import { useText } from "@pocket/i18n";
-import { lineOf, type Transaction } from "@pocket/rules";
-import { Button, ConfirmDialog } from "@pocket/ui";
+import { useFormat, useText } from "@pocket/i18n";
+import { type Day, type Entry, LINES } from "@pocket/rules";
+import { Button, Notice, Text } from "@pocket/ui";
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
+import { FormSheet } from "../../../frame/forms/FormSheet.tsx";
+import { useReport } from "../../../frame/refusals.tsx";
 import { useWhenSubscribed } from "../../subscription/index.ts";
-import { useAdjustmentOffer } from "../use-adjustment-offer.ts";
+import { BalanceAfter } from "../entry/BalanceAfter.tsx";
+import { useMoneyForm } from "../use-money-form.ts";
 
-/** Correct and Undo. Where undoing would overdraw, a parent is offered an adjustment. */
-export function EntryActions({ row }: { row: Transaction }): ReactElement {
+export function EntryActions({ entry }: { entry: Entry }): ReactElement {
   const t = useText();
   const navigation = useNavigation();
   const whenSubscribed = useWhenSubscribed();
-  const undoEntry = useCommand("undoEntry");
   const [isAsking, setAsking] = useState(false);
-  const offer = useAdjustmentOffer({ ...row, line: lineOf(row), takeOffMinor: row.amountMinor });
-  const question = {
-    title: t("ledger.undo"),
-    message: t("ledger.undoBody"),
-    confirmLabel: t("ledger.undo"),
-    async onConfirm() {
-      if (!(await offer.attempt(undoEntry({ id: row.id })))) return;
-      setAsking(false);
-      navigation.goBack();
-    },
-  };
-  const ask = (): void => {
-    offer.dismiss();
-    setAsking(true);
-  };
+  const correct = (): void => navigation.dispatch(StackActions.replace("Correction", { id: entry.lead.id }));
   return (
     <View className="flex-row flex-wrap gap-2">
       <Button
@@ -38,17 +25,47 @@ export function EntryActions({ row }: { row: Transaction }): ReactElement {
         variant="outline"
         icon="undo"
         label={t("common.undo")}
-        onPress={whenSubscribed(ask)}
+        onPress={whenSubscribed(() => setAsking(true))}
       />
-      <Button
-        className="grow"
-        icon="edit"
-        label={t("ledger.correct")}
-        onPress={whenSubscribed(() =>
-          navigation.dispatch(StackActions.replace("Correction", { id: row.id })),
-        )}
-      />
-      <ConfirmDialog visible={isAsking} onClose={() => setAsking(false)} {...(offer.dialog ?? question)} />
+      {LINES[entry.line].corrects !== "nothing" && (
+        <Button className="grow" icon="edit" label={t("ledger.correct")} onPress={whenSubscribed(correct)} />
+      )}
+      {isAsking && <UndoSheet entry={entry} onClose={() => setAsking(false)} />}
+    </View>
+  );
+}
+
+function UndoSheet({ entry, onClose }: { entry: Entry; onClose: () => void }): ReactElement {
+  const t = useText();
+  const navigation = useNavigation();
+  // The sheet undoes what it was opened for, and not a correction that arrives meanwhile.
+  const [id] = useState(entry.lead.id);
+  const form = useMoneyForm({
+    initial: { amountMinor: "0" },
+    writesOf: () => [{ name: "undoEntry", input: { id } }],
+    onSaved: () => navigation.goBack(),
+  });
+  return (
+    <FormSheet title={t("ledger.undo")} form={form} submit={{ label: t("ledger.undo") }} onClose={onClose}>
+      <Text tone="muted">{t("ledger.undoBody")}</Text>
+      {!form.problem && <BalanceAfter balances={form.balancesAfter} />}
+    </FormSheet>
+  );
+}
+
+/** For an entry that was recorded late without a parent's answer. */
+export function CountQuestion({ entry, countedOn }: { entry: Entry; countedOn: Day }): ReactElement {
+  const t = useText();
+  const report = useReport();
+  const whenSubscribed = useWhenSubscribed();
+  const answerCountQuestion = useCommand("answerCountQuestion");
+  const answer = (counted: boolean): (() => void) =>
+    whenSubscribed(() => void report(answerCountQuestion({ id: entry.lead.id, counted })));
+  return (
+    <View className="gap-2">
+      <Notice tone="warning" message={t("errors.may_be_counted", { date: useFormat().day(countedOn) })} />
+      <Button label={t("ledger.wasCounted")} onPress={answer(true)} />
+      <Button variant="outline" label={t("ledger.wasNotCounted")} onPress={answer(false)} />
     </View>
   );
 }

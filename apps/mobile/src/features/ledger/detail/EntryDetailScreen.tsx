@@ -1,6 +1,6 @@
-import { useIsPending, useMe, useNameOf, useOlderRecord, useRecord, useToday } from "@pocket/client";
-import { useFormat, useText } from "@pocket/i18n";
-import { isGoalMove, lineOf, reversalId, type Transaction, undoObstacle } from "@pocket/rules";
+import { useBalance, useEntry, useIsPending, useMe, useSessionState, useToday } from "@pocket/client";
+import { entryWords } from "@pocket/i18n";
+import { type Entry, isParent, questionAbout, sourceOf, type Transaction, undoObstacle } from "@pocket/rules";
 import { IconBubble, List, ListRow, PendingTag, Text } from "@pocket/ui";
 import type { ReactElement } from "react";
 import { View } from "react-native";
@@ -8,70 +8,86 @@ import { View } from "react-native";
 import { Gone } from "../../../frame/Gone.tsx";
 import { Screen } from "../../../frame/Screen.tsx";
 import type { ScreenProps } from "../../../routes/index.ts";
-import { LINE_ICONS } from "../looks.ts";
-import { EntryActions } from "./EntryActions.tsx";
+import { LINE_ICONS, toneOf } from "../looks.ts";
+import { useEntryWording } from "../use-entry-wording.ts";
+import { valuesWords } from "../values-words.ts";
+import { CountQuestion, EntryActions } from "./EntryActions.tsx";
 import { EntryLinks } from "./EntryLinks.tsx";
 
 export function EntryDetailScreen({ route }: ScreenProps<"EntryDetail">): ReactElement {
-  const { id, isUndone } = route.params;
-  const { record, ...fetching } = useOlderRecord("transactions", id);
-  // A row that is fetched by itself comes without the one that undid it.
-  useOlderRecord("transactions", isUndone ? reversalId(id) : undefined);
-  return record ? <EntryDetail row={record} /> : <Gone fetching={fetching} />;
+  const { entry, ...fetching } = useEntry(route.params.id);
+  // A transfer is undone with the sibling's side, which may be older than the cache.
+  useEntry(isParent(useMe()) && entry?.lead.siblingId ? entry.lead.linkedId : undefined);
+  return entry ? <EntryDetail entry={entry} /> : <Gone fetching={fetching} />;
 }
 
-function EntryDetail({ row }: { row: Transaction }): ReactElement {
-  const t = useText();
-  const format = useFormat();
-  const nameOf = useNameOf();
-  const reversal = useRecord("transactions", reversalId(row.id));
-  const isPending = useIsPending("transactions", reversal?.id ?? row.id);
-  const obstacle = undoObstacle(row, useMe(), useToday());
-  const line = lineOf(row);
-  const isIncome = row.amountMinor > 0 && !isGoalMove(row);
+function EntryDetail({ entry }: { entry: Entry }): ReactElement {
+  const { lead, line, amountMinor, reversal } = entry;
+  const wording = useEntryWording();
+  const { t, format, nameOf } = wording;
+  const me = useMe();
+  const records = useSessionState((state) => state.records);
+  const isPending = useIsPending("transactions", (reversal ?? lead).id);
+  const obstacle = undoObstacle(sourceOf(records), entry, me, useToday());
+  const question = questionAbout(useBalance(lead.childId), entry);
+  const { title, details } = entryWords(entry, wording);
+  const heading = t(`terms.lines.${line}`);
+  const tone = toneOf(line, amountMinor);
   const who = ({ createdBy }: Transaction): string => nameOf(createdBy) ?? t("common.formerMember");
+  const actions = obstacle ? (
+    obstacle === "undo_too_late" && (
+      <Text tone="muted" center>
+        {t("ledger.askAParent")}
+      </Text>
+    )
+  ) : (
+    <EntryActions entry={entry} />
+  );
   return (
-    <Screen
-      title={t(`terms.lines.${line}`)}
-      subtitle={nameOf(row.childId)}
-      footer={!reversal && !obstacle && <EntryActions row={row} />}
-    >
+    <Screen title={heading} subtitle={nameOf(lead.childId)} footer={!reversal && actions}>
       <View className="items-center gap-1">
-        <IconBubble icon={LINE_ICONS[line]} tone={isIncome ? "positive" : "primary"} size={64} />
-        <Text
-          variant="balance"
-          center
-          struck={!!reversal}
-          tone={reversal ? "muted" : isIncome ? "positive" : "ink"}
-        >
-          {format.signedMoney(row.amountMinor)}
+        <IconBubble icon={LINE_ICONS[line]} tone={tone} size={64} />
+        <Text variant="balance" center struck={!!reversal} tone={reversal ? "muted" : tone === "positive" ? tone : "ink"}>
+          {format.signedMoney(amountMinor)}
         </Text>
-        {!!row.note && (
+        {title !== heading && (
           <Text variant="strong" center selectable>
-            {row.note}
+            {title}
           </Text>
         )}
-        <Text tone="muted" center>
-          {format.day(row.date)}
-        </Text>
+        {[format.day(lead.date), ...details.filter((each) => each !== heading)].map((detail) => (
+          <Text key={detail} tone="muted" center>
+            {detail}
+          </Text>
+        ))}
         {isPending && (
           <View>
             <PendingTag />
           </View>
         )}
       </View>
-      <EntryLinks row={row} />
+      {question && isParent(me) && <CountQuestion entry={entry} countedOn={question.count.date} />}
+      <EntryLinks entry={entry} />
       <List>
         <ListRow
           icon="person"
           tone="neutral"
           title={
-            row.createdBy
-              ? t(row.correctsId ? "ledger.correctedBy" : "ledger.recordedBy", { name: who(row) })
+            lead.createdBy
+              ? t(lead.correctsId ? "ledger.correctedBy" : "ledger.recordedBy", { name: who(lead) })
               : t("ledger.automatic")
           }
-          subtitle={format.moment(row.createdAt)}
+          subtitle={format.moment(lead.createdAt)}
         />
+        {lead.before && (
+          <ListRow
+            testID="before"
+            icon="history"
+            tone="neutral"
+            title={t("ledger.before")}
+            subtitle={valuesWords(lead.before, wording).join(" · ")}
+          />
+        )}
         {reversal && (
           <ListRow
             icon="undo"

@@ -1,25 +1,21 @@
-import { useIsParent, useOccurrencesByDay, useOlderRecord, useRecord } from "@pocket/client";
+import { useIsParent, useOccurrencesByDay, useRecord } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
-import { type DayRange, isLiveGoal, lineOf, tallyChores, type Transaction } from "@pocket/rules";
+import { type DayRange, type Entry, isLiveGoal, tallyChores } from "@pocket/rules";
 import { List, ListRow } from "@pocket/ui";
-import { StackActions, useNavigation } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { FetchState } from "../../../frame/FetchState.tsx";
-import { LINE_ICONS } from "../looks.ts";
 
-/** What an entry belongs to: its payday, chore or goal, and the row that was written with it. */
-export function EntryLinks({ row }: { row: Transaction }): ReactElement | null {
+/** What an entry belongs to: its payday, chore or goal. */
+export function EntryLinks({ entry: { lead } }: { entry: Entry }): ReactElement | null {
   const t = useText();
   const format = useFormat();
   const navigation = useNavigation();
   const isParent = useIsParent();
-  const { childId, type, date, periodFrom, occurrenceId, correctsId } = row;
-  const linked = useOlderRecord("transactions", row.linkedId).record;
-  const goal = useRecord("goals", row.goalId);
-  const open = (id: string, isUndone?: boolean) => (): void =>
-    navigation.dispatch(StackActions.push("EntryDetail", { id, isUndone }));
+  const { childId, type, date, periodFrom, occurrenceId, goalId } = lead;
+  const goal = useRecord("goals", goalId);
   const links = [
     type === "allowance" && (
       <ListRow
@@ -30,16 +26,6 @@ export function EntryLinks({ row }: { row: Transaction }): ReactElement | null {
         title={t("allowance.payday")}
         subtitle={format.longDay(date)}
         onPress={isParent ? () => navigation.navigate("Allowance", { childId }) : undefined}
-      />
-    ),
-    linked && (
-      <ListRow
-        key="linked"
-        icon={LINE_ICONS[lineOf(linked)]}
-        title={type === "allowance" ? t("allowance.savedAutomatically") : t(`terms.lines.${lineOf(linked)}`)}
-        subtitle={linked.note}
-        value={format.money(Math.abs(linked.amountMinor))}
-        onPress={open(linked.id)}
       />
     ),
     periodFrom && <UnpaidChores key="chores" childId={childId} period={{ from: periodFrom, until: date }} />,
@@ -61,15 +47,6 @@ export function EntryLinks({ row }: { row: Transaction }): ReactElement | null {
         title={t("ledger.toGoal")}
         subtitle={goal.name}
         onPress={() => navigation.navigate("GoalEditor", { childId, id: goal.id })}
-      />
-    ),
-    correctsId && (
-      <ListRow
-        key="before"
-        chevron
-        icon="history"
-        title={t("ledger.toOriginal")}
-        onPress={open(correctsId, true)}
       />
     ),
   ].filter(Boolean);

@@ -1,65 +1,63 @@
-import { useAccount, useBalance, useCommand, useIsParent, useNameOf, useToday } from "@pocket/client";
+import { useAccount, useBalance, useIsParent, useNameOf, useRecord, useToday } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
-import type { EntryType } from "@pocket/rules";
-import { Segments } from "@pocket/ui";
+import { totalMinor } from "@pocket/rules";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { FormScreen } from "../../../frame/forms/FormScreen.tsx";
-import { useCommandForm } from "../../../frame/forms/use-command-form.ts";
-import { useSaveLabel } from "../../../frame/forms/use-save-label.ts";
+import { Gone } from "../../../frame/Gone.tsx";
 import type { ScreenProps } from "../../../routes/index.ts";
-import { EntryFields, type EntryValues } from "./EntryFields.tsx";
-
-const TYPES = ["spend", "deposit"] as const;
+import { useMoneyForm } from "../use-money-form.ts";
+import { BalanceAfter } from "./BalanceAfter.tsx";
+import { type FormKind, isAdjustment, newValues, recordingWrites } from "./entry-values.ts";
+import { EntryFields } from "./EntryFields.tsx";
 
 export function EntryScreen({ route }: ScreenProps<"Entry">): ReactElement {
+  const { childId, type } = route.params;
+  const isDeposit = useIsParent() && type === "deposit";
+  const balance = useRecord("balances", childId);
+  return balance ? <NewEntry childId={childId} kind={isDeposit ? "deposit" : "spend"} /> : <Gone />;
+}
+
+export function AdjustmentScreen({ route }: ScreenProps<"Adjustment">): ReactElement {
   const { childId } = route.params;
+  const balance = useRecord("balances", childId);
+  return balance ? <NewEntry childId={childId} kind={balance.rowCount === 0 ? "opening" : "cash"} /> : <Gone />;
+}
+
+function NewEntry({ childId, kind: opensWith }: { childId: string; kind: FormKind }): ReactElement {
   const t = useText();
   const format = useFormat();
   const account = useAccount();
   const navigation = useNavigation();
   const isParent = useIsParent();
-  const recordEntry = useCommand("recordEntry");
-  const form = useCommandForm<EntryValues>({
-    initial: {
-      type: route.params.type,
-      amountMinor: "",
-      category: "other",
-      note: "",
-      date: useToday(),
-      advance: false,
-    },
-    save: ({ type, ...values }, amount) =>
-      recordEntry({
-        ...values,
-        id: account.newId(),
-        childId,
-        ...(type === "spend"
-          ? { type, amountMinor: -amount("amountMinor") }
-          : { type: "deposit", amountMinor: amount("amountMinor") }),
-      }),
+  const nameOf = useNameOf();
+  const balance = useBalance(childId);
+  const form = useMoneyForm({
+    initial: newValues(opensWith, childId, useToday()),
+    writesOf: (values, sizeMinor) => recordingWrites(values, sizeMinor, totalMinor(balance), () => account.newId()),
     onSaved: () => navigation.goBack(),
   });
-  const { type } = form.values;
-  const name = useNameOf()(childId);
+  const { kind, childIds } = form.values;
+  const isCount = kind === "count";
+  const names = childIds.map(nameOf).join(", ");
+  const action = kind === "spend" ? kind : kind !== "deposit" ? "save" : childIds.length > 1 ? "depositEach" : kind;
   return (
     <FormScreen
       form={form}
-      title={isParent ? name : t("terms.lines.spend")}
-      submitLabel={useSaveLabel(form.amountOf("amountMinor"))}
+      title={isAdjustment(kind) ? t("ledger.adjust") : isParent ? names : t("terms.lines.spend")}
+      subtitle={isAdjustment(kind) ? names : undefined}
+      footer={!form.problem && <BalanceAfter balances={form.balancesAfter} isTotal={isCount} />}
+      submitLabel={
+        form.amountMinor ? t(`ledger.${action}`, { amount: format.money(form.amountMinor) }) : t("common.save")
+      }
     >
-      {isParent && (
-        <Segments<EntryType>
-          label={t("ledger.columns.kind")}
-          options={TYPES.map((value) => ({ value, label: t(`terms.lines.${value}`) }))}
-          value={type}
-          onChange={(type) => form.set({ type, amountMinor: form.values.amountMinor })}
-        />
-      )}
       <EntryFields
         form={form}
-        hint={t("ledger.availableNow", { amount: format.money(useBalance(childId).availableMinor) })}
+        childId={childId}
+        hint={t(isCount ? "ledger.totalNow" : "ledger.availableNow", {
+          amount: format.money(isCount ? totalMinor(balance) : balance.availableMinor),
+        })}
       />
     </FormScreen>
   );

@@ -1,43 +1,48 @@
 import { useIsPending } from "@pocket/client";
-import { useFormat, useText } from "@pocket/i18n";
-import { isGoalMove, lineOf, type ListedEntry } from "@pocket/rules";
+import { entryWords } from "@pocket/i18n";
+import type { ListedEntry } from "@pocket/rules";
 import { ListRow, ListSlice } from "@pocket/ui";
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 
-import { LINE_ICONS } from "../looks.ts";
+import { LINE_ICONS, toneOf } from "../looks.ts";
+import { useEntryWording } from "../use-entry-wording.ts";
 
-export const EntryRow = memo(function EntryRow({
-  row,
-  reversal,
-  balanceAfterMinor,
-  first,
-  last,
-}: ListedEntry & { first: boolean; last: boolean }) {
-  const t = useText();
-  const format = useFormat();
+interface EntryRowProps {
+  entry: ListedEntry;
+  first: boolean;
+  last: boolean;
+}
+
+/** Entries are folded anew after every write, but rows never change. */
+function looksTheSame(a: EntryRowProps, b: EntryRowProps): boolean {
+  const compared = ["lead", "reversal", "amountMinor", "shownMinor", "balanceAfterMinor"] as const;
+  return a.first === b.first && a.last === b.last && compared.every((name) => a.entry[name] === b.entry[name]);
+}
+
+export const EntryRow = memo(function EntryRow({ entry, first, last }: EntryRowProps) {
+  const { lead, line, reversal, shownMinor, balanceAfterMinor } = entry;
+  const wording = useEntryWording();
+  const { format } = wording;
   const navigation = useNavigation();
-  const line = lineOf(row);
-  const kind = t(`terms.lines.${line}`);
-  // A week of one chore is often approved on one day.
-  const { choreDate = row.date } = row;
-  const detail = choreDate === row.date ? kind : t("ledger.rewardFor", { day: format.shortDay(choreDate) });
-  const isIncome = row.amountMinor > 0 && !isGoalMove(row);
+  const { title, details } = entryWords(entry, wording);
+  const tone = toneOf(line, shownMinor);
   return (
     <ListSlice first={first} last={last}>
       <ListRow
         testID="entry"
         icon={LINE_ICONS[line]}
-        tone={isIncome ? "positive" : isGoalMove(row) ? "info" : "primary"}
-        title={row.note ?? kind}
-        subtitle={reversal ? t("ledger.undone") : row.note && detail}
-        value={format.signedMoney(row.amountMinor)}
-        valueTone={isIncome ? "positive" : "ink"}
+        tone={tone}
+        title={title}
+        titleLines={lead.note ? 2 : undefined}
+        subtitle={details.join(" · ")}
+        value={format.signedMoney(shownMinor)}
+        valueTone={tone === "positive" ? tone : "ink"}
         valueNote={balanceAfterMinor === undefined ? undefined : format.money(balanceAfterMinor)}
         struck={!!reversal}
-        pending={useIsPending("transactions", reversal?.id ?? row.id)}
-        onPress={() => navigation.navigate("EntryDetail", { id: row.id })}
+        pending={useIsPending("transactions", (reversal ?? lead).id)}
+        onPress={() => navigation.navigate("EntryDetail", { id: lead.id })}
       />
     </ListSlice>
   );
-});
+}, looksTheSame);

@@ -38,11 +38,12 @@ export function LedgerFilters({
   const format = useFormat();
   const thisMonth = monthOf(useToday());
   const [isOpen, setOpen] = useState(false);
-  const { search = "", type, category, month } = filter;
+  const { search = "", type, category, line, month } = filter;
   const change = (changed: LedgerFilter): void => onChange({ ...filter, ...changed });
   const chosen = Object.entries({
     type: type && t(`terms.lines.${type}`),
     category: category && t(`terms.lines.${category}`),
+    line: line && t(`terms.lines.${line}`),
     month: month && format.month(month),
   }).filter(([, label]) => label);
   const options = <Value extends EntryType | Category>(
@@ -100,6 +101,7 @@ export function LedgerFilters({
             onChange={(value) =>
               change({
                 type: value === ANY ? undefined : value,
+                line: undefined,
                 category: value === "spend" ? category : undefined,
               })
             }
@@ -109,7 +111,7 @@ export function LedgerFilters({
             options={options(CATEGORIES)}
             value={category ?? ANY}
             onChange={(value) =>
-              change({ category: value === ANY ? undefined : value, type: value === ANY ? type : undefined })
+              change({ line: undefined, category: value === ANY ? undefined : value, type: value === ANY ? type : undefined })
             }
           />
           <List>

@@ -1,12 +1,16 @@
 import { useLedger, useToday } from "@pocket/client";
-import { useFormat, useText } from "@pocket/i18n";
+import { entryFinder, useFormat } from "@pocket/i18n";
 import { type Day, entriesByDay, type LedgerFilter, type ListedEntry } from "@pocket/rules";
 import { EmptyState, pageListStyle, Section } from "@pocket/ui";
 import { memo, type ReactElement, useDeferredValue, useMemo } from "react";
 import { FlatList, View } from "react-native";
 
 import { FetchState } from "../../../frame/FetchState.tsx";
+import { useEntryWording } from "../use-entry-wording.ts";
 import { EntryRow } from "./EntryRow.tsx";
+
+// What fills a phone's screen. Smaller batches cost a commit and a measurement each.
+const ITEMS_AT_ONCE = 8;
 
 type Item = { key: string } & (
   { date: Day; totalMinor?: number } | { entry: ListedEntry; first: boolean; last: boolean }
@@ -14,7 +18,7 @@ type Item = { key: string } & (
 
 function renderItem({ item }: { item: Item }): ReactElement {
   if ("date" in item) return <DayHeading date={item.date} totalMinor={item.totalMinor} />;
-  return <EntryRow {...item.entry} first={item.first} last={item.last} />;
+  return <EntryRow entry={item.entry} first={item.first} last={item.last} />;
 }
 
 export function LedgerList({
@@ -26,15 +30,19 @@ export function LedgerList({
   filter: LedgerFilter;
   header: ReactElement;
 }): ReactElement {
-  const t = useText();
-  const { entries, showMore, hasMore, ...fetching } = useLedger(childId, useDeferredValue(filter));
+  const wording = useEntryWording();
+  const { t } = wording;
+  const applied = useDeferredValue(filter);
+  const { search } = applied;
+  const isFound = useMemo(() => (search ? entryFinder(search, wording) : undefined), [search, wording]);
+  const { entries, showMore, hasMore, ...fetching } = useLedger(childId, applied, { isFound });
   const items = useMemo(
     () =>
       entriesByDay(entries).flatMap(({ date, totalMinor, entries: own }, at, days): Item[] => [
         // The last day may go on in the next page.
         { key: date, date, totalMinor: hasMore && at === days.length - 1 ? undefined : totalMinor },
         ...own.map((entry, index) => ({
-          key: entry.row.id,
+          key: entry.lead.id,
           entry,
           first: index === 0,
           last: index === own.length - 1,
@@ -47,10 +55,9 @@ export function LedgerList({
     <FlatList
       data={items}
       renderItem={renderItem}
-      initialNumToRender={6}
-      maxToRenderPerBatch={2}
-      updateCellsBatchingPeriod={16}
-      windowSize={4}
+      initialNumToRender={ITEMS_AT_ONCE}
+      maxToRenderPerBatch={ITEMS_AT_ONCE}
+      windowSize={3}
       contentContainerStyle={pageListStyle}
       keyboardShouldPersistTaps="handled"
       onEndReached={hasMore ? showMore : undefined}

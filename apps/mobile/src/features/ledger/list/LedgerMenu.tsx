@@ -1,4 +1,4 @@
-import { type Outcome, useExportLink, useIsParent } from "@pocket/client";
+import { type Outcome, useChildren, useExportLink, useIsParent } from "@pocket/client";
 import { download } from "@pocket/device";
 import { useText } from "@pocket/i18n";
 import type { Member } from "@pocket/rules";
@@ -14,6 +14,7 @@ export function LedgerMenu({ child, onClose }: { child: Member; onClose: () => v
   const report = useReport();
   const navigation = useNavigation();
   const isParent = useIsParent();
+  const hasSiblings = useChildren().length > 1;
   const whenSubscribed = useWhenSubscribed();
   const exportLink = useExportLink(child.id);
   const saveFile = async (): Promise<Outcome<unknown>> => {
@@ -34,6 +35,14 @@ export function LedgerMenu({ child, onClose }: { child: Member; onClose: () => v
             title={t("ledger.adjust")}
             subtitle={t("ledger.adjustHint")}
             onPress={leaving(whenSubscribed(() => navigation.navigate("Adjustment", { childId: child.id })))}
+          />
+        )}
+        {hasSiblings && (
+          <ListRow
+            icon="transfer"
+            title={t("ledger.transfer")}
+            subtitle={t("ledger.transferHint")}
+            onPress={leaving(whenSubscribed(() => navigation.navigate("Transfer", { childId: child.id })))}
           />
         )}
         <ListRow

@@ -1,31 +1,20 @@
-import { useNameOf, useStatement, useToday } from "@pocket/client";
-import { useFormat, useText } from "@pocket/i18n";
-import {
-  CATEGORIES,
-  ENTRY_TYPES,
-  type LedgerFilter,
-  type Line,
-  monthOf,
-  type StatementLine,
-} from "@pocket/rules";
+import { useLedger, useStatement, useToday } from "@pocket/client";
+import { printPage } from "@pocket/device";
+import { type Line, LINE_GROUPS, monthOf, sumMinor } from "@pocket/rules";
 import { colors, memberPalette } from "@pocket/theme";
 import { Card, List, ListRow, RingChart, Section } from "@pocket/ui";
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 
 import { FetchState } from "../../../frame/FetchState.tsx";
+import { Gone } from "../../../frame/Gone.tsx";
 import { MonthStepper } from "../../../frame/MonthStepper.tsx";
 import { Screen } from "../../../frame/Screen.tsx";
 import type { ScreenProps } from "../../../routes/index.ts";
 import { HalfYearChart } from "../HalfYearChart.tsx";
-import { LINE_ICONS } from "../looks.ts";
-
-const GROUPS = [
-  ["earned", "overview.earned"],
-  ["spent", "overview.spent"],
-  ["saved", "ledger.goalMoves"],
-  ["adjusted", "ledger.adjusted"],
-] as const;
+import { GROUP_TITLES, LINE_ICONS } from "../looks.ts";
+import { useEntryWording } from "../use-entry-wording.ts";
+import { statementPage } from "./statement-page.ts";
 
 const SLICE_COLORS: Partial<Record<Line, string>> = {
   toys: colors.clay,
@@ -36,28 +25,27 @@ const SLICE_COLORS: Partial<Record<Line, string>> = {
   other: colors.gold,
 };
 
-/** The ledger's filter that comes nearest to a line. */
-function filterFor(line: Line): LedgerFilter {
-  const category = CATEGORIES.find((each) => each === line);
-  return category
-    ? { type: "spend", category }
-    : { type: ENTRY_TYPES.find((each) => each === line) ?? "adjustment" };
-}
-
 export function StatementScreen({ route }: ScreenProps<"Statement">): ReactElement {
   const { childId } = route.params;
-  const t = useText();
-  const format = useFormat();
+  const wording = useEntryWording();
+  const { t, format } = wording;
   const navigation = useNavigation();
   const thisMonth = monthOf(useToday());
   const [month, setMonth] = useState(thisMonth);
   const { statement, ...fetching } = useStatement(childId, month);
   const showEntries = (line: Line): void =>
-    navigation.dispatch(StackActions.push("Child", { childId, filter: { ...filterFor(line), month } }));
-  const sum = (lines: StatementLine[]): number =>
-    lines.reduce((total, { amountMinor }) => total + amountMinor, 0);
+    navigation.dispatch(StackActions.push("Child", { childId, filter: { line, month } }));
+  const { entries, hasMore } = useLedger(childId, { month }, { pageSize: Infinity });
+  const name = wording.nameOf(childId);
+  if (!name) return <Gone />;
+  const closing = t(month === thisMonth ? "ledger.closingSoFar" : "ledger.closing");
+  const print = statement && {
+    icon: "print" as const,
+    label: t("ledger.print"),
+    onPress: () => void printPage(statementPage({ name, statement, closing, entries: hasMore ? undefined : entries }, wording)),
+  };
   return (
-    <Screen title={t("ledger.statement")} subtitle={useNameOf()(childId)}>
+    <Screen title={t("ledger.statement")} subtitle={name} actions={print && [print]}>
       <MonthStepper month={month} last={thisMonth} onChange={setMonth} />
       <FetchState {...fetching} />
       {statement && (
@@ -71,12 +59,12 @@ export function StatementScreen({ route }: ScreenProps<"Statement">): ReactEleme
               value={format.money(statement.openingMinor)}
             />
           </List>
-          {GROUPS.filter(([group]) => statement[group].length > 0).map(([group, title]) => (
-            <Section key={group} title={t(title)} trailing={format.signedMoney(sum(statement[group]))}>
+          {LINE_GROUPS.filter((group) => statement[group].length > 0).map((group) => (
+            <Section key={group} title={t(GROUP_TITLES[group])} trailing={format.signedMoney(sumMinor(statement[group]))}>
               {group === "spent" && (
                 <Card>
                   <RingChart
-                    label={t(title)}
+                    label={t(GROUP_TITLES[group])}
                     format={format.money}
                     slices={statement.spent.map(({ line, amountMinor }) => ({
                       label: t(`terms.lines.${line}`),
@@ -108,7 +96,7 @@ export function StatementScreen({ route }: ScreenProps<"Statement">): ReactEleme
             <ListRow
               testID="closing"
               icon="wallet"
-              title={t(month === thisMonth ? "ledger.closingSoFar" : "ledger.closing")}
+              title={closing}
               value={format.money(statement.closingMinor)}
             />
           </List>

@@ -1,0 +1,16 @@
+import type { EntryWording } from "@pocket/i18n";
+import type { EntryValues } from "@pocket/rules";
+
+/** Each value that is given: "−80.00", "Clothes", "Jacket", "4 Jan 2027". */
+export function valuesWords(
+  values: { [Name in keyof EntryValues]?: EntryValues[Name] | null },
+  { t, format }: Pick<EntryWording, "t" | "format">,
+): string[] {
+  const { amountMinor, totalMinor, category, note, date } = values;
+  return [
+    typeof totalMinor === "number" ? format.money(totalMinor) : amountMinor && format.signedMoney(amountMinor),
+    category && t(`terms.lines.${category}`),
+    note,
+    date && format.day(date),
+  ].flatMap((each) => each || []);
+}

@@ -1,0 +1,40 @@
+import { inThreeLanguages } from "./languages.ts";
+
+export const ledgerNews = inThreeLanguages({
+  en: {
+    recorded: "{{name}} recorded: {{what}}",
+    recordedMany: "{{name}} recorded {{number}} entries: {{amount}}",
+    undone: "{{name}} undid: {{what}}",
+    corrected: "{{name}} corrected: {{what}}",
+    mayBeCounted: "Had this already happened when you counted {{name}}'s money on {{day}}?",
+    foundInCount: "{{name}} says the count already had this: {{what}}",
+    withdrawn: "{{name}} took back a request",
+    granted: "{{name}} said yes to {{amount}}",
+    grantedOther: "{{name}} made it {{amount}} instead of {{asked}}",
+    declined: "{{name}} said no to {{amount}}",
+  },
+  de: {
+    recorded: "{{name}} hat eingetragen: {{what}}",
+    recordedMany: "{{name}} hat {{number}} Einträge gemacht: {{amount}}",
+    undone: "{{name}} hat zurückgenommen: {{what}}",
+    corrected: "{{name}} hat korrigiert: {{what}}",
+    mayBeCounted: "War das schon passiert, als ihr am {{day}} das Geld von {{name}} gezählt habt?",
+    foundInCount: "{{name}} sagt, das war schon mitgezählt: {{what}}",
+    withdrawn: "{{name}} hat eine Anfrage zurückgezogen",
+    granted: "{{name}} hat Ja gesagt zu {{amount}}",
+    grantedOther: "{{name}} hat {{amount}} statt {{asked}} eingetragen",
+    declined: "{{name}} hat Nein gesagt zu {{amount}}",
+  },
+  da: {
+    recorded: "{{name}} har skrevet ind: {{what}}",
+    recordedMany: "{{name}} har skrevet {{number}} poster ind: {{amount}}",
+    undone: "{{name}} har fortrudt: {{what}}",
+    corrected: "{{name}} har rettet: {{what}}",
+    mayBeCounted: "Var det allerede sket, da I talte pengene hos {{name}} {{day}}?",
+    foundInCount: "{{name}} siger, at det allerede var talt med: {{what}}",
+    withdrawn: "{{name}} har trukket en anmodning tilbage",
+    granted: "{{name}} sagde ja til {{amount}}",
+    grantedOther: "{{name}} gjorde det til {{amount}} i stedet for {{asked}}",
+    declined: "{{name}} sagde nej til {{amount}}",
+  },
+});

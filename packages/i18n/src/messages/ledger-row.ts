@@ -1,0 +1,43 @@
+import { inThreeLanguages } from "./languages.ts";
+
+export const ledgerRow = inThreeLanguages({
+  en: {
+    to: "To {{name}}",
+    from: "From {{name}}",
+    aSibling: "a sibling",
+    countedLess: "Counted {{total}}, {{amount}} less than recorded",
+    countedMore: "Counted {{total}}, {{amount}} more than recorded",
+    countedSame: "Counted {{total}}, and it all adds up",
+    savedFor: "{{amount}} saved for {{goal}}",
+    paidFrom: "{{amount}} from the goal {{goal}}",
+    leftOver: "{{amount}} left over",
+    advanced: "{{amount}} as an advance",
+    instalment: "{{number}} of {{of}}",
+  },
+  de: {
+    to: "An {{name}}",
+    from: "Von {{name}}",
+    aSibling: "Bruder oder Schwester",
+    countedLess: "{{total}} gezählt, {{amount}} weniger als eingetragen",
+    countedMore: "{{total}} gezählt, {{amount}} mehr als eingetragen",
+    countedSame: "{{total}} gezählt, und alles stimmt",
+    savedFor: "{{amount}} für {{goal}} gespart",
+    paidFrom: "{{amount}} aus dem Ziel {{goal}}",
+    leftOver: "{{amount}} übrig",
+    advanced: "{{amount}} als Vorschuss",
+    instalment: "{{number}} von {{of}}",
+  },
+  da: {
+    to: "Til {{name}}",
+    from: "Fra {{name}}",
+    aSibling: "en søskende",
+    countedLess: "Talt {{total}}, {{amount}} mindre end skrevet",
+    countedMore: "Talt {{total}}, {{amount}} mere end skrevet",
+    countedSame: "Talt {{total}}, og det hele passer",
+    savedFor: "{{amount}} sparet op til {{goal}}",
+    paidFrom: "{{amount}} fra målet {{goal}}",
+    leftOver: "{{amount}} til overs",
+    advanced: "{{amount}} som forskud",
+    instalment: "{{number}} af {{of}}",
+  },
+});
