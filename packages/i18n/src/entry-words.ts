@@ -40,7 +40,9 @@ export function splitWords(entry: Entry, { t, format }: EntryWording): string[] 
     const leftMinor = amountMinor + wholeMinor;
     return leftMinor > 0 ? [paid, t("ledger.row.leftOver", { amount: format.money(leftMinor) })] : paid;
   });
-  return advanceMinor > 0 ? [...goals, t("ledger.row.advanced", { amount: format.money(advanceMinor) })] : goals;
+  return advanceMinor > 0
+    ? [...goals, t("ledger.row.advanced", { amount: format.money(advanceMinor) })]
+    : goals;
 }
 
 /** An entry as the list, the printed statement and search have it. */
@@ -71,7 +73,9 @@ function searchWords(search: string): string[] {
 }
 
 function dayWords(day: Day, format: Formats): string[] {
-  return comparable(`${day} ${format.shortDay(day)} ${format.longDay(day)} ${format.day(day)}`).split(/[ .,]+/);
+  return comparable(`${day} ${format.shortDay(day)} ${format.longDay(day)} ${format.day(day)}`).split(
+    /[ .,]+/,
+  );
 }
 
 /** Finds an entry by any words of what the list shows of it, in any order. Those of its date must be whole. */
@@ -93,14 +97,20 @@ export function entryFinder(search: string, wording: EntryWording): (entry: Entr
 }
 
 /** A word of the search that only a note can hold, so that a database need not read the other entries. */
-export function wordOfANote(search: string, { t, format }: EntryWording, names: string[]): string | undefined {
+export function wordOfANote(
+  search: string,
+  { t, format }: EntryWording,
+  names: string[],
+): string | undefined {
   const messages = [t("terms.lines", { returnObjects: true }), t("ledger.row", { returnObjects: true })];
   const ownWords = comparable(
     [
       ...messages.flatMap((each): string[] => Object.values(each)),
       ...[t("ledger.rewardFor"), t("ledger.undone"), t("ledger.correction"), format.currencySign, ...names],
       // The first days of these twelve months fall on every weekday.
-      ...Array.from({ length: 12 }, (_, at) => dayWords(`2024-${String(at + 1).padStart(2, "0")}-01`, format)).flat(),
+      ...Array.from({ length: 12 }, (_, at) =>
+        dayWords(`2024-${String(at + 1).padStart(2, "0")}-01`, format),
+      ).flat(),
     ].join(" "),
   );
   return searchWords(search).find((word) => /^\p{L}+$/u.test(word) && !ownWords.includes(word));

@@ -2,3 +2,4 @@
 export { formatsFor } from "./formats.ts";
 export { translatorFor } from "./translator.ts";
 export { Html, html } from "./html.ts";
+export * from "./entry-words.ts";

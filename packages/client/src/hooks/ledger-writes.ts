@@ -1,9 +1,10 @@
 import type { Answers, Balance, Change, CommandInput, Refusal } from "@pocket/rules";
 
 import { DONE, type Outcome } from "../outcome.ts";
+import { correctUnsent, undoUnsent } from "./ledger-unsent.ts";
 import { usePreviewer } from "./preview.ts";
 import { useSession } from "./providers.tsx";
-import { useIsParent } from "./records.ts";
+import { useIsParent, useRecords } from "./records.ts";
 
 type MoneyCommand =
   | "recordEntry"
@@ -36,8 +37,9 @@ function countQuestionIn(changes: readonly Change[]): Refusal | undefined {
 
 function debtIn(changes: readonly Change[]): { childId: string; shortMinor: number } | undefined {
   const { after } =
-    balanceChanges(changes).find(({ before, after }) => after.availableMinor < Math.min(0, before.availableMinor)) ??
-    {};
+    balanceChanges(changes).find(
+      ({ before, after }) => after.availableMinor < Math.min(0, before.availableMinor),
+    ) ?? {};
   return after && { childId: after.childId, shortMinor: -after.availableMinor };
 }
 
@@ -55,6 +57,7 @@ export interface MoneyWrites {
 export function useMoneyWrites(): MoneyWrites {
   const session = useSession();
   const isParent = useIsParent();
+  const rows = useRecords("transactions");
   const previewOf = usePreviewer();
   const tryOut = (write: MoneyWrite, answers: Answers): ReturnType<typeof previewOf> => {
     const { name, input } = answered(write, answers);
@@ -75,6 +78,13 @@ export function useMoneyWrites(): MoneyWrites {
     return question && { ok: false, refusals: [question] };
   }
 
+  async function submit({ name, input }: MoneyWrite): Promise<Outcome> {
+    const lead = rows.get(input.id);
+    if (lead && name === "undoEntry" && (await undoUnsent(session, lead))) return DONE;
+    if (lead && name === "correctEntry" && (await correctUnsent(session, lead, input))) return DONE;
+    return session.submit(name, input);
+  }
+
   return {
     balancesAfter(writes, answers) {
       const previews = writes.map((write) => tryOut(write, answers));
@@ -85,7 +95,7 @@ export function useMoneyWrites(): MoneyWrites {
       const obstacle = writes.map((write) => obstacleTo(write, answers)).find(Boolean);
       if (obstacle) return obstacle;
       for (const write of writes.map((each) => answered(each, answers))) {
-        const outcome = await session.submit(write.name, write.input);
+        const outcome = await submit(write);
         if (!outcome.ok) return outcome;
       }
       return DONE;

@@ -49,7 +49,10 @@ export function useLedger(
 
   const held = useMemo(() => {
     const own = [...rows.values()].filter((row) => row.childId === childId && isAtOrAfter(row, floor));
-    return listEntries(own, Object.values(filter).some(Boolean) ? { ...filter, isFound } : { availableMinor });
+    return listEntries(
+      own,
+      Object.values(filter).some(Boolean) ? { ...filter, isFound } : { availableMinor },
+    );
   }, [rows, childId, filter, isFound, floor, availableMinor]);
 
   const isShort = floor !== null && held.length < count;

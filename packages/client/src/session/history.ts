@@ -10,6 +10,7 @@ import {
   type Occurrence,
   type RecordLists,
   type Transaction,
+  type UndecidedPage,
 } from "@pocket/rules";
 
 import { type Cache, changesOf, type Coverage } from "../cache/cache.ts";
@@ -33,7 +34,9 @@ export function ledgerFloorOf({ ledger }: Coverage, childId: string, filter: Led
 
 /** A row that the balance does not hold yet comes with the next sync. */
 function rowsHeldBy({ records }: Cache, rows: Transaction[]): Partial<RecordLists> {
-  return { transactions: rows.filter(({ childId, seq }) => seq <= (records.balances.get(childId)?.rowCount ?? 0)) };
+  return {
+    transactions: rows.filter(({ childId, seq }) => seq <= (records.balances.get(childId)?.rowCount ?? 0)),
+  };
 }
 
 export function holdsMonth({ occurrences, fetchedMonths }: Coverage, month: Month): boolean {
@@ -105,13 +108,23 @@ export class History {
     );
   }
 
+  /** The next page of occurrences that await a decision and are older than a snapshot reaches. */
+  fetchOlderUndecided(): Promise<Outcome> {
+    return this.fetch<UndecidedPage>(
+      "items",
+      "/sync/undecided",
+      ({ coverage }) => ({ before: coverage.olderUndecided?.before }),
+      ({ items, older }) => ({ lists: { occurrences: items }, coverage: { olderUndecided: older } }),
+    );
+  }
+
   fetchRecord(collection: "occurrences" | "transactions", id: string): Promise<Outcome> {
     if (collection === "transactions") return this.fetchEntry(id);
-    return this.fetch<{ id: string }>(
+    return this.fetch<Occurrence>(
       "id",
       `/${collection}/${id}`,
       () => ({}),
-      (record) => ({ lists: { [collection]: [record] } }),
+      (record) => ({ lists: { occurrences: [record] } }),
     );
   }
 
@@ -125,7 +138,7 @@ export class History {
     const before = context.state.cache;
     if (!before) return DONE;
     const answer = await context.api.request<T>(expectedField, { url, params: params(before) });
-    context.heed(answer);
+    context.noteAnswer(answer);
     if (!answer.ok) return answer;
     const cache = context.state.cache ?? before;
     if (cache.removals !== before.removals) return this.fetch(expectedField, url, params, take);

@@ -25,7 +25,12 @@ function requireLiveGoal(scope: CommandScope, goalId: string): Goal {
   return isLiveGoal(goal) ? goal : refuse("goal_closed");
 }
 
-function tellChild(scope: CommandScope, kind: GoalNews["kind"], { childId, name }: Goal, amountMinor: number): void {
+function tellChild(
+  scope: CommandScope,
+  kind: GoalNews["kind"],
+  { childId, name }: Goal,
+  amountMinor: number,
+): void {
   tell(scope, "child", { kind, childId, name, amountMinor });
 }
 
@@ -76,7 +81,8 @@ export const editGoal = command({
       status: savingStatus(goal.savedMinor, targetMinor),
       editedBy: scope.actor.id,
     });
-    if (name !== goal.name || targetMinor !== goal.targetMinor) tellChild(scope, "goalEdited", changed, targetMinor);
+    if (name !== goal.name || targetMinor !== goal.targetMinor)
+      tellChild(scope, "goalEdited", changed, targetMinor);
   },
 });
 
@@ -132,7 +138,9 @@ export const buyGoal = command({
       note: name,
       createdBy: actor.id,
     };
-    const advanceMinor = advance ? shortfallMinor(priceMinor, savedMinor + spendableMinor(draft, childId)) : 0;
+    const advanceMinor = advance
+      ? shortfallMinor(priceMinor, savedMinor + spendableMinor(draft, childId))
+      : 0;
     const rows = spendRows(spend, { advanceMinor, goal: { id, name, amountMinor: savedMinor } });
     tellOf(scope, writeEntry(scope, { rows, advance }));
     close(scope, id, { status: "bought", purchase: { id: spend.id, date: today, priceMinor } });

@@ -69,7 +69,8 @@ function correctedSpendRows(scope: CommandScope, entry: Entry, spend: NewRow, gi
   const inPotMinor = pot && isLiveGoal(pot) ? Math.min(pot.savedMinor, Math.max(0, riseMinor)) : 0;
   const goalMinor = leavesGoalOpen ? Math.min(priceMinor, formerGoalMinor + inPotMinor) : formerGoalMinor;
 
-  const lends = given.advance && !isAbsorbed(draft.require("balances", spend.childId), spend.date, given.counted);
+  const lends =
+    given.advance && !isAbsorbed(draft.require("balances", spend.childId), spend.date, given.counted);
   const lentMinor = lends ? shortfallMinor(riseMinor - inPotMinor, spendableMinor(draft, spend.childId)) : 0;
   const advanceMinor = Math.max(0, entry.advanceMinor + Math.min(0, riseMinor)) + lentMinor;
 
@@ -88,7 +89,10 @@ function correctedCountRows(entry: Entry, count: NewRow): NewRow[] {
   if (!first || changeMinor !== 0) return [];
   const { id, childId, type, kind, date, createdBy } = count;
   const part = { childId, type, kind, date, createdBy, linkedId: id, amountMinor: sumMinor(absorbed) };
-  return [{ ...lead, amountMinor: first.amountMinor }, { ...part, id: derivedId(id, "counted") }];
+  return [
+    { ...lead, amountMinor: first.amountMinor },
+    { ...part, id: derivedId(id, "counted") },
+  ];
 }
 
 function replace(scope: CommandScope, former: Entry, wanted: NewRow, given: Answers): void {

@@ -36,7 +36,12 @@ export function questionAbout(
 }
 
 /** A part of the count, so that its difference is what it would have been. */
-export function absorbingRow(scope: CommandScope, childId: string, count: StandingCount, changeMinor: number): NewRow {
+export function absorbingRow(
+  scope: CommandScope,
+  childId: string,
+  count: StandingCount,
+  changeMinor: number,
+): NewRow {
   return {
     id: derivedId(scope.commandId, "counted", childId),
     childId,
@@ -104,14 +109,20 @@ export function writeEntry(scope: CommandScope, change: EntryChange): Entry {
   const isInDoubt = count !== undefined && changeMinor !== 0;
 
   if (isInDoubt && counted) {
-    const marked = rows.map((row) => (row === lead && count.date === row.date && change.counted ? { ...row, counted: true as const } : row));
+    const marked = rows.map((row) =>
+      row === lead && count.date === row.date && change.counted ? { ...row, counted: true as const } : row,
+    );
     writeRows(scope, [...marked, absorbingRow(scope, lead.childId, count, changeMinor)], advance);
   } else writeRows(scope, rows, advance);
 
   const entry = requireEntry(scope, lead.id);
   if (former) setQuestion(scope, former);
   if (isInDoubt && counted === undefined && inLaterCount === "ask") {
-    setQuestion(scope, entry, { place: placeOf(entry.lead), countPlace: count.place, amountMinor: changeMinor });
+    setQuestion(scope, entry, {
+      place: placeOf(entry.lead),
+      countPlace: count.place,
+      amountMinor: changeMinor,
+    });
     // A parent who wrote it without knowing of the count is asked too.
     const about = { childId: lead.childId, entry: told(entry), countedOn: count.date };
     tell({ ...scope, actor: undefined }, "parents", { kind: "mayBeCounted", ...about });

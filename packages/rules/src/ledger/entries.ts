@@ -46,7 +46,12 @@ export function requireSound({ draft, family }: CommandScope, row: NewRow, field
 }
 
 /** The rows of what a person entered anew. `changeMinor` is what the same write does to the balance before them. */
-export function freshRows(scope: CommandScope, row: NewRow, { advance, counted }: Answers, changeMinor = 0): NewRow[] {
+export function freshRows(
+  scope: CommandScope,
+  row: NewRow,
+  { advance, counted }: Answers,
+  changeMinor = 0,
+): NewRow[] {
   requireSound(scope, row);
   if (row.type !== "spend") return [{ ...row, category: undefined }];
   const balance = scope.draft.require("balances", row.childId);
@@ -61,7 +66,8 @@ function paidFromGoal(scope: CommandScope, spend: NewRow, goalId: string): NewRo
   if (goal.childId !== spend.childId) refuse("not_found");
   if (!isLiveGoal(goal)) refuseField("goalId", "goal_closed");
   const amountMinor = -spend.amountMinor;
-  if (amountMinor > goal.savedMinor) refuseField("amountMinor", "goal_short", { savedMinor: goal.savedMinor });
+  if (amountMinor > goal.savedMinor)
+    refuseField("amountMinor", "goal_short", { savedMinor: goal.savedMinor });
   const split: Split = { advanceMinor: 0, goal: { id: goal.id, name: goal.name, amountMinor } };
   return spendRows({ ...spend, leavesGoalOpen: true }, split);
 }
@@ -173,7 +179,13 @@ export const transferMoney = command({
       note: note || undefined,
       createdBy: scope.actor.id,
     } as const;
-    const given = { id, childId: giver.id, siblingId: taker.id, linkedId: takenId, amountMinor: -amountMinor };
+    const given = {
+      id,
+      childId: giver.id,
+      siblingId: taker.id,
+      linkedId: takenId,
+      amountMinor: -amountMinor,
+    };
     const taken = { id: takenId, childId: taker.id, siblingId: giver.id, linkedId: id, amountMinor };
     requireSound(scope, { ...shared, ...given });
     const availableMinor = spendableMinor(scope.draft, giver.id);

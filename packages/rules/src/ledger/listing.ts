@@ -2,7 +2,15 @@ import * as z from "zod/mini";
 
 import { month, text } from "../core/fields.ts";
 import { LIMITS } from "../core/limits.ts";
-import { CATEGORIES, ENTRY_TYPES, type Line, lineOf, placeOf, searchForm, type Transaction } from "../records/ledger.ts";
+import {
+  CATEGORIES,
+  ENTRY_TYPES,
+  type Line,
+  lineOf,
+  placeOf,
+  searchForm,
+  type Transaction,
+} from "../records/ledger.ts";
 import { type Day, monthOf } from "../time/days.ts";
 import { type Entry, foldEntries, type Position } from "./entry.ts";
 import { sumMinor } from "./fold.ts";
@@ -39,7 +47,10 @@ export type LedgerFilter = Omit<z.output<typeof ledgerQuery>, "before">;
 export function linesOf({ type, category, line }: LedgerFilter): Line[] | undefined {
   if (!type && !category && !line) return undefined;
   return ALL_LINES.filter(
-    (each) => LINES[each].type === (type ?? LINES[each].type) && each === (category ?? each) && each === (line ?? each),
+    (each) =>
+      LINES[each].type === (type ?? LINES[each].type) &&
+      each === (category ?? each) &&
+      each === (line ?? each),
   );
 }
 
@@ -55,7 +66,11 @@ export interface ListedEntry extends Entry {
  */
 export function listEntries(
   rows: Iterable<Transaction>,
-  { availableMinor, isFound, ...filter }: LedgerFilter & { availableMinor?: number; isFound?(entry: Entry): boolean } = {},
+  {
+    availableMinor,
+    isFound,
+    ...filter
+  }: LedgerFilter & { availableMinor?: number; isFound?(entry: Entry): boolean } = {},
 ): ListedEntry[] {
   const lines = linesOf(filter);
   const listed: ListedEntry[] = [];

@@ -35,7 +35,10 @@ export function savedShares(
   const wishes = savings.flatMap((saving) => {
     const goal = goals.find((each) => each.id === saving.goalId && isLiveGoal(each));
     if (!goal) return [];
-    return { goalId: goal.id, amountMinor: Math.min(wantedMinor(saving, payoutMinor), stillNeededMinor(goal)) };
+    return {
+      goalId: goal.id,
+      amountMinor: Math.min(wantedMinor(saving, payoutMinor), stillNeededMinor(goal)),
+    };
   });
   return inOrder(wishes, payoutMinor + Math.min(0, availableMinor));
 }
@@ -57,7 +60,11 @@ function payoutRows(
 }
 
 /** Posts a payout with its shares for goals, and returns what was saved. */
-export function postPayout(scope: Scope, payout: Omit<NewRow, "type">, savings: readonly AutoSaving[]): number {
+export function postPayout(
+  scope: Scope,
+  payout: Omit<NewRow, "type">,
+  savings: readonly AutoSaving[],
+): number {
   const { draft } = scope;
   const goals = savings.length > 0 ? draft.find("goals", { status: LIVE_GOAL_STATUSES }) : [];
   const { availableMinor } = draft.require("balances", payout.childId);

@@ -79,5 +79,6 @@ export function withoutOverdraft({ draft }: Scope, childId: string, _cause: "und
   const before = draft.require("balances", childId).availableMinor;
   write();
   const after = draft.require("balances", childId).availableMinor;
-  if (after < 0 && after < before) refuse("undo_overdraws", { shortMinor: -after, amountMinor: before - after });
+  if (after < 0 && after < before)
+    refuse("undo_overdraws", { shortMinor: -after, amountMinor: before - after });
 }

@@ -15,7 +15,10 @@ import { answers, requireSound } from "./entries.ts";
 import { told } from "./news.ts";
 import type { NewRow } from "./post.ts";
 
-function about({ childId, kind, amountMinor, note }: MoneyRequest): { childId: string; request: ToldRequest } {
+function about({ childId, kind, amountMinor, note }: MoneyRequest): {
+  childId: string;
+  request: ToldRequest;
+} {
   return { childId, request: { kind, amountMinor, note } };
 }
 
@@ -27,7 +30,9 @@ function close(
 ): MoneyRequest {
   const request = requireVisible(scope, "moneyRequests", requestId);
   if (request.status !== "waiting")
-    (request.status === outcome.status ? alreadySo : refuse)("money_request_closed", { by: request.decidedBy });
+    (request.status === outcome.status ? alreadySo : refuse)("money_request_closed", {
+      by: request.decidedBy,
+    });
   return scope.draft.update("moneyRequests", request, { ...outcome, decidedBy: scope.actor.id });
 }
 
@@ -53,7 +58,14 @@ export const requestMoney = command({
     if (draft.find("moneyRequests", { status: "waiting", childId }).length >= limit)
       refuse("limit_money_requests", { limit });
     const { rowCount } = draft.require("balances", childId);
-    const request = draft.add("moneyRequests", { ...input, childId, rowCount, date: today, createdAt: now, status: "waiting" });
+    const request = draft.add("moneyRequests", {
+      ...input,
+      childId,
+      rowCount,
+      date: today,
+      createdAt: now,
+      status: "waiting",
+    });
     tell(scope, "parents", { kind: "moneyRequested", ...about(request) });
   },
 });
@@ -83,7 +95,9 @@ export const approveMoneyRequest = command({
     const row: NewRow = {
       id: derivedId(request.id, "approval"),
       childId: request.childId,
-      ...(isCash ? { type: "adjustment", kind: "cash", amountMinor: -amountMinor } : { type: "deposit", amountMinor }),
+      ...(isCash
+        ? { type: "adjustment", kind: "cash", amountMinor: -amountMinor }
+        : { type: "deposit", amountMinor }),
       note: request.note,
       date: scope.today,
       createdBy: scope.actor.id,

@@ -19,7 +19,7 @@ const CASES = {
     "kr. 20": 2000,
     "20 €": "amount_currency",
     "20 eur": "amount_currency",
-    "$20": "amount_currency",
+    $20: "amount_currency",
     "20 DKK": 2000,
     "20 kroner": 2000,
     "2k": "amount_unreadable",
@@ -39,7 +39,7 @@ const CASES = {
     "": "required",
   },
   "de EUR": { "20 €": 2000, "4,50 Euro": 450, "20 kr.": "amount_currency" },
-  "en CAD": { "$20": 2000, "CA$20": 2000, "US$20": "amount_currency", "20 dollars": 2000 },
+  "en CAD": { $20: 2000, CA$20: 2000, US$20: "amount_currency", "20 dollars": 2000 },
   "en JPY": { "700": 700, "700.5": "amount_decimals" },
   "en KWD": { "2.125": 2125 },
 };

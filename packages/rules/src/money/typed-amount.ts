@@ -30,7 +30,13 @@ export function readTypedAmount(typed: string, currency: string, locale: Locale)
   if (text === "") return refused("required");
   if (text.length > LONGEST_TEXT) return refused("amount_unreadable");
 
-  const bare = withoutUnit(text.normalize("NFKC").toLowerCase().replace(/^\+\s*/, ""), currency);
+  const bare = withoutUnit(
+    text
+      .normalize("NFKC")
+      .toLowerCase()
+      .replace(/^\+\s*/, ""),
+    currency,
+  );
   if (bare === undefined) return refused("amount_currency");
   const number = bare
     // Arabic keypads have marks of their own, which leave no doubt.

@@ -16,7 +16,17 @@ import type { Services } from "../services.ts";
 import { ledgerPage, wordingFor } from "./ledger-page.ts";
 
 const ROWS_A_READ = 500;
-const COLUMNS = ["date", "kind", "note", "amount", "balance", "currency", "by", "recordedOn", "remark"] as const;
+const COLUMNS = [
+  "date",
+  "kind",
+  "note",
+  "amount",
+  "balance",
+  "currency",
+  "by",
+  "recordedOn",
+  "remark",
+] as const;
 
 // What a spreadsheet would take for a formula, a number, a date ("May 5", "kr 20") or a truth value.
 const READS_AS_A_VALUE =
@@ -61,15 +71,22 @@ function linesOf(entry: Entry, balanceMinor: number, wording: EntryWording): str
 }
 
 /** The whole ledger as it stood at the start, newest first. Each page is its own read, so nothing waits for a slow download. */
-export async function* csvOf({ database }: Services, reader: Member, balance: Balance): AsyncGenerator<string> {
+export async function* csvOf(
+  { database }: Services,
+  reader: Member,
+  balance: Balance,
+): AsyncGenerator<string> {
   const wording = await database.read((tx) => wordingFor(tx, reader));
   // Where the comma is the decimal mark, spreadsheets expect semicolons between cells.
   const delimiter = DECIMAL_MARK[reader.locale] === "," ? ";" : ",";
   const options = { delimiter, record_delimiter: "windows", quoted_match: /[,;\t\r\n]/ } as const;
-  yield stringify([COLUMNS.map((column) => wording.t(`ledger.columns.${column}`))], { ...options, bom: true });
+  yield stringify([COLUMNS.map((column) => wording.t(`ledger.columns.${column}`))], {
+    ...options,
+    bom: true,
+  });
 
   let balanceMinor = balance.availableMinor;
-  for (let before: string | null | undefined; before !== null; ) {
+  for (let before: string | null | undefined; before !== null;) {
     const from: string | undefined = before;
     const page = await database.read((tx) =>
       ledgerPage(tx, reader.familyId, balance.childId, { before: from }, ROWS_A_READ),

@@ -33,7 +33,10 @@ export async function requireLedgerOf(tx: Tx, member: Member, id: string): Promi
 }
 
 /** What is needed to word entries as this member's app does. */
-export async function wordingFor(tx: Tx, { familyId, locale }: Member): Promise<EntryWording & { names: string[] }> {
+export async function wordingFor(
+  tx: Tx,
+  { familyId, locale }: Member,
+): Promise<EntryWording & { names: string[] }> {
   const family: Family = await requireRecord(tx, familyId, "families", familyId);
   const members = await findRecords(tx, familyId, "members");
   return {
@@ -77,12 +80,15 @@ export async function ledgerPage(
   );
   let items = wholeEntryRows(rows, size);
   const last = items.at(-1);
-  if (!last) return rows.length > 0 ? ledgerPage(tx, familyId, childId, asked, size * 2) : { items, next: null };
+  if (!last)
+    return rows.length > 0 ? ledgerPage(tx, familyId, childId, asked, size * 2) : { items, next: null };
 
   if (word || lines) {
     const places = new Set(items.map(ledgerCursor));
     const date = [...new Set(items.map((row) => row.date))];
-    const ofThoseDays = await recordsOf<"transactions">(selectRecords(tx, familyId, "transactions", { childId, date }));
+    const ofThoseDays = await recordsOf<"transactions">(
+      selectRecords(tx, familyId, "transactions", { childId, date }),
+    );
     items = ofThoseDays.filter((row) => places.has(ledgerCursor(row)));
   }
   return { items: items.sort(newestFirst), next: rows.length > size ? ledgerCursor(last) : null };

@@ -34,11 +34,7 @@ export function GoalCard({ goal }: { goal: Goal }): ReactElement {
   return (
     <Card>
       <View className="flex-row items-center gap-3">
-        <IconBubble
-          icon={picture.icon}
-          tone={isAchieved ? "positive" : picture.tone}
-          filled={isAchieved}
-        />
+        <IconBubble icon={picture.icon} tone={isAchieved ? "positive" : picture.tone} filled={isAchieved} />
         <View className="flex-1">
           <Text variant="strong">{name}</Text>
           <Text variant="label" tone={isAchieved ? "positive" : "muted"}>

@@ -35,7 +35,10 @@ export function GoalEditorScreen({ route }: ScreenProps<"GoalEditor">): ReactEle
     save(values, amount, seen, seenAmount) {
       const wanted = { ...values, targetMinor: amount("targetMinor") };
       if (!id) return session.submit("addGoal", { ...wanted, id: account.newId(), childId });
-      return session.submit("editGoal", { id, ...editBetween({ ...seen, targetMinor: seenAmount("targetMinor") }, wanted) });
+      return session.submit("editGoal", {
+        id,
+        ...editBetween({ ...seen, targetMinor: seenAmount("targetMinor") }, wanted),
+      });
     },
     onSaved: () => navigation.goBack(),
   });
@@ -46,7 +49,11 @@ export function GoalEditorScreen({ route }: ScreenProps<"GoalEditor">): ReactEle
   }
   if (!balance || (id && !goal)) return <Gone />;
   return (
-    <FormScreen form={form} title={goal?.name ?? t("goals.add")} submitLabel={t(goal ? "common.save" : "goals.create")}>
+    <FormScreen
+      form={form}
+      title={goal?.name ?? t("goals.add")}
+      submitLabel={t(goal ? "common.save" : "goals.create")}
+    >
       {isLive && (
         <Card>
           <GoalProgress goal={goal} />
@@ -63,7 +70,9 @@ export function GoalEditorScreen({ route }: ScreenProps<"GoalEditor">): ReactEle
       {isLive && (
         <ConfirmButton
           label={t("goals.delete")}
-          message={goal.savedMinor > 0 ? t("goals.deleteBody", { amount: format.money(goal.savedMinor) }) : undefined}
+          message={
+            goal.savedMinor > 0 ? t("goals.deleteBody", { amount: format.money(goal.savedMinor) }) : undefined
+          }
           onConfirm={() => remove(goal.id)}
         />
       )}

@@ -73,7 +73,11 @@ function BoughtGoals({ goals }: { goals: Goal[] }): ReactElement {
         />
       ))}
       {shown.length < goals.length && (
-        <ListRow icon="down" title={t("goals.allBought", { number: goals.length })} onPress={() => setShowsAll(true)} />
+        <ListRow
+          icon="down"
+          title={t("goals.allBought", { number: goals.length })}
+          onPress={() => setShowsAll(true)}
+        />
       )}
     </List>
   );

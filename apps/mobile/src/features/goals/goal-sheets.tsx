@@ -76,14 +76,23 @@ export function PurchaseSheet({ goal, onClose }: GoalSheetProps): ReactElement {
   const leftMinor = savedMinor - (form.amountMinor || savedMinor);
   const amount = format.money(Math.abs(leftMinor));
   return (
-    <FormSheet title={name} form={form} submit={{ variant: "positive", label: t("goals.bought") }} onClose={onClose}>
+    <FormSheet
+      title={name}
+      form={form}
+      submit={{ variant: "positive", label: t("goals.bought") }}
+      onClose={onClose}
+    >
       <AmountField
         label={t("goals.price")}
-        hint={t(savedMinor > targetMinor ? "goals.holdsMore" : "goals.holds", { amount: format.money(savedMinor) })}
+        hint={t(savedMinor > targetMinor ? "goals.holdsMore" : "goals.holds", {
+          amount: format.money(savedMinor),
+        })}
         currency={format.currencySign}
         {...form.field("amountMinor")}
       />
-      {leftMinor !== 0 && <Text variant="label">{t(leftMinor > 0 ? "goals.leftOver" : "goals.missing", { amount })}</Text>}
+      {leftMinor !== 0 && (
+        <Text variant="label">{t(leftMinor > 0 ? "goals.leftOver" : "goals.missing", { amount })}</Text>
+      )}
       <CategoryPicker {...form.field("category")} />
     </FormSheet>
   );

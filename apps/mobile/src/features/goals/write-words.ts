@@ -31,5 +31,8 @@ export const GOAL_WRITE_WORDS: WriteWording<typeof GOAL_COMMANDS> = {
     title: wording.t("goals.bought"),
     particulars: [...goalNamed(id, wording), !!priceMinor && wording.format.money(priceMinor)],
   }),
-  deleteGoal: ({ id }, wording) => ({ title: wording.t("goals.delete"), particulars: goalNamed(id, wording) }),
+  deleteGoal: ({ id }, wording) => ({
+    title: wording.t("goals.delete"),
+    particulars: goalNamed(id, wording),
+  }),
 };

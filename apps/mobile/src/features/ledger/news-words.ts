@@ -58,7 +58,10 @@ export const LEDGER_NEWS_WORDS: NewsWording<LedgerNews> = {
   mayBeCounted: {
     one: ({ childId, about: { entry, countedOn } }, wording) => ({
       icon: "count",
-      title: wording.t("ledger.news.mayBeCounted", { name: wording.nameOf(childId), day: wording.format.day(countedOn) }),
+      title: wording.t("ledger.news.mayBeCounted", {
+        name: wording.nameOf(childId),
+        day: wording.format.day(countedOn),
+      }),
       details: valuesWords(entry, wording),
       opens: ["EntryDetail", { id: entry.id }],
     }),
@@ -66,7 +69,10 @@ export const LEDGER_NEWS_WORDS: NewsWording<LedgerNews> = {
   moneyRequested: {
     one: ({ childId, about: { request } }, { t, format, nameOf }) => ({
       icon: request.kind,
-      title: t(`ledger.requests.${request.kind}By`, { name: nameOf(childId), amount: format.money(request.amountMinor) }),
+      title: t(`ledger.requests.${request.kind}By`, {
+        name: nameOf(childId),
+        amount: format.money(request.amountMinor),
+      }),
       details: [request.note],
       opens: ["Approvals", undefined],
     }),
@@ -82,10 +88,17 @@ export const LEDGER_NEWS_WORDS: NewsWording<LedgerNews> = {
     one({ by, about: { request, entry } }, wording) {
       const { t, format, nameOf } = wording;
       const grantedMinor = Math.abs(entry.amountMinor);
-      const values = { name: nameOf(by), amount: format.money(grantedMinor), asked: format.money(request.amountMinor) };
+      const values = {
+        name: nameOf(by),
+        amount: format.money(grantedMinor),
+        asked: format.money(request.amountMinor),
+      };
       return {
         icon: request.kind,
-        title: t(grantedMinor === request.amountMinor ? "ledger.news.granted" : "ledger.news.grantedOther", values),
+        title: t(
+          grantedMinor === request.amountMinor ? "ledger.news.granted" : "ledger.news.grantedOther",
+          values,
+        ),
         details: requestDetails(request, wording),
         opens: ["EntryDetail", { id: entry.id }],
       };
@@ -94,7 +107,10 @@ export const LEDGER_NEWS_WORDS: NewsWording<LedgerNews> = {
   moneyRequestDeclined: {
     one: ({ by, about: { request, reason } }, wording) => ({
       icon: "rejected",
-      title: wording.t("ledger.news.declined", { name: wording.nameOf(by), amount: wording.format.money(request.amountMinor) }),
+      title: wording.t("ledger.news.declined", {
+        name: wording.nameOf(by),
+        amount: wording.format.money(request.amountMinor),
+      }),
       details: [...requestDetails(request, wording), reason && wording.t("common.quoted", { text: reason })],
     }),
   },

@@ -26,7 +26,8 @@ export function useOwingQuestion(): { attempt: (undo: Undo) => Promise<boolean>;
   return {
     async attempt(undo) {
       const outcome = await undo();
-      if (outcome.ok || outcome.refusals[0].code !== "undo_overdraws") return report(Promise.resolve(outcome));
+      if (outcome.ok || outcome.refusals[0].code !== "undo_overdraws")
+        return report(Promise.resolve(outcome));
       setAsked({ undo, details: outcome.refusals[0].details });
       return false;
     },

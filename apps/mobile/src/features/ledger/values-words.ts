@@ -8,7 +8,9 @@ export function valuesWords(
 ): string[] {
   const { amountMinor, totalMinor, category, note, date } = values;
   return [
-    typeof totalMinor === "number" ? format.money(totalMinor) : amountMinor && format.signedMoney(amountMinor),
+    typeof totalMinor === "number"
+      ? format.money(totalMinor)
+      : amountMinor && format.signedMoney(amountMinor),
     category && t(`terms.lines.${category}`),
     note,
     date && format.day(date),

@@ -45,7 +45,11 @@ export const LEDGER_WRITE_WORDS: WriteWording<typeof LEDGER_COMMANDS> = {
   undoEntry: ({ id }, wording) => ({ title: wording.t("ledger.undo"), particulars: entryNamed(id, wording) }),
   correctEntry({ id, childId, type, ...values }, wording) {
     const { t, nameOf } = wording;
-    const wanted = [childId && nameOf(childId), type && t(`terms.lines.${type}`), ...valuesWords(values, wording)];
+    const wanted = [
+      childId && nameOf(childId),
+      type && t(`terms.lines.${type}`),
+      ...valuesWords(values, wording),
+    ];
     return {
       title: t("ledger.correct"),
       particulars: [...entryNamed(id, wording), `→ ${wanted.filter(Boolean).join(", ") || t("common.none")}`],

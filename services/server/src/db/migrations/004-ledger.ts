@@ -91,11 +91,19 @@ function joinIntoEntries(rows: Row[]): void {
 async function upgradeLedger(db: Db, familyId: string, childId: string): Promise<void> {
   const select = (table: "transactions" | "balances" | "totals" | "goals") =>
     db.selectFrom(table).selectAll().where("familyId", "=", familyId).where("childId", "=", childId);
-  const patch = async (table: "balances" | "totals" | "goals", fields: (each: Stored) => object): Promise<void> => {
+  const patch = async (
+    table: "balances" | "totals" | "goals",
+    fields: (each: Stored) => object,
+  ): Promise<void> => {
     for (const stored of await select(table).execute()) {
       const data = JSON.stringify({ ...JSON.parse(stored.data), ...fields(stored) });
       if (data === stored.data) continue;
-      await db.updateTable(table).set({ data }).where("familyId", "=", familyId).where("id", "=", stored.id).execute();
+      await db
+        .updateTable(table)
+        .set({ data })
+        .where("familyId", "=", familyId)
+        .where("id", "=", stored.id)
+        .execute();
     }
   };
 
@@ -109,7 +117,8 @@ async function upgradeLedger(db: Db, familyId: string, childId: string): Promise
     const lines = linesByMonth.get(date.slice(0, 7));
     linesByMonth.set(date.slice(0, 7), { ...lines, [line]: (lines?.[line] ?? 0) + amountMinor });
     const columns = { data: JSON.stringify(row), line, search: note ? searchForm(note) : null };
-    if (Object.entries(columns).every(([name, value]) => stored[at]?.[name as keyof Stored] === value)) continue;
+    if (Object.entries(columns).every(([name, value]) => stored[at]?.[name as keyof Stored] === value))
+      continue;
     await db
       .updateTable("transactions")
       .set({ ...columns, date, place: placeOf(row) })
@@ -127,7 +136,7 @@ async function upgradeLedger(db: Db, familyId: string, childId: string): Promise
   await patch("balances", () => (counts.length > 0 ? { counts: counts.slice(-COUNTS_KEPT) } : {}));
   await patch("totals", ({ month }) => ({ lines: linesByMonth.get(month) ?? {} }));
   await patch("goals", ({ id, data }) => {
-    const spend = standing.findLast(({ type, goalId }) => type === "spend" && goalId === id);
+    const spend = standing.filter(({ type, goalId }) => type === "spend" && goalId === id).at(-1);
     if (!spend || JSON.parse(data).status !== "bought") return {};
     return { purchase: { id: spend.id, date: spend.date, priceMinor: -spend.amountMinor } };
   });
@@ -144,6 +153,9 @@ export async function up(anyDb: Kysely<unknown>): Promise<void> {
     .set((eb) => ({ line: eb.ref("type" as "line") }))
     .where("line", "is", null as never)
     .execute();
-  for (const { familyId, childId } of await db.selectFrom("balances").select(["familyId", "childId"]).execute())
+  for (const { familyId, childId } of await db
+    .selectFrom("balances")
+    .select(["familyId", "childId"])
+    .execute())
     await upgradeLedger(db, familyId, childId);
 }

@@ -21,7 +21,10 @@ export async function ledgerSamples({
   const late = await perform(parent, "recordEntry", entry(ben, "spend", -1, { date: plusDays(TODAY, -1) }));
   return {
     answerCountQuestion: ["200 200 403 403 404 401", { id: late, counted: true }],
-    transferMoney: ["200 200 403 403 404 401", { id, fromChildId: childId, toChildId: ben.id, amountMinor: 1 }],
+    transferMoney: [
+      "200 200 403 403 404 401",
+      { id, fromChildId: childId, toChildId: ben.id, amountMinor: 1 },
+    ],
     requestMoney: ["200 200 200 404 404 401", { id, ...asking }],
     withdrawMoneyRequest: ["200 200 200 404 404 401", { id: request }],
     approveMoneyRequest: ["200 200 403 403 404 401", { id: request, amountMinor: 50 }],

@@ -37,23 +37,24 @@ export function ChildScreen({ route }: ScreenProps<"Child">): ReactElement {
       ]}
     >
       <View className="flex-1 flex-row">
-      {isBeside && (
-        <ScrollView tabIndex={0} className="flex-1" contentContainerStyle={pageListStyle}>
-          <View className="gap-4 pt-2">{summary}</View>
-        </ScrollView>
-      )}
-      <View className="flex-1">
-      <LedgerList
-        childId={childId}
-        filter={filter}
-        header={
-          <View className="gap-4 pt-2">
-            {!isBeside && summary}
-            <LedgerFilters filter={filter} onChange={setFilter} />
-          </View>
-        }
-      />
-      </View></View>
+        {isBeside && (
+          <ScrollView tabIndex={0} className="flex-1" contentContainerStyle={pageListStyle}>
+            <View className="gap-4 pt-2">{summary}</View>
+          </ScrollView>
+        )}
+        <View className="flex-1">
+          <LedgerList
+            childId={childId}
+            filter={filter}
+            header={
+              <View className="gap-4 pt-2">
+                {!isBeside && summary}
+                <LedgerFilters filter={filter} onChange={setFilter} />
+              </View>
+            }
+          />
+        </View>
+      </View>
       {isMenuOpen && <LedgerMenu child={child} onClose={() => setMenuOpen(false)} />}
     </Screen>
   );

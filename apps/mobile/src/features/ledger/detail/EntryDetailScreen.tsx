@@ -47,7 +47,12 @@ function EntryDetail({ entry }: { entry: Entry }): ReactElement {
     <Screen title={heading} subtitle={nameOf(lead.childId)} footer={!reversal && actions}>
       <View className="items-center gap-1">
         <IconBubble icon={LINE_ICONS[line]} tone={tone} size={64} />
-        <Text variant="balance" center struck={!!reversal} tone={reversal ? "muted" : tone === "positive" ? tone : "ink"}>
+        <Text
+          variant="balance"
+          center
+          struck={!!reversal}
+          tone={reversal ? "muted" : tone === "positive" ? tone : "ink"}
+        >
           {format.signedMoney(amountMinor)}
         </Text>
         {title !== heading && (

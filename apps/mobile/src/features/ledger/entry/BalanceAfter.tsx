@@ -5,7 +5,13 @@ import { Text } from "@pocket/ui";
 import type { ReactElement } from "react";
 
 /** What saving would leave, above the button that saves. A count is about the total. */
-export function BalanceAfter({ balances, isTotal }: { balances: Balance[]; isTotal?: boolean }): ReactElement | null {
+export function BalanceAfter({
+  balances,
+  isTotal,
+}: {
+  balances: Balance[];
+  isTotal?: boolean;
+}): ReactElement | null {
   const t = useText();
   const format = useFormat();
   const nameOf = useNameOf();

@@ -41,10 +41,17 @@ function Correction({ entry }: { entry: Entry }): ReactElement {
       subtitle={`${useNameOf()(lead.childId)} · ${t(`terms.lines.${line}`)}`}
       footer={!form.problem && <BalanceAfter balances={form.balancesAfter} isTotal={line === "count"} />}
       submitLabel={
-        form.amountMinor ? t("ledger.correctTo", { amount: format.money(form.amountMinor) }) : t("common.save")
+        form.amountMinor
+          ? t("ledger.correctTo", { amount: format.money(form.amountMinor) })
+          : t("common.save")
       }
     >
-      <EntryFields isCorrection form={form} childId={lead.childId} hint={t("ledger.formerly", { amount: formerly })} />
+      <EntryFields
+        isCorrection
+        form={form}
+        childId={lead.childId}
+        hint={t("ledger.formerly", { amount: formerly })}
+      />
     </FormScreen>
   );
 }

@@ -7,7 +7,13 @@ import { useChildOptions } from "../../../frame/people.ts";
 import { CategoryPicker } from "../CategoryPicker.tsx";
 import { EntryDayChoice } from "../EntryDayChoice.tsx";
 import type { MoneyForm } from "../use-money-form.ts";
-import { ADJUSTMENTS, DIRECTIONS, type EntryFormValues, type FormKind, isAdjustment } from "./entry-values.ts";
+import {
+  ADJUSTMENTS,
+  DIRECTIONS,
+  type EntryFormValues,
+  type FormKind,
+  isAdjustment,
+} from "./entry-values.ts";
 import { RecentChips } from "./RecentChips.tsx";
 
 interface FieldsProps {
@@ -50,7 +56,11 @@ export function EntryFields({ hint, ...props }: FieldsProps & { hint: string }):
       <TextField label={t(needsReason ? "ledger.why" : "ledger.note")} {...form.field("note")} />
       {kind !== "count" && kind !== "allowance" && <EntryDayChoice {...form.field("date")} />}
       {!isCorrection && kind === "spend" && <GoalChoice {...props} />}
-      {isCorrection ? kind !== "count" && kind !== "allowance" && <OtherChild {...props} /> : <BeforeCount {...props} />}
+      {isCorrection ? (
+        kind !== "count" && kind !== "allowance" && <OtherChild {...props} />
+      ) : (
+        <BeforeCount {...props} />
+      )}
     </>
   );
 }
@@ -66,10 +76,18 @@ function KindChoice({ form, childId, isCorrection }: FieldsProps): ReactElement 
       label: value === "plus" || value === "minus" ? t(`ledger.${value}`) : t(`terms.lines.${value}`),
     }));
   // Setting the amount again clears an error that was about the other kind.
-  const onChange = (kind: FormKind): void => form.set({ kind, amountMinor, ...(!isCorrection && { childIds: [childId] }) });
+  const onChange = (kind: FormKind): void =>
+    form.set({ kind, amountMinor, ...(!isCorrection && { childIds: [childId] }) });
   if (!isParent || kind === "allowance") return null;
   if (!isAdjustment(kind))
-    return <Segments label={t("ledger.columns.kind")} options={optionsOf(DIRECTIONS)} value={kind} onChange={onChange} />;
+    return (
+      <Segments
+        label={t("ledger.columns.kind")}
+        options={optionsOf(DIRECTIONS)}
+        value={kind}
+        onChange={onChange}
+      />
+    );
   if (isCorrection && !isFree) return null;
   return (
     <ChipChoice
@@ -116,7 +134,10 @@ function GoalChoice({ form, childId }: FieldsProps): ReactElement | null {
   const { goalId, amountMinor } = form.values;
   const goals = useGoals(childId).live.filter(({ savedMinor }) => savedMinor > 0);
   if (goals.length === 0 && !goalId) return null;
-  const options = goals.map(({ id, name, savedMinor }) => ({ value: id, label: `${name} ${format.money(savedMinor)}` }));
+  const options = goals.map(({ id, name, savedMinor }) => ({
+    value: id,
+    label: `${name} ${format.money(savedMinor)}`,
+  }));
   return (
     <ChipChoice
       {...form.field("goalId")}

@@ -22,7 +22,11 @@ export function EntryScreen({ route }: ScreenProps<"Entry">): ReactElement {
 export function AdjustmentScreen({ route }: ScreenProps<"Adjustment">): ReactElement {
   const { childId } = route.params;
   const balance = useRecord("balances", childId);
-  return balance ? <NewEntry childId={childId} kind={balance.rowCount === 0 ? "opening" : "cash"} /> : <Gone />;
+  return balance ? (
+    <NewEntry childId={childId} kind={balance.rowCount === 0 ? "opening" : "cash"} />
+  ) : (
+    <Gone />
+  );
 }
 
 function NewEntry({ childId, kind: opensWith }: { childId: string; kind: FormKind }): ReactElement {
@@ -35,13 +39,15 @@ function NewEntry({ childId, kind: opensWith }: { childId: string; kind: FormKin
   const balance = useBalance(childId);
   const form = useMoneyForm({
     initial: newValues(opensWith, childId, useToday()),
-    writesOf: (values, sizeMinor) => recordingWrites(values, sizeMinor, totalMinor(balance), () => account.newId()),
+    writesOf: (values, sizeMinor) =>
+      recordingWrites(values, sizeMinor, totalMinor(balance), () => account.newId()),
     onSaved: () => navigation.goBack(),
   });
   const { kind, childIds } = form.values;
   const isCount = kind === "count";
   const names = childIds.map(nameOf).join(", ");
-  const action = kind === "spend" ? kind : kind !== "deposit" ? "save" : childIds.length > 1 ? "depositEach" : kind;
+  const action =
+    kind === "spend" ? kind : kind !== "deposit" ? "save" : childIds.length > 1 ? "depositEach" : kind;
   return (
     <FormScreen
       form={form}
@@ -49,7 +55,9 @@ function NewEntry({ childId, kind: opensWith }: { childId: string; kind: FormKin
       subtitle={isAdjustment(kind) ? names : undefined}
       footer={!form.problem && <BalanceAfter balances={form.balancesAfter} isTotal={isCount} />}
       submitLabel={
-        form.amountMinor ? t(`ledger.${action}`, { amount: format.money(form.amountMinor) }) : t("common.save")
+        form.amountMinor
+          ? t(`ledger.${action}`, { amount: format.money(form.amountMinor) })
+          : t("common.save")
       }
     >
       <EntryFields

@@ -19,7 +19,11 @@ export function RecentChips({ childId, type, onPick }: RecentChipsProps): ReactE
   const format = useFormat();
   const rows = useRecords("transactions");
   const recent = useMemo(
-    () => recentEntries([...rows.values()].filter((row) => row.childId === childId), type),
+    () =>
+      recentEntries(
+        [...rows.values()].filter((row) => row.childId === childId),
+        type,
+      ),
     [rows, childId, type],
   );
   if (recent.length === 0) return null;

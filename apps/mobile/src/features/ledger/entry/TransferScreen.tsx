@@ -23,7 +23,10 @@ export function TransferScreen({ route }: ScreenProps<"Transfer">): ReactElement
   const form = useMoneyForm({
     initial: { toChildId: siblings[0]?.value ?? "", amountMinor: "", note: "" },
     writesOf: ({ toChildId, note }, amountMinor) => [
-      { name: "transferMoney", input: { id: account.newId(), fromChildId: childId, toChildId, amountMinor, note } },
+      {
+        name: "transferMoney",
+        input: { id: account.newId(), fromChildId: childId, toChildId, amountMinor, note },
+      },
     ],
     onSaved: () => navigation.goBack(),
   });
@@ -35,7 +38,9 @@ export function TransferScreen({ route }: ScreenProps<"Transfer">): ReactElement
       subtitle={t("ledger.row.from", { name })}
       footer={<BalanceAfter balances={form.balancesAfter} />}
       submitLabel={
-        form.amountMinor ? t("ledger.transferAmount", { amount: format.money(form.amountMinor) }) : t("common.save")
+        form.amountMinor
+          ? t("ledger.transferAmount", { amount: format.money(form.amountMinor) })
+          : t("common.save")
       }
     >
       <ChipChoice label={t("ledger.transferTo")} options={siblings} {...form.field("toChildId")} />

@@ -53,9 +53,13 @@ export function recordingWrites(
   return childIds.map((childId) => {
     const entry = { id: newId(), childId, note };
     if (kind === "count")
-      return { name: "recordCount", input: { ...entry, totalMinor: sizeMinor, expect: { totalMinor: recordedMinor } } };
+      return {
+        name: "recordCount",
+        input: { ...entry, totalMinor: sizeMinor, expect: { totalMinor: recordedMinor } },
+      };
     const input = { ...entry, date, amountMinor: signed(kind, sizeMinor) };
-    if (kind === "spend") return { name: "recordEntry", input: { ...input, type: kind, category, goalId: goalId || null } };
+    if (kind === "spend")
+      return { name: "recordEntry", input: { ...input, type: kind, category, goalId: goalId || null } };
     if (kind === "deposit") return { name: "recordEntry", input: { ...input, type: kind } };
     const named = kind === "opening" || kind === "cash" ? kind : null;
     return { name: "recordEntry", input: { ...input, type: "adjustment", kind: named } };

@@ -17,7 +17,9 @@ interface EntryRowProps {
 /** Entries are folded anew after every write, but rows never change. */
 function looksTheSame(a: EntryRowProps, b: EntryRowProps): boolean {
   const compared = ["lead", "reversal", "amountMinor", "shownMinor", "balanceAfterMinor"] as const;
-  return a.first === b.first && a.last === b.last && compared.every((name) => a.entry[name] === b.entry[name]);
+  return (
+    a.first === b.first && a.last === b.last && compared.every((name) => a.entry[name] === b.entry[name])
+  );
 }
 
 export const EntryRow = memo(function EntryRow({ entry, first, last }: EntryRowProps) {

@@ -111,7 +111,11 @@ export function LedgerFilters({
             options={options(CATEGORIES)}
             value={category ?? ANY}
             onChange={(value) =>
-              change({ line: undefined, category: value === ANY ? undefined : value, type: value === ANY ? type : undefined })
+              change({
+                line: undefined,
+                category: value === ANY ? undefined : value,
+                type: value === ANY ? type : undefined,
+              })
             }
           />
           <List>

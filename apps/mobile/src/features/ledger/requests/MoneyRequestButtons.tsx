@@ -43,7 +43,11 @@ export function MoneyRequestButtons({ childId }: { childId: string }): ReactElem
   );
 }
 
-function WaitingRequest({ request: { id, kind, note, amountMinor } }: { request: MoneyRequest }): ReactElement {
+function WaitingRequest({
+  request: { id, kind, note, amountMinor },
+}: {
+  request: MoneyRequest;
+}): ReactElement {
   const t = useText();
   const report = useReport();
   const withdraw = useCommand("withdrawMoneyRequest");
@@ -97,7 +101,11 @@ function RequestSheet({
         currency={format.currencySign}
         {...form.field("amountMinor")}
       />
-      <TextField label={t(`ledger.requests.${kind}Note`)} onSubmitEditing={form.submit} {...form.field("note")} />
+      <TextField
+        label={t(`ledger.requests.${kind}Note`)}
+        onSubmitEditing={form.submit}
+        {...form.field("note")}
+      />
     </FormSheet>
   );
 }

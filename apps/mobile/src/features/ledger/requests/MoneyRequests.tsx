@@ -30,7 +30,10 @@ function RequestCard({ request }: { request: MoneyRequest }): ReactElement {
     initial: { amountMinor: format.editableAmount(request.amountMinor) },
     writesOf: (_, amountMinor) => [{ name: "approveMoneyRequest", input: { id, amountMinor } }],
   });
-  const title = t(`ledger.requests.${kind}By`, { name: useNameOf()(childId), amount: format.money(request.amountMinor) });
+  const title = t(`ledger.requests.${kind}By`, {
+    name: useNameOf()(childId),
+    amount: format.money(request.amountMinor),
+  });
   const available = t("ledger.availableNow", { amount: format.money(useBalance(childId).availableMinor) });
   const approve = form.amountMinor
     ? t("ledger.requests.approveAmount", { amount: format.money(form.amountMinor) })
@@ -58,10 +61,21 @@ function RequestCard({ request }: { request: MoneyRequest }): ReactElement {
         </View>
       </View>
       {(open === "amount" || form.isDirty) && (
-        <AmountField autoFocus label={t("ledger.amount")} currency={format.currencySign} {...form.field("amountMinor")} />
+        <AmountField
+          autoFocus
+          label={t("ledger.amount")}
+          currency={format.currencySign}
+          {...form.field("amountMinor")}
+        />
       )}
       <View className="gap-2">
-        <SubmitButton form={form} size="small" variant="positive" label={approve} spokenLabel={`${approve}: ${note}`} />
+        <SubmitButton
+          form={form}
+          size="small"
+          variant="positive"
+          label={approve}
+          spokenLabel={`${approve}: ${note}`}
+        />
         <View className="flex-row flex-wrap gap-2">
           {opener("reason", t("ledger.requests.decline"))}
           {open !== "amount" && opener("amount", t("ledger.requests.otherAmount"))}

@@ -42,7 +42,10 @@ export function StatementScreen({ route }: ScreenProps<"Statement">): ReactEleme
   const print = statement && {
     icon: "print" as const,
     label: t("ledger.print"),
-    onPress: () => void printPage(statementPage({ name, statement, closing, entries: hasMore ? undefined : entries }, wording)),
+    onPress: () =>
+      void printPage(
+        statementPage({ name, statement, closing, entries: hasMore ? undefined : entries }, wording),
+      ),
   };
   return (
     <Screen title={t("ledger.statement")} subtitle={name} actions={print && [print]}>
@@ -60,7 +63,11 @@ export function StatementScreen({ route }: ScreenProps<"Statement">): ReactEleme
             />
           </List>
           {LINE_GROUPS.filter((group) => statement[group].length > 0).map((group) => (
-            <Section key={group} title={t(GROUP_TITLES[group])} trailing={format.signedMoney(sumMinor(statement[group]))}>
+            <Section
+              key={group}
+              title={t(GROUP_TITLES[group])}
+              trailing={format.signedMoney(sumMinor(statement[group]))}
+            >
               {group === "spent" && (
                 <Card>
                   <RingChart
