@@ -60,7 +60,7 @@ test("after any entries, undos, corrections and goal moves, what is stored equal
     assert.equal(balance.availableMinor, sum(rows()));
     assert.equal(balance.savedMinor, state.records.goals.get(goalId).savedMinor);
     assert.equal(
-      sum(listEntries(rows()).flatMap(({ row, reversal }) => (reversal ? [] : row))),
+      sum(listEntries(rows()).flatMap(({ rows, reversal }) => (reversal ? [] : rows))),
       balance.availableMinor,
     );
     for (let month = "2026-07"; month <= monthOf(state.today); month = shiftMonth(month, 1)) {

@@ -8,6 +8,5 @@ export { MoneyRequestButtons } from "./requests/MoneyRequestButtons.tsx";
 export { MoneyRequests } from "./requests/MoneyRequests.tsx";
 export { useMoneyForm } from "./use-money-form.ts";
 export { useOwingQuestion } from "./use-owing-question.tsx";
-export { useAdjustmentOffer } from "./use-adjustment-offer.ts";
 export { LEDGER_NEWS_WORDS } from "./news-words.ts";
 export { LEDGER_WRITE_WORDS } from "./write-words.ts";
