@@ -20,10 +20,16 @@ function messagesIn(locale: Locale): object {
   return Object.fromEntries(Object.entries(AREAS).map(([area, messages]) => [area, messages[locale]]));
 }
 
-export const i18n = createInstance();
+export const i18n = createInstance().use({
+  type: "postProcessor",
+  name: "oneStop",
+  // A sentence may end on an amount whose sign ends on a full stop.
+  process: (text: string) => text.replace(/(\u00a0kr\.)\.(?!\.)/g, "$1"),
+});
 void i18n.init({
   lng: "en",
   initAsync: false,
+  postProcess: "oneStop",
   resources: Object.fromEntries(LOCALES.map((locale) => [locale, { translation: messagesIn(locale) }])),
   interpolation: { escapeValue: false },
 });
