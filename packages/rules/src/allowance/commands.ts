@@ -2,50 +2,71 @@ import * as z from "zod/mini";
 
 import { requireChild } from "../core/access.ts";
 import { always, command, type CommandScope, requireSeen } from "../core/command.ts";
+import { isSameValue, requireUnchanged } from "../core/edit.ts";
 import { id } from "../core/fields.ts";
-import { refuseField } from "../core/refusal.ts";
-import { isLiveGoal } from "../records/goals.ts";
-import { requireWithinLimit } from "../money/currency.ts";
-import { type Day, latest, plusMonths } from "../time/days.ts";
-import { allowanceId, allowanceInput, reviseAllowance, revisionWith } from "./edit.ts";
-import { payWhatIsDue } from "./payout.ts";
-import type { Allowance } from "../records/allowance.ts";
+import { refuse } from "../core/refusal.ts";
+import { type Allowance, savingsOf } from "../records/allowance.ts";
+import { termsOf, withoutChange } from "./changeover.ts";
+import { allowanceId, requireSoundAllowance, reviseAllowance } from "./edit.ts";
+import { tellOfEdit } from "./edit-news.ts";
+import { type AllowanceEdit, allowanceEdit, type AllowanceInput, allowanceInput } from "./input.ts";
+import { comingPauses, freesNoDay, mergePauses } from "./pauses.ts";
+import { allowanceAsOf } from "./paydays.ts";
+import { byItself, payWhatIsDue } from "./payout.ts";
 
-export function earliestAllowanceStart(today: Day): Day {
-  return plusMonths(today, -12);
+type Patch = z.output<typeof allowanceEdit>;
+
+function currentAllowance({ draft, family, today }: CommandScope, childId: string): Allowance | undefined {
+  const stored = draft.get("allowances", allowanceId(childId));
+  return stored && allowanceAsOf(stored, today, family.currency);
 }
 
-function requireSoundAllowance(
-  { draft, family, today }: CommandScope,
-  next: Allowance,
-  current?: Allowance,
-): void {
-  const dayField = next.frequency === "monthly" ? "monthDay" : "weekday";
-  if (next[dayField] === undefined) refuseField(dayField, "required");
-  requireWithinLimit(next.amountMinor, family.currency);
-  requireWithinLimit(next.raise?.amountMinor ?? 0, family.currency, "raise.amountMinor");
-
-  const date = earliestAllowanceStart(today);
-  const isNewStart = !next.lastPaidFor && next.startDate !== current?.startDate;
-  if (isNewStart && next.startDate < date) refuseField("startDate", "start_too_early", { date });
-
-  if (!next.saving) return;
-  if ("amountMinor" in next.saving)
-    requireWithinLimit(next.saving.amountMinor, family.currency, "saving.amountMinor");
-  const goal = draft.require("goals", next.saving.goalId);
-  if (goal.childId !== next.childId) refuseField("saving.goalId", "not_found");
-  if (!isLiveGoal(goal)) refuseField("saving.goalId", "goal_closed");
+function requireAllowance(scope: CommandScope, childId: string): Allowance {
+  return currentAllowance(scope, childId) ?? refuse("not_found");
 }
 
-function termsOf({ amountMinor, frequency, weekday, monthDay, startDate, raise, saving }: Allowance): string {
-  return JSON.stringify([amountMinor, frequency, weekday, monthDay, startDate, raise, saving]);
+function store(scope: CommandScope, next: Allowance, current?: Allowance): void {
+  const { draft } = scope;
+  const stored = draft.get("allowances", next.id);
+  tellOfEdit(scope, next, current);
+  payWhatIsDue(byItself(scope), stored ? draft.update("allowances", stored, next) : draft.add("allowances", next));
 }
 
-/** Whether `next` pauses, and frees no coming day that `current` pauses. */
-function onlyPauses(current: Allowance, next: Allowance, today: Day): boolean {
-  if (next.paused || current.paused || !next.plannedPause) return next.paused;
-  const { from, until } = current.plannedPause ?? next.plannedPause;
-  return until < today || (next.plannedPause.from <= latest(from, today) && until <= next.plannedPause.until);
+function applyEdit(scope: CommandScope, edit: AllowanceEdit, current?: Allowance): void {
+  const next = reviseAllowance(current, edit, scope.today, scope.actor.id);
+  requireSoundAllowance(scope, edit, next, current);
+  store(scope, next, current);
+}
+
+/** Whether an edit pauses, and does nothing else. */
+function onlyPauses(scope: CommandScope, read: (current: Allowance) => AllowanceEdit, childId: string): boolean {
+  const current = currentAllowance(scope, childId);
+  if (!current) return false;
+  const next = reviseAllowance(current, read(current), scope.today, scope.actor.id);
+  const restOf = (each: Allowance): object => ({
+    ...termsOf(each),
+    amountAsOf: undefined,
+    options: [each.pending, each.raise, savingsOf(each), !!each.tiedToChores],
+  });
+  const pauses = next.paused || comingPauses(next, scope.today).length > 0;
+  return pauses && freesNoDay(current, next, scope.today) && isSameValue(restOf(next), restOf(current));
+}
+
+/** A whole allowance that was read before the last raise, with that raise taken into account. */
+function pastRaise(input: AllowanceInput, current?: Allowance): AllowanceInput {
+  const before = current?.beforeRaise;
+  if (!before || input.expect?.revision !== before.revision) return input;
+  const amountMinor = input.amountMinor === before.amountMinor ? current.amountMinor : input.amountMinor;
+  return { ...input, amountMinor, expect: { revision: before.revision + 1 } };
+}
+
+/** A patch as it applies now. A raise is nobody's edit, and planned pauses merge, so neither can conflict. */
+function rebased({ expect, ...edit }: Patch, current: Allowance, { today }: CommandScope): Patch {
+  const { plannedPauses: seenPauses, ...seen } = expect ?? {};
+  if (current.beforeRaise && seen.amountMinor === current.beforeRaise.amountMinor) delete seen.amountMinor;
+  if (!Array.isArray(seenPauses) || edit.plannedPauses === undefined) return { ...edit, expect: seen };
+  const plannedPauses = mergePauses(comingPauses(current, today), seenPauses, edit.plannedPauses ?? []);
+  return { ...edit, plannedPauses, expect: seen };
 }
 
 export const setAllowance = command({
@@ -54,22 +75,50 @@ export const setAllowance = command({
   path: "/children/:childId/allowance",
   who: "parent",
   input: allowanceInput,
-  allowedWhenExpired({ draft, actor, today }, input) {
-    const current = draft.get("allowances", allowanceId(input.childId));
-    if (!current) return false;
-    const next = reviseAllowance(current, input, today, actor.id);
-    return onlyPauses(current, next, today) && termsOf(next) === termsOf(current);
+  allowedWhenExpired: (scope, input) => onlyPauses(scope, (current) => pastRaise(input, current), input.childId),
+  rule(scope, given) {
+    requireChild(scope, given.childId);
+    const current = currentAllowance(scope, given.childId);
+    const input = pastRaise(given, current);
+    // A payout that came meanwhile is nobody's edit, so `expect.lastPaidFor` is not compared.
+    requireSeen({ revision: input.expect?.revision }, current ?? {}, current?.editedBy);
+    applyEdit(scope, input, current);
   },
-  rule(scope, input) {
-    const { draft, actor, today } = scope;
-    requireChild(scope, input.childId);
-    const current = draft.get("allowances", allowanceId(input.childId));
-    // A payout that came meanwhile is nobody's edit.
-    const editor = input.expect?.revision === current?.revision ? undefined : current?.editedBy;
-    requireSeen(input.expect, current ?? {}, editor);
-    const next = reviseAllowance(current, input, today, actor.id);
-    requireSoundAllowance(scope, next, current);
-    payWhatIsDue(scope, current ? draft.update("allowances", current, next) : draft.add("allowances", next));
+});
+
+export const editAllowance = command({
+  summary: "Change some of a child's allowance",
+  method: "PATCH",
+  path: "/children/:childId/allowance",
+  who: "parent",
+  input: allowanceEdit,
+  allowedWhenExpired: (scope, patch) =>
+    onlyPauses(scope, (current) => rebased(patch, current, scope), patch.childId),
+  rule(scope, given) {
+    const current = requireAllowance(scope, given.childId);
+    const patch = rebased(given, current, scope);
+    const shown = {
+      ...current,
+      savings: savingsOf(current),
+      tiedToChores: !!current.tiedToChores,
+      changeover: current.pending?.changeover,
+    };
+    requireUnchanged(patch, shown, current.editedBy);
+    applyEdit(scope, patch, current);
+  },
+});
+
+export const cancelAllowanceChange = command({
+  summary: "Cancel an allowance's pending change",
+  method: "DELETE",
+  path: "/children/:childId/allowance/change",
+  who: "parent",
+  input: z.object({ childId: id }),
+  rule(scope, { childId }) {
+    const current = requireAllowance(scope, childId);
+    if (!current.pending) refuse("no_pending_change");
+    const revised = reviseAllowance(current, { childId }, scope.today, scope.actor.id);
+    store(scope, { ...revised, ...withoutChange(current), beforeRaise: undefined }, current);
   },
 });
 
@@ -80,12 +129,7 @@ export const pauseAllowance = command({
   who: "parent",
   input: z.object({ childId: id, paused: z.boolean() }),
   allowedWhenExpired: (_, { paused }) => paused,
-  rule(scope, { childId, paused }) {
-    const { draft, actor, today } = scope;
-    const current = draft.require("allowances", allowanceId(childId));
-    const fields = revisionWith(paused, current, today, actor.id);
-    payWhatIsDue(scope, draft.update("allowances", current, fields));
-  },
+  rule: (scope, edit) => applyEdit(scope, edit, requireAllowance(scope, edit.childId)),
 });
 
 export const runAllowances = command({

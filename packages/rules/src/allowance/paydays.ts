@@ -1,73 +1,59 @@
-import { largestEntryMinor } from "../money/currency.ts";
-import {
-  type Day,
-  dayIn,
-  dayInYear,
-  type DayRange,
-  daysBetween,
-  isWithin,
-  latest,
-  monthOf,
-  plusDays,
-  plusMonths,
-  shiftMonth,
-  weekdayOf,
-} from "../time/days.ts";
-import type { Allowance } from "../records/allowance.ts";
+import { type Allowance, pausesOf, type Payday, type Terms } from "../records/allowance.ts";
+import { type Day, daysBetween, earliest, isWithin, latest, plusDays } from "../time/days.ts";
+import { amountOn, termsOn, withRaises } from "./raise.ts";
+import { paydayFrom, periodEarlier } from "./rhythm.ts";
 
-export type PaydayRule = Pick<Allowance, "frequency" | "weekday" | "monthDay" | "startDate">;
+const bridgeDay = ({ bridges, runsFrom }: Terms): Day | undefined => bridges && runsFrom;
 
-export interface Payday {
-  date: Day;
-  amountMinor: number;
+/** The terms' first payday on or after `from`, a bridge included. */
+function dueFrom(terms: Terms, from: Day): Day {
+  const bridge = bridgeDay(terms);
+  return bridge && from <= bridge ? bridge : paydayFrom(terms, from);
 }
 
-const periodDays = ({ frequency }: PaydayRule): number => (frequency === "biweekly" ? 14 : 7);
-
-/** The rule's first payday on or after `from`, whether paused or not. */
-export function paydayFrom(rule: PaydayRule, from: Day): Day {
-  const start = latest(from, rule.startDate);
-  if (rule.frequency === "monthly") {
-    const monthDay = rule.monthDay ?? 1;
-    const inThisMonth = dayIn(monthOf(start), monthDay);
-    return inThisMonth >= start ? inThisMonth : dayIn(shiftMonth(monthOf(start), 1), monthDay);
-  }
-  const daysToFirst = ((rule.weekday ?? 1) - weekdayOf(rule.startDate) + 7) % 7;
-  const periods = Math.ceil((daysBetween(rule.startDate, start) - daysToFirst) / periodDays(rule));
-  return plusDays(rule.startDate, daysToFirst + periods * periodDays(rule));
+/** The payday before one of the terms' own, be it a bridge or one of the rhythm before. */
+export function paydayBefore(terms: Terms, payday: Day): Day {
+  const bridge = bridgeDay(terms);
+  if (payday > paydayFrom(terms)) return periodEarlier(terms, payday);
+  return bridge && bridge < payday ? bridge : (terms.formerPayday ?? periodEarlier(terms, payday));
 }
 
-/** The days that a payday ends: those after the one before it. */
-export function periodEndingOn(rule: PaydayRule, payday: Day): DayRange {
-  const previous =
-    rule.frequency === "monthly" ? plusMonths(payday, -1) : plusDays(payday, -periodDays(rule));
-  return { from: plusDays(previous, 1), until: payday };
-}
-
-/** The allowance's amount on a day, with the yearly raises up to it. */
-export function amountOn({ amountMinor, amountAsOf, raise }: Allowance, day: Day, currency: string): number {
-  if (!raise || day <= amountAsOf) return amountMinor;
-  const raisesThrough = (date: Day): number => {
-    const year = Number(date.slice(0, 4));
-    return dayInYear(year, raise.month, raise.day) <= date ? year : year - 1;
+function paydayOn(allowance: Allowance, date: Day, currency: string): Payday {
+  const terms = termsOn(allowance, date);
+  const next = paydayFrom(terms, plusDays(date, 1));
+  const payday = {
+    date,
+    amountMinor: amountOn(terms, allowance, date, currency),
+    periodFrom: plusDays(latest(paydayBefore(terms, date), allowance.lastPaidFor), 1),
+    coversUntil: plusDays(next, -1),
   };
-  const raisedMinor = amountMinor + raise.amountMinor * (raisesThrough(day) - raisesThrough(amountAsOf));
-  return Math.min(raisedMinor, largestEntryMinor(currency));
+  if (date !== bridgeDay(terms)) return payday;
+  const [days, wholeDays] = [daysBetween(date, next), daysBetween(periodEarlier(terms, next), next)];
+  return { ...payday, amountMinor: Math.floor((payday.amountMinor * days) / wholeDays), isBridge: true };
+}
+
+/** The first payday on or after a day, whether paused or not. */
+export function scheduledFrom(allowance: Allowance, from: Day): Day {
+  const { pending } = allowance;
+  if (!pending) return dueFrom(allowance, from);
+  const former = dueFrom(pending.former, from);
+  return former < pending.from ? former : dueFrom(allowance, latest(from, pending.from));
 }
 
 /**
  * Every payday that is still to be paid, in order and without end.
  * Paying, the editor's preview, the countdown and the calendar all read this one sequence.
  */
-function* unpaidPaydays(allowance: Allowance, currency: string, from?: Day): Generator<Payday> {
-  const { paused, plannedPause, pastPauses = [], lastPaidFor, payableFrom, startDate } = allowance;
+export function* unpaidPaydays(allowance: Allowance, currency: string, from?: Day): Generator<Payday> {
+  const { paused, pastPauses = [], lastPaidFor, payableFrom, startDate } = allowance;
   if (paused) return;
-  const pauses = plannedPause ? [...pastPauses, plannedPause] : pastPauses;
-  let cursor = latest(startDate, from, payableFrom, lastPaidFor && plusDays(lastPaidFor, 1));
+  const pauses = [...pastPauses, ...pausesOf(allowance)];
+  let cursor = latest(lastPaidFor ? plusDays(lastPaidFor, 1) : startDate, from, payableFrom);
   for (;;) {
-    const date = paydayFrom(allowance, cursor);
+    const date = scheduledFrom(allowance, cursor);
     const pause = pauses.find((range) => isWithin(date, range));
-    if (!pause) yield { date, amountMinor: amountOn(allowance, date, currency) };
+    const payday = !pause && paydayOn(allowance, date, currency);
+    if (payday && payday.amountMinor > 0) yield payday;
     cursor = plusDays(pause?.until ?? date, 1);
   }
 }
@@ -87,7 +73,7 @@ export function paydaysIn(
 }
 
 /** The next unpaid paydays on or after `from`; none while the pause toggle is on. */
-export function nextPaydays(allowance: Allowance, currency: string, from: Day, count: number): Payday[] {
+export function nextPaydays(allowance: Allowance, currency: string, count: number, from?: Day): Payday[] {
   const paydays: Payday[] = [];
   for (const payday of unpaidPaydays(allowance, currency, from)) {
     if (paydays.push(payday) >= count) break;
@@ -95,15 +81,23 @@ export function nextPaydays(allowance: Allowance, currency: string, from: Day, c
   return paydays;
 }
 
-/** The first unpaid payday, and the last day of a planned pause that has begun or that puts it off. */
-export function paydayOutlook(
-  allowance: Allowance,
-  currency: string,
-  today: Day,
-): { next?: Payday; pausedUntil?: Day } {
-  const [next] = nextPaydays(allowance, currency, allowance.startDate, 1);
-  const pause = allowance.plannedPause;
-  const isPutOff =
-    pause && next && [today, paydayFrom(allowance, plusDays(today, 1))].some((day) => isWithin(day, pause));
-  return { next, pausedUntil: isPutOff ? pause.until : undefined };
+/** A change is pending until the first payday that it alters, adds or leaves out. */
+function withChangeover(allowance: Allowance, today: Day): Allowance {
+  const { pending, payableFrom } = allowance;
+  if (!pending) return allowance;
+  const { former, from } = pending;
+  if (today < earliest(dueFrom(former, from), dueFrom(allowance, from))) return allowance;
+  return { ...allowance, pending: undefined, payableFrom: latest(from, payableFrom) };
+}
+
+/**
+ * The allowance once its paydays up to today are paid, its raises have run and its changeover has passed.
+ * Only the server pays, but an offline device knows from this what the server holds.
+ */
+export function allowanceAsOf(allowance: Allowance, today: Day, currency: string): Allowance {
+  const lastPaidFor = paydaysIn(allowance, currency, { until: today }).at(-1)?.date;
+  // Days between the last payday and today may have been paused, and `pastPauses` no longer says so.
+  const payableFrom = allowance.pastPauses ? today : allowance.payableFrom;
+  const paid = lastPaidFor ? { ...allowance, lastPaidFor, payableFrom, pastPauses: undefined } : allowance;
+  return withChangeover(withRaises(paid, today, currency), today);
 }
