@@ -53,7 +53,8 @@ export function bringUpToToday(draft: Draft, stored: Family, dateInZone: Day, no
     return family;
   }
   advancePlan(scope, current.today);
-  for (const day of daysOf({ from: plusDays(current.today, 1), until: today })) runDay({ ...scope, today: day });
+  for (const day of daysOf({ from: plusDays(current.today, 1), until: today }))
+    runDay({ ...scope, today: day });
   dropOldNews(scope);
   return family;
 }

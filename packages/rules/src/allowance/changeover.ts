@@ -8,6 +8,7 @@ export interface WantedTerms {
   rhythm: Rhythm;
   startDate: Day;
   changeover?: Changeover;
+  dropsPickedStart: boolean;
 }
 
 export type Plan = Terms & { pending?: PendingChange };
@@ -16,7 +17,17 @@ export type Plan = Terms & { pending?: PendingChange };
 export function termsOf(terms: Terms): Terms {
   const { amountMinor, amountAsOf, frequency, weekday, monthDay, startDate } = terms;
   const { runsFrom, bridges, formerPayday } = terms;
-  return { amountMinor, amountAsOf, frequency, weekday, monthDay, startDate, runsFrom, bridges, formerPayday };
+  return {
+    amountMinor,
+    amountAsOf,
+    frequency,
+    weekday,
+    monthDay,
+    startDate,
+    runsFrom,
+    bridges,
+    formerPayday,
+  };
 }
 
 export function withoutChange({ pending, ...allowance }: Allowance): Plan {
@@ -46,7 +57,7 @@ function changeTerms(current: Allowance, wanted: WantedTerms, today: Day): Plan 
   const { amountMinor, rhythm } = wanted;
   const picks = wanted.startDate !== current.startDate && wanted.startDate > today;
   const isUntouched = amountMinor === current.amountMinor && isSameRhythm(rhythm, current);
-  if (isUntouched && !picks && !wanted.changeover) return current;
+  if (isUntouched && !picks && !wanted.changeover && !wanted.dropsPickedStart) return current;
 
   const former = pending?.former ?? termsOf(current);
   const keepsRhythm = isSameRhythm(rhythm, former);
@@ -56,7 +67,8 @@ function changeTerms(current: Allowance, wanted: WantedTerms, today: Day): Plan 
   const isNewRhythm = !keepsRhythm || (restarts && rhythm.frequency === "biweekly");
   if (!isNewRhythm && amountMinor === former.amountMinor) return withoutChange(current);
 
-  const picked = picks ? wanted.startDate : pickedStartOf(current);
+  const keptStart = wanted.dropsPickedStart ? undefined : pickedStartOf(current);
+  const picked = picks ? wanted.startDate : keptStart;
   const from = restarts ? latest(today, picked) : paydayFrom(former, latest(plusDays(today, 1), picked));
   const terms: Terms = {
     ...former,

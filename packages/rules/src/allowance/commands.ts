@@ -6,7 +6,7 @@ import { isSameValue, requireUnchanged } from "../core/edit.ts";
 import { id } from "../core/fields.ts";
 import { refuse } from "../core/refusal.ts";
 import { type Allowance, savingsOf } from "../records/allowance.ts";
-import { termsOf, withoutChange } from "./changeover.ts";
+import { pickedStartOf, termsOf, withoutChange } from "./changeover.ts";
 import { allowanceId, requireSoundAllowance, reviseAllowance } from "./edit.ts";
 import { tellOfEdit } from "./edit-news.ts";
 import { type AllowanceEdit, allowanceEdit, type AllowanceInput, allowanceInput } from "./input.ts";
@@ -29,7 +29,10 @@ function store(scope: CommandScope, next: Allowance, current?: Allowance): void 
   const { draft } = scope;
   const stored = draft.get("allowances", next.id);
   tellOfEdit(scope, next, current);
-  payWhatIsDue(byItself(scope), stored ? draft.update("allowances", stored, next) : draft.add("allowances", next));
+  payWhatIsDue(
+    byItself(scope),
+    stored ? draft.update("allowances", stored, next) : draft.add("allowances", next),
+  );
 }
 
 function applyEdit(scope: CommandScope, edit: AllowanceEdit, current?: Allowance): void {
@@ -39,7 +42,11 @@ function applyEdit(scope: CommandScope, edit: AllowanceEdit, current?: Allowance
 }
 
 /** Whether an edit pauses, and does nothing else. */
-function onlyPauses(scope: CommandScope, read: (current: Allowance) => AllowanceEdit, childId: string): boolean {
+function onlyPauses(
+  scope: CommandScope,
+  read: (current: Allowance) => AllowanceEdit,
+  childId: string,
+): boolean {
   const current = currentAllowance(scope, childId);
   if (!current) return false;
   const next = reviseAllowance(current, read(current), scope.today, scope.actor.id);
@@ -75,7 +82,8 @@ export const setAllowance = command({
   path: "/children/:childId/allowance",
   who: "parent",
   input: allowanceInput,
-  allowedWhenExpired: (scope, input) => onlyPauses(scope, (current) => pastRaise(input, current), input.childId),
+  allowedWhenExpired: (scope, input) =>
+    onlyPauses(scope, (current) => pastRaise(input, current), input.childId),
   rule(scope, given) {
     requireChild(scope, given.childId);
     const current = currentAllowance(scope, given.childId);
@@ -101,7 +109,8 @@ export const editAllowance = command({
       ...current,
       savings: savingsOf(current),
       tiedToChores: !!current.tiedToChores,
-      changeover: current.pending?.changeover,
+      changeover: current.pending?.changeover ?? "bridge",
+      startDate: patch.expect?.startDate === null ? pickedStartOf(current) : current.startDate,
     };
     requireUnchanged(patch, shown, current.editedBy);
     applyEdit(scope, patch, current);

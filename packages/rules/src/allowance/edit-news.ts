@@ -17,7 +17,8 @@ function* whatChanged(scope: CommandScope, next: Allowance, current?: Allowance)
     isSameRhythm(current, next) &&
     current.startDate === next.startDate &&
     current.pending?.from === pending?.from;
-  if (!isSameTerms) yield { kind: "allowanceSet", amountMinor, ...rhythmOf(next), from: firstFrom(pending?.from) };
+  if (!isSameTerms)
+    yield { kind: "allowanceSet", amountMinor, ...rhythmOf(next), from: firstFrom(pending?.from) };
 
   const planned = pausesBeyond(comingPauses(next, today), current ? pausesOf(current) : []);
   for (const days of planned) yield { kind: "allowancePaused", days };
@@ -51,6 +52,7 @@ function tellOfLatePause(scope: CommandScope, next: Allowance, current: Allowanc
 }
 
 export function tellOfEdit(scope: CommandScope, next: Allowance, current?: Allowance): void {
-  for (const about of whatChanged(scope, next, current)) tell(scope, "child", { ...about, childId: next.childId });
+  for (const about of whatChanged(scope, next, current))
+    tell(scope, "child", { ...about, childId: next.childId });
   if (current) tellOfLatePause(scope, next, current);
 }

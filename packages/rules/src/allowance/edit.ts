@@ -22,7 +22,11 @@ export function earliestAllowanceStart(today: Day): Day {
 }
 
 /** A list after an edit that gives all of it, its first alone, or neither. */
-function editedList<Item>(all: Item[] | null | undefined, first: Item | null | undefined, current: Item[]): Item[] {
+function editedList<Item>(
+  all: Item[] | null | undefined,
+  first: Item | null | undefined,
+  current: Item[],
+): Item[] {
   if (all !== undefined) return all ?? [];
   return first === undefined ? current : [...(first ? [first] : []), ...current.slice(1)];
 }
@@ -46,13 +50,14 @@ export function reviseAllowance(
     weekday: edit.weekday ?? current?.weekday,
     monthDay: edit.monthDay ?? current?.monthDay,
   });
+  const start = { startDate: kept("startDate"), dropsPickedStart: edit.startDate === null };
   const changeover = edit.changeover ?? undefined;
   const paused = edit.paused ?? current?.paused ?? false;
   const plannedPauses = editedList(edit.plannedPauses, edit.plannedPause, current ? pausesOf(current) : []);
   const tiedToChores = edited(edit.tiedToChores, current?.tiedToChores) ?? false;
   return {
     ...current,
-    ...planTerms(current, { amountMinor, rhythm, startDate: kept("startDate"), changeover }, today),
+    ...planTerms(current, { amountMinor, rhythm, ...start, changeover }, today),
     ...(current && settledDays(current, today)),
     ...savingFields(editedList(edit.savings, edit.saving, current ? savingsOf(current) : [])),
     id: allowanceId(edit.childId),
@@ -71,7 +76,12 @@ export function reviseAllowance(
   };
 }
 
-function requireSoundSavings({ draft, family }: CommandScope, next: Allowance, field: string, current?: Allowance): void {
+function requireSoundSavings(
+  { draft, family }: CommandScope,
+  next: Allowance,
+  field: string,
+  current?: Allowance,
+): void {
   const kept = new Set(current && savingsOf(current).map(({ goalId }) => goalId));
   let percent = 0;
   savingsOf(next).forEach((saving, at, all) => {

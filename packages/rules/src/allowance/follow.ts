@@ -31,5 +31,6 @@ export function followChanges(scope: CommandScope): void {
   }
   if (children.size === 0) return;
   for (const held of draft.find("heldPaydays"))
-    if (children.has(held.childId) && draft.get("members", held.childId)) releaseIfEarned(byItself(scope), held);
+    if (children.has(held.childId) && draft.get("members", held.childId))
+      releaseIfEarned(byItself(scope), held);
 }

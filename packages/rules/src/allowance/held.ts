@@ -29,7 +29,8 @@ export function releaseOverdue(scope: Scope): void {
 export function releaseIfEarned(scope: Scope, held: HeldPayday): void {
   const chores = choresFor(scope, held.childId, held.scored);
   const owed = [...new Set([...held.owed, ...scoreOf(chores).left.map(({ id }) => id)])];
-  if (chores.every(({ id, status }) => status === "approved" || !owed.includes(id))) releaseInFull(scope, held);
+  if (chores.every(({ id, status }) => status === "approved" || !owed.includes(id)))
+    releaseInFull(scope, held);
   else if (owed.length > held.owed.length) scope.draft.update("heldPaydays", held, { owed });
 }
 
@@ -54,6 +55,13 @@ export const releasePayday = command({
     const reason = input.reason || undefined;
     draft.remove("heldPaydays", held);
     if (amountMinor > 0) writePayout(scope, { ...held, amountMinor }, { createdBy: actor.id, note: reason });
-    tell(scope, "child and parents", { kind: "paydayReleased", childId, date, amountMinor, fullMinor, reason });
+    tell(scope, "child and parents", {
+      kind: "paydayReleased",
+      childId,
+      date,
+      amountMinor,
+      fullMinor,
+      reason,
+    });
   },
 });

@@ -1,5 +1,11 @@
 import { addRegular, editRegular, endRegular } from "../regulars/commands.ts";
-import { cancelAllowanceChange, editAllowance, pauseAllowance, runAllowances, setAllowance } from "./commands.ts";
+import {
+  cancelAllowanceChange,
+  editAllowance,
+  pauseAllowance,
+  runAllowances,
+  setAllowance,
+} from "./commands.ts";
 import { releasePayday } from "./held.ts";
 
 export const ALLOWANCE_COMMANDS = {
@@ -21,9 +27,9 @@ export { followChanges } from "./follow.ts";
 export { heldUntil } from "./held.ts";
 export { A_LEAP_YEAR, type AllowanceEdit, type AllowanceInput } from "./input.ts";
 export * from "./outlook.ts";
-export { comingPauses, pausesBeyond } from "./pauses.ts";
+export { comingPauses, pausedThrough, pausesBeyond } from "./pauses.ts";
 export { allowanceAsOf, nextPaydays, paydaysIn } from "./paydays.ts";
 export { holdingDays } from "./payout.ts";
 export { nextRaise, termsOn } from "./raise.ts";
-export { isSameRhythm, paydayFrom } from "./rhythm.ts";
+export { isSameRhythm, paydayFrom, rhythmOf } from "./rhythm.ts";
 export * from "./score.ts";

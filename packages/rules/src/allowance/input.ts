@@ -59,6 +59,8 @@ export const allowanceInput = z.object({
 export const allowanceEdit = z.object({
   childId: id,
   ...z.partial(terms).shape,
+  /** Null drops the later start of a pending change. */
+  startDate: z.nullish(day),
   paused: z.optional(z.boolean()),
   ...options,
   expect: expected,

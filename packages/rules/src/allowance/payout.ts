@@ -81,6 +81,11 @@ export function payWhatIsDue(scope: Scope, allowance: Allowance): void {
   if (settled === allowance) return;
   const { childId, raisedOn } = draft.update("allowances", allowance, settled);
   if (raisedOn !== allowance.raisedOn)
-    tell(scope, "child", { kind: "allowanceRaised", childId, amountMinor: termsOn(settled, today).amountMinor });
-  for (const payday of paydaysIn(allowance, family.currency, { until: today })) payOrHold(scope, allowance, payday);
+    tell(scope, "child", {
+      kind: "allowanceRaised",
+      childId,
+      amountMinor: termsOn(settled, today).amountMinor,
+    });
+  for (const payday of paydaysIn(allowance, family.currency, { until: today }))
+    payOrHold(scope, allowance, payday);
 }

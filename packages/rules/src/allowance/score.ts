@@ -16,7 +16,11 @@ export function scoredDays({ date, periodFrom }: Pick<Payday, "date" | "periodFr
 }
 
 /** A child's unpaid chores of some days. Skipped ones and those up for grabs do not count. */
-export function scoredChores(occurrences: Iterable<Occurrence>, childId: string, days: DayRange): Occurrence[] {
+export function scoredChores(
+  occurrences: Iterable<Occurrence>,
+  childId: string,
+  days: DayRange,
+): Occurrence[] {
   return [...occurrences].filter(
     (each) =>
       each.childId === childId &&

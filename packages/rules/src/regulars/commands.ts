@@ -26,7 +26,9 @@ const changeable = {
   mostMinor: z.nullish(positiveAmount),
   category: z.nullish(z.enum(CATEGORIES)),
   note,
-  times: z.nullish(z.int().check(z.gte(1, failsWith("bad_times")), z.lte(MOST_TIMES, failsWith("bad_times")))),
+  times: z.nullish(
+    z.int().check(z.gte(1, failsWith("bad_times")), z.lte(MOST_TIMES, failsWith("bad_times"))),
+  ),
   advance: z.nullish(z.boolean()),
 };
 
@@ -130,6 +132,9 @@ export const endRegular = command({
   rule(scope, input) {
     const current = scope.draft.require("regulars", input.id);
     if (current.state === "ended") alreadySo("regular_ended");
-    tellOfRegular(scope, scope.draft.update("regulars", current, { state: "ended", editedBy: scope.actor.id }));
+    tellOfRegular(
+      scope,
+      scope.draft.update("regulars", current, { state: "ended", editedBy: scope.actor.id }),
+    );
   },
 });

@@ -10,7 +10,8 @@ import { type Day, latest, plusDays } from "../time/days.ts";
 
 export const WHOLE_IN_BASIS_POINTS = 10_000;
 
-export const isInterest = ({ basisPoints }: Pick<Regular, "basisPoints">): boolean => basisPoints !== undefined;
+export const isInterest = ({ basisPoints }: Pick<Regular, "basisPoints">): boolean =>
+  basisPoints !== undefined;
 
 export function regularWords({ type, amountMinor, basisPoints, note }: Regular): RegularWords {
   return { type, amountMinor, basisPoints, note };
@@ -63,7 +64,17 @@ function postRegular(scope: Scope, regular: Regular, date: Day): boolean {
   }
   const refId = regularId + date;
   const instalment = times === undefined ? undefined : { number: regular.paidCount + 1, of: times };
-  const row = { id: derivedId(refId), childId, date, amountMinor, category, note, refId, regularId, instalment };
+  const row = {
+    id: derivedId(refId),
+    childId,
+    date,
+    amountMinor,
+    category,
+    note,
+    refId,
+    regularId,
+    instalment,
+  };
   if (type === "deposit") post(scope, { ...row, type, basisPoints });
   else postSpend(scope, { ...row, createdBy: isShort ? regular.createdBy : undefined });
   tell(scope, "child", { kind: "regularPaid", ...words, entryId: row.id, instalment });

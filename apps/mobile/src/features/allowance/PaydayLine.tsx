@@ -1,31 +1,48 @@
-import { useToday } from "@pocket/client";
-import { useFormat, useText } from "@pocket/i18n";
-import { type Allowance, daysBetween, paydayOutlook } from "@pocket/rules";
-import { IconBubble, Text } from "@pocket/ui";
+import { useAllowance, useChoreScore } from "@pocket/client";
+import { type Allowance, daysBetween, holdingDays, paydayOutlook, savingsOf } from "@pocket/rules";
+import { IconBubble, ProgressBar, Text } from "@pocket/ui";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-/** When the next allowance comes and how much it is, or that it is paused and until when. */
-export function PaydayLine({ allowance }: { allowance: Allowance }): ReactElement {
-  const t = useText();
-  const format = useFormat();
-  const today = useToday();
-  const { next, pausedUntil } = paydayOutlook(allowance, format.currency, today);
+import { usePaydayWording } from "./payday-words.ts";
+import { useSplit } from "./use-split.ts";
+
+/** When the next allowance comes, how much it is and where it goes, with the way there and any pause. */
+export function PaydayLine({ childId }: { childId: string }): ReactElement | undefined {
+  const allowance = useAllowance(childId);
+  return allowance && <Outlook allowance={allowance} />;
+}
+
+function Outlook({ allowance }: { allowance: Allowance }): ReactElement {
+  const words = usePaydayWording();
+  const { t, format, today } = words;
+  const { next, pausedUntil, comingPause } = paydayOutlook(allowance, format.currency, today);
+  const score = useChoreScore(allowance.childId, next && holdingDays(allowance, next));
+  const split = useSplit(allowance.childId);
   const days = next ? daysBetween(today, next.date) : 0;
   // Only the server pays, so a payday stays due on a device that is offline.
   const countdown = days <= 0 ? t("allowance.onItsWay") : t("allowance.countdown", { count: days });
-  const pause = pausedUntil
-    ? t("allowance.pausedUntil", { day: format.dayAndMonth(pausedUntil) })
-    : undefined;
+  const pause = pausedUntil && t("allowance.pausedUntil", { day: words.day(pausedUntil) });
+  const way = score && t("allowance.done", { done: score.done, of: score.count });
+  const lines = next && [
+    [way, words.payday(next)].filter(Boolean).join(", "),
+    split(savingsOf(allowance), next.amountMinor),
+    comingPause && t("allowance.pauseOn", { days: words.days(comingPause) }),
+  ];
   return (
-    <View className="flex-row items-center gap-3">
+    <View testID="payday" className="flex-row items-center gap-3">
       <IconBubble icon={next && !pause ? "payday" : "pause"} tone={next && !pause ? "positive" : "neutral"} />
       <View className="flex-1">
         <Text variant="strong">{next ? (pause ?? countdown) : t("allowance.isPaused")}</Text>
-        {next && (
-          <Text variant="caption" tone="muted">
-            {t("allowance.next", { amount: format.money(next.amountMinor), day: format.longDay(next.date) })}
+        {lines?.filter(Boolean).map((line) => (
+          <Text key={line} variant="caption" tone="muted">
+            {line}
           </Text>
+        ))}
+        {score && (
+          <View className="pt-1.5">
+            <ProgressBar label={t("allowance.unpaidChores")} value={score.done} max={score.count} />
+          </View>
         )}
       </View>
     </View>

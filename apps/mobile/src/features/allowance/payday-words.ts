@@ -1,11 +1,78 @@
-import type { Formats, Translate } from "@pocket/i18n";
-import type { PaydayRule } from "@pocket/rules";
+import { useToday } from "@pocket/client";
+import { type Formats, type Translate, useFormat, useText } from "@pocket/i18n";
+import {
+  type Allowance,
+  changeOutlook,
+  type Day,
+  type DayRange,
+  type Payday,
+  type PendingChange,
+  type Rhythm,
+  weekdayOf,
+} from "@pocket/rules";
 
-/** "Every Monday", "Every second Monday" or "On day 12 of each month". */
+/** "every Monday", "every second Monday" or "on day 12 of each month". */
 export function paydayWords(
-  { frequency, weekday = 1, monthDay }: PaydayRule,
+  { frequency, weekday = 1, monthDay }: Rhythm,
   t: Translate,
   format: Formats,
 ): string {
   return t(`allowance.rhythm.${frequency}`, { weekday: format.weekday(weekday, "long"), day: monthDay });
+}
+
+export interface PaydayWording {
+  t: Translate;
+  format: Formats;
+  today: Day;
+  /** Days name their year unless it is this one. */
+  day(day: Day): string;
+  longDay(day: Day): string;
+  days(range: DayRange): string;
+  /** "20.00 on Monday 25 January". */
+  payday(payday: Payday): string;
+  /** "20.00 every Monday". */
+  terms(terms: Rhythm & { amountMinor: number }): string;
+}
+
+export function usePaydayWording(): PaydayWording {
+  const t = useText();
+  const format = useFormat();
+  const today = useToday();
+  const isThisYear = (date: Day): boolean => date.slice(0, 4) === today.slice(0, 4);
+  const day = (date: Day): string => (isThisYear(date) ? format.dayAndMonth(date) : format.day(date));
+  const longDay = (date: Day): string =>
+    isThisYear(date)
+      ? format.longDay(date)
+      : `${format.weekday(weekdayOf(date), "long")} ${format.day(date)}`;
+  return {
+    t,
+    format,
+    today,
+    day,
+    longDay,
+    days: ({ from, until }) => (from === until ? day(from) : `${day(from)} – ${day(until)}`),
+    payday: ({ date, amountMinor }) =>
+      t("allowance.next", { amount: format.money(amountMinor), day: longDay(date) }),
+    terms: (terms) => `${format.money(terms.amountMinor)} ${paydayWords(terms, t, format)}`,
+  };
+}
+
+/** "20.00 until 24 January. 11.42 on 25 January for the 4 days between. Then 20.00 every Friday, from 29 January." */
+export function changeSentence(allowance: Allowance, pending: PendingChange, words: PaydayWording): string {
+  const { t, format, day } = words;
+  const { formerUntil, daysBetween, bridge, first } = changeOutlook(allowance, pending, format.currency);
+  const count = Math.abs(daysBetween);
+  const between = bridge
+    ? t("allowance.change.bridge", { count, amount: format.money(bridge.amountMinor), day: day(bridge.date) })
+    : count > 0 && t(daysBetween > 0 ? "allowance.change.gap" : "allowance.change.overlap", { count });
+  const terms = words.terms({ ...allowance, ...first });
+  return [
+    t("allowance.change.former", { amount: format.money(pending.former.amountMinor), day: day(formerUntil) }),
+    between,
+    first
+      ? t("allowance.change.thenFrom", { terms, day: day(first.date) })
+      : t("allowance.change.then", { terms }),
+  ]
+    .filter(Boolean)
+    .join(" ");
 }

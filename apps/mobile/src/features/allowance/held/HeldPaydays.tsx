@@ -1,0 +1,128 @@
+import { useChoreScore, useCommand, useHeldPaydays, useIsParent, useNameOf } from "@pocket/client";
+import { type ChoreScore, earnedShareMinor, type HeldPayday, heldUntil } from "@pocket/rules";
+import { Button, Card, Icon, IconBubble, ProgressBar, Text, Touchable } from "@pocket/ui";
+import { colors } from "@pocket/theme";
+import { useNavigation } from "@react-navigation/native";
+import { type ReactElement, useState } from "react";
+import { View } from "react-native";
+
+import { useReport } from "../../../frame/refusals.tsx";
+import { usePaydayWording } from "../payday-words.ts";
+import { ReleaseSheet } from "./ReleaseSheet.tsx";
+
+const CHORES_SHOWN = 4;
+
+/** Paydays that wait for chores: one child's, or everyone's. A parent decides, and a child sees what is left. */
+export function HeldPaydays({ childId }: { childId?: string }): ReactElement {
+  return (
+    <>
+      {useHeldPaydays(childId).map((held) => (
+        <HeldCard key={held.id} held={held} />
+      ))}
+    </>
+  );
+}
+
+function HeldCard({ held }: { held: HeldPayday }): ReactElement {
+  const words = usePaydayWording();
+  const { t, format } = words;
+  const isParent = useIsParent();
+  const name = useNameOf()(held.childId);
+  const score = useChoreScore(held.childId, held.scored);
+  const day = words.day(heldUntil(held));
+  const isAllDone = score?.left.length === 0;
+  return (
+    <Card testID="held-payday">
+      <View className="flex-row items-center gap-3">
+        <IconBubble icon="waiting" tone="warning" />
+        <View className="flex-1">
+          <Text variant="strong">
+            {isParent ? t("allowance.held.title", { name }) : t("allowance.held.own")}
+          </Text>
+          <Text variant="caption" tone="muted">
+            {t("allowance.held.for", { amount: format.money(held.amountMinor), day: words.day(held.date) })}
+          </Text>
+        </View>
+      </View>
+      {score && (
+        <View className="gap-1.5">
+          <Text variant="label">{t("allowance.done", { done: score.done, of: score.count })}</Text>
+          <ProgressBar label={t("allowance.unpaidChores")} value={score.done} max={score.count} />
+          <ChoresLeft score={score} />
+        </View>
+      )}
+      <Text variant="caption" tone="muted">
+        {t(`allowance.held.${isParent ? "byItself" : isAllDone ? "allDone" : "whatNow"}`, { day })}
+      </Text>
+      {isParent && <Decision held={held} score={score} />}
+    </Card>
+  );
+}
+
+function ChoresLeft({ score: { left } }: { score: ChoreScore }): ReactElement {
+  const { t, format, today } = usePaydayWording();
+  const navigation = useNavigation();
+  // The latest can still be ticked.
+  const shown = left.slice(-CHORES_SHOWN);
+  return (
+    <View>
+      {shown.map(({ id, title, date }) => (
+        <Touchable
+          key={id}
+          namedByContent
+          label={title}
+          className="flex-row items-center gap-2"
+          onPress={() => navigation.navigate("Occurrence", { id })}
+        >
+          <Icon name="open" size={18} color={colors.muted} />
+          <Text className="flex-1">{title}</Text>
+          <Text variant="caption" tone="muted" className="max-w-[45%]">
+            {format.relativeDay(date, today)}
+          </Text>
+          <Icon name="next" size={18} color={colors.muted} />
+        </Touchable>
+      ))}
+      {left.length > shown.length && (
+        <Text variant="caption" tone="muted">
+          {t("allowance.held.more", { count: left.length - shown.length })}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function Decision({ held, score }: { held: HeldPayday; score?: ChoreScore }): ReactElement {
+  const { t, format } = usePaydayWording();
+  const report = useReport();
+  const release = useCommand("releasePayday");
+  const [asked, setAsked] = useState<{ amountMinor?: number }>();
+  const { id, amountMinor } = held;
+  const shareMinor = score ? earnedShareMinor(amountMinor, score) : 0;
+  const full = format.money(amountMinor);
+  const lesser = { size: "small", variant: "outline", className: "grow" } as const;
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      <Button
+        size="small"
+        variant="positive"
+        className="grow"
+        label={t("allowance.held.pay", { amount: full })}
+        onPress={() => void report(release({ id, amountMinor }), t("allowance.held.paid", { amount: full }))}
+      />
+      {score && shareMinor > 0 && shareMinor < amountMinor && (
+        <Button
+          {...lesser}
+          label={t("allowance.held.share", {
+            amount: format.money(shareMinor),
+            done: score.done,
+            of: score.count,
+          })}
+          onPress={() => setAsked({ amountMinor: shareMinor })}
+        />
+      )}
+      <Button {...lesser} label={t("allowance.held.other")} onPress={() => setAsked({})} />
+      <Button {...lesser} label={t("allowance.held.nothing")} onPress={() => setAsked({ amountMinor: 0 })} />
+      {asked && <ReleaseSheet held={held} {...asked} onClose={() => setAsked(undefined)} />}
+    </View>
+  );
+}
