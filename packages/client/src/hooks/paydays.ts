@@ -128,12 +128,12 @@ const NO_DAYS = { from: "2000-01-02", until: "2000-01-01" };
 /** How a child's unpaid chores of some days stand. Nothing while there are none, or they are being fetched. */
 export function useChoreScore(childId: string, days: DayRange | undefined): ChoreScore | undefined {
   const { from, until } = days ?? NO_DAYS;
-  const { byDay, isFetching, refusal } = useOccurrencesByDay({ from, until });
+  const { byDay, isLoading, refusal } = useOccurrencesByDay({ from, until });
   const score = useMemo(
     () => scoreOf(scoredChores([...byDay.values()].flat(), childId, { from, until })),
     [byDay, childId, from, until],
   );
-  return score.count > 0 && !isFetching && !refusal ? score : undefined;
+  return score.count > 0 && !isLoading && !refusal ? score : undefined;
 }
 
 export function usePayoutScore({
