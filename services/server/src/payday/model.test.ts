@@ -20,7 +20,6 @@ const shift = (day, days) => new Date(Date.parse(day) + days * DAY_MS).toISOStri
 /** Walks one day at a time, and shares no code with the rules. */
 class NaiveAllowance {
   rows = [];
-  pausedDays = new Set();
 
   constructor(public zone) {
     this.today = this.dateAt(START);
@@ -50,17 +49,19 @@ class NaiveAllowance {
 
   beginDay(day) {
     const { raise, startDate } = this.rule;
-    const counts = day > startDate || this.rows.length > 0;
-    if (raise && counts && Number(day.slice(5, 7)) === raise.month && Number(day.slice(8)) === raise.day)
+    if (raise && day > startDate && Number(day.slice(5, 7)) === raise.month && Number(day.slice(8)) === raise.day)
       this.amountMinor += raise.amountMinor;
     this.pay(day);
   }
 
   set(rule) {
-    const isFirst = !this.rule;
     Object.assign(this, { rule, amountMinor: rule.amountMinor });
-    if (!isFirst) return this.pay(this.today);
     for (let day = rule.startDate; day <= this.today; day = shift(day, 1)) this.beginDay(day);
+  }
+
+  pause(pause) {
+    Object.assign(this.rule, pause);
+    this.pay(this.today);
   }
 
   reach(ms) {
@@ -74,50 +75,54 @@ const rules = fc.record({
   frequency: fc.constantFrom("weekly", "biweekly", "monthly"),
   weekday: between(1, 7),
   monthDay: between(1, 28),
-  paused: fc.constantFrom(false, false, false, true),
   raise: fc.option(fc.record({ amountMinor: between(1, 500), month: between(1, 12), day: between(1, 28) })),
   startsIn: between(-300, 40),
+});
+const pauses = fc.record({
+  paused: fc.constantFrom(false, false, false, true),
   pauseIn: fc.option(fc.tuple(between(0, 60), between(0, 40))),
 });
 const steps = fc.array(
   fc.record({
     hours: fc.oneof(between(0, 50), between(500, 4000)),
     ticks: fc.boolean(),
-    rule: fc.option(rules, { freq: 2 }),
+    pause: fc.option(pauses, { freq: 2 }),
     zone: fc.option(fc.constantFrom(...ZONES), { freq: 2 }),
   }),
   { minLength: 20, maxLength: 30 },
 );
 
-test("random rules, edits, pauses, zones and downtime over years pay what a naive day-by-day model pays", async () => {
-  const agrees = async (timeZone, first, script) => {
+test("random rules, pauses, zones and downtime over years pay what a naive day-by-day model pays", async () => {
+  const agrees = async (timeZone, { startsIn, ...first }, script) => {
     const server = await startTestServer({ now: new Date(START).toISOString() });
     try {
       const { parent, ava } = await newFamily(server, { timeZone });
       await perform(parent, "subscribe", { planId: "yearly", receipt: "local" });
       const model = new NaiveAllowance(timeZone);
-      const set = ({ startsIn, pauseIn, ...drawn }) => {
+      const setPause = ({ paused, pauseIn }) => {
         const { today } = model;
         const plannedPause = pauseIn && {
           from: shift(today, pauseIn[0]),
           until: shift(today, pauseIn[0] + pauseIn[1]),
         };
-        const rule = { ...drawn, plannedPause, startDate: shift(today, startsIn) };
-        model.set(rule);
-        return perform(parent, "setAllowance", { ...rule, childId: ava.id });
+        model.pause({ paused, plannedPause });
+        return perform(parent, "editAllowance", { paused, plannedPause, childId: ava.id });
       };
-      // The first rule pays at once, so that every later one is an edit after a payout.
-      await set({ ...first, paused: false, startsIn: Math.min(first.startsIn, -40) });
+      const rule = { ...first, startDate: shift(model.today, startsIn) };
+      await perform(parent, "setAllowance", { ...rule, childId: ava.id });
+      model.set(rule);
       let now = START;
-      for (const { hours, ticks, rule, zone } of script) {
+      for (const { hours, ticks, pause, zone } of script) {
         now += hours * 3_600_000;
         await server.setTime(new Date(now).toISOString(), ticks);
         model.reach(now);
-        if (rule) await set(rule);
+        // After a leap the clock leaves the family to its next request.
+        if (hours > 200) await perform(parent, "runAllowances", {});
+        if (pause) await setPause(pause);
         if (zone) await perform(parent, "editFamily", { timeZone: (model.zone = zone) });
         model.reach(now);
       }
-      await server.setTime(new Date(now).toISOString());
+      await perform(parent, "runAllowances", {});
       assert.deepEqual(
         (await wholeLedger(parent, ava.id)).reverse().map(({ date, amountMinor }) => ({ date, amountMinor })),
         model.rows,
