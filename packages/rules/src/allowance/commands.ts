@@ -6,7 +6,7 @@ import { isSameValue, requireUnchanged } from "../core/edit.ts";
 import { id } from "../core/fields.ts";
 import { refuse } from "../core/refusal.ts";
 import { type Allowance, savingsOf } from "../records/allowance.ts";
-import { pickedStartOf, termsOf, withoutChange } from "./changeover.ts";
+import { pickedStartOf, termsOf, withAmountsOfToday, withoutChange } from "./changeover.ts";
 import { allowanceId, requireSoundAllowance, reviseAllowance } from "./edit.ts";
 import { tellOfEdit } from "./edit-news.ts";
 import { type AllowanceEdit, allowanceEdit, type AllowanceInput, allowanceInput } from "./input.ts";
@@ -56,7 +56,7 @@ function onlyPauses(
     options: [each.pending, each.raise, savingsOf(each), !!each.tiedToChores],
   });
   const pauses = next.paused || comingPauses(next, scope.today).length > 0;
-  return pauses && freesNoDay(current, next, scope.today) && isSameValue(restOf(next), restOf(current));
+  return pauses && freesNoDay(current, next, scope.today) && isSameValue(restOf(next), restOf(withAmountsOfToday(current, scope.today)));
 }
 
 /** A whole allowance that was read before the last raise, with that raise taken into account. */
@@ -127,7 +127,7 @@ export const cancelAllowanceChange = command({
     const current = requireAllowance(scope, childId);
     if (!current.pending) refuse("no_pending_change");
     const revised = reviseAllowance(current, { childId }, scope.today, scope.actor.id);
-    store(scope, { ...revised, ...withoutChange(current), beforeRaise: undefined }, current);
+    store(scope, { ...revised, ...withoutChange(revised), beforeRaise: undefined }, current);
   },
 });
 
