@@ -6,7 +6,9 @@ import { gunzipSync } from "node:zlib";
 
 import { Household } from "../../packages/rules/src/testing/household.ts";
 
-const CASES = JSON.parse(String(gunzipSync(readFileSync(join(import.meta.dirname, "allowances-1.0.0.json.gz")))));
+const CASES = JSON.parse(
+  String(gunzipSync(readFileSync(join(import.meta.dirname, "allowances-1.0.0.json.gz")))),
+);
 
 function opened({ today, stored }) {
   const home = new Household(today);

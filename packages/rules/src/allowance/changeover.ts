@@ -90,13 +90,17 @@ function changeTerms(current: Allowance, wanted: WantedTerms, today: Day): Plan 
 /** The amounts hold today, so a raise that is set today adds nothing for the years before. */
 export function withAmountsOfToday(allowance: Allowance, today: Day): Allowance {
   const { pending } = allowance;
-  const dated = <Dated extends Terms>(terms: Dated): Dated => ({ ...terms, amountAsOf: latest(terms.amountAsOf, today) });
+  const dated = <Dated extends Terms>(terms: Dated): Dated => ({
+    ...terms,
+    amountAsOf: latest(terms.amountAsOf, today),
+  });
   return { ...dated(allowance), pending: pending && { ...pending, former: dated(pending.former) } };
 }
 
 /** What an allowance pays after an edit, so that no day is covered twice and none is left out. */
 export function planTerms(current: Allowance | undefined, wanted: WantedTerms, today: Day): Plan {
-  if (current && !isReplaceable(current, today)) return changeTerms(withAmountsOfToday(current, today), wanted, today);
+  if (current && !isReplaceable(current, today))
+    return changeTerms(withAmountsOfToday(current, today), wanted, today);
   const { amountMinor, rhythm, startDate } = wanted;
   return termsOf({ ...rhythm, amountMinor, startDate, amountAsOf: dayOfAmount(current, startDate, today) });
 }

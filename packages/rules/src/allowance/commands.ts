@@ -56,7 +56,11 @@ function onlyPauses(
     options: [each.pending, each.raise, savingsOf(each), !!each.tiedToChores],
   });
   const pauses = next.paused || comingPauses(next, scope.today).length > 0;
-  return pauses && freesNoDay(current, next, scope.today) && isSameValue(restOf(next), restOf(withAmountsOfToday(current, scope.today)));
+  return (
+    pauses &&
+    freesNoDay(current, next, scope.today) &&
+    isSameValue(restOf(next), restOf(withAmountsOfToday(current, scope.today)))
+  );
 }
 
 /** A whole allowance that was read before the last raise, with that raise taken into account. */

@@ -33,7 +33,9 @@ const steps = (changeovers) =>
         step("toggle", { paused: fc.constantFrom(false, false, true) }),
         step("plan", { ranges: fc.array(fc.tuple(between(0, 60), between(0, 20)), { maxLength: 3 }) }),
         step("raise", {
-          raise: fc.option(fc.record({ amountMinor: between(1, 500), month: between(1, 12), day: between(1, 28) })),
+          raise: fc.option(
+            fc.record({ amountMinor: between(1, 500), month: between(1, 12), day: between(1, 28) }),
+          ),
         }),
         step("tie", { tiedToChores: fc.boolean() }),
         step("release", { amountMinor: fc.constantFrom(0, 50) }),
@@ -88,15 +90,20 @@ class Life {
       const day = fields.frequency && { weekday: fields.weekday ?? 3, monthDay: fields.monthDay ?? 15 };
       edit({ ...fields, ...day, changeover, startDate: startsIn === null ? undefined : inDays(startsIn) });
       // The choice is spent at the changeover, which a start that was picked now or before can put off.
-      if (changeover !== "bridge") this.choices.push({ changeover, from: home.today, until: inDays(60 + LONGEST_PERIOD) });
+      if (changeover !== "bridge")
+        this.choices.push({ changeover, from: home.today, until: inDays(60 + LONGEST_PERIOD) });
     }
     if (kind === "cancel") home.run("cancelAllowanceChange", {});
     if (kind === "toggle") this.pause.paused = action.paused;
     if (kind === "plan")
-      this.pause.plannedPauses = action.ranges.map(([from, days]) => ({ from: inDays(from), until: inDays(from + days) }));
+      this.pause.plannedPauses = action.ranges.map(([from, days]) => ({
+        from: inDays(from),
+        until: inDays(from + days),
+      }));
     if (kind === "toggle" || kind === "plan") edit(this.pause);
     if (kind === "raise" || kind === "tie") edit(action);
-    if (kind === "release") for (const { id } of home.all("heldPaydays")) home.must("releasePayday", { id, ...action });
+    if (kind === "release")
+      for (const { id } of home.all("heldPaydays")) home.must("releasePayday", { id, ...action });
     if (kind === "undo") home.run("undoEntry", { id: home.all("transactions").at(-1)?.id });
     this.notePaydays();
   }
@@ -142,7 +149,9 @@ function live(first, script, afterEachStep = () => {}) {
 }
 
 function check(changeovers, numRuns, fault) {
-  const property = fc.property(fc.record(terms), steps(changeovers), (first, script) => live(first, script, fault));
+  const property = fc.property(fc.record(terms), steps(changeovers), (first, script) =>
+    live(first, script, fault),
+  );
   const { errorInstance } = fc.check(property, { seed: 1, numRuns, endOnFailure: true });
   if (errorInstance) throw errorInstance;
 }
@@ -159,6 +168,8 @@ test("the check notices a dropped period and a doubled one", () => {
   const dropBridge = (allowance) => allowance.pending && delete allowance.bridges;
   assert.throws(() => check(["bridge"], 10, dropBridge), /is not covered/);
   const beginAtOnce = (allowance) =>
-    allowance.pending && allowance.bridges && (allowance.pending.from = allowance.runsFrom = allowance.payableFrom);
+    allowance.pending &&
+    allowance.bridges &&
+    (allowance.pending.from = allowance.runsFrom = allowance.payableFrom);
   assert.throws(() => check(["bridge"], 10, beginAtOnce), /covered twice/);
 });

@@ -55,7 +55,10 @@ test("it pays once the rest is approved or skipped, and a late tick alone is not
   assert.equal(held().length, 1);
   home.must("approveOccurrence", { id: ids[4] });
   const [payout] = home.all("transactions", { date: PAYDAY });
-  assert.deepEqual([payout.amountMinor, payout.refId, payout.createdBy], [2000, allowanceId(AVA) + PAYDAY, undefined]);
+  assert.deepEqual(
+    [payout.amountMinor, payout.refId, payout.createdBy],
+    [2000, allowanceId(AVA) + PAYDAY, undefined],
+  );
   assert.equal(newsOf(home, AVA, "payday").at(-1).date, PAYDAY);
 });
 

@@ -44,7 +44,13 @@ test("paydays and their amounts equal a naive day-by-day model over several year
       rule.startDate,
       "",
     );
-    assert.deepEqual(paydaysIn(allowance, "DKK", { until: "2030-01-01" }).map(({ date, amountMinor }) => ({ date, amountMinor })), dayByDay(rule, "2030-01-01"));
+    assert.deepEqual(
+      paydaysIn(allowance, "DKK", { until: "2030-01-01" }).map(({ date, amountMinor }) => ({
+        date,
+        amountMinor,
+      })),
+      dayByDay(rule, "2030-01-01"),
+    );
   };
   fc.assert(fc.property(rules, agrees), { seed: 1 });
 });

@@ -108,7 +108,9 @@ test("an undone payout takes along what is left of its saving", () => {
 
 function savingForThree() {
   const home = new Household("2026-10-05");
-  const goals = [1200, 9000, 9000].map((targetMinor, at) => home.must("addGoal", { name: `Goal ${at}`, targetMinor }));
+  const goals = [1200, 9000, 9000].map((targetMinor, at) =>
+    home.must("addGoal", { name: `Goal ${at}`, targetMinor }),
+  );
   const savings = [
     { goalId: goals[0], percent: 50 },
     { goalId: goals[1], amountMinor: 800 },

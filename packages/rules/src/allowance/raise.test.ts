@@ -6,7 +6,13 @@ import { nextRaise } from "./raise.ts";
 import { newsOf, paid, paying } from "./testing.ts";
 
 const raiseOn = (month, day) => ({ amountMinor: 500, month, day });
-const RAISED = { amountMinor: 2000, frequency: "weekly", weekday: 1, startDate: "2027-01-04", raise: raiseOn(3, 17) };
+const RAISED = {
+  amountMinor: 2000,
+  frequency: "weekly",
+  weekday: 1,
+  startDate: "2027-01-04",
+  raise: raiseOn(3, 17),
+};
 const stored = (home) => home.all("allowances")[0];
 const next = (home) => nextRaise(stored(home), home.today, "DKK");
 
@@ -18,7 +24,10 @@ function lastPaid(home, day) {
 test("the next raise is named with its year and result, and comes then", () => {
   const home = paying({ ...RAISED, raise: raiseOn(1, 19) }, "2027-01-19");
   assert.deepEqual(next(home), { date: "2028-01-19", amountMinor: 3000 });
-  assert.deepEqual([lastPaid(home, "2028-01-18"), lastPaid(home, "2028-01-24")], ["2028-01-17 2500", "2028-01-24 3000"]);
+  assert.deepEqual(
+    [lastPaid(home, "2028-01-18"), lastPaid(home, "2028-01-24")],
+    ["2028-01-17 2500", "2028-01-24 3000"],
+  );
   assert.equal(newsOf(home, AVA, "allowanceRaised").at(-1).amountMinor, 3000);
 });
 

@@ -13,7 +13,8 @@ const BIKE = { ...WEEKLY, type: "spend", amountMinor: -1500, note: "Bike", categ
 const GRANDMA = { ...WEEKLY, type: "deposit", amountMinor: 5000, note: "Grandma" };
 const INTEREST = { type: "deposit", basisPoints: 150, frequency: "monthly", monthDay: 2, startDate: TODAY };
 
-const rows = (home) => home.all("transactions").map(({ date, amountMinor }) => `${date.slice(5)} ${amountMinor}`);
+const rows = (home) =>
+  home.all("transactions").map(({ date, amountMinor }) => `${date.slice(5)} ${amountMinor}`);
 
 function holding(amountMinor) {
   const home = new Household(TODAY);
@@ -25,7 +26,8 @@ test("instalments run once each and end, and one that is short is skipped, told 
   const home = holding(2000);
   home.must("addRegular", BIKE);
   home.goTo("2026-10-13");
-  for (const reader of [AVA, MIA, TOM]) assert.equal(newsOf(home, reader, "regularSkipped")[0].availableMinor, 500);
+  for (const reader of [AVA, MIA, TOM])
+    assert.equal(newsOf(home, reader, "regularSkipped")[0].availableMinor, 500);
   home.must("recordEntry", { type: "deposit", amountMinor: 9000, date: home.today });
   home.goTo("2026-12-01");
   assert.deepEqual(
@@ -44,14 +46,23 @@ test("a spend that is short takes an advance as the parent's, if they chose that
   home.must("addRegular", { ...BIKE, advance: true }, TOM);
   home.goTo("2026-10-12");
   assert.deepEqual(rows(home).slice(1), ["10-05 -1000", "10-05 -500", "10-12 -1500"]);
-  assert.ok(home.all("transactions", { type: "adjustment" }).slice(1).every(({ createdBy }) => createdBy === TOM));
+  assert.ok(
+    home
+      .all("transactions", { type: "adjustment" })
+      .slice(1)
+      .every(({ createdBy }) => createdBy === TOM),
+  );
   assert.equal(home.all("totals")[0].spentMinor, 3000);
 });
 
 test("interest is on the total with goals, rounded down, at most the most, and nothing on a debt", () => {
   const earned = (heldMinor, more = {}) => {
     const home = holding(heldMinor);
-    if (heldMinor > 0) home.must("moveGoalMoney", { id: home.must("addGoal", { name: "Kite", targetMinor: 500 }), amountMinor: 10 });
+    if (heldMinor > 0)
+      home.must("moveGoalMoney", {
+        id: home.must("addGoal", { name: "Kite", targetMinor: 500 }),
+        amountMinor: 10,
+      });
     home.must("addRegular", { ...INTEREST, ...more });
     home.goTo("2026-12-02");
     return home.all("transactions", { type: "deposit" }).map(({ amountMinor }) => amountMinor);
@@ -79,7 +90,10 @@ test("an edit counts from the next time, an undone entry does not come back, and
   const id = home.must("addRegular", GRANDMA);
   home.must("undoEntry", { id: home.all("transactions")[0].id });
   home.must("editRegular", { id, amountMinor: 6000, expect: { amountMinor: 5000 } }, TOM);
-  assert.equal(home.run("editRegular", { id, amountMinor: 7000, expect: { amountMinor: 5000 } }).details.by, TOM);
+  assert.equal(
+    home.run("editRegular", { id, amountMinor: 7000, expect: { amountMinor: 5000 } }).details.by,
+    TOM,
+  );
   home.goTo("2026-10-12");
   assert.equal(home.run("editRegular", { id, times: 1 }).code, "times_too_few");
   home.must("endRegular", { id });
@@ -120,9 +134,16 @@ const rhythm = {
 const regular = fc.oneof(
   fc.record({ ...rhythm, amountMinor: between(1, 3000) }).map((drawn) => ({ ...GRANDMA, ...drawn })),
   fc
-    .record({ ...rhythm, amountMinor: between(-6000, -1), advance: fc.boolean(), times: fc.option(between(1, 9)) })
+    .record({
+      ...rhythm,
+      amountMinor: between(-6000, -1),
+      advance: fc.boolean(),
+      times: fc.option(between(1, 9)),
+    })
     .map((drawn) => ({ ...BIKE, ...drawn })),
-  fc.record({ basisPoints: between(1, 2000), monthDay: rhythm.monthDay }).map((drawn) => ({ ...INTEREST, ...drawn })),
+  fc
+    .record({ basisPoints: between(1, 2000), monthDay: rhythm.monthDay })
+    .map((drawn) => ({ ...INTEREST, ...drawn })),
 );
 
 test("a catch-up after any downtime gives the same rows as running every day", () => {
@@ -130,7 +151,13 @@ test("a catch-up after any downtime gives the same rows as running every day", (
     const [daily, stopping] = [holding(5000), holding(5000)];
     for (const home of [daily, stopping]) {
       const goalId = home.must("addGoal", { name: "Kite", targetMinor: 8000 });
-      home.must("addChore", { childId: AVA, title: "Bins", rewardMinor: 0, repeat: "monthly", dueDate: TODAY });
+      home.must("addChore", {
+        childId: AVA,
+        title: "Bins",
+        rewardMinor: 0,
+        repeat: "monthly",
+        dueDate: TODAY,
+      });
       const raise = { amountMinor: 500, month: 1, day: 1 };
       home.must("setAllowance", { ...MONDAYS, ...allowance, raise, savings: [{ goalId, percent: 25 }] });
       for (const each of regulars) home.must("addRegular", each);

@@ -49,7 +49,12 @@ class NaiveAllowance {
 
   beginDay(day) {
     const { raise, startDate } = this.rule;
-    if (raise && day > startDate && Number(day.slice(5, 7)) === raise.month && Number(day.slice(8)) === raise.day)
+    if (
+      raise &&
+      day > startDate &&
+      Number(day.slice(5, 7)) === raise.month &&
+      Number(day.slice(8)) === raise.day
+    )
       this.amountMinor += raise.amountMinor;
     this.pay(day);
   }

@@ -4,14 +4,24 @@ import { perform } from "../family.ts";
 import type { Cast, Samples } from "./sample.ts";
 
 /** Only the passing of a payday holds one, so that record is planted with `tamper`. */
-export async function allowanceSamples({ parent, ava }: Cast, tamper: (rule: (scope: Scope) => unknown) => Promise<unknown>): Promise<Samples<typeof ALLOWANCE_COMMANDS>> {
+export async function allowanceSamples(
+  { parent, ava }: Cast,
+  tamper: (rule: (scope: Scope) => unknown) => Promise<unknown>,
+): Promise<Samples<typeof ALLOWANCE_COMMANDS>> {
   const childId = ava.id;
   const allowance = { childId, amountMinor: 2000, frequency: "weekly", weekday: 1, startDate: "2026-10-01" };
   await perform(parent, "setAllowance", allowance);
   const goal = await perform(ava.call, "addGoal", { childId, name: "Bike", targetMinor: 9000 });
   await perform(parent, "editAllowance", { childId, weekday: 5 });
   const schedule = { childId, frequency: "monthly", monthDay: 20, startDate: "2026-10-20" };
-  const phonePlan = { ...schedule, type: "spend", amountMinor: -900, note: "Phone plan", times: 6, advance: true };
+  const phonePlan = {
+    ...schedule,
+    type: "spend",
+    amountMinor: -900,
+    note: "Phone plan",
+    times: 6,
+    advance: true,
+  };
   const regular = await perform(parent, "addRegular", phonePlan);
   const held = derivedId(childId, "held");
   await tamper(({ draft }) =>
@@ -51,7 +61,11 @@ export async function allowanceSamples({ parent, ava }: Cast, tamper: (rule: (sc
     ],
     "editAllowance pause": [
       "200 200 403 403 404 401 always",
-      { childId, plannedPauses: [{ from: "2026-12-20", until: "2026-12-31" }], expect: { plannedPauses: [] } },
+      {
+        childId,
+        plannedPauses: [{ from: "2026-12-20", until: "2026-12-31" }],
+        expect: { plannedPauses: [] },
+      },
     ],
     cancelAllowanceChange: ["200 200 403 403 404 401", { childId }],
     releasePayday: ["200 200 403 403 404 401 always", { id: held, amountMinor: 1600, reason: "4 of 5" }],
