@@ -1,6 +1,6 @@
 import type * as z from "zod/mini";
 
-import { ALLOWANCE_COMMANDS } from "./allowance/index.ts";
+import { ALLOWANCE_COMMANDS, followChanges } from "./allowance/index.ts";
 import { CHORE_COMMANDS } from "./chores/index.ts";
 import type { Command, CommandScope } from "./core/command.ts";
 import { type Checked, checkInput } from "./core/fields.ts";
@@ -58,6 +58,7 @@ export function runCommand<Name extends CommandName>(
   const isExpired = scope.family.subscriptionStatus === "expired";
   if (isExpired && !entry.allowedWhenExpired?.(scope, input)) refuse("subscription_expired");
   entry.rule(scope, input);
+  followChanges(scope);
 }
 
 /** The HTTP request for a command: path fields go in the URL, and the others in the body. */

@@ -9,6 +9,7 @@ import {
   type HeldPayday,
   isWithin,
   type LedgerFilter,
+  lineOf,
   listEntries,
   type Month,
   monthOf,
@@ -57,9 +58,9 @@ export function usePaydays({ from, until }: DayRange): ChildPayday[] {
 
   return useMemo(() => {
     const isShown = ({ date }: { date: Day }): boolean => isWithin(date, { from, until });
-    const payouts = [...rows.values()].filter((row) => row.type === "allowance" && isShown(row));
+    const payouts = [...rows.values()].filter((row) => lineOf(row) === "allowance" && isShown(row));
     return [
-      ...listEntries(payouts).flatMap(({ row, reversal }) => (reversal ? [] : row)),
+      ...listEntries(payouts).flatMap(({ lead, reversal }) => (reversal ? [] : lead)),
       ...held.filter(isShown).map((payday) => ({ ...payday, isHeld: true as const })),
       ...[...allowances.values()].flatMap((allowance) =>
         paydaysIn(allowance, currency, { from, until }).map((payday) => ({

@@ -313,7 +313,7 @@ export const allowance = inThreeLanguages({
     raiseHint: "For eksempel på fødselsdagen.",
     raiseBy: "Stiger med",
     raiseOn: "Hvert år den",
-    nextRaise: "Næste stigning er den {{day}}, til {{amount}}",
+    nextRaise: "Næste stigning er den {{day}}, til {{amount}}.",
     risesTo: "Stiger til {{amount}} den {{day}}",
     saving: "Spar automatisk op",
     savingHint: "En del af hver udbetaling går til et mål.",

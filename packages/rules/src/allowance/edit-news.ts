@@ -1,5 +1,6 @@
 import type { CommandScope } from "../core/command.ts";
 import { isSameValue } from "../core/edit.ts";
+import { reversalId } from "../ledger/post.ts";
 import { tell } from "../news/tell.ts";
 import { type Allowance, type AllowanceNews, pausesOf, savingsOf } from "../records/allowance.ts";
 import { type Day, plusDays } from "../time/days.ts";
@@ -44,7 +45,7 @@ function tellOfLatePause(scope: CommandScope, next: Allowance, current: Allowanc
   const since = { from: plusDays(madeOn, 1), until: today };
   const rows = draft.find("transactions", { childId, type: "allowance", date: since });
   for (const { id: entryId, date, amountMinor, reversesId } of rows) {
-    const stands = !reversesId && !rows.some((other) => other.reversesId === entryId);
+    const stands = !reversesId && !draft.get("transactions", reversalId(entryId));
     if (!stands || !(stopsAll || pausedThrough(planned, date))) continue;
     const late = { kind: "pauseTooLate", childId, entryId, date, amountMinor } as const;
     tell(byItself(scope), { memberId: actor.id }, late);

@@ -2,6 +2,7 @@ import { type Kysely, Migrator, sql } from "kysely";
 
 import * as initial from "./migrations/001-initial.ts";
 import * as news from "./migrations/002-news.ts";
+import * as allowance from "./migrations/003-allowance.ts";
 import * as ledger from "./migrations/004-ledger.ts";
 import * as account from "./migrations/006-account.ts";
 import * as storage from "./migrations/007-storage.ts";
@@ -12,6 +13,7 @@ export type DialectName = "sqlite" | "postgres";
 const MIGRATIONS: Record<string, { up(db: Kysely<unknown>, dialect: DialectName): Promise<void> }> = {
   "001-initial": initial,
   "002-news": news,
+  "003-allowance": allowance,
   "004-ledger": ledger,
   "006-account": account,
   "007-storage": storage,

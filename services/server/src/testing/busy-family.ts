@@ -27,7 +27,7 @@ export async function busyFamily(server: TestServer) {
   const cast = { parent, tom, ava, ben };
   const samples: Samples<typeof COMMANDS> = {
     ...(await familySamples(cast)),
-    ...(await allowanceSamples(cast)),
+    ...(await allowanceSamples(cast, (rule) => server.tamper(familyId, rule))),
     ...(await ledgerSamples(cast)),
     ...(await choreSamples(cast)),
     readNews: ["200 200 200 200 200 401 always", { ids: [ava.id] }],
