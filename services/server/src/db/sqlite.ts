@@ -52,8 +52,8 @@ export async function connectSqlite(file: string): Promise<Database> {
       try {
         return await tryTransaction(kind, work);
       } catch (error) {
-        const { code = "" } = error as NodeJS.ErrnoException;
-        if (!code.startsWith("SQLITE_BUSY") || performance.now() > givesUpAt) throw error;
+        const isLocked = error instanceof Sqlite.SqliteError && error.code.startsWith("SQLITE_BUSY");
+        if (!isLocked || performance.now() > givesUpAt) throw error;
       }
     }
   }
@@ -81,6 +81,9 @@ export async function connectSqlite(file: string): Promise<Database> {
   }
 
   async function runTogether(kind: "deferred" | "immediate", group: Waiting[]): Promise<void> {
+    // A savepoint copies every page that is touched, and work on its own needs none.
+    const [only, another] = group;
+    if (only && !another) return transaction(kind, only.work).then(only.resolve, only.reject);
     const answers: (() => void)[] = [];
     try {
       await transaction(kind, async () => {

@@ -1,5 +1,3 @@
-import { oneAtATime } from "@pocket/rules";
-
 import type { HomeNames } from "./addresses.ts";
 import { type Authority, newLeaf } from "./certificates.ts";
 
@@ -30,8 +28,12 @@ export async function renewalOf(
     tls: await newLeaf(authority, named.all, at),
   });
   let leaf = await make();
-  const inTurn = oneAtATime();
-  const renew = (): Promise<Leaf> => inTurn(async () => (leaf = await make()));
+  // Those who ask at the same time share one.
+  let renewing: Promise<Leaf> | undefined;
+  const renew = (): Promise<Leaf> =>
+    (renewing ??= make()
+      .then((made) => (leaf = made))
+      .finally(() => (renewing = undefined)));
   return {
     current: () => leaf,
     renew,

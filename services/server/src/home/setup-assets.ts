@@ -45,8 +45,9 @@ const show = (key, value) => {
 };
 const device = document.querySelector("select");
 const agent = navigator.userAgent;
-const isApple = /iPhone|iPad|Macintosh/.test(agent);
-device.value = isApple && navigator.maxTouchPoints > 1 ? "ios"
+// An iPad calls itself a Mac.
+const isApple = /Macintosh/.test(agent);
+device.value = /iPhone|iPad/.test(agent) || (isApple && navigator.maxTouchPoints > 1) ? "ios"
   : /Android/.test(agent) ? "android"
   : isApple ? "mac"
   : /Windows/.test(agent) ? "windows" : "linux";

@@ -23,8 +23,6 @@ export { restore } from "../operator/restore.ts";
 export { DEMO, liveSampleFamily } from "../demo/sample-family.ts";
 export { openSqlite } from "../db/sqlite.ts";
 export { issueToken } from "../auth/tokens.ts";
-export { storeChanges } from "../store/changes.ts";
-export { nextDueAt } from "../payday/zones.ts";
 
 export interface TestServer {
   url: string;
