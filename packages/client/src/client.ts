@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { IdleWatch } from "./account/idle-watch.ts";
 import type { JoinLink } from "./account/join-link.ts";
-import { countUnsent, findLeftBehind, type LeftBehind } from "./account/left-behind.ts";
+import { countUnsent, findLeftBehind, type LeftBehind, pruneLeftBehind } from "./account/left-behind.ts";
 import { OpenSessions } from "./account/open-sessions.ts";
 import {
   isBehindPin,
@@ -97,6 +97,7 @@ export class PocketClient {
     ];
     if (!stepByStep) this.tokenEnder.start();
     await follow();
+    await pruneLeftBehind(device, this.setup);
   }
 
   stop(): Promise<void> {
@@ -211,7 +212,9 @@ export class PocketClient {
       context,
       device.storage.capacity / Math.max(1, this.setup.profiles.length),
     );
-    session.store.subscribe(({ records }, before) => {
+    session.store.subscribe(({ records, deletedIds }, before) => {
+      // One who was signed out earlier has no token by which to hear of their deletion.
+      for (const id of deletedIds) if (!before.deletedIds.includes(id)) void this.forget(id, true);
       const member = records.members.get(memberId);
       if (!member || member === before.records.members.get(memberId)) return;
       const { displayName, color, locale } = member;

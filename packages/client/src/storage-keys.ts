@@ -6,8 +6,9 @@ export const credentialsKey = (memberId: string): string => `pocket.1.credential
 export const ENDING_TOKENS_KEY = "pocket.1.ending-tokens";
 export const QUEUES_PREFIX = "pocket.1.queue.";
 export const queuePrefix = (memberId: string): string => `${QUEUES_PREFIX}${memberId}.`;
+export const KEPT_PREFIX = "pocket.1.kept.";
 /** What a device needs if the server goes back in time. It lives as long as the queue. */
-export const keptPrefix = (memberId: string): string => `pocket.1.kept.${memberId}.`;
+export const keptPrefix = (memberId: string): string => `${KEPT_PREFIX}${memberId}.`;
 export const cachePrefix = (memberId: string): string => `pocket.1.cache.${memberId}.`;
 
 export async function keysUnder(storage: KeyValueStorage, prefix: string): Promise<string[]> {

@@ -1,7 +1,8 @@
 import type { Device } from "../device.ts";
+import { Acknowledged } from "../queue/acknowledged.ts";
 import { isUnsaved } from "../queue/queued-command.ts";
 import { StoredQueue } from "../queue/stored-queue.ts";
-import { keysUnder, QUEUES_PREFIX } from "../storage-keys.ts";
+import { KEPT_PREFIX, keysUnder, QUEUES_PREFIX } from "../storage-keys.ts";
 import type { Setup } from "./profiles.ts";
 
 /** The unsent writes of someone whom the server has signed out. They go when that member signs in again. */
@@ -15,20 +16,29 @@ export async function countUnsent({ storage }: Device, memberId: string): Promis
   return (await new StoredQueue(storage, memberId).load()).filter(isUnsaved).length;
 }
 
-/** Read from the stored queues themselves, so that none can be out of sight. */
-export async function findLeftBehind(
-  device: Device,
-  { profiles, formerNames }: Setup,
-): Promise<LeftBehind[]> {
-  const keys = await keysUnder(device.storage, QUEUES_PREFIX);
-  const memberIds = new Set(keys.map((key) => key.slice(QUEUES_PREFIX.length).replace(/\..*/, "")));
+/** Those who have something stored under the prefix, and no profile. */
+async function formerMembers({ storage }: Device, prefix: string, { profiles }: Setup): Promise<string[]> {
+  const keys = await keysUnder(storage, prefix);
+  const memberIds = new Set(keys.map((key) => key.slice(prefix.length).replace(/\..*/, "")));
   for (const { memberId } of profiles) memberIds.delete(memberId);
+  return [...memberIds];
+}
+
+/** Read from the stored queues themselves, so that none can be out of sight. */
+export async function findLeftBehind(device: Device, setup: Setup): Promise<LeftBehind[]> {
   const found = await Promise.all(
-    [...memberIds].map(async (memberId) => ({
+    (await formerMembers(device, QUEUES_PREFIX, setup)).map(async (memberId) => ({
       memberId,
-      displayName: formerNames?.[memberId],
+      displayName: setup.formerNames?.[memberId],
       count: await countUnsent(device, memberId),
     })),
   );
   return found.filter(({ count }) => count > 0);
+}
+
+/** Writes that were kept against a restore run out also when their member never comes back. */
+export async function pruneLeftBehind(device: Device, setup: Setup): Promise<void> {
+  const today = new Date(device.now()).toISOString().slice(0, 10);
+  for (const memberId of await formerMembers(device, KEPT_PREFIX, setup))
+    await new Acknowledged(device.storage, memberId).prune(today, Infinity);
 }
