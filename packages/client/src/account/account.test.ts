@@ -25,7 +25,7 @@ async function eventually(read, expected) {
 
 /** A running app on a device whose clock can be moved. Ava and Ben have 10.00 each. */
 async function home(t) {
-  const server = await startTestServer({ now: `${TODAY}T10:00:00Z` });
+  const server = await startTestServer({ now: `${TODAY}T10:00:00Z`, logs: false });
   const family = await newFamily(server);
   const ben = await family.addChild("Ben");
   const entry = ({ id }, type, amountMinor) => ({

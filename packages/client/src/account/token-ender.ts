@@ -53,7 +53,7 @@ export class TokenEnder {
 
   /** Whether the token has ended. */
   private async sendOne({ token, serverUrl }: Ending): Promise<boolean> {
-    const request = { method: "POST", url: "/auth/sign-out", timeout: PATIENCE_MS };
+    const request = { method: "POST", url: "/auth/sign-out", data: {}, timeout: PATIENCE_MS };
     const answer = await this.api(token, serverUrl).perform(request);
     const hasEnded = answer.ok || answer.status === 401;
     if (hasEnded) await this.change((endings) => endings.filter((each) => each.token !== token));

@@ -23,6 +23,8 @@ function canSwitchCurrency({ draft, family }: Scope, next: string): boolean {
   });
   return (
     draft.find("allowances").length === 0 &&
+    draft.find("regulars", { state: "active" }).length === 0 &&
+    draft.find("moneyRequests", { status: "waiting" }).length === 0 &&
     draft.find("goals", { status: LIVE_GOAL_STATUSES }).length === 0 &&
     [...chores, ...occurrences].every(({ rewardMinor }) => rewardMinor === 0)
   );
