@@ -6,7 +6,7 @@ import type { Draft } from "./core/draft.ts";
 import { remindOfTrialsEnd } from "./family/trial.ts";
 import { dropOldNews } from "./news/tell.ts";
 import type { Family } from "./records/family.ts";
-import { isInterest, runRegular } from "./regulars/run.ts";
+import { isInterest, runRegular } from "./allowance/regulars/run.ts";
 import { type Day, daysOf, type Instant, latest, plusDays } from "./time/days.ts";
 
 /** When the trial or the paid period ends, if one is running. */

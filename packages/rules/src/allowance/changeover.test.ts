@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { AVA, MIA, TOM } from "../testing/household.ts";
-import { newsOf, paid, paying } from "./testing.ts";
+import { newsOf, paid, paying } from "../testing/allowance.ts";
 
 const TUESDAY = "2027-01-19";
 const MONDAYS = { amountMinor: 2000, frequency: "weekly", weekday: 1, startDate: "2027-01-04" };

@@ -3,7 +3,7 @@ import { test } from "node:test";
 
 import { AVA, BEN, MIA, TOM } from "../testing/household.ts";
 import { allowanceId } from "./edit.ts";
-import { expire, MONDAYS, newsOf, paid, paying } from "./testing.ts";
+import { expire, MONDAYS, newsOf, paid, paying } from "../testing/allowance.ts";
 
 const PAYDAY = "2026-10-12";
 

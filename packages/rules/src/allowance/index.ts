@@ -1,4 +1,4 @@
-import { addRegular, editRegular, endRegular } from "../regulars/commands.ts";
+import { addRegular, editRegular, endRegular } from "./regulars/commands.ts";
 import {
   cancelAllowanceChange,
   editAllowance,
@@ -20,7 +20,7 @@ export const ALLOWANCE_COMMANDS = {
   endRegular,
 };
 
-export { interestMinor, isInterest, nextRunOf, runsIn } from "../regulars/run.ts";
+export { interestMinor, isInterest, nextRunOf, runsIn } from "./regulars/run.ts";
 export { isReplaceable, pickedStartOf } from "./changeover.ts";
 export { allowanceId, earliestAllowanceStart } from "./edit.ts";
 export { followChanges } from "./follow.ts";

@@ -3,7 +3,7 @@ import { test } from "node:test";
 
 import { AVA, MIA, TOM } from "../testing/household.ts";
 import { paydayOutlook } from "./outlook.ts";
-import { expire, MONDAYS, newsOf, paid, paying } from "./testing.ts";
+import { expire, MONDAYS, newsOf, paid, paying } from "../testing/allowance.ts";
 
 const october = (from, until) => ({ from: `2026-10-${from}`, until: `2026-10-${until}` });
 const planning = (...plannedPauses) => ({ plannedPauses, expect: { plannedPauses: [] } });

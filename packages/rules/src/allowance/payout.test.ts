@@ -4,7 +4,7 @@ import { test } from "node:test";
 import { Household, MIA, TOM } from "../testing/household.ts";
 import { daysOf, plusDays } from "../time/days.ts";
 import { goalFullOn } from "./outlook.ts";
-import { MONDAYS, newsOf, paid, paying } from "./testing.ts";
+import { MONDAYS, newsOf, paid, paying } from "../testing/allowance.ts";
 
 test("starting 14 days ago pays three Mondays on a Monday, and two on any other day", () => {
   const week = daysOf({ from: "2026-10-05", until: "2026-10-11" });

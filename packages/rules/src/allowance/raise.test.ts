@@ -3,7 +3,7 @@ import { test } from "node:test";
 
 import { AVA } from "../testing/household.ts";
 import { nextRaise } from "./raise.ts";
-import { newsOf, paid, paying } from "./testing.ts";
+import { newsOf, paid, paying } from "../testing/allowance.ts";
 
 const raiseOn = (month, day) => ({ amountMinor: 500, month, day });
 const RAISED = {

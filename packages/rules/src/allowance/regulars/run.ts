@@ -1,13 +1,13 @@
-import { paydayDates } from "../allowance/rhythm.ts";
-import type { Scope } from "../core/command.ts";
-import { derivedId } from "../core/ids.ts";
-import { totalMinor } from "../ledger/fold.ts";
-import { post, spendableMinor } from "../ledger/post.ts";
-import { postSpend } from "../ledger/spend.ts";
-import { largestEntryMinor } from "../money/currency.ts";
-import { tell } from "../news/tell.ts";
-import type { Regular, RegularWords } from "../records/allowance.ts";
-import { type Day, latest, plusDays } from "../time/days.ts";
+import { paydayDates } from "../rhythm.ts";
+import type { Scope } from "../../core/command.ts";
+import { derivedId } from "../../core/ids.ts";
+import { totalMinor } from "../../ledger/fold.ts";
+import { post, spendableMinor } from "../../ledger/post.ts";
+import { postSpend } from "../../ledger/spend.ts";
+import { largestEntryMinor } from "../../money/currency.ts";
+import { tell } from "../../news/tell.ts";
+import type { Regular, RegularWords } from "../../records/allowance.ts";
+import { type Day, latest, plusDays } from "../../time/days.ts";
 
 export const WHOLE_IN_BASIS_POINTS = 10_000;
 

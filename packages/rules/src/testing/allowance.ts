@@ -1,5 +1,5 @@
 import type { Happening } from "../records/news.ts";
-import { Household } from "../testing/household.ts";
+import { Household } from "./household.ts";
 import type { Day } from "../time/days.ts";
 
 export const MONDAYS = { amountMinor: 2000, frequency: "weekly", weekday: 1, startDate: "2026-10-05" };

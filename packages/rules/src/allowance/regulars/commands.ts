@@ -1,19 +1,19 @@
 import * as z from "zod/mini";
 
-import { earliestAllowanceStart } from "../allowance/edit.ts";
-import { byItself } from "../allowance/payout.ts";
-import { rhythmFields, rhythmOf } from "../allowance/rhythm.ts";
-import { requireChild } from "../core/access.ts";
-import { always, command, type CommandScope } from "../core/command.ts";
-import { expected, requireUnchanged } from "../core/edit.ts";
-import { day, edited, failsWith, id, note, positiveAmount, signedAmount } from "../core/fields.ts";
-import { LIMITS } from "../core/limits.ts";
-import { alreadySo, refuse, refuseField } from "../core/refusal.ts";
-import { requireWithinLimit } from "../money/currency.ts";
-import { tell } from "../news/tell.ts";
-import type { Regular } from "../records/allowance.ts";
-import { CATEGORIES } from "../records/ledger.ts";
-import { earliest, latest } from "../time/days.ts";
+import { earliestAllowanceStart } from "../edit.ts";
+import { byItself } from "../payout.ts";
+import { rhythmFields, rhythmOf } from "../rhythm.ts";
+import { requireChild } from "../../core/access.ts";
+import { always, command, type CommandScope } from "../../core/command.ts";
+import { expected, requireUnchanged } from "../../core/edit.ts";
+import { day, edited, failsWith, id, note, positiveAmount, signedAmount } from "../../core/fields.ts";
+import { LIMITS } from "../../core/limits.ts";
+import { alreadySo, refuse, refuseField } from "../../core/refusal.ts";
+import { requireWithinLimit } from "../../money/currency.ts";
+import { tell } from "../../news/tell.ts";
+import type { Regular } from "../../records/allowance.ts";
+import { CATEGORIES } from "../../records/ledger.ts";
+import { earliest, latest } from "../../time/days.ts";
 import { isInterest, regularWords, runRegular, WHOLE_IN_BASIS_POINTS } from "./run.ts";
 
 const MOST_TIMES = 999;
