@@ -3,9 +3,9 @@ import { test } from "node:test";
 
 import fc from "fast-check";
 
-import { expire, MONDAYS, newsOf } from "../../testing/allowance.ts";
-import { AVA, Household, MIA, TOM } from "../../testing/household.ts";
-import { daysOf, plusDays } from "../../time/days.ts";
+import { expire, MONDAYS, newsOf } from "../testing/allowance.ts";
+import { AVA, Household, MIA, TOM } from "../testing/household.ts";
+import { daysOf, plusDays } from "../time/days.ts";
 
 const TODAY = "2026-10-05";
 const WEEKLY = { frequency: "weekly", weekday: 1, startDate: TODAY };
