@@ -64,9 +64,9 @@ inBrowser(
     await give(parent, ava, -800);
     const [mia, child] = [await open(owner), await open(ava)];
     await mia.press(/^Dishes/, "Undo approval");
-    await mia.shows(/DKK\s8\.00 is missing/);
+    await mia.shows(/kr\.\s8\.00 is missing/);
     await mia.press("Adjust balance", "Save");
-    await child.hasBalance("−DKK\\s8.00");
+    await child.hasBalance("−kr.\\s8.00");
   },
 );
 

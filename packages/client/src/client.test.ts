@@ -143,7 +143,7 @@ test("a signed-out device keeps its queue for the same child, and a deleted chil
       .map(([key]) => key.split(".")[2]);
   };
   await perform(parent, "signOutDevices", { id: ava.id });
-  assert.deepEqual(await stored(), ["kept", "queue"]);
+  assert.deepEqual(await stored(), ["setup", "kept", "queue"]);
 
   await account.joinAsChild({ code: ava.code, pin: "0042" });
   await client.state.session.catchUp();

@@ -15,6 +15,7 @@ import {
   SNAPSHOT_LEDGER_ROWS,
   type Transaction,
   weekStart,
+  wholeEntryRows,
 } from "@pocket/rules";
 
 import { type Cache, type Coverage, ledgerFloor } from "./cache.ts";
@@ -40,10 +41,10 @@ export function isAtOrAfter(row: Transaction, floor: string | null | undefined):
 function ledgerChunks({ records, coverage }: Cache): { chunks: Chunk[]; ledger: Coverage["ledger"] } {
   const ledger: Coverage["ledger"] = {};
   const chunks = [...records.balances.values()].map(({ childId, rowCount }): Chunk => {
-    const rows = [...records.transactions.values()]
+    const held = [...records.transactions.values()]
       .filter((row) => row.childId === childId && isAtOrAfter(row, coverage.ledger[childId]))
-      .sort(newestFirst)
-      .slice(0, SNAPSHOT_LEDGER_ROWS);
+      .sort(newestFirst);
+    const rows = wholeEntryRows(held, SNAPSHOT_LEDGER_ROWS);
     ledger[childId] = ledgerFloor(rows, rowCount);
     return { name: `ledger-${childId}`, collection: "transactions", records: rows };
   });

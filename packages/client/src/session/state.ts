@@ -109,8 +109,4 @@ export class SessionContext {
       this.store.setState({ obstacle: code, maySend: false });
     if (code === "unauthenticated" || code === "deleted") this.emit({ type: "revoked", code });
   }
-
-  heed(answer: Answer<unknown>): void {
-    this.noteAnswer(answer);
-  }
 }

@@ -23,7 +23,7 @@ export const queue = inThreeLanguages({
     stuck_other: "{{count}} waiting changes need a look.",
     notInstalled:
       "This app will not open offline here: the browser does not trust the server's certificate, or this is a private window.",
-    madeOn: "Made: {{day}}",
+    madeOn: "Entered: {{day}}",
     someChange: "A change",
     faulty: "This device cannot show the change yet. It is sent all the same.",
     reopen: "Open and change",
@@ -85,7 +85,7 @@ export const queue = inThreeLanguages({
     stuck_other: "Sieh dir {{count}} wartende Änderungen an.",
     notInstalled:
       "Hier öffnet sich die App nicht offline: Der Browser vertraut dem Zertifikat des Servers nicht, oder dies ist ein privates Fenster.",
-    madeOn: "Gemacht: {{day}}",
+    madeOn: "Eingegeben: {{day}}",
     someChange: "Eine Änderung",
     faulty: "Dieses Gerät kann die Änderung noch nicht zeigen. Sie wird trotzdem gesendet.",
     reopen: "Öffnen und ändern",
@@ -147,7 +147,7 @@ export const queue = inThreeLanguages({
     stuck_other: "Se på {{count}} ventende ændringer.",
     notInstalled:
       "Her kan appen ikke åbne offline: Browseren stoler ikke på serverens certifikat, eller dette er et privat vindue.",
-    madeOn: "Lavet: {{day}}",
+    madeOn: "Indtastet: {{day}}",
     someChange: "En ændring",
     faulty: "Denne enhed kan ikke vise ændringen endnu. Den bliver sendt alligevel.",
     reopen: "Åbn og ret",
