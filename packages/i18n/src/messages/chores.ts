@@ -146,7 +146,7 @@ export const chores = inThreeLanguages({
     deleteItToo: "Delete, today's too",
     deleteButIt: "Delete, but keep today's",
     formerly: "Planned: {{amount}}",
-    until: "Until",
+    until: "Last day",
   },
   de: {
     news: choreNews.de,
@@ -292,7 +292,7 @@ export const chores = inThreeLanguages({
     deleteItToo: "Löschen, auch für heute",
     deleteButIt: "Löschen, außer für heute",
     formerly: "Geplant: {{amount}}",
-    until: "Bis",
+    until: "Letzter Tag",
   },
   da: {
     news: choreNews.da,
@@ -438,6 +438,6 @@ export const chores = inThreeLanguages({
     deleteItToo: "Slet, også dagens",
     deleteButIt: "Slet, men behold dagens",
     formerly: "Planlagt: {{amount}}",
-    until: "Til",
+    until: "Sidste dag",
   },
 });

@@ -5,25 +5,7 @@ import { derivedId } from "../core/ids.ts";
 import { asSeenBy } from "../records/visibility.ts";
 import { AVA, BEN, CARL, Household, MIA } from "../testing/household.ts";
 import { occurrenceId } from "./occurrence.ts";
-
-const NAMES = { [AVA]: "A", [BEN]: "B", [CARL]: "C" };
-const TURNS = { assignment: "turns", childId: undefined, childIds: [AVA, BEN] };
-
-function planned(fields, today = "2026-10-05", by = MIA) {
-  const home = new Household(today);
-  const id = home.must(
-    "addChore",
-    { title: "Dishes", rewardMinor: 500, repeat: "daily", dueDate: today, childId: AVA, ...fields },
-    by,
-  );
-  const plan = () => home.all("occurrences").sort((a, b) => a.originalDate.localeCompare(b.originalDate));
-  const holders = (count) =>
-    plan()
-      .slice(0, count)
-      .map(({ childId, status }) => (status === "skipped" ? "-" : (NAMES[childId] ?? "?")))
-      .join("");
-  return { home, id, plan, holders, on: (day) => ({ id: occurrenceId(id, day) }) };
-}
+import { planned, TURNS } from "./testing/planned.ts";
 
 test("a Tuesday and Thursday chore that starts on a Monday begins on the Tuesday", () => {
   assert.deepEqual(
