@@ -4,7 +4,8 @@ import { command } from "../core/command.ts";
 import { amountOrZero, id, note } from "../core/fields.ts";
 import { derivedId } from "../core/ids.ts";
 import { refuseField } from "../core/refusal.ts";
-import { post, postReversal, withoutOverdraft } from "../ledger/post.ts";
+import { post } from "../ledger/post.ts";
+import { takeBack } from "../ledger/write.ts";
 import { requireWithinLimit } from "../money/currency.ts";
 import { beginAction, doerOf, finishAction, occurrenceTarget, requireOccurrence } from "./actions.ts";
 import { FRESH_START, openOrMissed } from "./occurrence.ts";
@@ -140,7 +141,7 @@ export const undoApproval = command({
         "transactions",
         derivedId(rewardRef(occurrence.id, occurrence.rewardCount)),
       );
-      withoutOverdraft(scope, reward.childId, "undo", () => postReversal(scope, reward, scope.actor.id));
+      takeBack(scope, reward, input.advance);
     }
     finishAction(
       scope,

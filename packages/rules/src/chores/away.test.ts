@@ -32,7 +32,10 @@ test("a child who comes home after all takes their share of the passed turns", (
   const id = home.must("addAbsence", away(AVA, MONDAY, "2027-01-22"));
   home.must("addAbsence", away(BEN, MONDAY, "2027-01-22"));
   home.must("deleteAbsence", { id });
-  const turnsOf = (child) => plan().slice(0, 12).filter(({ childId }) => childId === child).length;
+  const turnsOf = (child) =>
+    plan()
+      .slice(0, 12)
+      .filter(({ childId }) => childId === child).length;
   assert.deepEqual([AVA, BEN, CARL].map(turnsOf), [6, 0, 6]);
 });
 
@@ -52,7 +55,10 @@ test("days away repeat for good, and removing them ends them today", () => {
   assert.equal(holders(22), "AAAA---AAAAAAAAAAA---A");
   home.goTo("2027-01-30");
   assert.equal(plan().find(({ date }) => date === "2027-03-27").status, "skipped");
-  assert.deepEqual(comingStretch(home.all("absences")[0], "2027-02-01"), { from: "2027-02-12", until: "2027-02-14" });
+  assert.deepEqual(comingStretch(home.all("absences")[0], "2027-02-01"), {
+    from: "2027-02-12",
+    until: "2027-02-14",
+  });
   home.must("deleteAbsence", { id });
   assert.equal(holders(99).replaceAll("A", ""), "----");
   assert.equal(childsList(plan(), AVA, home.today).length, plan().length - 4);
@@ -60,13 +66,19 @@ test("days away repeat for good, and removing them ends them today", () => {
 
 test("days that repeat must be shorter than their rhythm, and stop at their end date", () => {
   const { home, holders } = planned({}, MONDAY);
-  assert.equal(home.run("addAbsence", away(AVA, MONDAY, "2027-01-17", { everyWeeks: 1 })).code, "away_too_long");
+  assert.equal(
+    home.run("addAbsence", away(AVA, MONDAY, "2027-01-17", { everyWeeks: 1 })).code,
+    "away_too_long",
+  );
   home.must("addAbsence", away(AVA, MONDAY, "2027-01-12", { everyWeeks: 1, endDate: "2027-01-18" }));
   assert.equal(holders(16), "--AAAAA-AAAAAAAA");
 });
 
 test("a child who is away in each of their weeks is found, and the other order gives them turns", () => {
-  const { home, chore, edit, holders } = planned({ ...TURNS, repeat: "weekly", weekdays: [6], turnBy: "week" }, MONDAY);
+  const { home, chore, edit, holders } = planned(
+    { ...TURNS, repeat: "weekly", weekdays: [6], turnBy: "week" },
+    MONDAY,
+  );
   home.must("addAbsence", away(BEN, "2027-01-18", "2027-01-24", { everyWeeks: 2 }));
   const turnless = () => turnlessChild(chore(), home.all("absences"), MONDAY);
   assert.deepEqual([holders(4), turnless().childId], ["AAAA", BEN]);
@@ -89,7 +101,10 @@ test("of unclaimed past days only the latest stays on offer, none once today has
   const twice = planned({ ...TURNS, assignment: "grabs", repeat: "weekly", weekdays: [1, 3] }, MONDAY);
   const offline = daily.plan();
   for (const { home } of [daily, twice]) home.goTo("2027-01-17");
-  assert.deepEqual([daily, twice].flatMap(offered).map(({ date }) => date), ["2027-01-17", "2027-01-13"]);
+  assert.deepEqual(
+    [daily, twice].flatMap(offered).map(({ date }) => date),
+    ["2027-01-17", "2027-01-13"],
+  );
   for (const occurrences of [daily.plan(), offline])
     assert.equal(childsList(occurrences, AVA, "2027-01-17")[0].date, "2027-01-17");
   assert.equal(daily.home.run("claimOccurrence", daily.on("2027-01-16"), AVA).code, "wrong_status");

@@ -13,7 +13,12 @@ test("the parents hear of what waits, and the child of each decision with its am
   act("markDone", MONDAY, {}, AVA);
   act("approveOccurrence", MONDAY, { rewardMinor: 200, reason: "Half done" });
   const day = { occurrenceId: on(MONDAY).id, title: "Dishes", date: MONDAY, rewardMinor: 200 };
-  assert.deepEqual(news(AVA).at(-1), { ...day, kind: "choreApproved", formerRewardMinor: 500, reason: "Half done" });
+  assert.deepEqual(news(AVA).at(-1), {
+    ...day,
+    kind: "choreApproved",
+    formerRewardMinor: 500,
+    reason: "Half done",
+  });
   act("undoApproval", MONDAY, {}, TOM);
   assert.deepEqual(news(AVA).at(-1), { ...day, kind: "choreUndone" });
   act("rejectOccurrence", MONDAY);
@@ -30,8 +35,17 @@ test("only a request that is granted as asked is a yes, and its words stay the c
     return [kind, granted];
   };
   assert.deepEqual(answered(MONDAY, "skipOccurrence", { reason: "Football" }), ["choreSkipped", true]);
-  assert.deepEqual(plan()[0].history.map(({ by, reason }) => [by, reason]), [[AVA, "Football"], [MIA, undefined]]);
-  assert.deepEqual(answered("2027-02-12", "moveOccurrence", { date: "2027-02-20" }), ["choreMoved", undefined]);
+  assert.deepEqual(
+    plan()[0].history.map(({ by, reason }) => [by, reason]),
+    [
+      [AVA, "Football"],
+      [MIA, undefined],
+    ],
+  );
+  assert.deepEqual(answered("2027-02-12", "moveOccurrence", { date: "2027-02-20" }), [
+    "choreMoved",
+    undefined,
+  ]);
   assert.deepEqual(answered("2027-02-13", "declineRequest"), ["choreAskDeclined", undefined]);
 });
 
@@ -59,7 +73,10 @@ test("a suggestion reaches the parents, and their answer the child", () => {
   const { home, id, news } = planned({}, MONDAY, AVA);
   home.must("acceptProposal", { id, rewardMinor: 100 });
   const accepted = { choreId: id, title: "Dishes", rewardMinor: 100, formerRewardMinor: 500, changed: true };
-  assert.deepEqual([kinds(news(TOM)), news(AVA)], [["choreProposed"], [{ kind: "proposalAccepted", ...accepted }]]);
+  assert.deepEqual(
+    [kinds(news(TOM)), news(AVA)],
+    [["choreProposed"], [{ kind: "proposalAccepted", ...accepted }]],
+  );
 });
 
 test("an outcome that already holds is no error, and one that differs is", () => {
@@ -84,7 +101,10 @@ test("an undo touches no other approval than the one that it names", () => {
     const undo = asShown(plan()[0]);
     home.records = beforeEither;
     act("approveOccurrence", MONDAY, { rewardMinor }, TOM);
-    assert.deepEqual(home.run("undoApproval", undo), { code: "already_decided", details: { status: "approved", by: TOM } });
+    assert.deepEqual(home.run("undoApproval", undo), {
+      code: "already_decided",
+      details: { status: "approved", by: TOM },
+    });
     assert.equal(home.available(), rewardMinor);
   }
 });

@@ -16,15 +16,32 @@ const child = fc.constantFrom(AVA, BEN, CARL);
 const several = fc.shuffledSubarray([AVA, BEN, CARL], { minLength: 2 });
 const who = fc.oneof(
   fc.record({ assignment: fc.constant("one"), childId: child }),
-  { weight: 3, arbitrary: fc.record({ assignment: fc.constant("turns"), childIds: several, turnBy: fc.constantFrom("occurrence", "week") }) },
+  {
+    weight: 3,
+    arbitrary: fc.record({
+      assignment: fc.constant("turns"),
+      childIds: several,
+      turnBy: fc.constantFrom("occurrence", "week"),
+    }),
+  },
   fc.record({ assignment: fc.constant("grabs"), childIds: several }),
 );
 const weekdays = fc.subarray([1, 2, 3, 4, 5, 6, 7], { minLength: 1, maxLength: 3 });
 const repeat = fc.constantFrom("none", "daily", "weekly", "weekly", "weekly", "monthly");
-const when = fc.record({ repeat, weekdays, everyWeeks: fc.constantFrom(1, 1, 2), inDays: fc.oneof(fc.nat(6), fc.nat(80)) });
+const when = fc.record({
+  repeat,
+  weekdays,
+  everyWeeks: fc.constantFrom(1, 1, 2),
+  inDays: fc.oneof(fc.nat(6), fc.nat(80)),
+});
 const step = (kind, fields) => fc.record({ kind: fc.constant(kind), ...fields });
 const edit = (fields) => step("edit", { fields, includeCurrent: fc.boolean() });
-const stay = { childId: child, inDays: fc.nat(70), length: fc.nat(5), everyWeeks: fc.constantFrom(undefined, 1, 2) };
+const stay = {
+  childId: child,
+  inDays: fc.nat(70),
+  length: fc.nat(5),
+  everyWeeks: fc.constantFrom(undefined, 1, 2),
+};
 const place = fc.oneof(fc.nat(3), fc.nat(60));
 const steps = fc.oneof(
   edit(when),
@@ -34,8 +51,17 @@ const steps = fc.oneof(
   edit(fc.record({ endsInDays: fc.option(fc.nat(90), { freq: 3 }) })),
   edit(who),
   step("reword", { rewardMinor: fc.integer({ min: 1, max: 9 }), includeCurrent: fc.boolean() }),
-  step("act", { name: fc.constantFrom("skipOccurrence", "claimOccurrence", "approveOccurrence"), place, childId: child }),
-  step("act", { name: fc.constantFrom("moveOccurrence", "handOverOccurrence"), place, childId: child, inDays: fc.nat(70) }),
+  step("act", {
+    name: fc.constantFrom("skipOccurrence", "claimOccurrence", "approveOccurrence"),
+    place,
+    childId: child,
+  }),
+  step("act", {
+    name: fc.constantFrom("moveOccurrence", "handOverOccurrence"),
+    place,
+    childId: child,
+    inDays: fc.nat(70),
+  }),
   step("away", stay),
   step("away after all not", stay),
   step("wait", { days: fc.oneof(fc.integer({ min: 1, max: 8 }), fc.integer({ min: 9, max: 70 })) }),
@@ -62,12 +88,19 @@ class Family {
   }
 
   get places() {
-    return this.plan.map(({ id, date, childId, status, offeredTo }) => ({ id, date, childId, status, offeredTo }));
+    return this.plan.map(({ id, date, childId, status, offeredTo }) => ({
+      id,
+      date,
+      childId,
+      status,
+      offeredTo,
+    }));
   }
 
   dated({ inDays, endsInDays, ...fields }) {
     const { today } = this.home;
-    const endDate = endsInDays === null ? null : endsInDays === undefined ? undefined : shift(today, endsInDays);
+    const endDate =
+      endsInDays === null ? null : endsInDays === undefined ? undefined : shift(today, endsInDays);
     return { ...fields, dueDate: inDays === undefined ? undefined : shift(today, inDays), endDate };
   }
 
@@ -90,7 +123,10 @@ class Family {
     const stored = home.records;
     const held = `${shift(`${home.today.slice(0, 7)}-01`, -1).slice(0, 7)}-01`;
     const coming = () => this.plan.filter(({ date }) => date >= home.today);
-    home.records = { ...stored, occurrences: new Map([...stored.occurrences].filter(([, { date }]) => date >= held)) };
+    home.records = {
+      ...stored,
+      occurrences: new Map([...stored.occurrences].filter(([, { date }]) => date >= held)),
+    };
     const previewed = [home.run("editChore", { id: this.id, ...input }), coming()];
     home.records = stored;
     const refusal = home.run("editChore", { id: this.id, ...input });
@@ -118,10 +154,15 @@ const STEPS = {
   edit(family, { fields, includeCurrent }) {
     const { chore: before, plan: planBefore } = family;
     const { today } = family.home;
-    if (family.save({ ...family.dated(fields), includeCurrent })) return assert.deepEqual(family.plan, planBefore);
+    if (family.save({ ...family.dated(fields), includeCurrent }))
+      return assert.deepEqual(family.plan, planBefore);
     const { chore, plan } = family;
     const known = new Set(planBefore.map(({ id }) => id));
-    assert.deepEqual(plan.filter(({ id, date }) => date < today && !known.has(id)), [], "no day is added in the past");
+    assert.deepEqual(
+      plan.filter(({ id, date }) => date < today && !known.has(id)),
+      [],
+      "no day is added in the past",
+    );
     if (before.repeat === "none" || chore.repeat === "none") return family.choices.clear();
 
     for (const period of ["week", "month"]) {
@@ -143,7 +184,13 @@ const STEPS = {
     const stored = plain([chore, family.plan]);
     family.save(chore);
     assert.deepEqual(plain([family.chore, family.plan]), stored, "an untouched form changes nothing");
-    family.save({ title: `Dishes ${rewardMinor}`, rewardMinor, note: "Gently", picture: "dishes", includeCurrent });
+    family.save({
+      title: `Dishes ${rewardMinor}`,
+      rewardMinor,
+      note: "Gently",
+      picture: "dishes",
+      includeCurrent,
+    });
     assert.deepEqual(family.places, places, "new words and rewards change no date or child");
   },
 
@@ -155,7 +202,8 @@ const STEPS = {
     if (!target || home.run(name, { id: target.id, childId, date: shift(home.today, inDays) })) return;
     assert.deepEqual(othersOf(), others, "an action on one day changes no other");
     const after = home.records.occurrences.get(target.id);
-    const isChoice = name !== "claimOccurrence" && (name !== "moveOccurrence" || after.date !== after.originalDate);
+    const isChoice =
+      name !== "claimOccurrence" && (name !== "moveOccurrence" || after.date !== after.originalDate);
     family.choices.delete(target.id);
     if (isChoice) family.choices.set(target.id, { name, date: after.date, childId: after.childId });
   },
@@ -194,7 +242,10 @@ function checkAlways(family) {
 
   // An end date may have taken a moved day along, and with it that week's turn.
   family.hasEnded ||= chore.endDate !== undefined;
-  if (!family.hasEnded && (chore.repeat === "daily" || (chore.repeat === "weekly" && chore.everyWeeks === 1))) {
+  if (
+    !family.hasEnded &&
+    (chore.repeat === "daily" || (chore.repeat === "weekly" && chore.everyWeeks === 1))
+  ) {
     const counts = countsBy("week", plan, chore.weekStartsOn);
     for (let days = 1; days + 6 <= 60; days++) {
       const week = shift(home.today, days);
@@ -207,10 +258,12 @@ function checkAlways(family) {
     const now = home.records.occurrences.get(id);
     assert.equal(now?.date, date, `${name} stands`);
     if (name === "skipOccurrence") assert.equal(now.status, "skipped");
-    else if (childId && !family.isAway(childId, date)) assert.equal(now.childId, childId, `${name} keeps its child`);
+    else if (childId && !family.isAway(childId, date))
+      assert.equal(now.childId, childId, `${name} keeps its child`);
   }
   for (const { date, status, childId } of plan)
-    if (status === "open" && childId) assert.ok(!family.isAway(childId, date), "nobody has a chore while away");
+    if (status === "open" && childId)
+      assert.ok(!family.isAway(childId, date), "nobody has a chore while away");
 }
 
 test("a plan keeps its promises through random edits, moves, hand-overs, absences and passing days", () => {
@@ -222,6 +275,12 @@ test("a plan keeps its promises through random edits, moves, hand-overs, absence
       checkAlways(family);
     }
   };
-  const stories = fc.property(fc.constantFrom(1, 5, 7), when, who, fc.array(steps, { maxLength: 24, size: "max" }), story);
+  const stories = fc.property(
+    fc.constantFrom(1, 5, 7),
+    when,
+    who,
+    fc.array(steps, { maxLength: 24, size: "max" }),
+    story,
+  );
   fc.assert(stories, { seed: Number(process.env.SEED ?? 1), numRuns: Number(process.env.RUNS ?? 300) });
 });

@@ -22,7 +22,11 @@ test("Saturdays that become Sundays stay one a week, and what was chosen stands 
   act("handOverOccurrence", "2027-01-23", { childId: BEN });
   act("skipOccurrence", "2027-01-30");
   const expected = ["01-17 A", "01-23 B", "01-30 -", "02-07 A"];
-  for (const change of [{ weekdays: [7] }, { title: "Bins", includeCurrent: true }, { endDate: "2027-03-01" }]) {
+  for (const change of [
+    { weekdays: [7] },
+    { title: "Bins", includeCurrent: true },
+    { endDate: "2027-03-01" },
+  ]) {
     edit(change);
     assert.deepEqual(days(4), expected);
   }
@@ -75,7 +79,12 @@ test("weeks start on the chore's own day, for turns and for every second week", 
   turns.edit({ weekStartsOn: 5 });
   assert.equal(turns.holders(15), "AAAAABBBBBBBAAA");
   const fields = { repeat: "weekly", weekdays: [7, 3], everyWeeks: 2, weekStartsOn: 7 };
-  assert.deepEqual(planned({ ...TURNS, ...fields }, "2026-10-04").days(4), ["10-04 A", "10-07 B", "10-18 A", "10-21 B"]);
+  assert.deepEqual(planned({ ...TURNS, ...fields }, "2026-10-04").days(4), [
+    "10-04 A",
+    "10-07 B",
+    "10-18 A",
+    "10-21 B",
+  ]);
 });
 
 test("a skipped day takes the new title", () => {

@@ -4,6 +4,7 @@ import * as initial from "./migrations/001-initial.ts";
 import * as news from "./migrations/002-news.ts";
 import * as allowance from "./migrations/003-allowance.ts";
 import * as ledger from "./migrations/004-ledger.ts";
+import * as chores from "./migrations/005-chores.ts";
 import * as account from "./migrations/006-account.ts";
 import * as storage from "./migrations/007-storage.ts";
 import type { Tables } from "./tables.ts";
@@ -15,6 +16,7 @@ const MIGRATIONS: Record<string, { up(db: Kysely<unknown>, dialect: DialectName)
   "002-news": news,
   "003-allowance": allowance,
   "004-ledger": ledger,
+  "005-chores": chores,
   "006-account": account,
   "007-storage": storage,
 };

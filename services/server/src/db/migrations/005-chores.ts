@@ -17,14 +17,24 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 const DAYS_PLANNED_AHEAD = 60;
 
 /** A one-off chore takes the date and child that a move or hand-over gave only its occurrence. */
-async function oneOffFields(db: Kysely<unknown>, familyId: string, chore: StoredChore): Promise<object | undefined> {
+async function oneOffFields(
+  db: Kysely<unknown>,
+  familyId: string,
+  chore: StoredChore,
+): Promise<object | undefined> {
   const { rows } = await sql<{ data: string }>`
     select data from occurrences
-    where "familyId" = ${familyId} and "choreId" = ${chore.id} and "originalDate" = ${chore.dueDate}`.execute(db);
+    where "familyId" = ${familyId} and "choreId" = ${chore.id} and "originalDate" = ${chore.dueDate}`.execute(
+    db,
+  );
   if (!rows[0]) return undefined;
   const { id, date, childId, handedOver }: StoredOccurrence = JSON.parse(rows[0].data);
   if (date === chore.dueDate && !handedOver) return undefined;
-  return { onlyId: id, dueDate: date, ...(handedOver && { assignment: "one", childId, childIds: [childId] }) };
+  return {
+    onlyId: id,
+    dueDate: date,
+    ...(handedOver && { assignment: "one", childId, childIds: [childId] }),
+  };
 }
 
 /** A chore that began as a one-off far ahead has that day already, and must not be given it again. */
@@ -42,7 +52,10 @@ async function repeatingFields(
 }
 
 export async function up(db: Kysely<unknown>): Promise<void> {
-  const families = await sql<{ familyId: string; data: string }>`select "familyId", data from families`.execute(db);
+  const families = await sql<{
+    familyId: string;
+    data: string;
+  }>`select "familyId", data from families`.execute(db);
   for (const { familyId, data } of families.rows) {
     const { today }: { today: string } = JSON.parse(data);
     const chores = await sql<{ data: string }>`

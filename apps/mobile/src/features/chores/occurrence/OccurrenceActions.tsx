@@ -9,27 +9,18 @@ import {
   type OccurrenceAction,
   onlyIdOf,
 } from "@pocket/rules";
-import {
-  Button,
-  Chip,
-  FieldFrame,
-  hideToast,
-  type IconName,
-  List,
-  ListRow,
-  Notice,
-  type Toast,
-} from "@pocket/ui";
+import { Button, Chip, FieldFrame, hideToast, type IconName, List, ListRow } from "@pocket/ui";
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
 import { useChildOptions } from "../../../frame/people.ts";
 import { useReport } from "../../../frame/refusals.tsx";
+import { useOwingQuestion } from "../../ledger/index.ts";
 import { useWhenSubscribed } from "../../subscription/index.ts";
 import { DecisionSheet } from "./DecisionSheet.tsx";
 import { AskSheet, MoveSheet } from "./plan-sheets.tsx";
-import { useApprove, useUndoApprovals } from "./use-approve.ts";
+import { useApprove } from "./use-approve.ts";
 import { useFinish } from "./use-finish.ts";
 
 const ONE_TAP = {
@@ -62,13 +53,13 @@ export function OccurrenceActions({ occurrence, onDone }: OccurrenceActionsProps
   const [sheet, setSheet] = useState<"decide" | "move" | "ask">();
   const open = (name: typeof sheet): (() => void) => whenSubscribed(() => setSheet(name));
   const inSheet = { occurrence, onClose: () => setSheet(undefined), onDone };
-  const [question, setQuestion] = useState<Toast>();
-  const undo = useUndoApprovals(setQuestion);
+  const owing = useOwingQuestion();
+  const undo = (): Promise<boolean> =>
+    owing.attempt((advance) => session.submit("undoApproval", { ...asShown(occurrence), advance }));
 
   const taking = (action: () => Promise<boolean>) => async (): Promise<void> => {
     // An approval's toast would go on offering its undo.
     hideToast();
-    setQuestion(undefined);
     if (await action()) onDone?.();
   };
   const row = (icon: IconName, title: string, onPress: () => unknown): ReactElement => (
@@ -96,12 +87,7 @@ export function OccurrenceActions({ occurrence, onDone }: OccurrenceActionsProps
       ),
     can("move") && row("move", t("chores.move"), open("move")),
     can("ask") && !request && row("move", t("chores.ask"), open("ask")),
-    can("undoApproval") &&
-      row(
-        "undo",
-        t("chores.actions.undoApproval"),
-        taking(() => undo([occurrence])),
-      ),
+    can("undoApproval") && row("undo", t("chores.actions.undoApproval"), taking(undo)),
     ...(Object.keys(ONE_TAP) as (keyof typeof ONE_TAP)[]).filter(can).map((action) => {
       const [name, icon] = ONE_TAP[action];
       const title = t(isParent && action === "giveBack" ? "chores.offerAgain" : `chores.actions.${action}`);
@@ -158,7 +144,7 @@ export function OccurrenceActions({ occurrence, onDone }: OccurrenceActionsProps
           }
         />
       )}
-      {question && status === "approved" && <Notice {...question} onDismiss={() => setQuestion(undefined)} />}
+      {owing.dialog}
       {rows.length > 0 && <List>{rows}</List>}
       {sheet === "decide" && <DecisionSheet {...inSheet} />}
       {sheet === "move" && <MoveSheet {...inSheet} />}

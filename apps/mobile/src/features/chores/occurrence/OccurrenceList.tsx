@@ -33,18 +33,19 @@ export function useFirstFew(
 
 export function OccurrenceList({
   occurrences,
-  showsDay,
   order,
+  ...row
 }: {
   occurrences: readonly Occurrence[];
   showsDay?: boolean;
+  ofOneChild?: boolean;
   order?: typeof inPlanOrder;
 }): ReactElement {
   const [shown, more] = useFirstFew(occurrences, SHOWN_AT_FIRST, order);
   return (
     <List>
       {shown.map((each) => (
-        <OccurrenceRow key={each.id} occurrence={each} showsDay={showsDay} />
+        <OccurrenceRow key={each.id} occurrence={each} {...row} />
       ))}
       {more}
     </List>

@@ -26,9 +26,12 @@ function beginningOf(text: string): string {
 export const OccurrenceRow = memo(function OccurrenceRow({
   occurrence,
   showsDay,
+  ofOneChild,
 }: {
   occurrence: Occurrence;
   showsDay?: boolean;
+  /** The list already says whose it is. */
+  ofOneChild?: boolean;
 }): ReactElement {
   const t = useText();
   const format = useFormat();
@@ -39,8 +42,9 @@ export const OccurrenceRow = memo(function OccurrenceRow({
   const { note, picture } = useRecord("chores", occurrence.choreId) ?? occurrence;
   const { icon, tone } = pictureOf("chore", title, picture);
   const holder = useRecord("members", childId);
+  const namesHolder = isParent && !(ofOneChild && holder);
   const facts = [
-    isParent && (holder?.displayName ?? t("chores.grabs")),
+    namesHolder && (holder?.displayName ?? t("chores.grabs")),
     !isParent && !holder && !showsDay && t("chores.grabs"),
     showsDay && date !== today && format.relativeDay(date, today),
     rewardMinor > 0 && format.money(rewardMinor),
@@ -55,14 +59,14 @@ export const OccurrenceRow = memo(function OccurrenceRow({
   const action = useMainAction(occurrence);
   const { width, fontScale } = useWindowDimensions();
   const hasPicture = width >= ROOM_FOR_A_PICTURE * fontScale;
-  // A child's big Done says by itself that the chore is open.
-  const isPlainlyOpen = !isParent && status === "open" && action;
+  // Its button says by itself that the chore is still to do.
+  const isPlainlyOpen = status === "open" && action;
   return (
     <ListRow
       testID="occurrence"
       title={title}
       subtitle={lines.filter(Boolean).join("\n")}
-      avatar={hasPicture && isParent && holder ? personOf(holder) : undefined}
+      avatar={hasPicture && namesHolder && holder ? personOf(holder) : undefined}
       icon={hasPicture ? icon : undefined}
       tone={tone}
       status={isPlainlyOpen ? undefined : statusTag(occurrence, t)}
@@ -71,7 +75,7 @@ export const OccurrenceRow = memo(function OccurrenceRow({
       trailing={
         action && (
           <Button
-            size={isPlainlyOpen && childId ? "large" : "small"}
+            size={isPlainlyOpen && !isParent && childId ? "large" : "small"}
             variant={(isParent ? status === "done" : childId) ? "positive" : "outline"}
             spokenLabel={`${action.label}: ${title}`}
             {...action}

@@ -1,17 +1,16 @@
 import { useSession } from "@pocket/client";
-import { useFormat, useText } from "@pocket/i18n";
+import { useText } from "@pocket/i18n";
 import { asShown, type Occurrence } from "@pocket/rules";
-import { showToast, type Toast } from "@pocket/ui";
+import { showToast } from "@pocket/ui";
 
 import { useReport } from "../../../frame/refusals.tsx";
+import { useOwingWords } from "../../ledger/index.ts";
 
-/** Undoes exactly these approvals. Where a child would owe afterwards, `ask` names them first. */
-export function useUndoApprovals(
-  ask: (question: Toast) => void,
-): (approved: Occurrence[]) => Promise<boolean> {
+/** Undoes exactly these approvals. It first names those who would owe, in a toast, as the rows may be gone. */
+function useUndoApprovals(): (approved: Occurrence[]) => Promise<boolean> {
   const t = useText();
-  const format = useFormat();
   const report = useReport();
+  const owingWords = useOwingWords();
   const session = useSession();
 
   function debtsAfter(approved: Occurrence[]): [childId: string, owedMinor: number][] {
@@ -31,20 +30,16 @@ export function useUndoApprovals(
     const outcome = await undoing;
     if (outcome.ok || outcome.refusals[0].code !== "undo_overdraws") return report(undoing);
     const debts = debtsAfter(approved);
-    const sentences = debts.map(([childId, owedMinor]) =>
-      t("chores.willOwe", {
-        name: session.store.getState().records.members.get(childId)?.displayName,
-        amount: format.money(owedMinor),
-      }),
-    );
+    const sentences = debts.map(([childId, shortMinor]) => owingWords({ childId, shortMinor }));
     const onPress = (): unknown =>
       undo(
         approved,
         debts.map(([childId]) => childId),
       );
-    ask({
+    showToast({
       tone: "warning",
-      message: sentences.join(" "),
+      title: t("ledger.alreadyUsed"),
+      message: sentences.join("\n"),
       action: { label: t("chores.undoAnyway"), onPress },
     });
     return false;
@@ -55,7 +50,7 @@ export function useUndoApprovals(
 export function useApprovalToast(): (approved: Occurrence[]) => void {
   const t = useText();
   const session = useSession();
-  const undo = useUndoApprovals(showToast);
+  const undo = useUndoApprovals();
   return (occurrences) => {
     // As this member's approval left them, whatever sync brings before the tap.
     const approved = occurrences.flatMap(
