@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { spawn, spawnSync } from "node:child_process";
 import { randomUUID } from "node:crypto";
 import { once } from "node:events";
-import { mkdtempSync, rmSync } from "node:fs";
+import { mkdtempSync, readFileSync, rmSync } from "node:fs";
 import { type AddressInfo, createServer } from "node:net";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
@@ -50,6 +50,20 @@ export async function startServer(t: Cleanup, settings: object, args: string[] =
   const url = /https?:\/\/[\d.]+:\d+/.exec(output)?.[0];
   assert.ok(url, output);
   return { url, stop, pid: child.pid as number, output: () => output };
+}
+
+const MOST_MEMORY_MIB = 256;
+
+/** The built server with a capped heap. `stop` fails if it ever took more memory than a small home server has. */
+export async function startCappedServer(t: Cleanup, settings: { NODE_OPTIONS?: string }) {
+  const NODE_OPTIONS = `--max-old-space-size=128 ${settings.NODE_OPTIONS ?? ""}`;
+  const server = await startServer(t, { ...settings, NODE_OPTIONS });
+  const stop = (): ReturnType<typeof server.stop> => {
+    const peakKiB = Number(/VmHWM:\s+(\d+)/.exec(readFileSync(`/proc/${server.pid}/status`, "utf8"))?.[1]);
+    assert.ok(peakKiB < MOST_MEMORY_MIB * 1024, `${peakKiB} KiB`);
+    return server.stop();
+  };
+  return { ...server, stop };
 }
 
 export function deposit(childId: string, more?: object) {
