@@ -4,7 +4,6 @@ import {
   type Day,
   type DayRange,
   daysOf,
-  type Member,
   monthOf,
   type Occurrence,
   type RecordMaps,
@@ -62,9 +61,9 @@ export interface Undecided {
   done: Occurrence[];
   requests: Occurrence[];
   proposals: Chore[];
-  /** Children who have asked to be deleted. */
-  deletions: Member[];
+  /** Of these, and of children who have asked to be deleted. */
   count: number;
+  countOf: (childId: string) => number;
 }
 
 /** What waits for a parent's decision, oldest first. It is read from the cache, so badges need no notifications. */
@@ -75,12 +74,16 @@ export function useUndecided(): Undecided {
   return useMemo(() => {
     const proposals = [...chores.values()].filter(({ state }) => state === "proposed");
     const deletions = members.filter(({ deletionAskedAt }) => deletionAskedAt);
+    const whose = [
+      ...[...undecided, ...proposals].map(({ childId }) => childId),
+      ...deletions.map(({ id }) => id),
+    ];
     return {
       done: undecided.filter(({ status }) => status === "done"),
       requests: undecided.filter(({ status }) => status !== "done"),
       proposals,
-      deletions,
-      count: undecided.length + proposals.length + deletions.length,
+      count: whose.length,
+      countOf: (childId) => whose.filter((id) => id === childId).length,
     };
   }, [undecided, chores, members]);
 }

@@ -28,6 +28,8 @@ export const approvals = inThreeLanguages({
     accept: "Accept",
     change: "Change",
     approveFor: "Approve for {{name}}",
+    approveUnpaid_one: "Approve the unpaid one",
+    approveUnpaid_other: "Approve all {{count}} unpaid",
   },
   de: {
     title: "Bestätigungen",
@@ -56,6 +58,8 @@ export const approvals = inThreeLanguages({
     accept: "Annehmen",
     change: "Ändern",
     approveFor: "Für {{name}} bestätigen",
+    approveUnpaid_one: "1 Pflicht bestätigen",
+    approveUnpaid_other: "{{count}} Pflichten bestätigen",
   },
   da: {
     title: "Godkendelser",
@@ -84,5 +88,7 @@ export const approvals = inThreeLanguages({
     accept: "Acceptér",
     change: "Ret",
     approveFor: "Godkend for {{name}}",
+    approveUnpaid_one: "Godkend 1 pligt",
+    approveUnpaid_other: "Godkend {{count}} pligter",
   },
 });

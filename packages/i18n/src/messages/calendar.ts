@@ -13,7 +13,6 @@ export const calendar = inThreeLanguages({
     nextWeek: "Next week",
     unplanned: "Repeating chores are planned {{days}} days ahead.",
     payday: "Payday: {{name}}, {{amount}}",
-    upTo: "up to {{amount}}",
   },
   de: {
     previous: "Voriger Monat",
@@ -27,7 +26,6 @@ export const calendar = inThreeLanguages({
     nextWeek: "Nächste Woche",
     unplanned: "Wiederkehrende Aufgaben werden {{days}} Tage im Voraus geplant.",
     payday: "Zahltag: {{name}}, {{amount}}",
-    upTo: "bis zu {{amount}}",
   },
   da: {
     previous: "Forrige måned",
@@ -41,6 +39,5 @@ export const calendar = inThreeLanguages({
     nextWeek: "Næste uge",
     unplanned: "Faste opgaver planlægges {{days}} dage frem.",
     payday: "Lommepenge: {{name}}, {{amount}}",
-    upTo: "op til {{amount}}",
   },
 });

@@ -14,6 +14,14 @@ export const overview = inThreeLanguages({
     total: "Total",
     owed: "The next money pays this back first.",
     savedToo: "and {{amount}} in goals",
+    checklist: "First steps",
+    hideChecklist: "Hide",
+    steps: {
+      child: "Add a child",
+      allowance: "Set the allowance",
+      chores: "Plan chores",
+      device: "Connect a child's device",
+    },
   },
   de: {
     firstChild: "Füge dein erstes Kind hinzu",
@@ -28,6 +36,14 @@ export const overview = inThreeLanguages({
     total: "Gesamt",
     owed: "Das nächste Geld gleicht das zuerst aus.",
     savedToo: "und {{amount}} gespart",
+    checklist: "Erste Schritte",
+    hideChecklist: "Ausblenden",
+    steps: {
+      child: "Ein Kind hinzufügen",
+      allowance: "Das Taschengeld festlegen",
+      chores: "Aufgaben planen",
+      device: "Das Gerät eines Kindes verbinden",
+    },
   },
   da: {
     firstChild: "Tilføj dit første barn",
@@ -42,5 +58,13 @@ export const overview = inThreeLanguages({
     total: "I alt",
     owed: "De næste penge betaler først dette tilbage.",
     savedToo: "og {{amount}} opsparet",
+    checklist: "Kom godt i gang",
+    hideChecklist: "Skjul",
+    steps: {
+      child: "Tilføj et barn",
+      allowance: "Vælg lommepengene",
+      chores: "Planlæg opgaver",
+      device: "Forbind et barns enhed",
+    },
   },
 });

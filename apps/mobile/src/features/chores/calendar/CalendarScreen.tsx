@@ -1,20 +1,20 @@
-import { useIsParent, useToday } from "@pocket/client";
+import { useChildren, useIsParent, useMe, useToday } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
-import { type Day, monthOf, plusDays, weekOf } from "@pocket/rules";
-import { ChipChoice, type IconActionProps, PeriodStepper, Segments } from "@pocket/ui";
+import { type Day, monthOf, monthRange, weekOf } from "@pocket/rules";
+import { Columns, type IconActionProps, Segments } from "@pocket/ui";
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useCallback, useDeferredValue, useMemo, useState } from "react";
 import { View } from "react-native";
 
-import { MonthStepper } from "../../../frame/MonthStepper.tsx";
-import { useChildOptions } from "../../../frame/people.ts";
 import { Screen } from "../../../frame/Screen.tsx";
+import { useRemembered } from "../../../frame/use-remembered.ts";
 import { useWhenSubscribed } from "../../subscription/index.ts";
+import { WeekBoard } from "../board/WeekBoard.tsx";
 import { MonthView } from "./MonthView.tsx";
-import { WeekView } from "./WeekView.tsx";
+import { PeriodChoice } from "./PeriodChoice.tsx";
+import { Shares } from "./Shares.tsx";
 
 const VIEWS = ["month", "week"] as const;
-const EVERYONE = "";
 
 export function CalendarScreen(): ReactElement {
   const t = useText();
@@ -22,12 +22,15 @@ export function CalendarScreen(): ReactElement {
   const navigation = useNavigation();
   const whenSubscribed = useWhenSubscribed();
   const isParent = useIsParent();
+  const me = useMe();
   const today = useToday();
-  const children = useChildOptions();
-  const [view, setView] = useState<(typeof VIEWS)[number]>("month");
+  const children = useChildren();
+  const [lastView, setView] = useRemembered("calendar");
+  const view = lastView === "week" ? "week" : "month";
+  const isViewKnown = lastView !== undefined;
   const [chosenDay, setChosenDay] = useState<Day>();
-  const [chosenChild, setChosenChild] = useState(EVERYONE);
-  const childId = children.find(({ value }) => value === chosenChild)?.value;
+  const [chosenChild, setChosenChild] = useState<string>();
+  const childId = isParent ? children.find(({ id }) => id === chosenChild)?.id : me.id;
   const day = chosenDay ?? today;
   const onChoose = useCallback((chosen: Day) => setChosenDay(chosen === today ? undefined : chosen), [today]);
   const hasChildren = children.length > 0;
@@ -43,54 +46,41 @@ export function CalendarScreen(): ReactElement {
   // The controls answer a tap at once, and the plan follows.
   const plan = useDeferredValue(
     useMemo(() => {
-      const PlanView = view === "month" ? MonthView : WeekView;
-      return <PlanView day={day} childId={childId} onChoose={onChoose} onAdd={onAdd} />;
-    }, [view, day, childId, onChoose, onAdd]),
+      const PlanView = view === "month" ? MonthView : WeekBoard;
+      return isViewKnown && <PlanView day={day} childId={childId} onChoose={onChoose} onAdd={onAdd} />;
+    }, [view, isViewKnown, day, childId, onChoose, onAdd]),
   );
   const actions: (IconActionProps | false)[] = [
     day !== today && { icon: "today", label: t("calendar.toToday"), onPress: () => setChosenDay(undefined) },
     isParent &&
-      children.length > 0 && {
-        icon: "away",
-        label: t("away.title"),
-        onPress: () => navigation.navigate("Away"),
-      },
+      hasChildren && { icon: "away", label: t("away.title"), onPress: () => navigation.navigate("Away") },
     { icon: "list", label: t("chores.all"), onPress: () => navigation.navigate("Chores") },
   ];
   return (
-    <Screen title={t("common.tabs.calendar")} actions={actions.filter((action) => action !== false)}>
-      <View className="gap-2">
-        <Segments
-          label={t("calendar.view")}
-          options={VIEWS.map((value) => ({ value, label: t(`calendar.${value}`) }))}
-          value={view}
-          onChange={setView}
-        />
-        {children.length > 1 && (
-          <ChipChoice
-            hideLabel
-            label={t("chores.who")}
-            options={[{ value: EVERYONE, label: t("common.all") }, ...children]}
-            value={childId ?? EVERYONE}
-            onChange={setChosenChild}
-          />
-        )}
-        <View className="pt-2">
-          {view === "month" ? (
-            <MonthStepper
-              month={monthOf(day)}
-              onChange={(next) => onChoose(next === monthOf(today) ? today : `${next}-01`)}
-            />
-          ) : (
-            <PeriodStepper
-              title={format.range(weekOf(day, format.firstWeekday))}
-              previous={{ label: t("calendar.previousWeek"), onPress: () => onChoose(plusDays(day, -7)) }}
-              next={{ label: t("calendar.nextWeek"), onPress: () => onChoose(plusDays(day, 7)) }}
+    <Screen wide title={t("common.tabs.calendar")} actions={actions.filter((action) => action !== false)}>
+      <View className="-mt-1 gap-2.5">
+        <Columns close>
+          <View className="grow flex-row flex-wrap content-center items-center gap-1.5">
+            <View className="min-w-31 max-w-full grow">
+              <Segments
+                label={t("calendar.view")}
+                options={VIEWS.map((value) => ({ value, label: t(`calendar.${value}`) }))}
+                value={view}
+                onChange={setView}
+              />
+            </View>
+            <PeriodChoice view={view} day={day} onChoose={onChoose} />
+          </View>
+          {hasChildren && (
+            <Shares
+              range={view === "month" ? monthRange(monthOf(day)) : weekOf(day, format.firstWeekday)}
+              childId={childId}
+              onChoose={setChosenChild}
             />
           )}
-        </View>
+        </Columns>
+        {plan}
       </View>
-      {plan}
     </Screen>
   );
 }

@@ -1,52 +1,68 @@
 import { useToday } from "@pocket/client";
-import { useFormat, useText } from "@pocket/i18n";
-import { type Day, daysBetween, type OccurrenceStatus, weekStart } from "@pocket/rules";
-import { type Tone, tones } from "@pocket/theme";
-import { Icon, type IconName, Text, Touchable } from "@pocket/ui";
-import { memo, type ReactElement } from "react";
-import { View } from "react-native";
+import { type Translate, useFormat, useText } from "@pocket/i18n";
+import { type Day, daysBetween, isFinished, type OccurrenceStatus, weekStart } from "@pocket/rules";
+import { colors, type Tone, tones } from "@pocket/theme";
+import { Icon, type StatusTagProps, Text, Touchable, useIsWide } from "@pocket/ui";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { useWeekdayOptions } from "../../../frame/weekdays.ts";
-import { STATUS_LOOKS } from "../looks.ts";
+import { statusTag } from "../looks.ts";
+import { Legend } from "./Legend.tsx";
 import type { DayPlan } from "./use-plan.ts";
 
-type Mark = OccurrenceStatus | "payday";
+// A day has room for three icons, so all of these always show. The first that applies colours the day.
+const NEEDING_A_LOOK: OccurrenceStatus[] = ["missed", "done", "rejected"];
 
-// What needs a look comes first, since a day has room for three marks.
-const MARK_ORDER: Mark[] = ["payday", "done", "rejected", "open", "missed", "approved", "skipped"];
-const MOST_MARKS = 3;
-const MARK_LOOKS: Record<Mark, { icon: IconName; tone: Tone }> = {
-  ...STATUS_LOOKS,
-  payday: { icon: "cash", tone: "positive" },
-};
-
-function marksOf({ occurrences, paydays }: DayPlan): Mark[] {
-  const applies = (mark: Mark): boolean =>
-    mark === "payday" ? paydays.length > 0 : occurrences.some(({ status }) => status === mark);
-  return MARK_ORDER.filter(applies).slice(0, MOST_MARKS);
+interface DaySummary {
+  finished: number;
+  count: number;
+  tags: StatusTagProps[];
+  tone?: Tone;
 }
 
-export function MonthGrid({
-  days,
-  chosen,
-  onChoose,
-}: {
+function summaryOf({ occurrences }: DayPlan, t: Translate): DaySummary {
+  // An offer that nobody took is no one's to miss.
+  const due = occurrences.filter(
+    ({ status, childId }) => status !== "skipped" && (childId || status !== "missed"),
+  );
+  const finished = due.filter(isFinished).length;
+  const isComplete = due.length > 0 && finished === due.length;
+  const telling = NEEDING_A_LOOK.flatMap((wanted) => due.find(({ status }) => status === wanted) ?? []);
+  const tags = (telling.length === 0 && isComplete ? due.slice(0, 1) : telling).map((each) =>
+    statusTag(each, t),
+  );
+  return { finished, count: due.length, tags, tone: tags[0]?.tone };
+}
+
+interface MonthGridProps {
   days: DayPlan[];
   chosen: Day;
   onChoose: (day: Day) => void;
-}): ReactElement {
+}
+
+export function MonthGrid({ days, chosen, onChoose }: MonthGridProps): ReactElement {
   const t = useText();
   const format = useFormat();
   const today = useToday();
   const weekdays = useWeekdayOptions();
+  const minHeight = useIsWide() ? 76 : 54;
   const first = days[0]?.day ?? chosen;
   const blanks = daysBetween(weekStart(first, format.firstWeekday), first);
-  const words = { ...t("terms.statuses", { returnObjects: true }), payday: t("allowance.payday") };
-  const marked = days.map((plan) => ({ day: plan.day, marks: marksOf(plan) }));
-  const legend = MARK_ORDER.filter((mark) => marked.some(({ marks }) => marks.includes(mark)));
+  const payday: StatusTagProps = { icon: "cash", tone: "positive", label: t("board.payday") };
+  const summaries = days.map((plan) => {
+    const summary = summaryOf(plan, t);
+    const isPayday = plan.paydays.length > 0;
+    return {
+      ...summary,
+      day: plan.day,
+      isPayday,
+      allTags: isPayday ? [payday, ...summary.tags] : summary.tags,
+    };
+  });
   return (
     // Seven thumb-sized targets reach into the gutter of a narrow phone.
-    <View className="-mt-2 w-[314px] min-w-full self-center rounded-card border border-line bg-surface px-0.5 py-2.5">
+    <View className="w-[314px] min-w-full self-center rounded-card border border-line bg-surface px-0.5 py-2.5">
       <View className="flex-row flex-wrap">
         {weekdays.map(({ value, label }) => (
           <Text key={value} variant="tiny" tone="muted" center className="w-[14.28%] pb-1">
@@ -54,59 +70,48 @@ export function MonthGrid({
           </Text>
         ))}
         <View style={{ width: `${blanks * 14.28}%` }} />
-        {marked.map(({ day, marks }, at) => (
+        {summaries.map(({ day, isPayday, allTags, tags, tone, finished, count }, at) => (
           <Touchable
             key={at}
-            label={[format.longDay(day), ...marks.map((mark) => words[mark])].join(", ")}
+            label={[
+              format.longDay(day),
+              ...allTags.map(({ label }) => label),
+              ...(count > 0 ? [t("board.finishedSpoken", { finished, count })] : []),
+            ].join(", ")}
             onPress={() => onChoose(day)}
             className={`w-[14.28%] rounded-field border-2 ${day === chosen ? "border-primary" : "border-transparent"}`}
           >
-            <DayFace number={at + 1} isToday={day === today} marks={marks.join()} />
+            <View style={[LOOKS.face, { minHeight }, tone && { backgroundColor: tones[tone].tint }]}>
+              <View style={LOOKS.line}>
+                <Text
+                  variant={day === today ? "strong" : "body"}
+                  tone={day === today ? "primary" : "ink"}
+                  maxFontSizeMultiplier={1.2}
+                >
+                  {at + 1}
+                </Text>
+                {isPayday && <Icon name="cash" size={13} color={colors.income} />}
+              </View>
+              {count > 0 && (
+                <Text variant="tiny" tone="muted" maxFontSizeMultiplier={1.1}>{`${finished}/${count}`}</Text>
+              )}
+              {tags.length > 0 && (
+                <View style={LOOKS.line}>
+                  {tags.map(({ icon, tone: own }) => (
+                    <Icon key={icon} name={icon} size={13} color={tones[own].strong} />
+                  ))}
+                </View>
+              )}
+            </View>
           </Touchable>
         ))}
       </View>
-      <View aria-hidden className="flex-row flex-wrap justify-center gap-x-2.5 px-2">
-        {legend.map((mark) => (
-          <View key={mark} className="flex-row items-center gap-1 pt-1.5">
-            <MarkIcon mark={mark} />
-            <Text variant="tiny" tone="muted">
-              {words[mark]}
-            </Text>
-          </View>
-        ))}
-      </View>
+      <Legend tags={summaries.flatMap(({ allTags }) => allTags)} />
     </View>
   );
 }
 
-function MarkIcon({ mark }: { mark: Mark }): ReactElement {
-  const { icon, tone } = MARK_LOOKS[mark];
-  return <Icon name={icon} size={13} color={tones[tone].strong} />;
-}
-
-/** Its marks come as one string, so that most faces need no new render when the month changes. */
-const DayFace = memo(function DayFace(face: { number: number; isToday: boolean; marks: string }) {
-  const { number, isToday } = face;
-  const marks = face.marks.split(",").filter(Boolean) as Mark[];
-  // A day takes the colour of how its chores went. One that is merely planned stays plain.
-  const status = marks.find((mark) => mark !== "payday") ?? "open";
-  const tint = status === "open" ? undefined : { backgroundColor: tones[MARK_LOOKS[status].tone].tint };
-  return (
-    <View className="min-h-11 items-center rounded-lg pt-1" style={tint}>
-      <Text
-        variant={isToday ? "strong" : "body"}
-        tone={isToday ? "primary" : "ink"}
-        maxFontSizeMultiplier={1.3}
-      >
-        {number}
-      </Text>
-      {marks.length > 0 && (
-        <View className="flex-row">
-          {marks.map((mark) => (
-            <MarkIcon key={mark} mark={mark} />
-          ))}
-        </View>
-      )}
-    </View>
-  );
+const LOOKS = StyleSheet.create({
+  face: { flexGrow: 1, alignItems: "center", borderRadius: 12, paddingVertical: 1 },
+  line: { flexDirection: "row", alignItems: "center" },
 });

@@ -1,11 +1,11 @@
 import { useIsParent, useToday } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
 import { dayOfMonth, DAYS_PLANNED_AHEAD, monthOf, monthRange, plusDays } from "@pocket/rules";
-import { AddRow, Section, Text } from "@pocket/ui";
+import { AddRow, Columns, Section, Text } from "@pocket/ui";
 import type { ReactElement } from "react";
 
 import { FetchState } from "../../../frame/FetchState.tsx";
-import { OccurrenceList } from "../occurrence/OccurrenceList.tsx";
+import { RoutineList } from "../routines/RoutineList.tsx";
 import { DayNotes } from "./DayNotes.tsx";
 import { MonthGrid } from "./MonthGrid.tsx";
 import { type DayPlan, type PlanViewProps, usePlan } from "./use-plan.ts";
@@ -19,13 +19,13 @@ export function MonthView({ day, childId, onChoose, onAdd }: PlanViewProps): Rea
   const plan = days[dayOfMonth(day) - 1] as DayPlan;
   const isUnplanned = day > plusDays(today, DAYS_PLANNED_AHEAD);
   return (
-    <>
+    <Columns>
       <MonthGrid days={days} chosen={day} onChoose={onChoose} />
-      <FetchState {...fetching} />
       <Section title={format.longDay(day)}>
+        <FetchState {...fetching} />
         <DayNotes plan={plan} />
         {plan.occurrences.length > 0 ? (
-          <OccurrenceList occurrences={plan.occurrences} />
+          <RoutineList occurrences={plan.occurrences} />
         ) : (
           <Text tone="muted" className="px-1">
             {isUnplanned ? t("calendar.unplanned", { days: DAYS_PLANNED_AHEAD }) : t("calendar.nothing")}
@@ -33,6 +33,6 @@ export function MonthView({ day, childId, onChoose, onAdd }: PlanViewProps): Rea
         )}
         <AddRow label={t(useIsParent() ? "chores.add" : "chores.propose")} onPress={() => onAdd(day)} />
       </Section>
-    </>
+    </Columns>
   );
 }

@@ -1,5 +1,13 @@
-import { type ChildPayday, type Fetching, useOccurrencesByDay, usePaydays, useRecords } from "@pocket/client";
-import { type Day, type DayRange, isWithin, type Occurrence } from "@pocket/rules";
+import {
+  type ChildPayday,
+  type Fetching,
+  useChildren,
+  useOccurrencesByDay,
+  usePaydays,
+  useRecords,
+  useToday,
+} from "@pocket/client";
+import { childsList, type Day, type DayRange, isAway, type Occurrence } from "@pocket/rules";
 import { useMemo } from "react";
 
 export interface DayPlan {
@@ -15,21 +23,21 @@ export function usePlan(range: DayRange, childId: string | undefined): Fetching 
   const { byDay, ...fetching } = useOccurrencesByDay(range);
   const paydays = usePaydays(range);
   const absences = useRecords("absences");
+  const children = useChildren();
+  const today = useToday();
   const days = useMemo(() => {
-    const isShown = (record: { childId?: string; offeredTo?: string[] }): boolean =>
-      !childId || record.childId === childId || !!record.offeredTo?.includes(childId);
-    const shownAbsences = [...absences.values()].filter(isShown);
+    const childIds = childId ? [childId] : children.map(({ id }) => id);
+    const allAbsences = [...absences.values()];
+    const theirs = childId && new Set(childsList([...byDay.values()].flat(), childId, today));
     return [...byDay].map(([day, occurrences]) => ({
       day,
-      occurrences: childId ? occurrences.filter(isShown) : occurrences,
-      paydays: paydays.filter((payday) => payday.date === day && isShown(payday)),
-      away: [
-        ...new Set(
-          shownAbsences.filter((absence) => isWithin(day, absence)).map((absence) => absence.childId),
-        ),
-      ],
+      occurrences: theirs ? occurrences.filter((each) => theirs.has(each)) : occurrences,
+      paydays: childIds.flatMap((id) =>
+        paydays.filter((payday) => payday.date === day && payday.childId === id),
+      ),
+      away: childIds.filter((id) => isAway(allAbsences, id, day)),
     }));
-  }, [byDay, paydays, absences, childId]);
+  }, [byDay, paydays, absences, children, childId, today]);
   return { ...fetching, days };
 }
 

@@ -1,1 +1,3 @@
+export { ChildsDay } from "./ChildsDay.tsx";
 export { byRoutine, routineOf } from "./routine.ts";
+export { RoutineList } from "./RoutineList.tsx";

@@ -1,10 +1,12 @@
 import { useChildren, useUndecided } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
 import type { Occurrence } from "@pocket/rules";
-import { Button, EmptyState, Notice, Section, Text } from "@pocket/ui";
+import { Avatar, Button, Columns, EmptyState, Notice, Text, useCardColumns } from "@pocket/ui";
 import { useNavigation } from "@react-navigation/native";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useCallback, useState } from "react";
+import { View } from "react-native";
 
+import { personOf } from "../../../frame/people.ts";
 import { Screen } from "../../../frame/Screen.tsx";
 import { DecisionSheet, ProposalCard, RequestCard, useApprove } from "../../chores/index.ts";
 import { DoneChores } from "./DoneChores.tsx";
@@ -14,34 +16,39 @@ export function ApprovalsScreen(): ReactElement {
   const format = useFormat();
   const navigation = useNavigation();
   const approve = useApprove();
-  const { done, requests, proposals, count } = useUndecided();
+  const { done, requests, proposals, count, countOf } = useUndecided();
+  const children = useChildren().filter(({ id }) => countOf(id) > 0);
+  const columns = useCardColumns(children.length);
   const [leftOut, setLeftOut] = useState<string[]>([]);
   const [deciding, setDeciding] = useState<Occurrence>();
   const [isBusy, setBusy] = useState(false);
   const chosen = done.filter(({ id }) => !leftOut.includes(id));
-  const sumMinor = chosen.reduce((sum, { rewardMinor }) => sum + rewardMinor, 0);
-  const choose = (id: string, isChosen: boolean): void =>
-    setLeftOut((ids) => (isChosen ? ids.filter((other) => other !== id) : [...ids, id]));
+  const worthOf = (some: Occurrence[]): string | false => {
+    const sumMinor = some.reduce((sum, { rewardMinor }) => sum + rewardMinor, 0);
+    return sumMinor > 0 && format.money(sumMinor);
+  };
+  const choose = useCallback(
+    (id: string, isChosen: boolean) =>
+      setLeftOut((ids) => (isChosen ? ids.filter((other) => other !== id) : [...ids, id])),
+    [],
+  );
   const approveChosen = (): void => {
     setBusy(true);
     void approve(chosen).finally(() => setBusy(false));
   };
-  const label = [
-    t("approvals.approveCount", { count: chosen.length }),
-    sumMinor > 0 && format.money(sumMinor),
-  ]
-    .filter(Boolean)
-    .join(" · ");
 
   return (
     <Screen
+      wide={columns > 1}
       title={t("approvals.title")}
       footer={
         done.length > 0 && (
           <Button
             variant="positive"
             icon="checkAll"
-            label={label}
+            label={[t("approvals.approveCount", { count: chosen.length }), worthOf(chosen)]
+              .filter(Boolean)
+              .join(" · ")}
             busy={isBusy}
             disabled={chosen.length === 0}
             onPress={approveChosen}
@@ -57,39 +64,59 @@ export function ApprovalsScreen(): ReactElement {
           message={t("approvals.emptyBody")}
         />
       )}
+      <Columns count={columns}>
+        {children.map((child) => {
+          const { id: childId, displayName: name, deletionAskedAt } = child;
+          const own = <Item extends { childId?: string }>(items: Item[]): Item[] =>
+            items.filter((item) => item.childId === childId);
+          const worth = worthOf(own(chosen));
+          return (
+            <View key={childId} className="gap-2.5">
+              <View className="flex-row flex-wrap items-center justify-end gap-x-2.5 px-1">
+                <Avatar {...personOf(child)} size={30} />
+                <Text role="heading" aria-level={2} variant="heading" className="shrink grow basis-32">
+                  {name}
+                </Text>
+                {worth && (
+                  <Text variant="strong" tone="positive">
+                    {worth}
+                  </Text>
+                )}
+              </View>
+              {own(done).length > 0 && (
+                <DoneChores
+                  name={name}
+                  done={own(done)}
+                  leftOut={leftOut}
+                  onChoose={choose}
+                  onOpen={setDeciding}
+                />
+              )}
+              {own(requests).map((each) => (
+                <RequestCard key={each.id} occurrence={each} />
+              ))}
+              {own(proposals).map((each) => (
+                <ProposalCard key={each.id} chore={each} />
+              ))}
+              {deletionAskedAt && (
+                <Notice
+                  tone="warning"
+                  message={t("settings.asksForDeletion", { name })}
+                  action={{
+                    label: t("shell.show"),
+                    onPress: () => navigation.navigate("Member", { id: childId }),
+                  }}
+                />
+              )}
+            </View>
+          );
+        })}
+      </Columns>
       {done.length > 0 && (
-        <Text variant="caption" tone="muted" className="px-1">
+        <Text variant="caption" tone="muted" center>
           {t("approvals.hint")}
         </Text>
       )}
-      {useChildren().map(({ id: childId, displayName: name, deletionAskedAt }) => {
-        const own = <Item extends { childId?: string }>(items: Item[]): Item[] =>
-          items.filter((item) => item.childId === childId);
-        if (own([...done, ...requests, ...proposals]).length === 0 && !deletionAskedAt) return null;
-        return (
-          <Section key={childId} title={name}>
-            {own(done).length > 0 && (
-              <DoneChores done={own(done)} leftOut={leftOut} onChoose={choose} onOpen={setDeciding} />
-            )}
-            {own(requests).map((each) => (
-              <RequestCard key={each.id} occurrence={each} />
-            ))}
-            {own(proposals).map((each) => (
-              <ProposalCard key={each.id} chore={each} />
-            ))}
-            {deletionAskedAt && (
-              <Notice
-                tone="warning"
-                message={t("news.deletionAsked", { name })}
-                action={{
-                  label: t("shell.show"),
-                  onPress: () => navigation.navigate("Member", { id: childId }),
-                }}
-              />
-            )}
-          </Section>
-        );
-      })}
       {deciding && <DecisionSheet occurrence={deciding} onClose={() => setDeciding(undefined)} />}
     </Screen>
   );

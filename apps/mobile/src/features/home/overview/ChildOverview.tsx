@@ -1,52 +1,79 @@
-import { useAccount, useAllowance, useBalance, useClientState, useMe } from "@pocket/client";
-import { useText } from "@pocket/i18n";
-import { Button, Card } from "@pocket/ui";
+import { useAccount, useAllowance, useBalance, useClientState, useMe, useToday } from "@pocket/client";
+import { useFormat, useText } from "@pocket/i18n";
+import { Button, Card, Columns, type IconActionProps, useIsWide } from "@pocket/ui";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { Screen } from "../../../frame/Screen.tsx";
 import { PaydayLine } from "../../allowance/index.ts";
-import { Proposals } from "../../chores/index.ts";
+import { ChildsDay, Proposals } from "../../chores/index.ts";
 import { AvailableFigure, HalfYearChart } from "../../ledger/index.ts";
+import { useNewsAction } from "../../news/index.ts";
 import { SubscriptionNotice, useWhenSubscribed } from "../../subscription/index.ts";
-import { ChildsDay } from "./ChildsDay.tsx";
 
 export function ChildOverview(): ReactElement {
   const t = useText();
-  const navigation = useNavigation();
+  const format = useFormat();
   const account = useAccount();
   const { id: childId, displayName: name } = useMe();
   const allowance = useAllowance(childId);
+  const isWide = useIsWide();
   const isShared = useClientState(({ profiles }) => profiles.length > 1);
-  const spend = useWhenSubscribed()(() => navigation.navigate("Entry", { childId, type: "spend" }));
+  const switchChild: IconActionProps = {
+    icon: "switchPerson",
+    label: t("settings.switchChild"),
+    onPress: () => account.stepAside(),
+  };
+  const news = useNewsAction();
+  const money = <MoneyCard childId={childId} />;
   return (
     <Screen
+      wide
       title={t("overview.hello", { name })}
-      actions={
-        isShared
-          ? [{ icon: "switchPerson", label: t("settings.switchChild"), onPress: () => account.stepAside() }]
-          : []
-      }
+      subtitle={format.longDay(useToday())}
+      actions={isShared ? [news, switchChild] : [news]}
     >
       <SubscriptionNotice />
-      <Card>
-        <AvailableFigure withSaved={useBalance(childId).savedMinor > 0} childId={childId} />
-        {allowance && <PaydayLine allowance={allowance} />}
-        <View className="flex-row flex-wrap gap-2">
-          <Button size="small" className="grow" icon="spend" label={t("ledger.addSpend")} onPress={spend} />
-          <Button
-            size="small"
-            className="grow"
-            variant="outline"
-            label={t("overview.history")}
-            onPress={() => navigation.navigate("Child", { childId })}
-          />
+      <Columns>
+        <View className="gap-4">
+          {!isWide && money}
+          <ChildsDay />
         </View>
-      </Card>
-      <ChildsDay />
-      <Proposals />
-      <HalfYearChart childId={childId} />
+        <>
+          {isWide && money}
+          {allowance && (
+            <Card>
+              <PaydayLine allowance={allowance} />
+            </Card>
+          )}
+          <Proposals />
+          <HalfYearChart childId={childId} />
+        </>
+      </Columns>
     </Screen>
+  );
+}
+
+function MoneyCard({ childId }: { childId: string }): ReactElement {
+  const t = useText();
+  const navigation = useNavigation();
+  const spend = useWhenSubscribed()(() => navigation.navigate("Entry", { childId, type: "spend" }));
+  return (
+    <Card low className="flex-row flex-wrap items-center">
+      <View className="max-w-full grow-[9]">
+        <AvailableFigure withSaved={useBalance(childId).savedMinor > 0} childId={childId} />
+      </View>
+      <View className="grow basis-32 flex-row flex-wrap gap-1.5">
+        <Button size="small" className="grow" label={t("ledger.addSpend")} onPress={spend} />
+        <Button
+          size="small"
+          className="grow"
+          variant="outline"
+          label={t("overview.history")}
+          onPress={() => navigation.navigate("Child", { childId })}
+        />
+      </View>
+    </Card>
   );
 }

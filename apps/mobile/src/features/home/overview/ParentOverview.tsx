@@ -1,38 +1,36 @@
-import {
-  useAllowance,
-  useBalance,
-  useChildren,
-  useOccurrencesByDay,
-  useOwnFamily,
-  useToday,
-  useUndecided,
-} from "@pocket/client";
-import { useFormat, useText } from "@pocket/i18n";
-import type { Member } from "@pocket/rules";
-import { Avatar, Card, EmptyState, List, ListRow, Section, StatusTag, Text } from "@pocket/ui";
+import { useChildren, useOccurrencesByDay, useOwnFamily, useToday, useUndecided } from "@pocket/client";
+import { useText } from "@pocket/i18n";
+import { isFinished, type Occurrence } from "@pocket/rules";
+import { Columns, EmptyState, Section, useCardColumns } from "@pocket/ui";
 import { useNavigation } from "@react-navigation/native";
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { personOf } from "../../../frame/people.ts";
 import { Screen } from "../../../frame/Screen.tsx";
-import { PaydayLine } from "../../allowance/index.ts";
-import { OccurrenceList } from "../../chores/index.ts";
-import { AvailableFigure, MonthFigures } from "../../ledger/index.ts";
+import { RoutineList } from "../../chores/index.ts";
+import { useNewsAction } from "../../news/index.ts";
 import { SubscriptionNotice, useWhenSubscribed } from "../../subscription/index.ts";
+import { Checklist } from "./Checklist.tsx";
+import { ChildCard } from "./ChildCard.tsx";
+import { WaitingRow } from "./WaitingRow.tsx";
 
 export function ParentOverview(): ReactElement {
   const t = useText();
   const navigation = useNavigation();
   const children = useChildren();
-  const { done, requests, proposals, count } = useUndecided();
+  const today = useToday();
+  const todays = useOccurrencesByDay({ from: today, until: today }).byDay.get(today) ?? [];
+  const { count, countOf } = useUndecided();
+  const columns = useCardColumns(children.length);
+  const isSideBySide = columns > 1;
   const addChild = useWhenSubscribed()(() => navigation.navigate("ChildEditor", {}));
   const openApprovals = (): void => navigation.navigate("Approvals");
   const label = count > 0 ? `${t("approvals.title")}, ${count}` : t("approvals.title");
   return (
     <Screen
+      wide={isSideBySide}
       title={useOwnFamily().name}
-      actions={[{ icon: "approvals", count, label, onPress: openApprovals }]}
+      actions={[useNewsAction(), { icon: "approvals", count, label, onPress: openApprovals }]}
     >
       <SubscriptionNotice />
       {children.length === 0 && (
@@ -43,75 +41,43 @@ export function ParentOverview(): ReactElement {
           action={{ label: t("account.addChild"), onPress: addChild }}
         />
       )}
-      {count > 0 && (
-        <List>
-          <ListRow
-            chevron
-            icon="waiting"
-            tone="warning"
-            title={t("approvals.waiting", { count })}
-            onPress={openApprovals}
-          />
-        </List>
+      <View className="gap-2.5">
+        {count > 0 && <WaitingRow count={count} onPress={openApprovals} />}
+        <Columns close={!isSideBySide} count={columns}>
+          {children.map((child) => (
+            <View key={child.id} className="gap-section">
+              <ChildCard child={child} waiting={countOf(child.id)} />
+              {isSideBySide && (
+                <TodaysChores
+                  title={t("chores.today")}
+                  chores={todays.filter(({ childId }) => childId === child.id)}
+                />
+              )}
+            </View>
+          ))}
+        </Columns>
+      </View>
+      <Checklist />
+      {isSideBySide ? (
+        <TodaysChores title={t("chores.grabs")} chores={todays.filter(({ childId }) => !childId)} />
+      ) : (
+        <TodaysChores title={t("chores.today")} chores={todays} />
       )}
-      {children.map((child) => (
-        <ChildCard
-          key={child.id}
-          child={child}
-          count={[...done, ...requests, ...proposals].filter(({ childId }) => childId === child.id).length}
-        />
-      ))}
-      <TodaysChores />
     </Screen>
   );
 }
 
-/** `count` is how many of the child's things wait for a decision. */
-const ChildCard = memo(function ChildCard({ child, count }: { child: Member; count: number }): ReactElement {
-  const t = useText();
-  const navigation = useNavigation();
-  const { id: childId, displayName } = child;
-  const allowance = useAllowance(childId);
-
-  return (
-    <Card
-      testID="child"
-      label={[displayName, useFormat().money(useBalance(childId).availableMinor)].join(", ")}
-      onPress={() => navigation.navigate("Child", { childId })}
-    >
-      <View className="flex-row flex-wrap items-center gap-3">
-        <Avatar {...personOf(child)} />
-        <Text variant="heading" className="shrink grow basis-32">
-          {displayName}
-        </Text>
-        {count > 0 && (
-          <View>
-            <StatusTag icon="waiting" tone="warning" label={t("approvals.toDecide", { count })} />
-          </View>
-        )}
-      </View>
-      <AvailableFigure withSaved childId={childId} />
-      <MonthFigures childId={childId} />
-      {allowance ? (
-        <PaydayLine allowance={allowance} />
-      ) : (
-        <Text variant="caption" tone="muted">
-          {t("allowance.none")}
-        </Text>
-      )}
-    </Card>
-  );
-});
-
 /** So that a parent can tick for a child who has no phone. */
-function TodaysChores(): ReactElement | null {
+function TodaysChores({ title, chores }: { title: string; chores: Occurrence[] }): ReactElement | null {
   const t = useText();
-  const today = useToday();
-  const chores = useOccurrencesByDay({ from: today, until: today }).byDay.get(today) ?? [];
   if (chores.length === 0) return null;
+  const due = chores.filter(({ status }) => status !== "skipped");
   return (
-    <Section title={t("chores.today")}>
-      <OccurrenceList occurrences={chores} />
+    <Section
+      title={title}
+      trailing={t("board.finished", { finished: due.filter(isFinished).length, count: due.length })}
+    >
+      <RoutineList occurrences={chores} />
     </Section>
   );
 }

@@ -1,0 +1,147 @@
+import { useToday } from "@pocket/client";
+import { useFormat, useText } from "@pocket/i18n";
+import { type Day, dayOfMonth, type Occurrence, weekdayOf } from "@pocket/rules";
+import { shadows, space } from "@pocket/theme";
+import { type IconName, Text, Touchable, useIsWide } from "@pocket/ui";
+import { memo, type ReactElement } from "react";
+import { useWindowDimensions, View } from "react-native";
+
+import { Legend } from "../calendar/Legend.tsx";
+import type { DayPlan } from "../calendar/use-plan.ts";
+import type { BoardRow } from "./board-rows.ts";
+import { type Arrangement, BoardLine, type Cell, SIDE_WIDTHS } from "./BoardLine.tsx";
+import { type Mark, markOf, spokenMark, useBadges } from "./marks.ts";
+
+const DAYS_WIDTH = 7 * space.target;
+const FRAME_WIDTH = 6;
+const ROOM_FOR_PICTURES = 370;
+
+interface BoardGridProps {
+  days: DayPlan[];
+  rows: BoardRow[];
+  showsWho: boolean;
+  onOpenCell: (occurrences: Occurrence[]) => void;
+  onOpenDay: (day: Day) => void;
+}
+
+export const BoardGrid = memo(function BoardGrid({
+  days,
+  rows,
+  showsWho,
+  onOpenCell,
+  onOpenDay,
+}: BoardGridProps): ReactElement {
+  const t = useText();
+  const format = useFormat();
+  const today = useToday();
+  const badges = useBadges();
+  const { width } = useWindowDimensions();
+  const arrangement: Arrangement = useIsWide() ? "beside" : width >= ROOM_FOR_PICTURES ? "above" : "narrow";
+  const dayNames = days.map(({ day }) => format.longDay(day));
+  const cellOf = (title: string, at: number, marks: Mark[], onPress: () => void): Cell | undefined =>
+    marks.length === 0
+      ? undefined
+      : {
+          marks,
+          onPress,
+          label: [title, dayNames[at], ...marks.map((mark) => spokenMark(mark, t))].join(", "),
+        };
+
+  const choreLines = rows.map(({ key, title, picture, rewardMinor, cells }) => ({
+    key,
+    title,
+    icon: picture.icon,
+    tone: picture.tone,
+    note: rewardMinor ? format.money(rewardMinor) : undefined,
+    cells: cells.map((occurrences, at) =>
+      cellOf(
+        title,
+        at,
+        occurrences.map((each) => markOf(each, badges, t)),
+        () => onOpenCell(occurrences),
+      ),
+    ),
+  }));
+  const dayLine = (
+    title: string,
+    icon: IconName,
+    tone: Mark["tone"],
+    whose: (plan: DayPlan) => [string, string][],
+  ) => ({
+    key: icon,
+    title,
+    icon,
+    tone,
+    cells: days.map((plan, at) =>
+      cellOf(
+        title,
+        at,
+        whose(plan).map(([childId, label]) => ({ icon, tone, label, badge: badges.get(childId) })),
+        () => onOpenDay(plan.day),
+      ),
+    ),
+  });
+  const dayLines = [
+    dayLine(t("board.payday"), "cash", "positive", ({ paydays }) =>
+      paydays.map(({ childId, amountMinor }) => [childId, format.money(amountMinor)]),
+    ),
+    dayLine(t("board.away"), "away", "info", ({ away }) => away.map((childId) => [childId, ""])),
+  ].filter(({ cells }) => cells.some(Boolean));
+  const marks = choreLines.flatMap(({ cells }) => cells.flatMap((cell) => cell?.marks ?? []));
+  const todaysPlace = days.findIndex(({ day }) => day === today);
+
+  return (
+    // Seven thumb-sized targets reach into the gutter of a phone.
+    <View
+      role="group"
+      aria-label={t("board.title")}
+      className="min-w-full self-center rounded-card border border-line bg-surface px-0.5 pb-2 pt-0.5"
+      style={{
+        boxShadow: shadows.card,
+        width:
+          arrangement === "beside" ? "100%" : DAYS_WIDTH + FRAME_WIDTH + Number(SIDE_WIDTHS[arrangement]) + 1,
+      }}
+    >
+      <View>
+        {todaysPlace >= 0 && (
+          <View
+            className="absolute bottom-0 right-0 top-0 flex-row"
+            style={{ left: SIDE_WIDTHS[arrangement] }}
+          >
+            <View style={{ width: `${(todaysPlace * 100) / 7}%` }} />
+            <View className="w-[14.285%] rounded-field bg-white" />
+          </View>
+        )}
+        <View className="flex-row">
+          <View style={{ width: SIDE_WIDTHS[arrangement] }} />
+          {days.map(({ day }, at) => (
+            <Touchable
+              key={at}
+              label={[dayNames[at], day === today && t("common.today")].filter(Boolean).join(", ")}
+              onPress={() => onOpenDay(day)}
+              className={`flex-1 items-center justify-center rounded-field ${day === today ? "bg-primary" : ""}`}
+            >
+              <Text variant="tiny" tone={day === today ? "white" : "muted"} maxFontSizeMultiplier={1.2}>
+                {format.weekday(weekdayOf(day), "short")}
+              </Text>
+              <Text variant="strong" tone={day === today ? "white" : "ink"} maxFontSizeMultiplier={1.2}>
+                {dayOfMonth(day)}
+              </Text>
+            </Touchable>
+          ))}
+        </View>
+        {[...choreLines, ...dayLines].map(({ key, ...line }) => (
+          <BoardLine key={key} {...line} arrangement={arrangement} showsWho={showsWho} />
+        ))}
+      </View>
+      <Legend
+        tags={[
+          ...marks,
+          ...(marks.some(({ isMoved }) => isMoved)
+            ? [{ icon: "moved", tone: "neutral", label: t("board.moved") } as const]
+            : []),
+        ]}
+      />
+    </View>
+  );
+});

@@ -1,0 +1,168 @@
+import { colors, fonts, space, type Tone, tones } from "@pocket/theme";
+import { Icon, IconBubble, type IconName, Text, Touchable } from "@pocket/ui";
+import type { ReactElement } from "react";
+import { Text as PlainText, StyleSheet, View } from "react-native";
+
+import type { Mark } from "./marks.ts";
+
+/** Where a line's title stands. Above its cells, a phone has room for the picture beside them, and a small one has not. */
+export type Arrangement = "beside" | "above" | "narrow";
+
+/** The width that the title's side takes from the days. */
+export const SIDE_WIDTHS: Record<Arrangement, number | `${number}%`> = {
+  beside: "24%",
+  above: 48,
+  narrow: 0,
+};
+
+export interface Cell {
+  marks: Mark[];
+  label: string;
+  onPress: () => void;
+}
+
+interface BoardLineProps {
+  title: string;
+  note?: string;
+  icon: IconName;
+  tone: Tone;
+  cells: (Cell | undefined)[];
+  arrangement: Arrangement;
+  /** False on a board of one child, whose marks need no initial. */
+  showsWho: boolean;
+}
+
+/** A chore across the week. A board has over sixty cells, so each is a few plain views with declared styles. */
+export function BoardLine({
+  title,
+  note,
+  icon,
+  tone,
+  cells,
+  arrangement,
+  showsWho,
+}: BoardLineProps): ReactElement {
+  const isBeside = arrangement === "beside";
+  const words = (
+    <View aria-hidden style={isBeside ? LOOKS.wordsBeside : LOOKS.wordsAbove}>
+      {arrangement === "narrow" && <Icon name={icon} size={16} color={tones[tone].strong} />}
+      <Text variant="label" style={isBeside ? undefined : LOOKS.title}>
+        {title}
+      </Text>
+      {!!note && (
+        <Text variant="tiny" tone="positive">
+          {note}
+        </Text>
+      )}
+    </View>
+  );
+  return (
+    <View testID="board-line" style={LOOKS.line}>
+      {arrangement !== "narrow" && (
+        <View style={[LOOKS.side, { width: SIDE_WIDTHS[arrangement] }]}>
+          <IconBubble icon={icon} tone={tone} size={36} />
+          {isBeside && words}
+        </View>
+      )}
+      <View style={LOOKS.days}>
+        {!isBeside && words}
+        <View style={isBeside ? LOOKS.cells : LOOKS.cellsUnderTitle}>
+          {cells.map((cell, at) =>
+            cell ? (
+              <Touchable
+                key={at}
+                label={cell.label}
+                onPress={cell.onPress}
+                style={isBeside ? LOOKS.cell : LOOKS.cellUnderTitle}
+              >
+                {cell.marks.map((mark, place) =>
+                  drawMark(
+                    mark,
+                    place,
+                    showsWho,
+                    cell.marks.length > 1 ? "crowded" : isBeside ? "roomy" : "single",
+                  ),
+                )}
+              </Touchable>
+            ) : (
+              <View key={at} style={LOOKS.cell} />
+            ),
+          )}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const ICON_SIZES = { crowded: 12, single: 15, roomy: 18 };
+
+function drawMark(
+  { icon, tone, badge, isMoved }: Mark,
+  key: number,
+  showsWho: boolean,
+  fit: keyof typeof ICON_SIZES,
+): ReactElement {
+  return (
+    <View key={key} style={[MARKS[fit], TINTS[tone], isMoved && LOOKS.moved]}>
+      {showsWho && badge && (
+        <PlainText allowFontScaling={false} style={[INITIALS[fit], badge.paint]}>
+          {badge.initials}
+        </PlainText>
+      )}
+      <Icon name={icon} size={ICON_SIZES[fit]} color={tones[tone].strong} />
+    </View>
+  );
+}
+
+// The cells reach up behind the title, so that they are thumb-sized while nine lines fit a phone.
+const TITLE_HEIGHT = 19;
+
+const CELL = {
+  width: "14.285%",
+  minHeight: space.target,
+  flexDirection: "row",
+  flexWrap: "wrap",
+  alignContent: "center",
+  justifyContent: "center",
+  gap: 1,
+  borderRadius: 12,
+} as const;
+
+const LOOKS = StyleSheet.create({
+  line: { flexDirection: "row", borderTopWidth: 1, borderColor: colors.track },
+  side: { flexDirection: "row", alignItems: "center", gap: 10, paddingLeft: 8, paddingVertical: 2 },
+  days: { flex: 1, justifyContent: "center" },
+  wordsBeside: { flex: 1 },
+  wordsAbove: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 4,
+    paddingLeft: 3,
+    paddingRight: 6,
+    pointerEvents: "none",
+  },
+  title: { flex: 1 },
+  cells: { flexDirection: "row" },
+  cellsUnderTitle: { flexDirection: "row", marginTop: -TITLE_HEIGHT },
+  cell: CELL,
+  cellUnderTitle: { ...CELL, paddingTop: TITLE_HEIGHT, paddingBottom: 4 },
+  moved: { borderWidth: 1, borderStyle: "dashed", borderColor: colors.muted },
+});
+
+const MARK = { alignItems: "center", justifyContent: "space-evenly" } as const;
+const MARKS = StyleSheet.create({
+  crowded: { ...MARK, minWidth: 14, height: 28, borderRadius: 7, overflow: "hidden" },
+  single: { ...MARK, flexDirection: "row", width: 42, height: 24, borderRadius: 12 },
+  roomy: { ...MARK, flexDirection: "row", width: 60, height: 32, borderRadius: 16 },
+});
+
+const INITIAL = { fontFamily: fonts.bold, fontSize: 12, textAlign: "center", overflow: "hidden" } as const;
+const INITIALS = StyleSheet.create({
+  crowded: { ...INITIAL, alignSelf: "stretch", lineHeight: 15 },
+  single: { ...INITIAL, minWidth: 19, lineHeight: 19, borderRadius: 10 },
+  roomy: { ...INITIAL, fontSize: 14, minWidth: 25, lineHeight: 25, borderRadius: 13 },
+});
+
+const TINTS = StyleSheet.create(
+  Object.fromEntries(Object.entries(tones).map(([name, { tint }]) => [name, { backgroundColor: tint }])),
+);

@@ -1,0 +1,50 @@
+import { useChildren } from "@pocket/client";
+import type { Translate } from "@pocket/i18n";
+import type { Occurrence } from "@pocket/rules";
+import { textColorOn } from "@pocket/theme";
+import type { StatusTagProps } from "@pocket/ui";
+import { useMemo } from "react";
+
+import { statusTag } from "../looks.ts";
+import { initialsOf } from "./board-rows.ts";
+
+/** A child as the board shows them. */
+export interface Badge {
+  name: string;
+  initials: string;
+  paint: { backgroundColor: string; color: string };
+}
+
+export type Badges = ReadonlyMap<string | undefined, Badge>;
+
+export function useBadges(): Badges {
+  const children = useChildren();
+  return useMemo(() => {
+    const initials = initialsOf(children.map(({ displayName }) => displayName));
+    return new Map(
+      children.map(({ id, displayName: name, color }, at) => [
+        id,
+        { name, initials: initials[at] ?? "", paint: { backgroundColor: color, color: textColorOn(color) } },
+      ]),
+    );
+  }, [children]);
+}
+
+/** One thing in a cell: whose it is, and how it stands. */
+export interface Mark extends StatusTagProps {
+  badge?: Badge;
+  isMoved?: boolean;
+}
+
+export function markOf(occurrence: Occurrence, badges: Badges, t: Translate): Mark {
+  const { childId, status, date, originalDate } = occurrence;
+  const tag: StatusTagProps =
+    !childId && status === "open"
+      ? { icon: "grab", tone: "primary", label: t("chores.grabs") }
+      : statusTag(occurrence, t);
+  return { ...tag, badge: badges.get(childId), isMoved: date !== originalDate };
+}
+
+export function spokenMark({ badge, label, isMoved }: Mark, t: Translate): string {
+  return [badge?.name, label, isMoved && t("board.moved")].filter(Boolean).join(", ");
+}

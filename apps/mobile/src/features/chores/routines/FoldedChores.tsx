@@ -1,0 +1,30 @@
+import type { Occurrence } from "@pocket/rules";
+import { colors } from "@pocket/theme";
+import { Icon, List, ListRow, type ListRowProps } from "@pocket/ui";
+import { type ReactElement, useState } from "react";
+import { View } from "react-native";
+
+import { OccurrenceList } from "../occurrence/OccurrenceList.tsx";
+
+interface FoldedChoresProps extends Pick<ListRowProps, "icon" | "tone" | "title" | "subtitle" | "status"> {
+  occurrences: Occurrence[];
+  order: (a: Occurrence, b: Occurrence) => number;
+}
+
+/** One row that stands for many chores, and unfolds to list them. */
+export function FoldedChores({ occurrences, order, ...row }: FoldedChoresProps): ReactElement | null {
+  const [isOpen, setOpen] = useState(false);
+  if (occurrences.length === 0) return null;
+  return (
+    <View className="gap-2">
+      <List>
+        <ListRow
+          {...row}
+          onPress={() => setOpen(!isOpen)}
+          trailing={<Icon name={isOpen ? "up" : "down"} color={colors.muted} />}
+        />
+      </List>
+      {isOpen && <OccurrenceList showsDay occurrences={occurrences} order={order} />}
+    </View>
+  );
+}
