@@ -10,7 +10,7 @@ import { Legend } from "../calendar/Legend.tsx";
 import type { DayPlan } from "../calendar/use-plan.ts";
 import type { BoardRow } from "./board-rows.ts";
 import { type Arrangement, BoardLine, type Cell, SIDE_WIDTHS } from "./BoardLine.tsx";
-import { type Mark, markOf, spokenMark, useBadges } from "./marks.ts";
+import { isSameForAll, type Mark, markOf, spokenMark, useBadges } from "./marks.ts";
 
 const DAYS_WIDTH = 7 * space.target;
 const FRAME_WIDTH = 6;
@@ -43,6 +43,7 @@ export const BoardGrid = memo(function BoardGrid({
       ? undefined
       : {
           marks,
+          isForAll: isSameForAll(marks, badges),
           onPress,
           label: [title, dayNames[at], ...marks.map((mark) => spokenMark(mark, t))].join(", "),
         };
@@ -87,7 +88,12 @@ export const BoardGrid = memo(function BoardGrid({
     ),
     dayLine(t("board.away"), "away", "info", ({ away }) => away.map((childId) => [childId, ""])),
   ].filter(({ cells }) => cells.some(Boolean));
-  const marks = choreLines.flatMap(({ cells }) => cells.flatMap((cell) => cell?.marks ?? []));
+  const filled = choreLines.flatMap(({ cells }) => cells.flatMap((cell) => cell ?? []));
+  const legend: Mark[] = filled.flatMap(({ marks }) => marks);
+  if (legend.some(({ isMoved }) => isMoved))
+    legend.push({ icon: "moved", tone: "neutral", label: t("board.moved") });
+  if (filled.some(({ isForAll }) => isForAll))
+    legend.push({ icon: "family", tone: "neutral", label: t("common.all") });
   const todaysPlace = days.findIndex(({ day }) => day === today);
 
   return (
@@ -134,14 +140,7 @@ export const BoardGrid = memo(function BoardGrid({
           <BoardLine key={key} {...line} arrangement={arrangement} showsWho={showsWho} />
         ))}
       </View>
-      <Legend
-        tags={[
-          ...marks,
-          ...(marks.some(({ isMoved }) => isMoved)
-            ? [{ icon: "moved", tone: "neutral", label: t("board.moved") } as const]
-            : []),
-        ]}
-      />
+      <Legend tags={legend} />
     </View>
   );
 });

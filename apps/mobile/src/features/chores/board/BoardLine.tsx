@@ -17,6 +17,8 @@ export const SIDE_WIDTHS: Record<Arrangement, number | `${number}%`> = {
 
 export interface Cell {
   marks: Mark[];
+  /** One mark stands for all the children. */
+  isForAll: boolean;
   label: string;
   onPress: () => void;
 }
@@ -75,14 +77,7 @@ export function BoardLine({
                 onPress={cell.onPress}
                 style={isBeside ? LOOKS.cell : LOOKS.cellUnderTitle}
               >
-                {cell.marks.map((mark, place) =>
-                  drawMark(
-                    mark,
-                    place,
-                    showsWho,
-                    cell.marks.length > 1 ? "crowded" : isBeside ? "roomy" : "single",
-                  ),
-                )}
+                {drawMarks(cell, showsWho, isBeside)}
               </Touchable>
             ) : (
               <View key={at} style={LOOKS.cell} />
@@ -94,24 +89,26 @@ export function BoardLine({
   );
 }
 
-const ICON_SIZES = { crowded: 12, single: 15, roomy: 18 };
+const ICON_SIZES = { crowded: 12, single: 14, roomy: 18 };
 
-function drawMark(
-  { icon, tone, badge, isMoved }: Mark,
-  key: number,
-  showsWho: boolean,
-  fit: keyof typeof ICON_SIZES,
-): ReactElement {
-  return (
-    <View key={key} style={[MARKS[fit], TINTS[tone], isMoved && LOOKS.moved]}>
-      {showsWho && badge && (
-        <PlainText allowFontScaling={false} style={[INITIALS[fit], badge.paint]}>
-          {badge.initials}
-        </PlainText>
+function drawMarks({ marks, isForAll }: Cell, showsWho: boolean, isRoomy: boolean): ReactElement[] {
+  const drawn = isForAll ? marks.slice(0, 1) : marks;
+  const fit = drawn.length > 1 ? "crowded" : isRoomy ? "roomy" : "single";
+  return drawn.map(({ icon, tone, badge, isMoved, isSettled }, at) => (
+    <View key={at} style={[MARKS[fit], TINTS[tone], isMoved && LOOKS.moved]}>
+      {isForAll ? (
+        <Icon name="family" size={ICON_SIZES[fit] + 3} color={tones[tone].onTint} />
+      ) : (
+        showsWho &&
+        badge && (
+          <PlainText allowFontScaling={false} style={[INITIALS[fit], isSettled ? INKS[tone] : badge.paint]}>
+            {badge.initials}
+          </PlainText>
+        )
       )}
       <Icon name={icon} size={ICON_SIZES[fit]} color={tones[tone].strong} />
     </View>
-  );
+  ));
 }
 
 // The cells reach up behind the title, so that they are thumb-sized while nine lines fit a phone.
@@ -151,18 +148,21 @@ const LOOKS = StyleSheet.create({
 
 const MARK = { alignItems: "center", justifyContent: "space-evenly" } as const;
 const MARKS = StyleSheet.create({
-  crowded: { ...MARK, minWidth: 14, height: 28, borderRadius: 7, overflow: "hidden" },
-  single: { ...MARK, flexDirection: "row", width: 42, height: 24, borderRadius: 12 },
+  crowded: { ...MARK, minWidth: 12, height: 28, borderRadius: 5, overflow: "hidden" },
+  single: { ...MARK, flexDirection: "row", minWidth: 39, height: 24, borderRadius: 12 },
   roomy: { ...MARK, flexDirection: "row", width: 60, height: 32, borderRadius: 16 },
 });
 
 const INITIAL = { fontFamily: fonts.bold, fontSize: 12, textAlign: "center", overflow: "hidden" } as const;
 const INITIALS = StyleSheet.create({
   crowded: { ...INITIAL, alignSelf: "stretch", lineHeight: 15 },
-  single: { ...INITIAL, minWidth: 19, lineHeight: 19, borderRadius: 10 },
+  single: { ...INITIAL, minWidth: 18, lineHeight: 18, borderRadius: 9 },
   roomy: { ...INITIAL, fontSize: 14, minWidth: 25, lineHeight: 25, borderRadius: 13 },
 });
 
 const TINTS = StyleSheet.create(
   Object.fromEntries(Object.entries(tones).map(([name, { tint }]) => [name, { backgroundColor: tint }])),
+);
+const INKS = StyleSheet.create(
+  Object.fromEntries(Object.entries(tones).map(([name, { onTint }]) => [name, { color: onTint }])),
 );

@@ -1,6 +1,6 @@
 import { useChildren } from "@pocket/client";
 import type { Translate } from "@pocket/i18n";
-import type { Occurrence } from "@pocket/rules";
+import { isFinished, type Occurrence } from "@pocket/rules";
 import { textColorOn } from "@pocket/theme";
 import type { StatusTagProps } from "@pocket/ui";
 import { useMemo } from "react";
@@ -34,6 +34,8 @@ export function useBadges(): Badges {
 export interface Mark extends StatusTagProps {
   badge?: Badge;
   isMoved?: boolean;
+  /** Nothing is left for the child to do, so it steps back. */
+  isSettled?: boolean;
 }
 
 export function markOf(occurrence: Occurrence, badges: Badges, t: Translate): Mark {
@@ -42,7 +44,22 @@ export function markOf(occurrence: Occurrence, badges: Badges, t: Translate): Ma
     !childId && status === "open"
       ? { icon: "grab", tone: "primary", label: t("chores.grabs") }
       : statusTag(occurrence, t);
-  return { ...tag, badge: badges.get(childId), isMoved: date !== originalDate };
+  return {
+    ...tag,
+    badge: badges.get(childId),
+    isMoved: date !== originalDate,
+    isSettled: isFinished(occurrence) || status === "skipped",
+  };
+}
+
+/** Whether the marks say the same of every child, so that one mark can stand for them. */
+export function isSameForAll(marks: readonly Mark[], badges: Badges): boolean {
+  const alike = marks.filter(({ badge, icon, isMoved }) => badge && icon === marks[0]?.icon && !isMoved);
+  return (
+    marks.length > 1 &&
+    marks.length === badges.size &&
+    new Set(alike.map(({ badge }) => badge)).size === badges.size
+  );
 }
 
 export function spokenMark({ badge, label, isMoved }: Mark, t: Translate): string {

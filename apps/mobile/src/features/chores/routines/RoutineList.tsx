@@ -5,7 +5,12 @@ import type { ReactElement } from "react";
 import { OccurrenceList } from "../occurrence/OccurrenceList.tsx";
 import { byRoutine } from "./routine.ts";
 
-/** A day's chores from morning to evening. */
+const isClosed = ({ status }: Occurrence): number => Number(status === "approved" || status === "skipped");
+
+/** A day's chores from morning to evening, with those that need nothing more at the end. */
 export function RoutineList({ occurrences }: { occurrences: readonly Occurrence[] }): ReactElement {
-  return <OccurrenceList occurrences={occurrences} order={byRoutine(useRecords("chores"))} />;
+  const inOrder = byRoutine(useRecords("chores"));
+  return (
+    <OccurrenceList occurrences={occurrences} order={(a, b) => isClosed(a) - isClosed(b) || inOrder(a, b)} />
+  );
 }
