@@ -28,8 +28,8 @@ export const approvals = inThreeLanguages({
     accept: "Accept",
     change: "Change",
     approveFor: "Approve for {{name}}",
-    approveUnpaid_one: "Approve the unpaid one",
-    approveUnpaid_other: "Approve all {{count}} unpaid",
+    approveUnpaid_one: "Approve 1 unpaid",
+    approveUnpaid_other: "Approve {{count}} unpaid",
   },
   de: {
     title: "Bestätigungen",

@@ -8,7 +8,7 @@ export const pictures = inThreeLanguages({
     names: {
       chore: "Broom",
       bed: "Bed",
-      teeth: "Toothbrush",
+      teeth: "Tooth",
       bath: "Shower",
       clothes: "Clothes",
       shoes: "Shoes",
@@ -68,7 +68,7 @@ export const pictures = inThreeLanguages({
     names: {
       chore: "Besen",
       bed: "Bett",
-      teeth: "Zahnbürste",
+      teeth: "Zahn",
       bath: "Dusche",
       clothes: "Kleidung",
       shoes: "Schuhe",
@@ -128,7 +128,7 @@ export const pictures = inThreeLanguages({
     names: {
       chore: "Kost",
       bed: "Seng",
-      teeth: "Tandbørste",
+      teeth: "Tand",
       bath: "Bruser",
       clothes: "Tøj",
       shoes: "Sko",

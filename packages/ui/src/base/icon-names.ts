@@ -120,7 +120,7 @@ export const ICON_SOURCES = {
   table: "silverware-fork-knife",
   cook: "pot-steam-outline",
   shoes: "shoe-sneaker",
-  teeth: "toothbrush-paste",
+  teeth: "tooth-outline",
   bath: "shower-head",
   schoolbag: "bag-personal-outline",
   homework: "notebook-edit-outline",

@@ -21,17 +21,17 @@ interface DaySummary {
   tone?: Tone;
 }
 
-function summaryOf({ occurrences }: DayPlan, t: Translate): DaySummary {
+function summaryOf({ day, occurrences }: DayPlan, today: Day, t: Translate): DaySummary {
   // An offer that nobody took is no one's to miss.
   const due = occurrences.filter(
     ({ status, childId }) => status !== "skipped" && (childId || status !== "missed"),
   );
   const finished = due.filter(isFinished).length;
-  const isComplete = due.length > 0 && finished === due.length;
-  const telling = NEEDING_A_LOOK.flatMap((wanted) => due.find(({ status }) => status === wanted) ?? []);
-  const tags = (telling.length === 0 && isComplete ? due.slice(0, 1) : telling).map((each) =>
-    statusTag(each, t),
-  );
+  const first = (wanted: OccurrenceStatus[]): StatusTagProps[] =>
+    wanted.flatMap((one) => due.find(({ status }) => status === one) ?? []).map((each) => statusTag(each, t));
+  const telling = first(NEEDING_A_LOOK);
+  const isComplete = finished === due.length;
+  const tags = telling.length > 0 ? telling : first(isComplete ? ["approved"] : day < today ? ["open"] : []);
   return { finished, count: due.length, tags, tone: tags[0]?.tone };
 }
 
@@ -51,7 +51,7 @@ export function MonthGrid({ days, chosen, onChoose }: MonthGridProps): ReactElem
   const blanks = daysBetween(weekStart(first, format.firstWeekday), first);
   const payday: StatusTagProps = { icon: "cash", tone: "positive", label: t("board.payday") };
   const summaries = days.map((plan) => {
-    const summary = summaryOf(plan, t);
+    const summary = summaryOf(plan, today, t);
     const isPayday = plan.paydays.length > 0;
     return {
       ...summary,

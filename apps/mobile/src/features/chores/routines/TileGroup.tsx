@@ -35,9 +35,8 @@ export function TileGroup({ title, icon, tone, occurrences, onFinish }: TileGrou
         {left.length > 1 && (
           <Button
             size="small"
-            variant="quiet"
+            variant="outline"
             icon="checkAll"
-            className="-my-2 -mr-2"
             label={t("board.allDone")}
             spokenLabel={`${t("board.allDone")}: ${title}`}
             onPress={() => void onFinish(left)}

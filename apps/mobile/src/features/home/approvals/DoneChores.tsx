@@ -100,7 +100,7 @@ const DoneChore = memo(function DoneChore({
           <IconBubble icon={picture.icon} tone={picture.tone} size={32} />
         )}
         <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-2">
-          <Text variant={amount ? "strong" : "body"} className="shrink grow basis-28">
+          <Text variant={amount ? "strong" : "body"} className="shrink grow basis-24">
             {title}
           </Text>
           {amount && (

@@ -46,7 +46,7 @@ export const ChildCard = memo(function ChildCard({ child, waiting }: ChildCardPr
     >
       <View className="flex-row flex-wrap items-center justify-end gap-x-2.5">
         <Avatar {...personOf(child)} size={34} />
-        <View className="shrink grow basis-24 flex-row flex-wrap items-center gap-x-2">
+        <View className="shrink grow basis-20 flex-row flex-wrap items-center gap-x-2">
           <Text variant="heading" className="max-w-full">
             {displayName}
           </Text>
@@ -66,7 +66,7 @@ export const ChildCard = memo(function ChildCard({ child, waiting }: ChildCardPr
         </Text>
       </View>
       {isPending && <PendingTag />}
-      <View className="flex-row flex-wrap justify-between gap-x-3 gap-y-1 rounded-lg bg-track px-3 py-1.5">
+      <View className="-mx-2 flex-row flex-wrap justify-between gap-x-2 gap-y-1 rounded-lg bg-track px-2.5 py-1.5">
         {figure(t("overview.saved"), savedMinor)}
         {figure(inMonth(t("overview.earned")), totals?.earnedMinor, "positive")}
         {figure(inMonth(t("overview.spent")), totals?.spentMinor)}
