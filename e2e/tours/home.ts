@@ -8,19 +8,23 @@ export async function show({ now, mia, ava, t, openAs, see, into, sheet, tab }) 
   );
   await perform(ava.call, "askToChange", { id: later.id, reason: "Sleepover at Noor's" });
   await perform(mia.call, "rejectOccurrence", {
-    id: occurrences.find(({ status }) => status === "done").id,
+    id: occurrences.find(({ status, title }) => status === "done" && title === "Feed the rabbit").id,
     reason: "The water bottle too, please",
   });
 
-  const device = await openAs(mia);
+  await openAs(mia);
   await tab("overview", "parent");
-  await into(t("approvals.title"), "approvals", () => sheet(/Feed the rabbit.*\d/, "decision"));
-  await tab("calendar", "parent");
-  await device.choose(t("calendar.week"));
-  await see("week");
+  await into(t("approvals.title"), "approvals", () => sheet(/^Feed the rabbit.*\d/, "decision"));
 
-  await openAs(ava);
+  const child = await openAs(ava);
   await tab("overview", "child");
   await into(/^Wash the car/, "child-occurrence");
-  await tab("calendar", "child");
+  await child.press(new RegExp(t("board.earlier", { count: 2 }).replace(/^2 /, "")));
+  await see("child-earlier");
+  for (const { id } of occurrences.filter(
+    ({ date, childId, status }) => date === now.slice(0, 10) && childId && status === "open",
+  ))
+    await perform(ava.call, "markDone", { id });
+  await child.text(t("board.dayDone")).scrollIntoViewIfNeeded();
+  await see("child-day-done");
 }
