@@ -6,7 +6,6 @@ import { expect } from "@playwright/test";
 import { synced } from "@pocket/server/testing";
 
 import { demoMembers } from "../support/demo.ts";
-import { unlessInstalled } from "../support/programs.ts";
 import { inBrowser, plan, TODAY } from "../support/scenario.ts";
 
 /** How many taps `work` takes on a device. */
@@ -149,8 +148,6 @@ inBrowser(
     await hasCell(mia, "Saturday 10 October, Done, 4 of 4 done");
   },
 );
-
-const { skip } = unlessInstalled("pdfinfo", "pdftotext");
 
 inBrowser(
   "the board prints on one A4 or Letter page, however many chores it has",

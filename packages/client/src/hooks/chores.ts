@@ -12,6 +12,7 @@ import { useMemo } from "react";
 
 import { holdsMonth } from "../session/history.ts";
 import { type Fetching, useFetching } from "./fetching.ts";
+import { useWaitingMoneyRequests } from "./ledger.ts";
 import { useSession, useSessionState } from "./providers.tsx";
 import { useMembers, useRecords } from "./records.ts";
 
@@ -61,7 +62,9 @@ export interface Undecided {
   done: Occurrence[];
   requests: Occurrence[];
   proposals: Chore[];
-  /** Of these, and of children who have asked to be deleted. */
+  /** How many more chores wait than the cache holds. */
+  olderCount: number;
+  /** All of these, with requests for money and for deletion. */
   count: number;
   countOf: (childId: string) => number;
 }
@@ -71,19 +74,22 @@ export function useUndecided(): Undecided {
   const { undecided } = useOccurrenceIndex();
   const chores = useRecords("chores");
   const members = useMembers();
+  const moneyRequests = useWaitingMoneyRequests();
+  const olderCount = useSessionState(({ cache }) => cache?.coverage.olderUndecided?.count ?? 0);
   return useMemo(() => {
     const proposals = [...chores.values()].filter(({ state }) => state === "proposed");
     const deletions = members.filter(({ deletionAskedAt }) => deletionAskedAt);
     const whose = [
-      ...[...undecided, ...proposals].map(({ childId }) => childId),
+      ...[...undecided, ...proposals, ...moneyRequests].map(({ childId }) => childId),
       ...deletions.map(({ id }) => id),
     ];
     return {
       done: undecided.filter(({ status }) => status === "done"),
       requests: undecided.filter(({ status }) => status !== "done"),
       proposals,
-      count: whose.length,
+      olderCount,
+      count: whose.length + olderCount,
       countOf: (childId) => whose.filter((id) => id === childId).length,
     };
-  }, [undecided, chores, members]);
+  }, [undecided, chores, members, moneyRequests, olderCount]);
 }

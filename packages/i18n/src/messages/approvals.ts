@@ -30,6 +30,8 @@ export const approvals = inThreeLanguages({
     approveFor: "Approve for {{name}}",
     approveUnpaid_one: "Approve 1 unpaid",
     approveUnpaid_other: "Approve {{count}} unpaid",
+    older_one: "Show 1 older chore",
+    older_other: "Show {{count}} older chores",
   },
   de: {
     title: "Bestätigungen",
@@ -60,6 +62,8 @@ export const approvals = inThreeLanguages({
     approveFor: "Für {{name}} bestätigen",
     approveUnpaid_one: "1 Pflicht bestätigen",
     approveUnpaid_other: "{{count}} Pflichten bestätigen",
+    older_one: "1 ältere Aufgabe zeigen",
+    older_other: "{{count}} ältere Aufgaben zeigen",
   },
   da: {
     title: "Godkendelser",
@@ -90,5 +94,7 @@ export const approvals = inThreeLanguages({
     approveFor: "Godkend for {{name}}",
     approveUnpaid_one: "Godkend 1 pligt",
     approveUnpaid_other: "Godkend {{count}} pligter",
+    older_one: "Vis 1 ældre opgave",
+    older_other: "Vis {{count}} ældre opgaver",
   },
 });

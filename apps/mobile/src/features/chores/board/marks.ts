@@ -1,6 +1,6 @@
 import { useChildren } from "@pocket/client";
 import type { Translate } from "@pocket/i18n";
-import { isFinished, type Occurrence } from "@pocket/rules";
+import { isFinished, isMoved, type Occurrence } from "@pocket/rules";
 import { textColorOn } from "@pocket/theme";
 import type { StatusTagProps } from "@pocket/ui";
 import { useMemo } from "react";
@@ -39,7 +39,7 @@ export interface Mark extends StatusTagProps {
 }
 
 export function markOf(occurrence: Occurrence, badges: Badges, t: Translate): Mark {
-  const { childId, status, date, originalDate } = occurrence;
+  const { childId, status } = occurrence;
   const tag: StatusTagProps =
     !childId && status === "open"
       ? { icon: "grab", tone: "primary", label: t("chores.grabs") }
@@ -47,14 +47,14 @@ export function markOf(occurrence: Occurrence, badges: Badges, t: Translate): Ma
   return {
     ...tag,
     badge: badges.get(childId),
-    isMoved: date !== originalDate,
+    isMoved: isMoved(occurrence),
     isSettled: isFinished(occurrence) || status === "skipped",
   };
 }
 
 /** Whether the marks say the same of every child, so that one mark can stand for them. */
 export function isSameForAll(marks: readonly Mark[], badges: Badges): boolean {
-  const alike = marks.filter(({ badge, icon, isMoved }) => badge && icon === marks[0]?.icon && !isMoved);
+  const alike = marks.filter((mark) => mark.badge && mark.icon === marks[0]?.icon && !mark.isMoved);
   return (
     marks.length > 1 &&
     marks.length === badges.size &&
@@ -62,6 +62,6 @@ export function isSameForAll(marks: readonly Mark[], badges: Badges): boolean {
   );
 }
 
-export function spokenMark({ badge, label, isMoved }: Mark, t: Translate): string {
-  return [badge?.name, label, isMoved && t("board.moved")].filter(Boolean).join(", ");
+export function spokenMark(mark: Mark, t: Translate): string {
+  return [mark.badge?.name, mark.label, mark.isMoved && t("board.moved")].filter(Boolean).join(", ");
 }

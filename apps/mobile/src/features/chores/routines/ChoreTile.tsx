@@ -32,7 +32,7 @@ export function ChoreTile({ occurrence, isAlone, onFinish }: ChoreTileProps): Re
   const { id, title, status, date, childId, choreId, rewardMinor, reason, request } = occurrence;
   const chores = useRecords("chores");
   const { picture } = routineOf(occurrence, chores);
-  const note = chores.get(choreId)?.note ?? occurrence.note;
+  const { note } = chores.get(choreId) ?? occurrence;
   const available = availableActions(occurrence, useMe(), today);
   const isPending = useIsPending("occurrences", id);
   const isOver = isFinished(occurrence);

@@ -29,9 +29,9 @@ export function routineOfChore({ title, partOfDay, position, picture }: Pick<Cho
   };
 }
 
-/** A device holds no ended chores, so their days make do with their own title. */
-export function routineOf({ choreId, title }: Occurrence, chores: ReadonlyMap<string, Chore>): Routine {
-  return routineOfChore(chores.get(choreId) ?? { title });
+/** A day whose chore the device lacks, such as an ended one, carries the details itself. */
+export function routineOf(occurrence: Occurrence, chores: ReadonlyMap<string, Chore>): Routine {
+  return routineOfChore(chores.get(occurrence.choreId) ?? occurrence);
 }
 
 /** What each child has a chore of their own for is one routine, if it has the same name and time. */

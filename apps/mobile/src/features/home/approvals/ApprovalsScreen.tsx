@@ -9,7 +9,9 @@ import { View } from "react-native";
 import { personOf } from "../../../frame/people.ts";
 import { Screen } from "../../../frame/Screen.tsx";
 import { DecisionSheet, ProposalCard, RequestCard, useApprove } from "../../chores/index.ts";
+import { MoneyRequests } from "../../ledger/index.ts";
 import { DoneChores } from "./DoneChores.tsx";
+import { OlderChores } from "./OlderChores.tsx";
 
 export function ApprovalsScreen(): ReactElement {
   const t = useText();
@@ -98,6 +100,7 @@ export function ApprovalsScreen(): ReactElement {
               {own(proposals).map((each) => (
                 <ProposalCard key={each.id} chore={each} />
               ))}
+              <MoneyRequests childId={childId} />
               {deletionAskedAt && (
                 <Notice
                   tone="warning"
@@ -112,6 +115,7 @@ export function ApprovalsScreen(): ReactElement {
           );
         })}
       </Columns>
+      <OlderChores />
       {done.length > 0 && (
         <Text variant="caption" tone="muted" center>
           {t("approvals.hint")}

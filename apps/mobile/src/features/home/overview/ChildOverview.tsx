@@ -8,7 +8,7 @@ import { View } from "react-native";
 import { Screen } from "../../../frame/Screen.tsx";
 import { PaydayLine } from "../../allowance/index.ts";
 import { ChildsDay, Proposals } from "../../chores/index.ts";
-import { AvailableFigure, HalfYearChart } from "../../ledger/index.ts";
+import { AvailableFigure, HalfYearChart, MoneyRequestButtons } from "../../ledger/index.ts";
 import { useNewsAction } from "../../news/index.ts";
 import { SubscriptionNotice, useWhenSubscribed } from "../../subscription/index.ts";
 
@@ -47,6 +47,7 @@ export function ChildOverview(): ReactElement {
               <PaydayLine allowance={allowance} />
             </Card>
           )}
+          <MoneyRequestButtons childId={childId} />
           <Proposals />
           <HalfYearChart childId={childId} />
         </>
