@@ -64,7 +64,7 @@ export interface Undecided {
   proposals: Chore[];
   /** How many more chores wait than the cache holds. */
   olderCount: number;
-  /** All of these, with requests for money and for deletion. */
+  /** All of these, with held paydays and requests for money and for deletion. */
   count: number;
   countOf: (childId: string) => number;
 }
@@ -75,12 +75,15 @@ export function useUndecided(): Undecided {
   const chores = useRecords("chores");
   const members = useMembers();
   const moneyRequests = useWaitingMoneyRequests();
+  const heldPaydays = useRecords("heldPaydays");
   const olderCount = useSessionState(({ cache }) => cache?.coverage.olderUndecided?.count ?? 0);
   return useMemo(() => {
     const proposals = [...chores.values()].filter(({ state }) => state === "proposed");
     const deletions = members.filter(({ deletionAskedAt }) => deletionAskedAt);
     const whose = [
-      ...[...undecided, ...proposals, ...moneyRequests].map(({ childId }) => childId),
+      ...[...undecided, ...proposals, ...moneyRequests, ...heldPaydays.values()].map(
+        ({ childId }) => childId,
+      ),
       ...deletions.map(({ id }) => id),
     ];
     return {
@@ -91,5 +94,5 @@ export function useUndecided(): Undecided {
       count: whose.length + olderCount,
       countOf: (childId) => whose.filter((id) => id === childId).length,
     };
-  }, [undecided, chores, members, moneyRequests, olderCount]);
+  }, [undecided, chores, members, moneyRequests, heldPaydays, olderCount]);
 }

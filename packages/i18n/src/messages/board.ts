@@ -42,6 +42,7 @@ export const board = inThreeLanguages({
     noneInPart: "Nothing here yet",
     moveUp: "Earlier: {{title}}",
     moveDown: "Later: {{title}}",
+    held: "Waiting",
   },
   de: {
     title: "Wochenplan",
@@ -85,6 +86,7 @@ export const board = inThreeLanguages({
     noneInPart: "Hier ist noch nichts",
     moveUp: "Früher: {{title}}",
     moveDown: "Später: {{title}}",
+    held: "Wartet",
   },
   da: {
     title: "Ugeplan",
@@ -127,5 +129,6 @@ export const board = inThreeLanguages({
     noneInPart: "Her er intet endnu",
     moveUp: "Tidligere: {{title}}",
     moveDown: "Senere: {{title}}",
+    held: "Venter",
   },
 });

@@ -13,6 +13,7 @@ export const calendar = inThreeLanguages({
     nextWeek: "Next week",
     unplanned: "Repeating chores are planned {{days}} days ahead.",
     payday: "Payday: {{name}}, {{amount}}",
+    heldPayday: "Payday is waiting: {{name}}, {{amount}}",
   },
   de: {
     previous: "Voriger Monat",
@@ -26,6 +27,7 @@ export const calendar = inThreeLanguages({
     nextWeek: "Nächste Woche",
     unplanned: "Wiederkehrende Aufgaben werden {{days}} Tage im Voraus geplant.",
     payday: "Zahltag: {{name}}, {{amount}}",
+    heldPayday: "Taschengeld wartet: {{name}}, {{amount}}",
   },
   da: {
     previous: "Forrige måned",
@@ -39,5 +41,6 @@ export const calendar = inThreeLanguages({
     nextWeek: "Næste uge",
     unplanned: "Faste opgaver planlægges {{days}} dage frem.",
     payday: "Lommepenge: {{name}}, {{amount}}",
+    heldPayday: "Lommepenge venter: {{name}}, {{amount}}",
   },
 });

@@ -2,7 +2,7 @@ import { useToday } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
 import { type Day, dayOfMonth, type Occurrence, weekdayOf } from "@pocket/rules";
 import { shadows, space } from "@pocket/theme";
-import { type IconName, Text, Touchable, useIsWide } from "@pocket/ui";
+import { Text, Touchable, useIsWide } from "@pocket/ui";
 import { memo, type ReactElement } from "react";
 import { useWindowDimensions, View } from "react-native";
 
@@ -10,6 +10,7 @@ import { Legend } from "../calendar/Legend.tsx";
 import type { DayPlan } from "../calendar/use-plan.ts";
 import type { BoardRow } from "./board-rows.ts";
 import { type Arrangement, BoardLine, type Cell, SIDE_WIDTHS } from "./BoardLine.tsx";
+import { moneyAndAbsences } from "./day-lines.ts";
 import { isSameForAll, type Mark, markOf, spokenMark, useBadges } from "./marks.ts";
 
 const DAYS_WIDTH = 7 * space.target;
@@ -63,31 +64,11 @@ export const BoardGrid = memo(function BoardGrid({
       ),
     ),
   }));
-  const dayLine = (
-    title: string,
-    icon: IconName,
-    tone: Mark["tone"],
-    whose: (plan: DayPlan) => [string, string][],
-  ) => ({
-    key: icon,
-    title,
-    icon,
-    tone,
-    cells: days.map((plan, at) =>
-      cellOf(
-        title,
-        at,
-        whose(plan).map(([childId, label]) => ({ icon, tone, label, badge: badges.get(childId) })),
-        () => onOpenDay(plan.day),
-      ),
-    ),
-  });
-  const dayLines = [
-    dayLine(t("board.payday"), "cash", "positive", ({ paydays }) =>
-      paydays.map(({ childId, amountMinor }) => [childId, format.money(amountMinor)]),
-    ),
-    dayLine(t("board.away"), "away", "info", ({ away }) => away.map((childId) => [childId, ""])),
-  ].filter(({ cells }) => cells.some(Boolean));
+  const dayLines = moneyAndAbsences(days, badges, t, format).map(({ marks, ...line }) => ({
+    ...line,
+    key: line.icon,
+    cells: days.map(({ day }, at) => cellOf(line.title, at, marks[at] ?? [], () => onOpenDay(day))),
+  }));
   const filled = choreLines.flatMap(({ cells }) => cells.flatMap((cell) => cell ?? []));
   const legend: Mark[] = filled.flatMap(({ marks }) => marks);
   if (legend.some(({ isMoved }) => isMoved))

@@ -5,7 +5,8 @@ import type { IconName, PrintedIcons } from "@pocket/ui";
 
 import type { DayPlan } from "../calendar/use-plan.ts";
 import type { BoardRow } from "./board-rows.ts";
-import type { Badges } from "./marks.ts";
+import { moneyAndAbsences } from "./day-lines.ts";
+import type { Badge, Badges } from "./marks.ts";
 
 export interface BoardToPrint {
   days: DayPlan[];
@@ -39,15 +40,14 @@ export function printedBoard({ days, rows, childId }: BoardToPrint, printing: Pr
   const child = badges.get(childId);
   const showsWho = !child && badges.size > 1;
   const glyph = (name: IconName): Html => html`<i>${icons.characterOf(name)}</i>`;
-  const entry = (id: string | undefined, sign: Html, words?: string): Html => {
-    const badge = badges.get(id);
+  const entry = (badge: Badge | undefined, sign: Html, words?: string): Html => {
     const label = words ?? (!badge ? t("board.anyone") : showsWho ? badge.name : "");
     return html`<p style="--own:${badge?.paint.backgroundColor ?? colors.edge}">
       ${sign}${label && html`<span>${label}</span>`}
     </p>`;
   };
   const box = (each: Occurrence): Html =>
-    entry(each.childId, html`<b>${isFinished(each) && glyph("tick")}</b>`);
+    entry(badges.get(each.childId), html`<b>${isFinished(each) && glyph("tick")}</b>`);
   const lines: Line[] = [
     ...rows.map(({ title, picture, partOfDay, rewardMinor, cells }) => ({
       ...picture,
@@ -57,24 +57,13 @@ export function printedBoard({ days, rows, childId }: BoardToPrint, printing: Pr
         .join(" · "),
       cells: cells.map((cell) => cell.filter(({ status }) => status !== "skipped").map(box)),
     })),
-    {
-      icon: "cash",
-      tone: "positive",
-      title: t("board.payday"),
+    ...moneyAndAbsences(days, badges, t, format).map(({ marks, ...line }) => ({
+      ...line,
       note: "",
-      cells: days.map(({ paydays }) =>
-        paydays.map((payday) =>
-          entry(payday.childId, glyph("cash"), showsWho ? undefined : format.money(payday.amountMinor)),
-        ),
+      cells: marks.map((day) =>
+        day.map(({ badge, icon, label }) => entry(badge, glyph(icon), showsWho ? undefined : label)),
       ),
-    } satisfies Line,
-    {
-      icon: "away",
-      tone: "info",
-      title: t("board.away"),
-      note: "",
-      cells: days.map(({ away }) => away.map((id) => entry(id, glyph("away")))),
-    } satisfies Line,
+    })),
   ].filter(({ cells }) => cells.some((cell) => cell.length > 0));
 
   const stepsOf = ({ cells }: Line): number => Math.max(2, ...cells.map((cell) => cell.length)) + 0.3;

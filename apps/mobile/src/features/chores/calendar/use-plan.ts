@@ -5,6 +5,7 @@ import {
   useOccurrencesByDay,
   usePaydays,
   useRecords,
+  useRegularDays,
   useToday,
 } from "@pocket/client";
 import { childsList, type Day, type DayRange, isAway, type Occurrence } from "@pocket/rules";
@@ -14,6 +15,7 @@ export interface DayPlan {
   day: Day;
   occurrences: Occurrence[];
   paydays: ChildPayday[];
+  regulars: ReturnType<typeof useRegularDays>;
   /** The children who are away. */
   away: string[];
 }
@@ -22,6 +24,7 @@ export interface DayPlan {
 export function usePlan(range: DayRange, childId: string | undefined): Fetching & { days: DayPlan[] } {
   const { byDay, ...fetching } = useOccurrencesByDay(range);
   const paydays = usePaydays(range);
+  const regulars = useRegularDays(range);
   const absences = useRecords("absences");
   const children = useChildren();
   const today = useToday();
@@ -29,15 +32,16 @@ export function usePlan(range: DayRange, childId: string | undefined): Fetching 
     const childIds = childId ? [childId] : children.map(({ id }) => id);
     const allAbsences = [...absences.values()];
     const theirs = childId && new Set(childsList([...byDay.values()].flat(), childId, today));
+    const on = <Item extends { date: Day; childId: string }>(day: Day, items: Item[]): Item[] =>
+      childIds.flatMap((id) => items.filter((item) => item.date === day && item.childId === id));
     return [...byDay].map(([day, occurrences]) => ({
       day,
       occurrences: theirs ? occurrences.filter((each) => theirs.has(each)) : occurrences,
-      paydays: childIds.flatMap((id) =>
-        paydays.filter((payday) => payday.date === day && payday.childId === id),
-      ),
+      paydays: on(day, paydays),
+      regulars: on(day, regulars),
       away: childIds.filter((id) => isAway(allAbsences, id, day)),
     }));
-  }, [byDay, paydays, absences, children, childId, today]);
+  }, [byDay, paydays, regulars, absences, children, childId, today]);
   return { ...fetching, days };
 }
 

@@ -8,6 +8,7 @@ import { View } from "react-native";
 
 import { personOf } from "../../../frame/people.ts";
 import { Screen } from "../../../frame/Screen.tsx";
+import { HeldPaydays } from "../../allowance/index.ts";
 import { DecisionSheet, ProposalCard, RequestCard, useApprove } from "../../chores/index.ts";
 import { MoneyRequests } from "../../ledger/index.ts";
 import { DoneChores } from "./DoneChores.tsx";
@@ -100,6 +101,7 @@ export function ApprovalsScreen(): ReactElement {
               {own(proposals).map((each) => (
                 <ProposalCard key={each.id} chore={each} />
               ))}
+              <HeldPaydays childId={childId} />
               <MoneyRequests childId={childId} />
               {deletionAskedAt && (
                 <Notice

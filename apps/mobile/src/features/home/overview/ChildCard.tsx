@@ -72,7 +72,7 @@ export const ChildCard = memo(function ChildCard({ child, waiting }: ChildCardPr
         {figure(inMonth(t("overview.spent")), totals?.spentMinor)}
       </View>
       {allowance ? (
-        <PaydayLine allowance={allowance} />
+        <PaydayLine childId={childId} />
       ) : (
         <Text variant="caption" tone="muted">
           {t("allowance.none")}

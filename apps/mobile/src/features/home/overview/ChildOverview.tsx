@@ -6,7 +6,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { Screen } from "../../../frame/Screen.tsx";
-import { PaydayLine } from "../../allowance/index.ts";
+import { HeldPaydays, PaydayLine } from "../../allowance/index.ts";
 import { ChildsDay, Proposals } from "../../chores/index.ts";
 import { AvailableFigure, HalfYearChart, MoneyRequestButtons } from "../../ledger/index.ts";
 import { useNewsAction } from "../../news/index.ts";
@@ -38,13 +38,14 @@ export function ChildOverview(): ReactElement {
       <Columns>
         <View className="gap-4">
           {!isWide && money}
+          <HeldPaydays childId={childId} />
           <ChildsDay />
         </View>
         <>
           {isWide && money}
           {allowance && (
             <Card>
-              <PaydayLine allowance={allowance} />
+              <PaydayLine childId={childId} />
             </Card>
           )}
           <MoneyRequestButtons childId={childId} />
