@@ -1,6 +1,7 @@
 import {
   type ChildPayday,
   type Fetching,
+  type RegularDay,
   useChildren,
   useOccurrencesByDay,
   usePaydays,
@@ -15,7 +16,7 @@ export interface DayPlan {
   day: Day;
   occurrences: Occurrence[];
   paydays: ChildPayday[];
-  regulars: ReturnType<typeof useRegularDays>;
+  regulars: RegularDay[];
   /** The children who are away. */
   away: string[];
 }
