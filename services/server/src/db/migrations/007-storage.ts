@@ -25,6 +25,14 @@ async function stampVersions(db: Kysely<unknown>, dialect: DialectName): Promise
   await schema.dropTable("removals").execute();
 }
 
+/** Every night adds to each index of occurrences, so they keep those that lead to an id, a day or a version. */
+async function thinIndexes(db: Kysely<unknown>): Promise<void> {
+  for (const columns of ["status_date", "choreId_date", "originalDate", "undecided"])
+    await db.schema.dropIndex(`occurrences_familyId_${columns}`).execute();
+  await sql`create index "occurrences_undecided" on occurrences ("familyId", undecided, date, id) where undecided is not null`.execute(db);
+}
+
 export async function up(db: Kysely<unknown>, dialect: DialectName): Promise<void> {
   await stampVersions(db, dialect);
+  await thinIndexes(db);
 }
