@@ -28,12 +28,25 @@ interface ClockColumns {
   erasing: string | null;
 }
 
+/** One recent version of a family. */
+export interface JournalRow {
+  familyId: string;
+  /** The family's today after it. */
+  date: Day;
+  version: number;
+  /** The stamp of the version before. */
+  parent: string;
+  /** The collections in which it stored records, with spaces between. */
+  kinds: string;
+  /** As JSON, by member, the ids of the records that they no longer see. */
+  removed: string | null;
+}
+
 export type Clock = Selectable<ClockColumns>;
 
 export interface Tables extends Record<Collection, RecordRow> {
   clocks: ClockColumns;
-  /** One row for each recent version: the family's today after it, and the stamp of the version before. */
-  journal: { familyId: string; date: Day; version: number; parent: string; removed: string | null };
+  journal: JournalRow;
   accounts: { id: string; email: string; displayName: string; passwordHash: string };
   pins: { memberId: string; pinHash: string };
   /** Without a member, the token belonged to someone who was deleted. */

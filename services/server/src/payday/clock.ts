@@ -106,7 +106,7 @@ async function* round(services: Services, onError: OnError): AsyncGenerator<void
   const erasing = await services.database.read((tx) =>
     tx.selectFrom("clocks").select("familyId").where("erasing", "is not", null).execute(),
   );
-  for (const { familyId } of erasing) void finishErasure(services.database, familyId).catch(onError);
+  for (const { familyId } of erasing) yield await finishErasure(services.database, familyId).catch(onError);
 }
 
 /** Brings every family that is due up to today. */

@@ -6,6 +6,7 @@ import {
   type Instant,
   plusDays,
   refuseField,
+  trialReminderAt,
 } from "@pocket/rules";
 import { LRUCache } from "lru-cache";
 
@@ -68,7 +69,7 @@ export function endOfDay({ today, timeZone }: Pick<Family, "today" | "timeZone">
 }
 
 export function nextDueAt(family: Family): Instant {
-  return earliest(endOfDay(family), accessEndsAt(family));
+  return earliest(endOfDay(family), accessEndsAt(family), trialReminderAt(family));
 }
 
 export function startOfDay(today: Day, timeZone: string): Instant {

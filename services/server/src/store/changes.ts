@@ -7,6 +7,9 @@ import type { RecordRow, Tx } from "../db/tables.ts";
 // Each number of rows makes a statement of its own, and few enough of them stay prepared.
 const ROWS_A_STATEMENT = 50;
 
+/** The primary keys that are not the family and the id. */
+const KEYS: Partial<Record<Collection, string[]>> = { news: ["familyId", "date", "id"] };
+
 /** What one transaction changes in one family. */
 export interface FamilyChanges {
   familyId: string;
@@ -26,6 +29,15 @@ function rowOf<C extends Collection>(
   return row;
 }
 
+function changedColumns<C extends Collection>(
+  collection: C,
+  before: RecordTypes[C],
+  after: RecordTypes[C],
+): string[] {
+  const { columns } = kindOf(collection);
+  return Object.keys(columns).filter((name) => columns[name]?.(before) !== columns[name]?.(after));
+}
+
 /** Both databases limit the values in one statement. */
 export function inStatements<T>(items: T[]): T[][] {
   const batches: T[][] = [];
@@ -34,51 +46,56 @@ export function inStatements<T>(items: T[]): T[][] {
   return batches;
 }
 
-async function write(tx: Tx, collection: Collection, rows: RecordRow[], areNew: boolean): Promise<void> {
-  const values: unknown[] = [];
-  for (const row of rows) values.push(...Object.values(row));
-  const { numAffectedRows } = await runPrepared(
-    tx,
-    `write ${collection} ${rows.length} ${areNew}`,
-    values,
-    () => {
-      const { familyId, id, ...others } = rows[0] as RecordRow;
-      const columns = Object.fromEntries(
-        Object.keys(others).map((column) => [column, sql.ref<string>(`excluded.${column}`)]),
-      );
-      return tx
-        .insertInto(collection)
-        .values(rows)
-        .onConflict((conflict) =>
-          areNew ? conflict.doNothing() : conflict.columns(["familyId", "id"]).doUpdateSet(columns),
-        )
-        .compile();
-    },
+/** Without `changed` the rows are new. With it, only those columns are set, so that other indexes are not touched. */
+async function write(tx: Tx, collection: Collection, rows: RecordRow[], changed?: string[]): Promise<void> {
+  const shape = `write ${collection} ${rows.length} ${changed}`;
+  const { numAffectedRows } = await runPrepared(tx, shape, rows.flatMap(Object.values), () =>
+    tx
+      .insertInto(collection)
+      .values(rows)
+      .onConflict((conflict) =>
+        changed
+          ? conflict
+              .columns(KEYS[collection] ?? ["familyId", "id"])
+              .doUpdateSet(
+                Object.fromEntries(changed.map((name) => [name, sql.ref<string>(`excluded.${name}`)])),
+              )
+          : conflict.doNothing(),
+      )
+      .compile(),
   );
   // Rules see one family, so an id that another family uses shows only here.
   if (Number(numAffectedRows) < rows.length) refuse("id_in_use");
 }
 
+async function remove(tx: Tx, collection: Collection, familyId: string, ids: string[]): Promise<void> {
+  await runPrepared(tx, `remove ${collection} ${ids.length}`, [familyId, ...ids], () =>
+    tx.deleteFrom(collection).where("familyId", "=", familyId).where("id", "in", ids).compile(),
+  );
+}
+
 /** A few statements for each collection, however many families there are. */
 export async function storeChanges(tx: Tx, families: FamilyChanges[]): Promise<void> {
-  const byCollection: Partial<Record<Collection, { added: RecordRow[]; altered: RecordRow[] }>> = {};
+  const byCollection = new Map<
+    Collection,
+    { added: RecordRow[]; altered: RecordRow[]; changed: Set<string> }
+  >();
   for (const { familyId, version, changes } of families) {
     const removed: Partial<Record<Collection, string[]>> = {};
     for (const { collection, id, before, after } of changes) {
-      const { added, altered } = (byCollection[collection] ??= { added: [], altered: [] });
-      if (after) (before ? altered : added).push(rowOf(collection, after, familyId, version));
-      else (removed[collection] ??= []).push(id);
+      const rows = byCollection.get(collection) ?? { added: [], altered: [], changed: new Set<string>() };
+      byCollection.set(collection, rows);
+      if (!after) (removed[collection] ??= []).push(id);
+      else (before ? rows.altered : rows.added).push(rowOf(collection, after, familyId, version));
+      if (before && after)
+        for (const name of changedColumns(collection, before, after)) rows.changed.add(name);
     }
     for (const [collection, all] of Object.entries(removed))
-      for (const ids of inStatements(all))
-        await tx
-          .deleteFrom(collection as Collection)
-          .where("familyId", "=", familyId)
-          .where("id", "in", ids)
-          .execute();
+      for (const ids of inStatements(all)) await remove(tx, collection as Collection, familyId, ids);
   }
-  for (const [collection, { added, altered }] of Object.entries(byCollection)) {
-    for (const rows of inStatements(added)) await write(tx, collection as Collection, rows, true);
-    for (const rows of inStatements(altered)) await write(tx, collection as Collection, rows, false);
+  for (const [collection, { added, altered, changed }] of byCollection) {
+    for (const rows of inStatements(added)) await write(tx, collection, rows);
+    for (const rows of inStatements(altered))
+      await write(tx, collection, rows, ["version", "data", ...changed]);
   }
 }

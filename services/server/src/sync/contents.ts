@@ -20,6 +20,7 @@ import { runPrepared } from "../db/prepared.ts";
 import type { Tx } from "../db/tables.ts";
 import { ledgerPage } from "../history/ledger-page.ts";
 import { findRecords } from "../store/records.ts";
+import type { Since } from "./journal.ts";
 import { undecidedPage } from "./undecided.ts";
 
 export type Contents = Pick<SyncReply, "reset" | "applied" | "removed" | "changes" | "olderUndecided">;
@@ -75,26 +76,22 @@ export async function snapshot(tx: Tx, member: Member, today: Day): Promise<Cont
   return { reset: true, applied: keys.map(({ key }) => key), removed: [], changes, olderUndecided: older };
 }
 
-const CHANGED_RECORDS = COLLECTIONS.map(
-  (collection) =>
-    `select '${collection}' as kind, data from asked cross join ${collection} where "familyId" = family and version > since`,
-).join(" union all ");
-
 /** One statement for all that changed, since every write is followed by a delta for each waiting device. */
-export async function delta(
-  tx: Tx,
-  member: Member,
-  since: number,
-  removed: Contents["removed"],
-): Promise<Contents> {
-  const { rows } = await runPrepared(tx, "delta", [member.familyId, member.id, since], () =>
-    sql<{ kind: Collection | "applied"; data: string }>`
-    with asked as not materialized (select cast(${member.familyId} as text) as family, cast(${member.id} as text) as reader, cast(${since} as integer) as since)
-    ${sql.raw(CHANGED_RECORDS)}
-    union all select 'applied', key from asked cross join "commandKeys" where "memberId" = reader and version > since`.compile(
+export async function delta(tx: Tx, member: Member, { version, kinds, removed }: Since): Promise<Contents> {
+  const { id, familyId } = member;
+  const values = [id, version, ...kinds.flatMap(() => [familyId, version])];
+  const { rows } = await runPrepared(tx, `delta ${kinds}`, values, () => {
+    const parts = [
+      sql`select 'applied' as kind, key as data from "commandKeys" where "memberId" = ${id} and version > ${version}`,
+      ...kinds.map(
+        (kind) =>
+          sql`select ${sql.lit(kind)}, data from ${sql.table(kind)} where "familyId" = ${familyId} and version > ${version}`,
+      ),
+    ];
+    return sql<{ kind: Collection | "applied"; data: string }>`${sql.join(parts, sql` union all `)}`.compile(
       tx,
-    ),
-  );
+    );
+  });
   const contents: Contents = { reset: false, applied: [], removed, changes: emptyLists() };
   for (const { kind, data } of rows) {
     if (kind === "applied") contents.applied.push(data);

@@ -2,6 +2,7 @@ import {
   type Change,
   changesAudience,
   type Collection,
+  COLLECTIONS,
   type Day,
   losesSight,
   type Member,
@@ -11,7 +12,7 @@ import {
 import { sql } from "kysely";
 
 import { runPrepared } from "../db/prepared.ts";
-import type { Clock, Tables, Tx } from "../db/tables.ts";
+import type { Clock, JournalRow, Tx } from "../db/tables.ts";
 import { inStatements } from "../store/changes.ts";
 import type { Cursor } from "./cursor.ts";
 
@@ -20,26 +21,35 @@ const KEPT_DAYS = 40;
 // From further behind, a snapshot is smaller than what has changed, and its size is bounded.
 const MOST_VERSIONS_A_DELTA = 1000;
 
-/** By member, the ids of the records that they no longer see. */
 type Removed = Record<string, Partial<Record<Collection, string[]>>>;
 
+/** What the journal says of the versions after a cursor's. */
+export interface Since {
+  version: number;
+  kinds: Collection[];
+  removed: SyncReply["removed"];
+}
+
 /** "continues" can have a delta. "rewound" is from a history that the server no longer has. */
-export type Standing = { is: "continues"; removed: SyncReply["removed"] } | { is: "too old" | "rewound" };
+export type Standing = { is: "continues"; since: Since } | { is: "too old" | "rewound" };
 
 export function journalRow(
   { familyId, version, parent }: Clock,
   date: Day,
   members: Member[],
   changes: Change[],
-): Tables["journal"] {
+): JournalRow {
   let removed: Removed | undefined;
   for (const change of changes.filter(changesAudience))
     for (const { id } of members.filter((member) => losesSight(member, change)))
       (((removed ??= {})[id] ??= {})[change.collection] ??= []).push(change.id);
-  return { familyId, date, version, parent, removed: removed ? JSON.stringify(removed) : null };
+  const kinds = [...new Set(changes.filter(({ after }) => after).map(({ collection }) => collection))].join(
+    " ",
+  );
+  return { familyId, date, version, parent, kinds, removed: removed ? JSON.stringify(removed) : null };
 }
 
-export async function addToJournal(tx: Tx, all: Tables["journal"][]): Promise<void> {
+export async function addToJournal(tx: Tx, all: JournalRow[]): Promise<void> {
   for (const rows of inStatements(all))
     await runPrepared(tx, `journal ${rows.length}`, rows.flatMap(Object.values), () =>
       tx.insertInto("journal").values(rows).compile(),
@@ -71,7 +81,7 @@ export async function standingOf(
   const { rows } = await runPrepared(tx, "journal after", [familyId, date, version, limit], () =>
     tx
       .selectFrom("journal")
-      .select(["version", "parent", "removed"])
+      .select(["version", "parent", "kinds", "removed"])
       .where("familyId", "=", familyId)
       .where(sql<boolean>`(date, version) > (${date}, ${version})`)
       .orderBy("date")
@@ -86,5 +96,9 @@ export async function standingOf(
       ids.map((id) => ({ collection: kind as Collection, id })),
     ),
   );
-  return { is: "continues", removed };
+  const stored = new Set(rows.flatMap(({ kinds }) => kinds.split(" ")));
+  return {
+    is: "continues",
+    since: { version, kinds: COLLECTIONS.filter((kind) => stored.has(kind)), removed },
+  };
 }

@@ -5,7 +5,6 @@ import {
   isParent,
   type Member,
   PROTOCOL,
-  refuse,
   type SyncReply,
 } from "@pocket/rules";
 
@@ -35,6 +34,12 @@ export interface SyncRequest {
 export interface Interest {
   topic: string;
   childId?: string;
+}
+
+interface Head {
+  clock: Clock;
+  member: Member;
+  family: Family;
 }
 
 function nothing(reset: boolean): Contents {
@@ -68,35 +73,39 @@ async function contentsFor(
   const cursor = isNewest ? undefined : readCursor(since);
   const standing = cursor && (await standingOf(tx, cursor, clock, today, member));
   const contents =
-    cursor && standing?.is === "continues" && !reset
-      ? delta(tx, member, cursor.version, standing.removed)
-      : snapshot(tx, member, today);
+    standing?.is === "continues" && !reset ? delta(tx, member, standing.since) : snapshot(tx, member, today);
   return { rewound: standing?.is === "rewound", ...(await contents) };
+}
+
+/** The token's holder with their family and its clock, in one statement: most reads find nothing more to do. */
+async function findHead(tx: Tx, tokenHash: string): Promise<Head | undefined> {
+  const { rows } = await runPrepared(tx, "head", [tokenHash], () =>
+    tx
+      .selectFrom("tokens")
+      .innerJoin("members", "members.id", "tokens.memberId")
+      .innerJoin("clocks", "clocks.familyId", "members.familyId")
+      .innerJoin("families", "families.familyId", "members.familyId")
+      .selectAll("clocks")
+      .select(["members.data as member", "families.data as family"])
+      .where("tokens.hash", "=", tokenHash)
+      .compile(),
+  );
+  const [clock] = rows;
+  return clock && { clock, member: JSON.parse(clock.member), family: JSON.parse(clock.family) };
 }
 
 /** No reply, when the family must be brought up to date first. */
 async function familyReply(
   tx: Tx,
-  member: Member,
+  { clock, member, family }: Head,
   request: SyncRequest,
   moment: Date,
-): Promise<{ reply?: SyncReply; seenOn?: Day }> {
-  const { rows } = await runPrepared(tx, "clock", [member.familyId], () =>
-    tx
-      .selectFrom("clocks")
-      .innerJoin("families", "families.familyId", "clocks.familyId")
-      .selectAll("clocks")
-      .select("data")
-      .where("clocks.familyId", "=", member.familyId)
-      .compile(),
-  );
-  const clock = rows[0] ?? refuse("deleted");
-  const family: Family = JSON.parse(clock.data);
+): Promise<SyncReply | undefined> {
   const now = moment.toISOString();
   const isDue = clock.dueAt <= now;
   const doubted = isDue ? doubtedDate(family, moment, request) : undefined;
-  if (clock.erasing || (isDue && !doubted)) return {};
-  const reply = {
+  if (clock.erasing || (isDue && !doubted)) return undefined;
+  return {
     protocol: PROTOCOL,
     cursor: cursorAt(clock, family.today),
     today: family.today,
@@ -106,7 +115,16 @@ async function familyReply(
     memberId: member.id,
     ...(await contentsFor(tx, member, clock, family.today, request)),
   };
-  return { reply, seenOn: clock.seenOn };
+}
+
+/** Once a day, so that the payday clock knows which families are in use. */
+async function noteRequest({ database }: Services, { familyId, seenOn }: Clock, moment: Date): Promise<void> {
+  const date = dateInUtc(moment);
+  if (seenOn === date) return;
+  await database
+    .write((tx) => tx.updateTable("clocks").set({ seenOn: date }).where("familyId", "=", familyId).execute())
+    // On a full disk the family can still read.
+    .catch(() => {});
 }
 
 /** What the token's holder lacks after the cursor `since`. The token is checked in the same consistent read. */
@@ -114,35 +132,24 @@ export async function readSync(
   services: Services,
   request: SyncRequest,
 ): Promise<Interest & { reply: SyncReply }> {
-  const { database } = services;
   const moment = services.now();
-  const { reply, seenOn, ...interest } = await database.read<Interest & { reply?: SyncReply; seenOn?: Day }>(
-    async (tx) => {
-      const { member, memberId } = await callerWith(tx, request.tokenHash);
-      if (!member) return { topic: memberId, reply: withoutFamily(memberId, request, moment) };
-      return {
-        topic: member.familyId,
-        childId: isParent(member) ? undefined : memberId,
-        ...(await familyReply(tx, member, request, moment)),
-      };
-    },
-  );
+  const found = await services.database.read(async (tx) => {
+    const head = await findHead(tx, request.tokenHash);
+    return head
+      ? { ...head, reply: await familyReply(tx, head, request, moment) }
+      : callerWith(tx, request.tokenHash);
+  });
+  if ("memberId" in found)
+    return { topic: found.memberId, reply: withoutFamily(found.memberId, request, moment) };
+
+  const { clock, member, reply } = found;
   if (!reply) {
-    await writeFamily(services, interest.topic, async () => {}, request);
+    await writeFamily(services, member.familyId, async () => {}, request);
     return readSync(services, request);
   }
-  if (seenOn !== undefined && seenOn !== dateInUtc(moment))
-    await database
-      .write((tx) =>
-        tx
-          .updateTable("clocks")
-          .set({ seenOn: dateInUtc(moment) })
-          .where("familyId", "=", interest.topic)
-          .execute(),
-      )
-      // On a full disk the family can still read.
-      .catch(() => {});
-  return { ...interest, reply };
+  // The reply waits for no lock.
+  void noteRequest(services, clock, moment);
+  return { topic: member.familyId, childId: isParent(member) ? undefined : member.id, reply };
 }
 
 export function hasNews({ reset, applied, removed, changes }: SyncReply): boolean {

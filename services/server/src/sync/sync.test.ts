@@ -5,6 +5,7 @@ import { sql } from "kysely";
 
 import { everyRow } from "../testing/busy-family.ts";
 import { caller, perform, synced } from "../testing/family.ts";
+import { copyToPutBack } from "../testing/put-back.ts";
 import { entry, onBothDatabases, plannedToday, times, TODAY } from "../testing/scenarios.ts";
 
 const deposit = (parent, child, amountMinor) =>
@@ -14,25 +15,15 @@ const standing = async (call, since) => {
   return rewound ? "rewound" : reset ? "snapshot" : "delta";
 };
 
-/** As if a copy of the database were put back under the running server. */
-function putBack({ database }, copy) {
-  return database.write(async (tx) => {
-    for (const [table, rows] of Object.entries(copy)) {
-      await sql`delete from ${sql.table(table)}`.execute(tx);
-      for (const row of rows) await tx.insertInto(table).values(row).execute();
-    }
-  });
-}
-
 onBothDatabases(
   "a cursor from a lost history is told so, however far the new one has come",
   async ({ server, parent, ava }) => {
     await deposit(parent, ava, 5000);
-    const [before, copy] = [await synced(parent), await everyRow(server.database)];
+    const [before, putBack] = [await synced(parent), await copyToPutBack(server.database)];
     await deposit(parent, ava, 20_000);
     await deposit(parent, ava, 1);
     const lost = await synced(parent, before.cursor);
-    await putBack(server, copy);
+    await putBack();
     for (let writes = 0; writes < 4; writes++) {
       const { rewound, reset, changes } = await synced(parent, lost.cursor);
       assert.deepEqual([rewound, reset, changes.balances[0].availableMinor], [true, true, 5000 + writes]);

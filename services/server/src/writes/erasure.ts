@@ -1,4 +1,11 @@
-import { type Change, type Collection, COLLECTIONS, kindOf, type Occurrence } from "@pocket/rules";
+import {
+  type Change,
+  type Collection,
+  COLLECTIONS,
+  kindOf,
+  type Occurrence,
+  pastOccurrenceWithout,
+} from "@pocket/rules";
 import { sql } from "kysely";
 
 import type { Database } from "../db/database.ts";
@@ -77,7 +84,9 @@ function leavingOccurrences(familyId: string, childId: string): Task {
     const changes: Change[] = [];
     for (const { data } of rows) {
       const before: Occurrence = (after = JSON.parse(data));
-      if (before.childId === childId) changes.push({ collection: "occurrences", id: before.id, before });
+      if (!data.includes(childId)) continue;
+      const left = pastOccurrenceWithout(before, childId);
+      changes.push({ collection: "occurrences", id: before.id, before, after: left });
     }
     await storeChanges(tx, [{ familyId, version, changes }]);
     return rows.length;

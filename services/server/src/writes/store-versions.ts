@@ -1,6 +1,6 @@
 import { type Change, type Day, type Family, type Instant, type Member } from "@pocket/rules";
 
-import type { Clock, Tables, Tx } from "../db/tables.ts";
+import type { Clock, JournalRow, Tx } from "../db/tables.ts";
 import { nextDueAt } from "../payday/zones.ts";
 import { type FamilyChanges, storeChanges } from "../store/changes.ts";
 import type { Loader } from "../store/loader.ts";
@@ -32,7 +32,7 @@ async function followFamilies(tx: Tx, changes: Change[]): Promise<void> {
 /** Stores what the loader's rules have changed as the new version of each locked family. */
 export async function storeVersions(tx: Tx, loader: Loader, clocks: Clock[]): Promise<void> {
   const families: FamilyChanges[] = [];
-  const journal: Tables["journal"][] = [];
+  const journal: JournalRow[] = [];
   for (const clock of clocks) {
     const { familyId, version } = clock;
     const changes = loader.draftOf(familyId).changes();

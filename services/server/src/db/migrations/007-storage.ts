@@ -18,6 +18,7 @@ async function stampVersions(db: Kysely<unknown>, dialect: DialectName): Promise
     .addColumn("date", "text")
     .addColumn("version", "integer")
     .addColumn("parent", "text")
+    .addColumn("kinds", "text")
     .addColumn("removed", "text")
     .addPrimaryKeyConstraint("journal_key", ["familyId", "date", "version"])
     .$call((built) => (dialect === "sqlite" ? built.modifyEnd(sql`without rowid`) : built))
@@ -29,7 +30,9 @@ async function stampVersions(db: Kysely<unknown>, dialect: DialectName): Promise
 async function thinIndexes(db: Kysely<unknown>): Promise<void> {
   for (const columns of ["status_date", "choreId_date", "originalDate", "undecided"])
     await db.schema.dropIndex(`occurrences_familyId_${columns}`).execute();
-  await sql`create index "occurrences_undecided" on occurrences ("familyId", undecided, date, id) where undecided is not null`.execute(db);
+  await sql`create index "occurrences_undecided" on occurrences ("familyId", undecided, date, id) where undecided is not null`.execute(
+    db,
+  );
 }
 
 export async function up(db: Kysely<unknown>, dialect: DialectName): Promise<void> {

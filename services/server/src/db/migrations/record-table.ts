@@ -6,13 +6,14 @@ export async function createRecordTable(
   table: string,
   columns: string[],
   indexes: string[][] = [],
+  key = ["id"],
 ): Promise<void> {
   await ["familyId", "id", "version", ...columns, "data"]
     .reduce(
       (built, column) => built.addColumn(column, column === "version" ? "integer" : "text"),
       schema.createTable(table),
     )
-    .addPrimaryKeyConstraint(`${table}_key`, ["familyId", "id"] as never[])
+    .addPrimaryKeyConstraint(`${table}_key`, ["familyId", ...key] as never[])
     .execute();
   for (const indexed of indexes.map((each) => ["familyId", ...each]))
     await schema
