@@ -14,7 +14,7 @@ import { Loader } from "../store/loader.ts";
 import { lockFamilies } from "../writes/lock.ts";
 import { longJobStep } from "../writes/long-jobs.ts";
 import { storeVersions } from "../writes/store-versions.ts";
-import { dateInZone, startOfDay } from "./zones.ts";
+import { dateInZone, endOfDay, nextDueAt } from "./zones.ts";
 
 const DAYS_A_STEP = 14;
 /** A step takes on no further day or family once it has changed this many records. */
@@ -30,16 +30,17 @@ export function daysBehind({ today, timeZone }: Family, moment: Date): number {
   return daysBetween(today, dateInZone(timeZone, moment));
 }
 
-/** Moves a family on by one day at most. A day that has passed is run as at its own first moment. */
-export function liveOneDay(draft: Draft, familyId: string, moment: Date): Family {
-  const family = draft.require("families", familyId);
-  const { today, timeZone } = family;
-  if (daysBehind(family, moment) > 1) {
-    const next = plusDays(today, 1);
-    bringUpToToday(draft, family, next, startOfDay(next, timeZone));
-  } else bringUpToToday(draft, family, dateInZone(timeZone, moment), moment.toISOString());
+/** Moves a family on by one day at most. All that has fallen due is run as at its own moment, however late it is. */
+export function liveOneDay(draft: Draft, familyId: string, moment: Date): void {
+  const now = moment.toISOString();
   // Storing the family, changed or not, sets its next due time.
-  return draft.update("families", draft.require("families", familyId), {});
+  let family = draft.update("families", draft.require("families", familyId), {});
+  const tomorrow = plusDays(family.today, 1);
+  for (let at = nextDueAt(family); at <= now; at = nextDueAt(family)) {
+    const endsTheDay = at === endOfDay(family);
+    if (endsTheDay && family.today === tomorrow) return;
+    family = bringUpToToday(draft, family, endsTheDay ? tomorrow : family.today, at);
+  }
 }
 
 /** One step of a catch-up that a request has begun. */

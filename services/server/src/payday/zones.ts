@@ -72,7 +72,7 @@ export function nextDueAt(family: Family): Instant {
   return earliest(endOfDay(family), accessEndsAt(family), trialReminderAt(family));
 }
 
-export function startOfDay(today: Day, timeZone: string): Instant {
+function startOfDay(today: Day, timeZone: string): Instant {
   return endOfDay({ today: plusDays(today, -1), timeZone });
 }
 

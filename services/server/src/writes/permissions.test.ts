@@ -1,9 +1,12 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
+import { COLLECTIONS, kindOf } from "@pocket/rules";
+
 import { busyFamily, everyRow } from "../testing/busy-family.ts";
 import { send } from "../testing/family.ts";
 import { startTestServer } from "../testing/index.ts";
+import { copyToPutBack } from "../testing/put-back.ts";
 import { ROLES } from "../testing/samples/sample.ts";
 import { TODAY } from "../testing/scenarios.ts";
 
@@ -16,7 +19,7 @@ for (const isExpired of [false, true]) {
     await server.tamper(familyId, ({ draft, family }) =>
       draft.update("families", family, { subscriptionStatus }),
     );
-    const rewind = await checkpoint(server);
+    const rewind = await copyToPutBack(server.database);
 
     const [seen, expected] = [{}, {}];
     for (const [key, [row, input]] of Object.entries(samples)) {
@@ -28,21 +31,18 @@ for (const isExpired of [false, true]) {
         // Where both reasons hold, either refusal is right.
         const wanted = isStopped && !(statuses[at] === "403" && status === 403) ? 402 : Number(statuses[at]);
         [seen[`${key} as ${role}`], expected[`${key} as ${role}`]] = [status, wanted];
-        if (status === 200) await rewind();
+        if (status === 200) await assertColumnsFollow(server, name).then(rewind);
       }
     }
     assert.deepEqual(seen, expected);
   });
 }
 
-/** Returns what puts every table back as it is now. */
-async function checkpoint(server) {
-  const tables = await everyRow(server.database);
-  return () =>
-    server.database.write(async (tx) => {
-      for (const [table, rows] of Object.entries(tables)) {
-        await tx.deleteFrom(table).execute();
-        if (rows.length > 0) await tx.insertInto(table).values(rows).execute();
-      }
-    });
+/** A write sets only the columns that it has changed, so each must still say what its record says. */
+async function assertColumnsFollow({ database }, name) {
+  const tables = await everyRow(database);
+  for (const collection of COLLECTIONS)
+    for (const row of tables[collection])
+      for (const [column, valueOf] of Object.entries(kindOf(collection).columns))
+        assert.equal(row[column], valueOf(JSON.parse(row.data)) ?? null, `${name}: ${collection}.${column}`);
 }
