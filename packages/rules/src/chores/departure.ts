@@ -25,7 +25,7 @@ export function pastOccurrenceWithout(occurrence: Occurrence, childId: string): 
       ? undefined
       : occurrence.standIns
           ?.filter((pick) => pick.childId !== childId)
-          .map((pick) => ({ ...pick, among: pick.among.filter((id) => id !== childId) })),
+          .map((pick) => ({ ...pick, away: pick.away.filter((id) => id !== childId) })),
     history: occurrence.history
       ?.filter((event) => event.childId !== childId && event.by !== childId)
       .map((event) => (event.formerChildId === childId ? { ...event, formerChildId: undefined } : event)),

@@ -154,7 +154,10 @@ export function replanned(scope: PlanScope, edit: ChoreEdit): Plan {
       isReplaced(each) && (!isScheduled(chore, each.date) || leftOutDates.includes(each.date));
     if (hasNoPlace || (newEnd && each.date > newEnd)) return { before: each };
     const assigned = withTurns && !keepsItsChild(each, chore) ? reassigned(each, chore) : each;
-    return { before: each, after: { ...assigned, ...termsOf(chore) } };
+    // Other children taking part share the passed turns anew.
+    const picksAnew = isUntouched(each) && !haveSameChildren(before, chore);
+    const seat = picksAnew && { childId: ownerOf(assigned), standIns: undefined };
+    return { before: each, after: { ...assigned, ...seat, ...termsOf(chore) } };
   });
   // The nightly step looks at no occurrences, so it must be told of one that a one-off left beyond the horizon.
   const until = horizon(scope.today);

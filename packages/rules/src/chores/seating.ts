@@ -41,17 +41,18 @@ function turnSeat(
   const owner = ownerOf(occurrence) ?? childId;
   if (isHome(owner)) return { childId: owner, standIns: undefined };
 
-  const order = chore?.assignment === "turns" && !upForGrabs ? orderFrom(chore.childIds, owner) : [childId];
-  const among = order.filter(isHome);
-  const { standIns = childId === owner ? [] : [{ childId, among: order }] } = occurrence;
+  const order = chore?.assignment === "turns" && !upForGrabs ? orderFrom(chore.childIds, owner) : [];
+  const { standIns = childId === owner ? [] : [{ childId, away: [] }] } = occurrence;
   // A pick stands until someone comes home who could not be picked then, so nothing else shuffles the turns.
-  const standing = standIns.filter((pick) => among.every((id) => pick.among.includes(id)));
-  const at = standing.findIndex((pick) => among.includes(pick.childId));
+  const standing = standIns.filter(({ away }) => !away.some(isHome));
+  const at = standing.findIndex((pick) => isHome(pick.childId));
   if (at >= 0) return { childId: standing[at]?.childId, standIns: standing.slice(0, at + 1) };
 
   const passed = (id: string): number => chore?.passedTurns?.[id] ?? 0;
-  const fewest = among.find((id) => among.every((other) => passed(id) <= passed(other)));
-  return fewest ? { childId: fewest, standIns: [...standing, { childId: fewest, among }] } : undefined;
+  const atHome = order.filter(isHome);
+  const fewest = atHome.find((id) => atHome.every((other) => passed(id) <= passed(other)));
+  const away = order.filter((id) => !isHome(id));
+  return fewest ? { childId: fewest, standIns: [...standing, { childId: fewest, away }] } : undefined;
 }
 
 /** An offer that nobody took in time. It is nobody's. */

@@ -110,10 +110,10 @@ export interface PlanRequest {
   reason?: string;
 }
 
-/** A child who was picked for the turn of one who is away, and those who were at home to pick from. */
+/** A child who was picked for the turn of one who is away, and those who could not be, being away too. */
 export interface StandIn {
   childId: string;
-  among: string[];
+  away: string[];
 }
 
 /** It holds its chore's details only where its child does not receive the chore. */
