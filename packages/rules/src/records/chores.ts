@@ -271,7 +271,8 @@ export const CHORE_KINDS = {
       childId: field("childId"),
       undecided: (occurrence) => (awaitsDecision(occurrence) ? "yes" : undefined),
     },
-    snapshot: ({ occurrencesFrom }) => [{ undecided: "yes" }, { date: { from: occurrencesFrom } }],
+    // Older ones that await a decision come in pages.
+    snapshot: ({ occurrencesFrom }) => [{ date: { from: occurrencesFrom } }],
     chunks: "by week",
     whenChildIsDeleted: "erased",
   }),
