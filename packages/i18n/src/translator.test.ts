@@ -3,15 +3,14 @@ import { test } from "node:test";
 
 import { formatsFor } from "./formats.ts";
 import { html } from "./html.ts";
-import { refusalText } from "./refusal-text.ts";
+import { translatorFor } from "./translator.ts";
 
 test("a sentence that ends on kroner has one full stop", () => {
-  const text = refusalText(
-    { code: "goal_short", details: { savedMinor: 450 } },
-    formatsFor("da", "DKK"),
-    String,
+  const amount = formatsFor("da", "DKK").money(450);
+  assert.equal(
+    translatorFor("da")("none", { defaultValue: "Du har {{amount}}. Godt.", amount }),
+    "Du har 4,50\u00a0kr. Godt.",
   );
-  assert.match(text, /4,50\skr\.$/);
 });
 
 test("what people typed stays text in a page", () => {
