@@ -65,7 +65,7 @@ inBrowser("3. Weekly allowance", async ({ open, owner }) => {
   await mia.press("Ava", "Set allowance");
   await mia.choose("Monday");
   await mia.type({ Amount: "20", "Start date": "2026-09-22" });
-  await mia.shows(/Ava gets DKK\s20\.00 every Monday\./, /Pays 2 × DKK\s20\.00 now/);
+  await mia.shows(/Ava gets kr\.\s20\.00 every Monday\./, /Pays 2 × kr\.\s20\.00 now/);
   await mia.lists("upcoming", "12 October", "19 October", "26 October");
   await mia.press("Save");
   await mia.hasBalance("40.00");
@@ -99,7 +99,7 @@ inBrowser("5. Paid chore", async ({ open, owner, ava }) => {
   await child.hasBalance("15.00");
   await child.lists("occurrence", /Dishes.*Approved/);
   await child.press("My money");
-  await child.lists("entry", /Dishes.*Chore reward.*\+DKK\s15\.00/);
+  await child.lists("entry", /Dishes.*Chore reward.*\+kr\.\s15\.00/);
 });
 
 inBrowser("6. Unpaid chore", async ({ open, owner, parent, ava }) => {
@@ -132,9 +132,9 @@ inBrowser("8. Goal reached", async ({ open, parent, ava }) => {
   await child.press("Save", "Put in");
   await child.type({ Amount: "30,-" });
   await child.press("Save");
-  await child.shows("Achieved", /DKK\s10\.00 available/);
+  await child.shows("Achieved", /kr\.\s10\.00 available/);
   await child.press("Mark bought: Kite", /^Mark bought$/);
-  await child.shows(/^Bought$/, /DKK\s10\.00 available/);
+  await child.shows(/^Bought$/, /kr\.\s10\.00 available/);
 });
 
 inBrowser("9. Overspending", async ({ open, parent, ava }) => {
@@ -143,7 +143,7 @@ inBrowser("9. Overspending", async ({ open, parent, ava }) => {
   await child.press("Add spending");
   await child.type({ Amount: "12" });
   await child.press("Save");
-  await child.shows(/Insufficient balance: DKK\s10\.00 is available/);
+  await child.shows(/Insufficient balance: kr\.\s10\.00 is available/);
   assert.equal((await wholeLedger(parent, ava.id)).length, 1);
 });
 
@@ -155,7 +155,7 @@ inBrowser("10. Offline spend", async ({ open, owner, parent, ava }) => {
   await child.press("Add spending");
   await child.type({ Amount: "5,00" });
   await child.choose("Food");
-  await child.press(/^Save DKK\s5\.00/);
+  await child.press(/^Spend kr\.\s5\.00/);
   await child.shows(/^Pending$/);
   await child.hasBalance("5.00");
   await mia.hasBalance("10.00");
