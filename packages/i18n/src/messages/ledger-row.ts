@@ -12,7 +12,7 @@ export const ledgerRow = inThreeLanguages({
     paidFrom: "{{amount}} from the goal {{goal}}",
     leftOver: "{{amount}} left over",
     advanced: "{{amount}} as an advance",
-    instalment: "{{number}} of {{of}}",
+    instalment: "Instalment {{number}} of {{of}}",
   },
   de: {
     to: "An {{name}}",
@@ -25,7 +25,7 @@ export const ledgerRow = inThreeLanguages({
     paidFrom: "{{amount}} aus dem Ziel {{goal}}",
     leftOver: "{{amount}} übrig",
     advanced: "{{amount}} als Vorschuss",
-    instalment: "{{number}} von {{of}}",
+    instalment: "Rate {{number}} von {{of}}",
   },
   da: {
     to: "Til {{name}}",
@@ -38,6 +38,6 @@ export const ledgerRow = inThreeLanguages({
     paidFrom: "{{amount}} fra målet {{goal}}",
     leftOver: "{{amount}} til overs",
     advanced: "{{amount}} som forskud",
-    instalment: "{{number}} af {{of}}",
+    instalment: "Rate {{number}} af {{of}}",
   },
 });

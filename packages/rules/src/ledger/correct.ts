@@ -69,8 +69,7 @@ function correctedSpendRows(scope: CommandScope, entry: Entry, spend: NewRow, gi
   const inPotMinor = pot && isLiveGoal(pot) ? Math.min(pot.savedMinor, Math.max(0, riseMinor)) : 0;
   const goalMinor = leavesGoalOpen ? Math.min(priceMinor, formerGoalMinor + inPotMinor) : formerGoalMinor;
 
-  const lends =
-    given.advance && !isAbsorbed(draft.require("balances", spend.childId), spend.date, given.counted);
+  const lends = given.advance && !isAbsorbed(draft.require("balances", spend.childId), spend, given.counted);
   const lentMinor = lends ? shortfallMinor(riseMinor - inPotMinor, spendableMinor(draft, spend.childId)) : 0;
   const advanceMinor = Math.max(0, entry.advanceMinor + Math.min(0, riseMinor)) + lentMinor;
 
@@ -80,18 +79,15 @@ function correctedSpendRows(scope: CommandScope, entry: Entry, spend: NewRow, gi
   return spendRows({ ...spend, leavesGoalOpen }, { advanceMinor, goal });
 }
 
-/** A count that turns out to have matched leaves nothing to record, unless it still holds what it absorbed. */
-function correctedCountRows(entry: Entry, count: NewRow): NewRow[] {
-  const changeMinor = count.amountMinor - entry.amountMinor;
-  const lead = { ...count, countedMinor: (entry.lead.countedMinor ?? 0) + changeMinor };
+/** No row is zero, so a count that turns out to have matched stands as two that cancel. */
+function correctedCountRows({ lead: former, amountMinor }: Entry, count: NewRow): NewRow[] {
+  const lead = { ...count, countedMinor: (former.countedMinor ?? 0) + count.amountMinor - amountMinor };
   if (count.amountMinor !== 0) return [lead];
-  const [first, ...absorbed] = entry.rows;
-  if (!first || changeMinor !== 0) return [];
   const { id, childId, type, kind, date, createdBy } = count;
-  const part = { childId, type, kind, date, createdBy, linkedId: id, amountMinor: sumMinor(absorbed) };
+  const part = { id: derivedId(id, "counted"), childId, type, kind, date, createdBy, linkedId: id };
   return [
-    { ...lead, amountMinor: first.amountMinor },
-    { ...part, id: derivedId(id, "counted") },
+    { ...lead, amountMinor: former.amountMinor },
+    { ...part, amountMinor: -former.amountMinor },
   ];
 }
 
@@ -110,7 +106,7 @@ function replace(scope: CommandScope, former: Entry, wanted: NewRow, given: Answ
   if (row.type === "spend") fresh = correctedSpendRows(scope, former, row, given);
   if (line === "allowance") fresh = correctedPayoutRows(scope, former, row);
   if (line === "count") fresh = correctedCountRows(former, row);
-  const reversals = former.rows.map((each) => reversalOf(each, scope.actor.id, fresh[0]?.id));
+  const reversals = former.rows.map((each) => reversalOf(each, scope.actor.id, row.id));
   const advance = given.advance || row.type === "adjustment";
   tellOf(scope, writeEntry(scope, { ...given, advance, former, rows: [...reversals, ...fresh] }));
 }

@@ -16,6 +16,10 @@ const QUESTIONS_KEPT = 20;
 /** Where something lies in the ledger's order. Without a place, it is the newest of its day. */
 type Moment = { date: Day; place?: number };
 
+function momentOf({ date, place, counted }: Pick<NewRow, "date" | "place" | "counted">): Moment {
+  return { date, place: counted ? 0 : place };
+}
+
 /** The first standing count that comes after one of the moments. */
 function countAfter({ counts }: Balance, moments: readonly Moment[]): StandingCount | undefined {
   return counts?.find((count) =>
@@ -79,9 +83,9 @@ interface EntryChange extends Answers {
   happened?: Moment;
 }
 
-/** Whether a count absorbs what happened on this day, given the parent's answer. */
-export function isAbsorbed(balance: Balance, date: Day, counted: boolean | undefined): boolean {
-  return !!counted && !!countAfter(balance, [{ date, place: 0 }]);
+/** Whether a count absorbs a new row, given the parent's answer. */
+export function isAbsorbed(balance: Balance, row: NewRow, counted: boolean | undefined): boolean {
+  return !!counted && !!countAfter(balance, [momentOf(row)]);
 }
 
 /**
@@ -98,22 +102,16 @@ export function writeEntry(scope: CommandScope, change: EntryChange): Entry {
 
   const open = former && questionAbout(balance, former);
   const ownPlace = former && placeOf(former.lead);
-  const moments: Moment[] = fresh ? [fresh] : [];
-  if (former) moments.push({ date: former.lead.date, place: former.lead.counted ? 0 : ownPlace });
-  if (happened) moments.push(happened);
+  const moments = [fresh, former && { ...former.lead, place: ownPlace }, happened].flatMap((each) =>
+    each ? momentOf(each) : [],
+  );
   const others = { ...balance, counts: balance.counts?.filter(({ place }) => place !== ownPlace) };
-  // What is recorded after a count of the same day lies before it only if a parent says so.
-  const sameDay = change.counted ? [{ date: lead.date, place: 0 }] : [];
-  const count = open?.count ?? countAfter(others, moments) ?? countAfter(others, sameDay);
+  const count = open?.count ?? countAfter(others, moments);
   const changeMinor = (open?.amountMinor ?? 0) + sumMinor(rows.filter((row) => !isGoalMove(row)));
   const isInDoubt = count !== undefined && changeMinor !== 0;
 
-  if (isInDoubt && counted) {
-    const marked = rows.map((row) =>
-      row === lead && count.date === row.date && change.counted ? { ...row, counted: true as const } : row,
-    );
-    writeRows(scope, [...marked, absorbingRow(scope, lead.childId, count, changeMinor)], advance);
-  } else writeRows(scope, rows, advance);
+  const absorbing = isInDoubt && counted ? [absorbingRow(scope, lead.childId, count, changeMinor)] : [];
+  writeRows(scope, [...rows, ...absorbing], advance);
 
   const entry = requireEntry(scope, lead.id);
   if (former) setQuestion(scope, former);

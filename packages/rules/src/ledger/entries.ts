@@ -55,7 +55,7 @@ export function freshRows(
   requireSound(scope, row);
   if (row.type !== "spend") return [{ ...row, category: undefined }];
   const balance = scope.draft.require("balances", row.childId);
-  const lends = advance && !isAbsorbed(balance, row.date, counted);
+  const lends = advance && !isAbsorbed(balance, row, counted);
   const advanceMinor = lends ? shortfallMinor(-row.amountMinor, balance.availableMinor + changeMinor) : 0;
   return spendRows(row, { advanceMinor });
 }
@@ -106,6 +106,9 @@ export const recordEntry = command({
       note: input.note || undefined,
       createdBy: scope.actor.id,
     };
+    // What is recorded after a count of the same day lies before it only if a parent says so.
+    const latestCount = scope.draft.require("balances", row.childId).counts?.at(-1);
+    if (given.counted && latestCount?.date === row.date) row.counted = true;
     const rows = goalId ? paidFromGoal(scope, row, goalId) : freshRows(scope, row, given);
     tellOf(scope, writeEntry(scope, { ...given, rows, advance: given.advance || type === "adjustment" }));
   },

@@ -1,7 +1,6 @@
 import type { CommandScope, Scope } from "../core/command.ts";
 import type { Draft } from "../core/draft.ts";
 import { derivedId } from "../core/ids.ts";
-import { refuse } from "../core/refusal.ts";
 import { type Goal, isLiveGoal, savingStatus } from "../records/goals.ts";
 import { placeOf, type Transaction } from "../records/ledger.ts";
 import { monthOf } from "../time/days.ts";
@@ -69,16 +68,4 @@ export function moveRow({ actor, today, commandId }: CommandScope, goal: Goal, a
 /** The most that can be spent or saved. */
 export function spendableMinor(draft: Draft, childId: string): number {
   return Math.max(0, draft.require("balances", childId).availableMinor);
-}
-
-export function postReversal(scope: Scope, row: Transaction, createdBy: string): void {
-  post(scope, reversalOf(row, createdBy));
-}
-
-export function withoutOverdraft({ draft }: Scope, childId: string, _cause: "undo", write: () => void): void {
-  const before = draft.require("balances", childId).availableMinor;
-  write();
-  const after = draft.require("balances", childId).availableMinor;
-  if (after < 0 && after < before)
-    refuse("undo_overdraws", { shortMinor: -after, amountMinor: before - after });
 }

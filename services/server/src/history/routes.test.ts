@@ -1,9 +1,11 @@
 import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
 
-import { plusDays } from "@pocket/rules";
+import { listEntries, plusDays, sumMinor } from "@pocket/rules";
 import { parse } from "csv-parse/sync";
 
-import { perform } from "../testing/family.ts";
+import { perform, synced, wholeLedger } from "../testing/family.ts";
+import { plantHistory } from "../testing/long-history.ts";
 import { available, entry, onBothDatabases, times, TODAY } from "../testing/scenarios.ts";
 
 onBothDatabases(
@@ -96,5 +98,99 @@ onBothDatabases(
     assert.equal((await fetch(server.url + path)).status, 200);
     await server.setTime(`${TODAY}T10:05:00Z`);
     assert.equal((await fetch(server.url + path)).status, 404);
+  },
+);
+
+onBothDatabases(
+  "whatever the list shows is found, with words in any order",
+  async ({ server, familyId, parent, ava, addChild }) => {
+    const record = (...fields) => perform(parent, "recordEntry", entry(ava, ...fields));
+    const old = { date: "2025-05-05" };
+    await record("deposit", 123_450, { ...old, note: "Mum’s present" });
+    await record("spend", -8950, { ...old, note: "Rød fodboldtrøje", category: "clothes" });
+    await record("spend", -200_000, { ...old, note: "Pokémon cards", category: "games", advance: true });
+    await record("deposit", 90_000, old);
+    await perform(parent, "transferMoney", {
+      fromChildId: ava.id,
+      toChildId: (await addChild("Ben")).id,
+      amountMinor: 1,
+    });
+    await plantHistory(server, familyId, ava.id, 600);
+    const found = async (query) => {
+      const { items } = (
+        await ava.call("GET", `/children/${ava.id}/transactions?${new URLSearchParams(query)}`)
+      ).body;
+      return listEntries(items).map(({ amountMinor }) => amountMinor);
+    };
+    const searches = {
+      "trøje rød": [-8950],
+      "clothes 89.50": [-8950],
+      "89,50": [-8950],
+      "1,234.50": [123_450],
+      "Mum's": [123_450],
+      pokemon: [-200_000],
+      advance: [-200_000],
+      "deposit may 2025": [90_000, 123_450],
+      "to ben": [-1],
+      "pokemon clothes": [],
+    };
+    for (const [search, amounts] of Object.entries(searches))
+      assert.deepEqual(await found({ search }), amounts, search);
+    assert.deepEqual(await found({ type: "spend", month: "2025-05" }), [-200_000, -8950]);
+    assert.deepEqual(await found({ type: "adjustment" }), [-1]);
+    assert.deepEqual(await found({ line: "cash" }), []);
+  },
+);
+
+onBothDatabases("no page, snapshot or single fetch holds half an entry", async ({ parent, ava }) => {
+  const ids = await times(60, async () => {
+    await perform(parent, "recordEntry", entry(ava, "deposit", 5));
+    const id = await perform(parent, "recordEntry", entry(ava, "spend", -8, { note: "Gum", advance: true }));
+    await perform(parent, "undoEntry", { id });
+    await perform(parent, "recordEntry", entry(ava, "spend", -5));
+    return id;
+  });
+  const isWhole = (rows) =>
+    listEntries(rows, { category: "other" }).every(
+      ({ lead, amountMinor, reversal }) => !lead.note || (amountMinor === -8 && reversal),
+    );
+  assert.ok(isWhole((await synced(parent)).changes.transactions));
+  for (const filter of ["", "search=gum", "search=8", "type=spend"]) {
+    const seen = [];
+    for (let before = ""; before !== null;) {
+      const query = [filter, before && `before=${before}`].join("&");
+      const { items, next } = (await parent("GET", `/children/${ava.id}/transactions?${query}`)).body;
+      assert.ok(isWhole(items) && sumMinor(items.filter(({ note }) => note)) === 0, filter);
+      seen.push(...items.filter(({ note }) => note));
+      before = next;
+    }
+    assert.equal(seen.length, 60 * 4, filter);
+  }
+  assert.equal((await ava.call("GET", `/transactions/${ids[0]}/rows`)).body.items.length, 4);
+});
+
+onBothDatabases(
+  "the export has one line for a purchase, remarks, and the app's balances",
+  async ({ server, parent, ava, addChild }) => {
+    const record = (...fields) => perform(parent, "recordEntry", entry(ava, ...fields));
+    const deposit = await record("deposit", 5000);
+    await record("spend", -8000, { category: "clothes", advance: true });
+    await perform(parent, "correctEntry", { id: deposit, newId: randomUUID(), amountMinor: 6000 });
+    await perform(parent, "undoEntry", { id: await record("deposit", 100), advance: true });
+    const { path } = (await parent("POST", `/children/${ava.id}/export`)).body;
+    const lines = parse(await (await fetch(server.url + path)).text(), { bom: true, from: 2 });
+    assert.deepEqual(
+      lines.map(([, kind, , amount, balance, , , , remark]) => [kind, amount, balance, remark]),
+      [
+        ["Deposit", "-1.00", "", "Undoes an entry"],
+        ["Deposit", "1.00", "", "Undone"],
+        ["Clothes", "-80.00", "-20.00", "kr.\u00a030.00 as an advance"],
+        ["Deposit", "60.00", "60.00", "Corrected"],
+        ["Deposit", "-50.00", "", "Undoes an entry"],
+        ["Deposit", "50.00", "", "Replaced by a correction"],
+      ],
+    );
+    const [{ id }] = await wholeLedger(parent, ava.id);
+    assert.equal((await (await addChild("Ben")).call("GET", `/transactions/${id}/rows`)).status, 404);
   },
 );

@@ -1,3 +1,4 @@
+import { useGoalFullOn } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
 import type { Goal } from "@pocket/rules";
 import { ProgressBar, Text } from "@pocket/ui";
@@ -8,12 +9,18 @@ export function GoalProgress({ goal }: { goal: Goal }): ReactElement {
   const t = useText();
   const format = useFormat();
   const { name, savedMinor, targetMinor } = goal;
+  const fullOn = useGoalFullOn(goal);
   return (
     <View className="gap-1.5">
       <ProgressBar label={name} value={savedMinor} max={targetMinor} />
       <Text variant="caption" tone="muted">
         {t("goals.progress", { saved: format.money(savedMinor), target: format.money(targetMinor) })}
       </Text>
+      {fullOn && savedMinor < targetMinor && (
+        <Text variant="caption" tone="muted">
+          {t("allowance.goalFullOn", { day: format.day(fullOn) })}
+        </Text>
+      )}
     </View>
   );
 }

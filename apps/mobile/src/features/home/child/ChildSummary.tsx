@@ -1,13 +1,13 @@
-import { useAllowance, useBalance, useGoals, useIsParent } from "@pocket/client";
+import { useBalance, useGoals, useIsParent } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
 import { totalMinor } from "@pocket/rules";
-import { AddRow, Button, Card, FigureTile, IconBubble, List, ListRow, Text, Touchable } from "@pocket/ui";
+import { Button, Card, FigureTile, IconBubble, List, Text, Touchable } from "@pocket/ui";
 import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { pictureOf } from "../../../frame/pictures/pictures.ts";
-import { paydayWords } from "../../allowance/index.ts";
+import { AllowanceSummary } from "../../allowance/index.ts";
 import { GoalProgress } from "../../goals/index.ts";
 import { AvailableFigure } from "../../ledger/index.ts";
 import { useWhenSubscribed } from "../../subscription/index.ts";
@@ -20,11 +20,9 @@ export const ChildSummary = memo(function ChildSummary({ childId }: { childId: s
   const whenSubscribed = useWhenSubscribed();
   const isParent = useIsParent();
   const balance = useBalance(childId);
-  const allowance = useAllowance(childId);
   const { live: goals } = useGoals(childId);
   const enter = (type: "spend" | "deposit"): (() => void) =>
     whenSubscribed(() => navigation.navigate("Entry", { childId, type }));
-  const editAllowance = (): void => navigation.navigate("Allowance", { childId });
   return (
     <>
       <Card>
@@ -46,25 +44,9 @@ export const ChildSummary = memo(function ChildSummary({ childId }: { childId: s
           )}
         </View>
       </Card>
-      {!allowance && isParent && (
-        <AddRow label={t("allowance.set")} onPress={whenSubscribed(editAllowance)} />
-      )}
-      {(allowance || goals.length > 0) && (
+      <AllowanceSummary childId={childId} />
+      {goals.length > 0 && (
         <List>
-          {allowance && (
-            <ListRow
-              icon={allowance.paused ? "pause" : "payday"}
-              tone={allowance.paused ? "neutral" : "positive"}
-              title={t("allowance.title")}
-              subtitle={
-                allowance.paused
-                  ? t("allowance.paused")
-                  : `${format.money(allowance.amountMinor)} ${paydayWords(allowance, t, format)}`
-              }
-              chevron={isParent}
-              onPress={isParent ? editAllowance : undefined}
-            />
-          )}
           {goals.map((goal) => (
             <Touchable
               key={goal.id}

@@ -1,12 +1,9 @@
-import { useIsParent, useOccurrencesByDay, useRecord } from "@pocket/client";
+import { useIsParent, usePayoutScore, useRecord } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
-import { type DayRange, type Entry, isLiveGoal, tallyChores } from "@pocket/rules";
+import { type Entry, isLiveGoal, type Transaction } from "@pocket/rules";
 import { List, ListRow } from "@pocket/ui";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { View } from "react-native";
-
-import { FetchState } from "../../../frame/FetchState.tsx";
 
 /** What an entry belongs to: its payday, chore or goal. */
 export function EntryLinks({ entry: { lead } }: { entry: Entry }): ReactElement | null {
@@ -14,7 +11,7 @@ export function EntryLinks({ entry: { lead } }: { entry: Entry }): ReactElement 
   const format = useFormat();
   const navigation = useNavigation();
   const isParent = useIsParent();
-  const { childId, type, date, periodFrom, occurrenceId, goalId } = lead;
+  const { childId, type, date, periodFrom, coversUntil, occurrenceId, goalId } = lead;
   const goal = useRecord("goals", goalId);
   const links = [
     type === "allowance" && (
@@ -24,11 +21,15 @@ export function EntryLinks({ entry: { lead } }: { entry: Entry }): ReactElement 
         tone="positive"
         chevron={isParent}
         title={t("allowance.payday")}
-        subtitle={format.longDay(date)}
+        subtitle={
+          coversUntil
+            ? t("allowance.covers", { from: format.shortDay(date), until: format.shortDay(coversUntil) })
+            : format.longDay(date)
+        }
         onPress={isParent ? () => navigation.navigate("Allowance", { childId }) : undefined}
       />
     ),
-    periodFrom && <UnpaidChores key="chores" childId={childId} period={{ from: periodFrom, until: date }} />,
+    periodFrom && <UnpaidChores key="chores" payout={lead} />,
     occurrenceId && (
       <ListRow
         key="chore"
@@ -53,24 +54,9 @@ export function EntryLinks({ entry: { lead } }: { entry: Entry }): ReactElement 
   return links.length > 0 ? <List>{links}</List> : null;
 }
 
-function UnpaidChores({ childId, period }: { childId: string; period: DayRange }): ReactElement | null {
+function UnpaidChores({ payout }: { payout: Transaction }): ReactElement {
   const t = useText();
-  const format = useFormat();
-  const { byDay, ...fetching } = useOccurrencesByDay(period);
-  if (fetching.isLoading || fetching.refusal)
-    return (
-      <View className="p-2">
-        <FetchState {...fetching} />
-      </View>
-    );
-  const unpaid = [...byDay.values()].flat().filter(({ rewardMinor }) => rewardMinor === 0);
-  const { finished, count } = tallyChores(unpaid, childId, period);
-  return (
-    <ListRow
-      icon="chore"
-      title={t("allowance.unpaidChores")}
-      subtitle={format.range(period)}
-      value={count > 0 ? t("chores.finished", { finished, all: count }) : t("common.none")}
-    />
-  );
+  const score = usePayoutScore(payout);
+  const value = score && (score.count > 0 ? t("allowance.score", { ...score }) : t("common.none"));
+  return <ListRow icon="chore" title={t("allowance.unpaidChores")} value={value ?? "…"} />;
 }
