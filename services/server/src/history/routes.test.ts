@@ -143,13 +143,14 @@ onBothDatabases(
 );
 
 onBothDatabases("no page, snapshot or single fetch holds half an entry", async ({ parent, ava }) => {
-  const ids = await times(60, async () => {
+  const ids = [];
+  while (ids.length < 60) {
     await perform(parent, "recordEntry", entry(ava, "deposit", 5));
     const id = await perform(parent, "recordEntry", entry(ava, "spend", -8, { note: "Gum", advance: true }));
     await perform(parent, "undoEntry", { id });
     await perform(parent, "recordEntry", entry(ava, "spend", -5));
-    return id;
-  });
+    ids.push(id);
+  }
   const isWhole = (rows) =>
     listEntries(rows, { category: "other" }).every(
       ({ lead, amountMinor, reversal }) => !lead.note || (amountMinor === -8 && reversal),

@@ -7,6 +7,6 @@ export { LedgerMenu } from "./list/LedgerMenu.tsx";
 export { MoneyRequestButtons } from "./requests/MoneyRequestButtons.tsx";
 export { MoneyRequests } from "./requests/MoneyRequests.tsx";
 export { useMoneyForm } from "./use-money-form.ts";
-export { useOwingQuestion } from "./use-owing-question.tsx";
+export { useOwingQuestion, useOwingWords } from "./use-owing-question.tsx";
 export { LEDGER_NEWS_WORDS } from "./news-words.ts";
 export { LEDGER_WRITE_WORDS } from "./write-words.ts";
