@@ -2,6 +2,7 @@ import { chmodSync, cpSync, readdirSync, readFileSync, rmSync, writeFileSync } f
 import { brotliCompressSync, constants, gzipSync } from "node:zlib";
 
 import { build } from "esbuild";
+import { tsImport } from "tsx/esm/api";
 
 rmSync("dist", { recursive: true, force: true });
 await build({
@@ -20,8 +21,10 @@ await build({
 
 chmodSync("dist/cli.js", 0o755);
 cpSync("../../apps/mobile/dist", "dist/web", { recursive: true });
+const { openApiDocument } = await tsImport("./src/http/openapi.ts", import.meta.url);
+writeFileSync("dist/web/openapi.json", JSON.stringify(await openApiDocument()));
 for (const name of readdirSync("dist/web", { recursive: true }).filter((name) =>
-  /\.(js|css|ttf)$/.test(name),
+  /\.(js|css|ttf|json)$/.test(name),
 )) {
   const bytes = readFileSync(`dist/web/${name}`);
   writeFileSync(`dist/web/${name}.gz`, gzipSync(bytes, { level: 9 }));

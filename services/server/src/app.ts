@@ -15,7 +15,6 @@ import { exportRoutes } from "./history/export.ts";
 import { historyRoutes } from "./history/routes.ts";
 import { answerError } from "./http/errors.ts";
 import { isLoopback } from "./http/loopback.ts";
-import { openApiDocument } from "./http/openapi.ts";
 import { httpTimeouts } from "./http/timeouts.ts";
 import { statusRoutes } from "./operator/status-routes.ts";
 import type { Services } from "./services.ts";
@@ -35,21 +34,25 @@ export interface AppOptions {
   /** For development on a home network. */
   allowsPlainHttp?: boolean;
   logs?: boolean;
-  /** What `/health` cannot see by asking the database. */
-  isHealthy?: () => boolean;
+}
+
+export function apiRoutes(app: FastifyInstance, services: Services): void {
+  for (const routes of [
+    accountRoutes,
+    passwordRoutes,
+    joinRoutes,
+    commandRoutes,
+    syncRoutes,
+    historyRoutes,
+    exportRoutes,
+    statusRoutes,
+  ])
+    routes(app, services);
 }
 
 export async function buildApp(
   services: Services,
-  {
-    webRoot,
-    tls,
-    trustProxy,
-    allowsPlainHttp,
-    hasPlainNeighbour,
-    logs,
-    isHealthy = () => true,
-  }: AppOptions = {},
+  { webRoot, tls, trustProxy, allowsPlainHttp, hasPlainNeighbour, logs }: AppOptions = {},
 ): Promise<FastifyInstance> {
   const app = Fastify({
     ...httpTimeouts(tls),
@@ -105,17 +108,6 @@ export async function buildApp(
     globalDecompression: false,
   });
 
-  statusRoutes(app, services, isHealthy);
-  app.get("/openapi.json", async () => openApiDocument());
-  for (const routes of [
-    accountRoutes,
-    passwordRoutes,
-    joinRoutes,
-    commandRoutes,
-    syncRoutes,
-    historyRoutes,
-    exportRoutes,
-  ])
-    routes(app, services);
+  apiRoutes(app, services);
   return app;
 }

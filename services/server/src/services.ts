@@ -11,6 +11,8 @@ export interface Services {
   checkReceipt: ReceiptChecker;
   /** With "first", only invited people get in once a family exists. Absent means "open". */
   signUp?: "open" | "first";
+  /** What `/health` cannot see by asking the database: damage, or a payday clock that has stopped. */
+  isAiling?: () => boolean;
   /** Absent where the operator makes backups by other means. */
   backups?: () => BackupStatus;
   /** Absent where the operator has set no SMTP server. */

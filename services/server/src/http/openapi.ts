@@ -1,83 +1,100 @@
-import { ACCOUNT_INPUTS, COMMAND_NAMES, commandNamed, fields, ledgerQuery } from "@pocket/rules";
+import { fileURLToPath } from "node:url";
+
+import swagger from "@fastify/swagger";
+import {
+  COMMAND_NAMES,
+  commandNamed,
+  CURRENCY_HEADER,
+  DEVICE_DATE_HEADER,
+  IDEMPOTENCY_HEADER,
+  MADE_ON_HEADER,
+  PROTOCOL,
+  PROTOCOL_HEADER,
+} from "@pocket/rules";
+import Fastify, { type FastifySchema } from "fastify";
+import { generateSchema, programFromConfig } from "typescript-json-schema";
 import * as z from "zod/mini";
 
-import { totalsQuery } from "../history/routes.ts";
-import { syncQuery } from "../sync/routes.ts";
+import { apiRoutes } from "../app.ts";
+import type { Services } from "../services.ts";
+import { OTHER_ROUTES, type RouteDescription } from "./other-routes.ts";
 
-const NOTHING = z.object({});
+// This runs in the build, so neither the server nor the app carries a reply's schema or the compiler.
 
-/** The routes outside the command table. The input of a GET is its query. */
-export const OTHER_ROUTES = (
-  [
-    ["POST", "/auth/email", "Sign up or sign in", ACCOUNT_INPUTS.emailAuth],
-    ["POST", "/auth/code", "Look up a child's join code", ACCOUNT_INPUTS.lookUpCode],
-    ["POST", "/auth/join", "Join as a child", ACCOUNT_INPUTS.joinAsChild],
-    [
-      "POST",
-      "/auth/password",
-      "Change one's password, which signs out one's other devices",
-      ACCOUNT_INPUTS.changePassword,
-    ],
-    ["POST", "/auth/reset-code", "Have a reset code sent by email", ACCOUNT_INPUTS.askForReset],
-    [
-      "POST",
-      "/auth/reset",
-      "Set a new password with a reset code, and sign in",
-      ACCOUNT_INPUTS.resetPassword,
-    ],
-    ["POST", "/auth/sign-out", "End the caller's token", NOTHING],
-    ["DELETE", "/account", "Delete an account that belongs to no family", NOTHING],
-    ["POST", "/families", "Create a family", ACCOUNT_INPUTS.createFamily],
-    ["POST", "/families/join", "Join as the co-parent", ACCOUNT_INPUTS.joinAsCoparent],
-    [
-      "POST",
-      "/children/:id/export",
-      "Make a link to a child's ledger as CSV, valid for five minutes",
-      NOTHING,
-    ],
-    ["GET", "/sync", "What has changed after a cursor, or a snapshot", syncQuery],
-    ["GET", "/children/:id/transactions", "A page of a child's ledger, newest first", ledgerQuery],
-    ["GET", "/children/:id/totals", "A child's monthly totals", totalsQuery],
-    ["GET", "/transactions/:id", "One ledger row", NOTHING],
-    ["GET", "/occurrences", "The occurrences of at most 93 days", fields.dayRange],
-    ["GET", "/occurrences/:id", "One occurrence", NOTHING],
-    ["GET", "/health", "Whether the database answers", NOTHING],
-  ] as const
-).map(([method, path, summary, input]) => ({ method, path, summary, input }));
+const COMMAND_ROUTES: Record<string, RouteDescription> = Object.fromEntries(
+  COMMAND_NAMES.map(commandNamed).map(({ method, path, summary, input }) => [
+    `${method} ${path}`,
+    { summary, input, reply: "Done" },
+  ]),
+);
 
-/** Every route, from the schemas that check it. */
-export function openApiDocument(): object {
-  const paths: Record<string, Record<string, object>> = {};
-  for (const { path, method, summary, input } of [...OTHER_ROUTES, ...COMMAND_NAMES.map(commandNamed)]) {
-    const names = [...path.matchAll(/:(\w+)/g)].map(([, name = ""]) => name);
-    const schema = z.toJSONSchema(input, { io: "input", unrepresentable: "any" });
-    for (const name of names) delete schema.properties?.[name];
-    schema.required &&= schema.required.filter((name) => !names.includes(name));
-    const inPath = names.map((name) => ({
-      name,
-      in: "path",
-      required: true,
-      schema: { type: "string", format: "uuid" },
-    }));
-    const inQuery = Object.entries(schema.properties ?? {}).map(([name, own]) => ({
-      name,
-      in: "query",
-      required: schema.required?.includes(name),
-      schema: own,
-    }));
-    (paths[path.replace(/:(\w+)/g, "{$1}")] ??= {})[method.toLowerCase()] = {
-      summary,
-      ...(method === "GET"
-        ? { parameters: [...inPath, ...inQuery] }
-        : { parameters: inPath, requestBody: { content: { "application/json": { schema } } } }),
-      responses: { 200: { description: "Done" }, default: { description: "A refusal: { code, message }" } },
-    };
-  }
+/** Each reply and each type that one names, as JSON Schema. */
+function replySchemas(): Record<string, object> {
+  const [tsconfig = "", replies = ""] = ["../../tsconfig.json", "replies.ts"].map((path) =>
+    fileURLToPath(new URL(path, import.meta.url)),
+  );
+  const settings = { required: true, ignoreErrors: true, defaultNumberType: "integer" } as const;
+  const derived = generateSchema(programFromConfig(tsconfig, [replies]), "Replies", settings, [replies]);
+  // A component's name has no room for the signs in `Record<string, number>`.
+  const nameOf = (type: string): string => decodeURIComponent(type).replace(/\W+/g, "_").replace(/_$/, "");
+  const named = Object.entries({ ...derived?.properties, ...derived?.definitions });
+  return JSON.parse(
+    JSON.stringify(Object.fromEntries(named.map(([type, schema]) => [nameOf(type), schema]))),
+    (key, value) =>
+      key === "$ref" ? `#/components/schemas/${nameOf(value.replace("#/definitions/", ""))}` : value,
+  );
+}
+
+function texts(names: string[]): object {
+  return { type: "object", properties: Object.fromEntries(names.map((name) => [name, { type: "string" }])) };
+}
+
+function json(description: string, name: string): object {
   return {
-    openapi: "3.1.0",
-    info: { title: "Pocket Money", version: "1" },
-    components: { securitySchemes: { token: { type: "http", scheme: "bearer" } } },
-    security: [{ token: [] }],
-    paths,
+    description,
+    content: { "application/json": { schema: { $ref: `#/components/schemas/${name}` } } },
   };
+}
+
+function schemaOf(method: string, path: string): FastifySchema {
+  const command = COMMAND_ROUTES[`${method} ${path}`];
+  const described = command ?? OTHER_ROUTES[`${method} ${path}`];
+  if (!described) return {};
+  const { summary, input, reply, isOpen } = described;
+  const inPath = [...path.matchAll(/:(\w+)/g)].map(([, name = ""]) => name);
+  const fields = input && z.toJSONSchema(input, { io: "input", unrepresentable: "any" });
+  for (const name of inPath) delete fields?.properties?.[name];
+  if (fields?.required) fields.required = fields.required.filter((name) => !inPath.includes(name));
+  const ownHeaders = command ? [IDEMPOTENCY_HEADER, MADE_ON_HEADER, CURRENCY_HEADER] : [];
+  return {
+    summary,
+    ...(isOpen && { security: [] }),
+    headers: texts([...ownHeaders, DEVICE_DATE_HEADER, PROTOCOL_HEADER]),
+    [method === "GET" ? "querystring" : "body"]: fields,
+    response: {
+      200:
+        reply === "CSV"
+          ? { description: "The file", content: { "text/csv": { schema: { type: "string" } } } }
+          : json("Success", reply),
+      default: json("A refusal", "ErrorReply"),
+    },
+  };
+}
+
+/** Every route that the server has, with the schema that checks its input and that of its reply's type. */
+export async function openApiDocument(): Promise<object> {
+  const app = Fastify();
+  await app.register(swagger, {
+    openapi: {
+      openapi: "3.1.0",
+      info: { title: "Pocket Money", version: String(PROTOCOL) },
+      components: { securitySchemes: { token: { type: "http", scheme: "bearer" } }, schemas: replySchemas() },
+      security: [{ token: [] }],
+    },
+    transform: ({ url, route }) => ({ url, schema: schemaOf(String(route.method), url) }),
+  });
+  // No request is made, so the routes need no services.
+  apiRoutes(app, { database: {} } as Services);
+  await app.ready();
+  return app.swagger();
 }

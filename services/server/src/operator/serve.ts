@@ -67,13 +67,13 @@ export async function serve(settings: Settings, database: Database, upkeep?: Upk
     sendMail: smtp && (await smtpSender(smtp.url, smtp.from)),
     signUp,
     backups: upkeep?.backups,
+    isAiling: () => clock.hasStopped() || Boolean(upkeep?.isDamaged()),
   };
   const webRoot = fileURLToPath(new URL("web", import.meta.url));
   const app = await buildApp(services, {
     ...settings,
     webRoot: existsSync(webRoot) ? webRoot : undefined,
     logs: true,
-    isHealthy: () => !clock.hasStopped() && !upkeep?.isDamaged(),
   }).catch(explainTls);
   const clock: PaydayClock = startPaydayClock(services, (error) =>
     app.log.error(loggable(error), "payday failed"),

@@ -9,10 +9,10 @@ export interface Health {
   product: "pocket-money";
 }
 
-export function statusRoutes(app: FastifyInstance, services: Services, isHealthy: () => boolean): void {
+export function statusRoutes(app: FastifyInstance, services: Services): void {
   app.get("/health", async (): Promise<Health> => {
     await services.database.peek((tx) => tx.selectFrom("clocks").select("version").limit(1).execute());
-    return isHealthy() ? { ok: true, product: "pocket-money" } : refuse("unavailable");
+    return services.isAiling?.() ? refuse("unavailable") : { ok: true, product: "pocket-money" };
   });
 
   app.get("/backups", async (request): Promise<BackupStatus> => {
