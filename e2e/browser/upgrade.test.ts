@@ -22,6 +22,8 @@ const amountsOf = async (parent, child) =>
 const bundleIn = (page) => /index-\w+\.js/.exec(page)[0];
 const servedBundle = () => bundleIn(readFileSync(join(webRoot, "index.html"), "utf8"));
 const runningBundle = ({ page }) => page.content().then(bundleIn, () => "");
+const workerIsReplaced = ({ page }) =>
+  page.evaluate("new Promise((done) => (navigator.serviceWorker.oncontrollerchange = () => done()))");
 
 function serve(fill) {
   rmSync(webRoot, { recursive: true });
@@ -70,11 +72,11 @@ inBrowser(
 
     serve(thisBuild);
     await server.restart();
-    await expect(async () => {
-      await child.page.reload();
-      await sleep(1000);
-      assert.equal(await runningBundle(child), servedBundle());
-    }).toPass({ timeout: 30_000 });
+    // Release 1.0.0 does not reload itself. One start makes the browser fetch the new app, and the next runs it.
+    await child.page.reload();
+    await workerIsReplaced(child);
+    await child.page.reload();
+    assert.equal(await runningBundle(child), servedBundle());
     await expect.poll(() => amountsOf(parent, ava)).toEqual([-300, -200, -100, 5000]);
     await child.hasBalance("44.00");
     await child.lacks(/waiting|not saved/);
@@ -98,9 +100,7 @@ inBrowser(
     const before = servedBundle();
     serve(nextBuild);
     proxy.intercept = ({ headers }) => void (headers["app-protocol"] &&= "1");
-    const replaced = child.page.evaluate(
-      "new Promise((done) => (navigator.serviceWorker.oncontrollerchange = () => done()))",
-    );
+    const replaced = workerIsReplaced(child);
     proxy.hangUp();
     await replaced;
     await child.shows("A new version is ready");

@@ -59,9 +59,9 @@ export async function show({ server, now, mia, ava, t, openAs, see, back, close,
   await see("rewind-child");
 
   const parent = await openAs(mia);
-  await parent.shows("Ben");
+  await parent.shows(/\bBen\b/);
   await perform(mia.call, "deleteChild", { id: ben.id });
-  await parent.lacks("Ben");
+  await parent.lacks(/\bBen\b/);
   await putBack();
   await server.restart();
   await parent.shows(t("queue.rewind.notice"));
