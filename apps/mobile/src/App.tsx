@@ -8,7 +8,8 @@ import { type ReactElement, useEffect, useState } from "react";
 import { SharedDevice } from "./features/account/index.ts";
 import { Language } from "./frame/Language.tsx";
 import { SignedIn } from "./navigation/SignedIn.tsx";
-import { SignedOutNavigator } from "./navigation/SignedOutNavigator.tsx";
+import { StackOf } from "./navigation/stack.tsx";
+import { SIGNED_OUT_ADDRESSES } from "./routes/account.ts";
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -49,7 +50,7 @@ function Stage(): ReactElement | null {
     </SessionProvider>
   ) : (
     <Language>
-      <SignedOutNavigator />
+      <StackOf addresses={SIGNED_OUT_ADDRESSES} />
     </Language>
   );
 }

@@ -1,14 +1,11 @@
 export * from "./base/Bubbles.tsx";
-export * from "./base/QrCode.tsx";
 export * from "./base/Tags.tsx";
 export * from "./base/Text.tsx";
 export * from "./base/Touchable.tsx";
 export * from "./base/UiProvider.tsx";
 export * from "./base/fonts.ts";
 export { keepAboveKeyboard } from "./base/keyboard";
-export * from "./charts/EarnedSpentChart.tsx";
 export * from "./charts/ProgressBar.tsx";
-export * from "./charts/RingChart.tsx";
 export * from "./controls/Button.tsx";
 export * from "./controls/IconButtons.tsx";
 export * from "./controls/PeriodStepper.tsx";
@@ -18,7 +15,6 @@ export * from "./controls/Toggles.tsx";
 export { celebrate } from "./feedback/Celebration.tsx";
 export * from "./feedback/Notice.tsx";
 export * from "./feedback/States.tsx";
-export * from "./feedback/WelcomeArt.tsx";
 export * from "./fields/AmountField.tsx";
 export * from "./fields/DateField.tsx";
 export * from "./fields/PinField.tsx";
@@ -36,3 +32,5 @@ export { Chip, ChipChoice, ChipMultiChoice, type ChipOption } from "./controls/C
 export { ClearOfToasts } from "./feedback/Toast.tsx";
 export { hideToast, showToast, type Toast } from "./feedback/toast-store.ts";
 export { FieldFrame } from "./fields/FieldFrame.tsx";
+export { loadedLater } from "./base/loaded-later.tsx";
+export * from "./late-drawings";

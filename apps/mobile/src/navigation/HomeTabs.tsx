@@ -4,11 +4,9 @@ import { tabIcon, useTabBarOptions } from "@pocket/ui";
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 
-import { CalendarScreen } from "../features/chores/screens.ts";
-import { GoalsScreen } from "../features/goals/screens.ts";
-import { OverviewScreen } from "../features/home/screens.ts";
-import { SettingsScreen } from "../features/family/screens.ts";
+import { OverviewScreen } from "../features/home/index.ts";
 import type { TabRoutes } from "../routes/index.ts";
+import { screenNamed } from "./screen-named";
 import { ScreenGuard } from "./ScreenGuard.tsx";
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
@@ -29,17 +27,17 @@ export function HomeTabs(): ReactElement {
       />
       <Tabs.Screen
         name="Calendar"
-        component={CalendarScreen}
+        component={screenNamed("Calendar")}
         options={{ title: t("common.tabs.calendar"), tabBarIcon: tabIcon("calendar") }}
       />
       <Tabs.Screen
         name="Goals"
-        component={GoalsScreen}
+        component={screenNamed("Goals")}
         options={{ title: t("common.tabs.goals"), tabBarIcon: tabIcon("goal") }}
       />
       <Tabs.Screen
         name="Settings"
-        component={SettingsScreen}
+        component={screenNamed("Settings")}
         options={{ title: t("common.tabs.settings"), tabBarIcon: tabIcon("settings") }}
       />
     </Tabs.Navigator>

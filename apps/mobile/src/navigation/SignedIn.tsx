@@ -7,8 +7,9 @@ import { JoinLinkSheet } from "../features/account/index.ts";
 import { Language } from "../frame/Language.tsx";
 import { ConnectionNotice } from "../frame/QueueNotice.tsx";
 import { MemberNames } from "../frame/refusals.tsx";
+import { NO_FAMILY_ADDRESSES } from "../routes/family.ts";
 import { FamilyNavigator } from "./FamilyNavigator.tsx";
-import { NoFamilyNavigator } from "./NoFamilyNavigator.tsx";
+import { StackOf } from "./stack.tsx";
 
 export function SignedIn(): ReactElement {
   const hasCache = useSessionState(({ cache }) => cache !== undefined);
@@ -16,7 +17,7 @@ export function SignedIn(): ReactElement {
   const family = useRecord("families", me?.familyId);
   const [lackedFamily, setLackedFamily] = useState(false);
   if (hasCache && !family && !lackedFamily) setLackedFamily(true);
-  const beforeAFamily = hasCache ? <NoFamilyNavigator /> : <FirstSync />;
+  const beforeAFamily = hasCache ? <StackOf addresses={NO_FAMILY_ADDRESSES} /> : <FirstSync />;
   return (
     <Language locale={me?.locale} currency={family?.currency}>
       <MemberNames>

@@ -10,9 +10,9 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { type ComponentType, type ReactElement, useState } from "react";
 
 import type { Address } from "../routes/address.ts";
-import type { Screens } from "../routes/index.ts";
 import { linkingFor } from "./linking.ts";
 import { useOverlayHistory, withOverlayEntry } from "./overlay-history.ts";
+import { loadScreens, screenNamed } from "./screen-named";
 import { ScreenGuard } from "./ScreenGuard.tsx";
 
 const Stack = createNativeStackNavigator();
@@ -22,22 +22,26 @@ const THEME = {
 };
 
 /** Without an address, the first screen is the one that opens, with `goesOnTo` over it if that is given. */
-export function StackOf<Params>({
-  screens,
+export function StackOf({
+  home,
   addresses,
   goesOnTo,
 }: {
-  screens: Screens<Params>;
+  /** The tabs, which lie under the screens that have addresses here. */
+  home?: ComponentType;
   addresses: Record<string, Address<never>>;
   goesOnTo?: string;
 }): ReactElement {
   const t = useText();
   const navigation = useNavigationContainerRef<ParamListBase>();
-  const [linking] = useState(() => linkingFor(Object.keys(screens)[0] ?? "", addresses));
+  const [linking] = useState(() => linkingFor(home ? "Home" : (Object.keys(addresses)[0] ?? ""), addresses));
   return (
     <NavigationContainer
       ref={navigation}
-      onReady={() => goesOnTo && navigation.navigate(goesOnTo)}
+      onReady={() => {
+        loadScreens();
+        if (goesOnTo) navigation.navigate(goesOnTo);
+      }}
       theme={THEME}
       linking={linking}
       documentTitle={{ formatter: () => t("common.appName") }}
@@ -49,8 +53,9 @@ export function StackOf<Params>({
           <ScreenGuard who={addresses[route.name]?.who}>{children}</ScreenGuard>
         )}
       >
-        {Object.entries(screens).map(([name, component]) => (
-          <Stack.Screen key={name} name={name} component={component as ComponentType} />
+        {home && <Stack.Screen name="Home" component={home} />}
+        {Object.keys(addresses).map((name) => (
+          <Stack.Screen key={name} name={name} component={screenNamed(name)} />
         ))}
       </Stack.Navigator>
       <OverlayHistory navigation={navigation} />

@@ -37,7 +37,7 @@ export const MEMBER_ADDRESSES: Addresses<MemberRoutes> = {
   ...QUEUE_ADDRESSES,
 };
 
-type Routes = { Home: NavigatorScreenParams<TabRoutes> | undefined } & MemberRoutes &
+export type Routes = { Home: NavigatorScreenParams<TabRoutes> | undefined } & MemberRoutes &
   NoFamilyRoutes &
   SignedOutRoutes;
 

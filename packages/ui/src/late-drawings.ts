@@ -1,0 +1,5 @@
+export * from "./drawings.ts";
+
+export async function loadDrawings(): Promise<unknown> {
+  return undefined;
+}
