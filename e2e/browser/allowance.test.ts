@@ -189,7 +189,7 @@ inBrowser(
 
     await server.setTime("2026-10-13T10:00:00Z");
     await mia.hasBalance("406.75");
-    await mia.lists("regular", /Bike.*20 October.*2 of 6 paid/s, /Interest.*8 November.*1\.5%/s);
+    await mia.lists("regular", /Bike.*2 of 6 paid.*20 October/s, /Interest.*1\.50%.*8 November/s);
     await mia.press(/^Bike.*2 of 6 paid/s);
     await mia.type({ "Times in all": "1" });
     await mia.press("Save");

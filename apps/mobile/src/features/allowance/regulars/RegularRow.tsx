@@ -12,20 +12,16 @@ export function RegularRow({ regular }: { regular: Regular }): ReactElement {
   const { t, format, day } = usePaydayWording();
   const navigation = useNavigation();
   const isParent = useIsParent();
-  const lines = [
-    t("allowance.nextIs", { payday: day(nextRunOf(regular)) }),
-    times
-      ? t("allowance.regular.progress", { paid: paidCount, of: times })
-      : t(`allowance.${regular.frequency}`),
-  ];
+  const progress = times && t("allowance.regular.progress", { paid: paidCount, of: times });
   return (
     <ListRow
       testID="regular"
       icon={isInterest(regular) ? "percent" : "repeat"}
       tone={type === "deposit" ? "positive" : "primary"}
       title={regularName(regular, t)}
-      subtitle={lines.join("\n")}
+      subtitle={[t(`allowance.${regular.frequency}`), progress].filter(Boolean).join(" · ")}
       value={regularAmount(regular, t, format)}
+      valueNote={day(nextRunOf(regular))}
       valueTone={type === "deposit" ? "positive" : undefined}
       pending={useIsPending("regulars", id)}
       onPress={isParent ? () => navigation.navigate("Regular", { childId, id }) : undefined}
