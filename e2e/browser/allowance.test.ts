@@ -1,5 +1,5 @@
 import { expect } from "@playwright/test";
-import { occurrenceId } from "@pocket/rules";
+import { occurrenceId, plusDays } from "@pocket/rules";
 import { perform, synced } from "@pocket/server/testing";
 
 import { give, inBrowser, plan, TODAY } from "../support/scenario.ts";
@@ -37,7 +37,7 @@ inBrowser(
     await mia.press("Done");
 
     await mia.choose("Save automatically", "switch");
-    await mia.press("Add goal");
+    await mia.press("New goal");
     await mia.type({ Name: "Kite", Target: "90" });
     await mia.press("Save");
     await expect(mia.control("radio", "Kite")).toBeChecked();
@@ -88,15 +88,15 @@ inBrowser(
     await mia.press("Ava", ALLOWANCE_ROW);
     await mia.choose("Monthly");
     await expect(mia.all("rule")).toBeInViewport({ ratio: 1 });
-    await mia.lists("rule", /until 11 October.* on 12 October for the 20 days between.*from 1 November/);
+    await mia.lists("rule", /until 11 October.* on 12 October for the 20 days between.*from 1 November/s);
     await mia.choose("Weekly");
     await mia.choose("Friday");
     await mia.lists(
       "rule",
-      /20\.00 until 11 October.*11\.42 on 12 October for the 4 days.*Friday, from 16 October/,
+      /20\.00 until 11 October.*11\.42 on 12 October for the 4 days.*Friday, from 16 October/s,
     );
     await mia.choose("Start afresh");
-    await mia.lists("rule", /3 days are paid twice.*from 9 October/);
+    await mia.lists("rule", /3 days are paid twice.*from 9 October/s);
     await mia.choose("Skip the days between");
     await mia.lists("upcoming", "16 October", "23 October", "30 October");
     await mia.press("Save");
@@ -178,7 +178,7 @@ inBrowser(
     await mia.choose("Tuesday");
     await mia.choose("Ends after a number of times", "switch");
     await mia.type({ Amount: "50", "What is it?": "Bike", "Times in all": "6" });
-    await mia.shows(/300\.00 in all.*Last: 10 November/, "The first one is recorded now");
+    await mia.shows(/300\.00 in all.*Last: 10 November/s, "The first one is recorded now");
     await mia.press("Save", "Add a regular entry");
     await mia.choose("Interest");
     await mia.choose(/^8$/);
@@ -189,7 +189,7 @@ inBrowser(
 
     await server.setTime("2026-10-13T10:00:00Z");
     await mia.hasBalance("406.75");
-    await mia.lists("regular", /Bike.*2 of 6 paid.*20 October/s, /Interest.*1\.50%.*8 November/s);
+    await mia.lists("regular", /Bike.*2 of 6 paid.*20 October/s, /Interest.*1\.5%.*8 November/s);
     await mia.press(/^Bike.*2 of 6 paid/s);
     await mia.type({ "Times in all": "1" });
     await mia.press("Save");
@@ -198,3 +198,20 @@ inBrowser(
     await mia.lists("regular", "Interest");
   },
 );
+
+inBrowser("a refused pause is named with its days", async ({ server, open, owner, parent, ava }) => {
+  await weekly(parent, ava);
+  const mia = await open(owner);
+  await mia.press("Ava", ALLOWANCE_ROW);
+  await mia.setOffline(true);
+  await mia.choose("Plan a pause", "switch");
+  await mia.press("Save");
+  await mia.shows("Pause: 7 October – 20 October");
+  const days = Array.from({ length: 12 }, (_, at) => plusDays("2026-12-01", at));
+  const plannedPauses = days.map((day) => ({ from: day, until: day }));
+  await perform(parent, "editAllowance", { childId: ava.id, plannedPauses });
+  await mia.setOffline(false);
+  await mia.shows("Pause: 12 December");
+  await mia.page.goto(`${server.url}/app/queue`);
+  await mia.shows("Allowance pause", /Ava.*Pause: 7 Oct – 20 Oct/, "At most 12 pauses can be planned");
+});

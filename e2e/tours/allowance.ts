@@ -60,7 +60,7 @@ export async function show(world) {
   await see("allowance");
   await device.choose(t("allowance.monthly"));
   await see("allowance-monthly");
-  await device.choose(t("allowance.change.choices.bridge"));
+  await device.choose(t("allowance.change.choices.skip"));
   await see("allowance-changeover");
   await reveal("planned-pause");
   await see("allowance-pauses");

@@ -71,10 +71,11 @@ function pastRaise(input: AllowanceInput, current?: Allowance): AllowanceInput {
   return { ...input, amountMinor, expect: { revision: before.revision + 1 } };
 }
 
-/** A patch as it applies now. A raise is nobody's edit, and planned pauses merge, so neither can conflict. */
+/** A patch as it applies now. A raise or a changeover is nobody's edit, and planned pauses merge, so none conflicts. */
 function rebased({ expect, ...edit }: Patch, current: Allowance, { today }: CommandScope): Patch {
   const { plannedPauses: seenPauses, ...seen } = expect ?? {};
   if (current.beforeRaise && seen.amountMinor === current.beforeRaise.amountMinor) delete seen.amountMinor;
+  if (!current.pending) delete seen.changeover;
   if (!Array.isArray(seenPauses) || edit.plannedPauses === undefined) return { ...edit, expect: seen };
   const plannedPauses = mergePauses(comingPauses(current, today), seenPauses, edit.plannedPauses ?? []);
   return { ...edit, plannedPauses, expect: seen };

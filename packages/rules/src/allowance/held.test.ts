@@ -86,6 +86,11 @@ test("a parent pays a part with a reason, once, and the other learns who was fir
 test("a release of nothing writes no row, then or later", () => {
   const { home, id, ids } = heldWeek(4);
   home.must("releasePayday", { id, amountMinor: 0 });
+  assert.equal(home.run("releasePayday", { id, amountMinor: 0 }, TOM).alreadySo, true);
+  assert.deepEqual(home.run("releasePayday", { id, amountMinor: 2000 }, TOM).details, {
+    by: MIA,
+    amountMinor: 0,
+  });
   home.must("approveOccurrence", { id: ids[4] });
   home.goTo("2026-10-19");
   assert.deepEqual(paid(home, PAYDAY), ["2026-10-19 2000"]);

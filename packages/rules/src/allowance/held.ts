@@ -7,6 +7,7 @@ import { requireWithinLimit } from "../money/currency.ts";
 import { tell } from "../news/tell.ts";
 import { DAYS_HELD_AT_MOST, type HeldPayday } from "../records/allowance.ts";
 import { type Day, plusDays } from "../time/days.ts";
+import { allowanceId } from "./edit.ts";
 import { choresFor, payInFull, writePayout } from "./payout.ts";
 import { scoreOf } from "./score.ts";
 
@@ -34,6 +35,14 @@ export function releaseIfEarned(scope: Scope, held: HeldPayday): void {
   else if (owed.length > held.owed.length) scope.draft.update("heldPaydays", held, { owed });
 }
 
+function refuseDecided({ draft }: Scope, heldId: string, wantedMinor: number): never {
+  const withheld = draft.find("allowances").find((each) => each.withheld?.id === heldId)?.withheld;
+  const paid = draft.get("transactions", heldId);
+  if (!withheld && !paid?.coversUntil) refuse("not_found");
+  const details = { by: withheld?.by ?? paid?.createdBy, amountMinor: paid?.amountMinor ?? 0 };
+  return (details.amountMinor === wantedMinor ? alreadySo : refuse)("payday_decided", details);
+}
+
 export const releasePayday = command({
   summary: "Decide a held payday: pay all of it, a part or nothing",
   method: "POST",
@@ -44,17 +53,16 @@ export const releasePayday = command({
   rule(scope, { id: heldId, amountMinor, ...input }) {
     const { draft, family, actor } = scope;
     const held = draft.get("heldPaydays", heldId);
-    if (!held) {
-      const paid = draft.require("transactions", heldId);
-      if (!paid.coversUntil) refuse("not_found");
-      const details = { by: paid.createdBy, amountMinor: paid.amountMinor };
-      return (paid.amountMinor === amountMinor ? alreadySo : refuse)("payday_decided", details);
-    }
+    if (!held) return refuseDecided(scope, heldId, amountMinor);
     requireWithinLimit(amountMinor, family.currency);
     const { childId, date, amountMinor: fullMinor } = held;
     const reason = input.reason || undefined;
     draft.remove("heldPaydays", held);
     if (amountMinor > 0) writePayout(scope, { ...held, amountMinor }, { createdBy: actor.id, note: reason });
+    else
+      draft.update("allowances", draft.require("allowances", allowanceId(childId)), {
+        withheld: { id: heldId, by: actor.id },
+      });
     tell(scope, "child and parents", {
       kind: "paydayReleased",
       childId,

@@ -76,6 +76,8 @@ export interface Allowance extends Terms {
   tiedSince?: Day;
   /** While it is tied to chores, the last day on which the subscription was expired. */
   expiredOn?: Day;
+  /** The last held payday that a parent paid nothing for. It left no row that says so. */
+  withheld?: { id: string; by: string };
   lastPaidFor?: Day;
   /** The day of the last edit or changeover after the first payout. Nothing before it is paid. */
   payableFrom?: Day;

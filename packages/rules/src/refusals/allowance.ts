@@ -8,7 +8,7 @@ export const ALLOWANCE_REFUSALS = {
   limit_savings: [422, "A payout can be shared among at most {limit} goals."],
   limit_pauses: [422, "An allowance can have at most {limit} planned pauses."],
   no_pending_change: [409, "No change is pending: it has taken effect, or was cancelled."],
-  payday_decided: [409, "This payday has been paid already, with {amountMinor}."],
+  payday_decided: [409, "This payday has been decided already, and {amountMinor} was paid."],
   limit_regulars: [422, "A child can have at most {limit} regular entries."],
   start_in_past: [422, "A regular entry starts today or later."],
   bad_times: [422, "Give a whole number of times from 1 to 999."],

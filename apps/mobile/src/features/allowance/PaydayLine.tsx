@@ -8,8 +8,8 @@ import { usePaydayWording } from "./payday-words.ts";
 import { useSplit } from "./use-split.ts";
 
 /** When the next allowance comes, how much it is and where it goes, with the way there and any pause. */
-export function PaydayLine(props: { childId: string } | { allowance: Allowance }): ReactElement | undefined {
-  const allowance = useAllowance("childId" in props ? props.childId : props.allowance.childId);
+export function PaydayLine({ childId }: { childId: string }): ReactElement | undefined {
+  const allowance = useAllowance(childId);
   return allowance && <Outlook allowance={allowance} />;
 }
 

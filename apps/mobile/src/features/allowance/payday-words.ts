@@ -34,12 +34,15 @@ export interface PaydayWording {
   terms(terms: Rhythm & { amountMinor: number }): string;
 }
 
+// A line that ends in "1." reads like the end of a sentence.
+const unbroken = (day: string): string => day.replace(". ", ".\u00a0");
+
 export function usePaydayWording(): PaydayWording {
   const t = useText();
   const format = useFormat();
   const today = useToday();
   const isThisYear = (date: Day): boolean => date.slice(0, 4) === today.slice(0, 4);
-  const day = (date: Day): string => (isThisYear(date) ? format.dayAndMonth(date) : format.day(date));
+  const day = (date: Day): string => unbroken(isThisYear(date) ? format.dayAndMonth(date) : format.day(date));
   const longDay = (date: Day): string =>
     isThisYear(date)
       ? format.longDay(date)
@@ -74,5 +77,5 @@ export function changeSentence(allowance: Allowance, pending: PendingChange, wor
       : t("allowance.change.then", { terms }),
   ]
     .filter(Boolean)
-    .join(" ");
+    .join("\n");
 }

@@ -17,7 +17,7 @@ export function readNumber(
 }
 
 export function editableRate(basisPoints: number, { locale }: Formats): string {
-  return plainAmount(basisPoints, READ_LIKE.hundredths, locale).replace(/[.,]00$/, "");
+  return plainAmount(basisPoints, READ_LIKE.hundredths, locale).replace(/[.,]00$|0$/, "");
 }
 
 /** What `read` gives, or nothing while something that was typed cannot be read. */

@@ -65,7 +65,7 @@ function useChoice(
     .map(({ date, amountMinor }) =>
       t("allowance.next", { amount: format.money(amountMinor), day: day(date) }),
     );
-  return { changeover, payouts: payouts.join(", ") };
+  return { changeover, payouts: payouts.join("\n") };
 }
 
 function ChangeoverChoice(props: ChangeProps): ReactElement | false {

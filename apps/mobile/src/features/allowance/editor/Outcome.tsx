@@ -25,7 +25,7 @@ export function Outcome({ allowance, paidNow }: Foreseen): ReactElement {
   return (
     <>
       <Text variant="label" center testID="rule">
-        {sentences.filter(Boolean).join(" ")}
+        {sentences.filter(Boolean).join("\n")}
       </Text>
       {paidNow.length > 0 && <PaidNow allowance={allowance} paidNow={paidNow} />}
     </>

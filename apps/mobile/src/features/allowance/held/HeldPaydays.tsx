@@ -23,6 +23,12 @@ export function HeldPaydays({ childId }: { childId?: string }): ReactElement {
   );
 }
 
+/** A missed chore can no longer be ticked. */
+function wayOn(score?: ChoreScore): "allDone" | "tooLate" | "whatNow" {
+  if (score?.left.length === 0) return "allDone";
+  return score?.left.some(({ status }) => status === "missed") ? "tooLate" : "whatNow";
+}
+
 function HeldCard({ held }: { held: HeldPayday }): ReactElement {
   const words = usePaydayWording();
   const { t, format } = words;
@@ -30,7 +36,6 @@ function HeldCard({ held }: { held: HeldPayday }): ReactElement {
   const name = useNameOf()(held.childId);
   const score = useChoreScore(held.childId, held.scored);
   const day = words.day(heldUntil(held));
-  const isAllDone = score?.left.length === 0;
   return (
     <Card testID="held-payday">
       <View className="flex-row items-center gap-3">
@@ -52,7 +57,7 @@ function HeldCard({ held }: { held: HeldPayday }): ReactElement {
         </View>
       )}
       <Text variant="caption" tone="muted">
-        {t(`allowance.held.${isParent ? "byItself" : isAllDone ? "allDone" : "whatNow"}`, { day })}
+        {t(`allowance.held.${isParent ? "byItself" : wayOn(score)}`, { day })}
       </Text>
       {isParent && <Decision held={held} score={score} />}
     </Card>
@@ -66,7 +71,7 @@ function ChoresLeft({ score: { left } }: { score: ChoreScore }): ReactElement {
   const shown = left.slice(-CHORES_SHOWN);
   return (
     <View>
-      {shown.map(({ id, title, date }) => (
+      {shown.map(({ id, title, date, status }) => (
         <Touchable
           key={id}
           namedByContent
@@ -74,10 +79,12 @@ function ChoresLeft({ score: { left } }: { score: ChoreScore }): ReactElement {
           className="flex-row items-center gap-2"
           onPress={() => navigation.navigate("Occurrence", { id })}
         >
-          <Icon name="open" size={18} color={colors.muted} />
+          <Icon name={status === "missed" ? "missed" : "open"} size={18} color={colors.muted} />
           <Text className="flex-1">{title}</Text>
-          <Text variant="caption" tone="muted" className="max-w-[45%]">
-            {format.relativeDay(date, today)}
+          <Text variant="caption" tone="muted" className="max-w-[45%] text-right">
+            {[format.relativeDay(date, today), status === "missed" && t("terms.statuses.missed")]
+              .filter(Boolean)
+              .join("\n")}
           </Text>
           <Icon name="next" size={18} color={colors.muted} />
         </Touchable>

@@ -19,7 +19,7 @@ export function RegularRow({ regular }: { regular: Regular }): ReactElement {
       icon={isInterest(regular) ? "percent" : "repeat"}
       tone={type === "deposit" ? "positive" : "primary"}
       title={regularName(regular, t)}
-      subtitle={[t(`allowance.${regular.frequency}`), progress].filter(Boolean).join(" · ")}
+      subtitle={[t(`allowance.${regular.frequency}`), progress].filter(Boolean).join("\n")}
       value={regularAmount(regular, t, format)}
       valueNote={day(nextRunOf(regular))}
       valueTone={type === "deposit" ? "positive" : undefined}

@@ -111,15 +111,16 @@ function Outcome({ regular, isNew }: { regular: Regular; isNew: boolean }): Reac
       times &&
       amountMinor &&
       t("allowance.regular.inAll", { amount: format.money(Math.abs(amountMinor) * times) }),
-    next &&
-      (last && last !== next
-        ? t("allowance.regular.nextAndLast", { next: day(next), last: day(last) })
-        : t("allowance.nextIs", { payday: day(next) })),
   ];
+  const when =
+    next &&
+    (last && last !== next
+      ? t("allowance.regular.nextAndLast", { next: day(next), last: day(last) })
+      : t("allowance.nextIs", { payday: day(next) }));
   return (
     <>
       <Text variant="label" center testID="rule">
-        {sentences.filter(Boolean).join(" ")}
+        {[sentences.filter(Boolean).join(" "), when].filter(Boolean).join("\n")}
       </Text>
       {isNew && paidCount > 0 && <Notice tone="positive" message={t("allowance.regular.runsNow")} />}
       {isNew && lastRunFor && paidCount === 0 && regular.type === "spend" && (
