@@ -5,10 +5,12 @@ RUN npx -y pnpm@10 build && npx -y pnpm@10 pack && npm install --global --prefix
 
 FROM node:22-bookworm-slim
 COPY --from=build /opt/pocket-money /opt/pocket-money
+COPY infra/health-check.mjs /opt/pocket-money/
 RUN install -d -o node /data
 ENV PATH=/opt/pocket-money/bin:$PATH HOST=0.0.0.0 DATA_DIR=/data
 USER node
+WORKDIR /data
 VOLUME /data
 EXPOSE 4280
-HEALTHCHECK CMD ["node", "-e", "fetch('http://127.0.0.1:4280/health').then((reply) => process.exit(reply.ok ? 0 : 1))"]
+HEALTHCHECK CMD ["node", "/opt/pocket-money/health-check.mjs"]
 ENTRYPOINT ["pocket-money"]

@@ -1,3 +1,4 @@
+# The settings are in .env, beside this file. Start from .env.example.
 name: pocket-money
 
 services:
@@ -5,7 +6,7 @@ services:
     image: postgres:17
     restart: unless-stopped
     environment:
-      POSTGRES_PASSWORD: ${POSTGRES_PASSWORD:?choose a password of letters and digits}
+      POSTGRES_PASSWORD: ${POSTGRES_PASSWORD:?set it in infra/.env}
     volumes: [database:/var/lib/postgresql/data]
     healthcheck:
       test: [CMD, pg_isready, -h, 127.0.0.1, -U, postgres]
@@ -18,6 +19,8 @@ services:
       DATABASE_URL: postgres://postgres:${POSTGRES_PASSWORD}@database/postgres
       # No port is published, so only the proxy can connect.
       TRUST_PROXY: "true"
+      BACKUP_DIR: /data/backups
+      SIGN_UP: ${SIGN_UP:-}
       SMTP_URL: ${SMTP_URL:-}
       MAIL_FROM: ${MAIL_FROM:-}
     volumes: [backups:/data]
@@ -28,7 +31,7 @@ services:
     image: caddy:2
     restart: unless-stopped
     environment:
-      DOMAIN: ${DOMAIN:?name the domain that points at this machine}
+      DOMAIN: ${DOMAIN:?set it in infra/.env}
     ports: ["80:80", "443:443"]
     volumes: ["./Caddyfile:/etc/caddy/Caddyfile:ro", certificates:/data]
 

@@ -18,6 +18,7 @@ import { expect } from "@playwright/test";
 import { caller, DEMO, newFamily, PASSWORD, perform, wholeLedger } from "@pocket/server/testing";
 import Sqlite from "better-sqlite3";
 
+import { hasPostgres, startPostgres } from "../support/postgres.ts";
 import { deposit, ROOT, runCli, scratchFolder, startCappedServer } from "../support/processes.ts";
 
 const CAPPED = { timeout: 90_000, skip: process.platform !== "linux" && "reads /proc" };
@@ -149,6 +150,24 @@ test("an upgrade is made only after a backup, which restores to what the upgrade
   assert.ok(upgraded.length > 10);
   assert.deepEqual(restored, upgraded);
 });
+
+test(
+  "with BACKUP_DIR, PostgreSQL is backed up too, and an empty one leads to the backup",
+  { ...CAPPED, skip: !hasPostgres && "needs PostgreSQL" },
+  async (t) => {
+    const { url } = await startPostgres(t);
+    const settings = { DATABASE_URL: url, BACKUP_DIR: scratchFolder(t), PORT: "0" };
+    assert.equal(runCli(["restore", join(RELEASE, "backup.gz")], settings).status, 0);
+    const server = await startCappedServer(t, settings);
+    const parent = await signedIn(server, DEMO.email, DEMO.password);
+    await soon(async () => assert.ok((await parent("GET", "/backups")).body.lastAt));
+    await server.stop();
+
+    const empty = { ...settings, DATABASE_URL: url.replace(/postgres$/, "template1") };
+    const [, backup] = /is gone.*restore "(.+)"/.exec(runCli([], empty).stderr);
+    assert.match(runCli(["restore", backup], empty).stdout, /^Restored \d+ rows into PostgreSQL/);
+  },
+);
 
 test("a backup of release 1.0.0, which states no time, is dated by its families' day", (t) => {
   const { now } = JSON.parse(gunzipSync(readFileSync(join(RELEASE, "device.json.gz"))));

@@ -118,6 +118,11 @@ export async function backUp(database: Database, file: string, now = new Date())
     const info = await readBack(unfinished);
     await rename(unfinished, file);
     return info;
+  } catch (error) {
+    const { code, syscall } = error as NodeJS.ErrnoException;
+    throw syscall === "open" || syscall === "write"
+      ? new Error(`${file} cannot be written (${code}).`)
+      : error;
   } finally {
     await rm(unfinished, { force: true });
   }

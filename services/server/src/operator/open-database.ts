@@ -42,18 +42,22 @@ export function damageAndWayOut(settings: Settings): string {
   return `The data in ${placeOfData(settings)} is damaged. ${wayOutOfDamage(settings)}`;
 }
 
+function requireNoBackups(settings: Settings): void {
+  if (newestBackup(settings))
+    throw new Error(
+      `the database is gone, but its backups are there. To begin anew, move them away. To get the data back, run: ${restoreCommand(settings)}`,
+    );
+}
+
 /** A mistyped folder or a lost file is an error, and not a new and empty server. */
 function requireSqliteFile(settings: Settings, whenAbsent: WhenAbsent): void {
   const size = statSync(sqliteFile(settings), { throwIfNoEntry: false })?.size;
   if (whenAbsent === "restore" || (size ?? 0) >= SMALLEST_DATABASE_BYTES) return;
   if (size !== undefined)
     throw new Error(
-      `the database file has been emptied. To get its data back, run: ${restoreCommand(settings)}`,
+      `the database file has been emptied. To begin anew, delete it. To get its data back, run: ${restoreCommand(settings)}`,
     );
-  if (newestBackup(settings))
-    throw new Error(
-      `the database is gone, but its backups are there. To begin anew, move them away. To get the data back, run: ${restoreCommand(settings)}`,
-    );
+  requireNoBackups(settings);
   if (whenAbsent === "refuse") throw new Error("there is no database. Is DATA_DIR right?");
 }
 
@@ -78,10 +82,8 @@ export async function connectDatabase(
   }
 }
 
-async function backUpIfOutdated(database: Database, folder: string): Promise<void> {
-  const schema = await database.read(schemaOf);
-  if (!schema || schema === CURRENT_SCHEMA) return;
-  await addBackupBeforeUpgrade(database, folder, new Date()).catch((error: Error) => {
+function backUpBeforeUpgrade(database: Database, folder: string): Promise<void> {
+  return addBackupBeforeUpgrade(database, folder, new Date()).catch((error: Error) => {
     if (isDamage(error)) throw error;
     throw new Error(
       `it needs an upgrade, and the backup before that failed (${error.message}). See to BACKUP_DIR.`,
@@ -93,7 +95,10 @@ async function backUpIfOutdated(database: Database, folder: string): Promise<voi
 export async function openDatabase(settings: Settings, whenAbsent: WhenAbsent): Promise<Database> {
   const database = await connectDatabase(settings, whenAbsent);
   try {
-    if (settings.backupDir) await backUpIfOutdated(database, settings.backupDir);
+    const schema = await database.read(schemaOf);
+    if (!schema && whenAbsent !== "restore") requireNoBackups(settings);
+    if (schema && schema !== CURRENT_SCHEMA && settings.backupDir)
+      await backUpBeforeUpgrade(database, settings.backupDir);
     return await migrated(database);
   } catch (error) {
     return explained(error, settings);
