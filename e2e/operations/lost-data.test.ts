@@ -14,17 +14,21 @@ import { join } from "node:path";
 import { test } from "node:test";
 import { gunzipSync } from "node:zlib";
 
-import { expect } from "@playwright/test";
 import { caller, DEMO, newFamily, PASSWORD, perform, wholeLedger } from "@pocket/server/testing";
 import Sqlite from "better-sqlite3";
 
-import { hasPostgres, startPostgres } from "../support/postgres.ts";
-import { deposit, ROOT, runCli, scratchFolder, startCappedServer } from "../support/processes.ts";
+import { ON_POSTGRES, startPostgres } from "../support/postgres.ts";
+import {
+  CAPPED,
+  deposit,
+  ROOT,
+  runCli,
+  scratchFolder,
+  soon,
+  startCappedServer,
+} from "../support/processes.ts";
 
-const CAPPED = { timeout: 90_000, skip: process.platform !== "linux" && "reads /proc" };
 const RELEASE = join(ROOT, "e2e/releases/1.0.0");
-
-const soon = (check) => expect(check).toPass({ timeout: 20_000, intervals: [100] });
 
 async function signedIn(server, email, password = PASSWORD) {
   const { body } = await caller(server)("POST", "/auth/email", { mode: "signIn", email, password });
@@ -153,7 +157,7 @@ test("an upgrade is made only after a backup, which restores to what the upgrade
 
 test(
   "with BACKUP_DIR, PostgreSQL is backed up too, and an empty one leads to the backup",
-  { ...CAPPED, skip: !hasPostgres && "needs PostgreSQL" },
+  ON_POSTGRES,
   async (t) => {
     const { url } = await startPostgres(t);
     const settings = { DATABASE_URL: url, BACKUP_DIR: scratchFolder(t), PORT: "0" };

@@ -7,19 +7,15 @@ import { join } from "node:path";
 import { describe, test } from "node:test";
 import { setTimeout as sleep } from "node:timers/promises";
 
-import { expect } from "@playwright/test";
 import { caller, newFamily, perform, synced, wholeLedger } from "@pocket/server/testing";
 import Sqlite from "better-sqlite3";
 import pg from "pg";
 
-import { hasPostgres, startPostgres } from "../support/postgres.ts";
-import { deposit, scratchFolder, startCappedServer } from "../support/processes.ts";
+import { ON_POSTGRES, startPostgres } from "../support/postgres.ts";
+import { CAPPED, deposit, scratchFolder, soon, startCappedServer } from "../support/processes.ts";
 
-const CAPPED = { timeout: 120_000, skip: process.platform !== "linux" && "reads /proc" };
-const ON_POSTGRES = { ...CAPPED, skip: CAPPED.skip || (!hasPostgres && "needs PostgreSQL") };
 const MAKE_DUE = `update clocks set "dueAt" = '${new Date(Date.now() - 1000).toISOString()}'`;
 
-const soon = (check) => expect(check).toPass({ timeout: 30_000, intervals: [100] });
 const health = async (server) => (await caller(server)("GET", "/health")).status;
 
 async function secondsOf(promise) {

@@ -3,11 +3,12 @@ import { existsSync, mkdtempSync, readdirSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 
-import { freePort } from "./processes.ts";
+import { CAPPED, freePort } from "./processes.ts";
 
 const INSTALLED = "/usr/lib/postgresql";
 
 export const hasPostgres = existsSync(INSTALLED);
+export const ON_POSTGRES = { ...CAPPED, skip: !hasPostgres && "needs PostgreSQL" };
 
 /** A cluster of Debian's PostgreSQL that belongs to one test, so that the test may stop it. */
 export async function startPostgres(t) {

@@ -8,6 +8,8 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { fileURLToPath } from "node:url";
 
+import { expect } from "@playwright/test";
+
 export const ROOT = fileURLToPath(new URL("../..", import.meta.url));
 export const CLI = join(ROOT, "services/server/dist/cli.js");
 
@@ -52,7 +54,15 @@ export async function startServer(t: Cleanup, settings: object, args: string[] =
   return { url, stop, pid: child.pid as number, output: () => output };
 }
 
+/** Waits until a check no longer throws. */
+export function soon(check: () => unknown): Promise<void> {
+  return expect(check).toPass({ timeout: 30_000, intervals: [100] });
+}
+
 const MOST_MEMORY_MIB = 256;
+
+/** The options of a test that starts a capped server. */
+export const CAPPED = { timeout: 120_000, skip: process.platform !== "linux" && "reads /proc" };
 
 /** The built server with a capped heap. `stop` fails if it ever took more memory than a small home server has. */
 export async function startCappedServer(t: Cleanup, settings: { NODE_OPTIONS?: string }) {

@@ -18,5 +18,3 @@ export interface Services {
   /** Absent where the operator has set no SMTP server. */
   sendMail?: MailSender;
 }
-
-export { checkLocalReceipt } from "./subscription/receipts.ts";

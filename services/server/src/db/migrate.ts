@@ -1,4 +1,4 @@
-import { type Kysely, Migrator, sql } from "kysely";
+import { type Kysely, Migrator } from "kysely";
 
 import * as initial from "./migrations/001-initial.ts";
 import * as news from "./migrations/002-news.ts";
@@ -23,15 +23,6 @@ const MIGRATIONS: Record<string, { up(db: Kysely<unknown>, dialect: DialectName)
 
 /** The newest migration. A backup names it, so that an older release can refuse what it does not know. */
 export const SCHEMA_NAMES = Object.keys(MIGRATIONS);
-
-/** Only reads, so that data from a newer release stays untouched. */
-export async function requireKnownSchema(db: Kysely<Tables>): Promise<void> {
-  const tables = await db.introspection.getTables({ withInternalKyselyTables: true });
-  if (!tables.some(({ name }) => name === "kysely_migration")) return;
-  const { rows } = await sql<{ name: string }>`select name from kysely_migration`.execute(db);
-  if (rows.some(({ name }) => !SCHEMA_NAMES.includes(name)))
-    throw new Error("it was written by a newer release of Pocket Money. Upgrade this server.");
-}
 
 export async function migrate(
   db: Kysely<Tables>,
