@@ -26,7 +26,9 @@ const singleCopies = Object.keys(dependencies)
 function project(platform) {
   const [babel, { caller }] = require(`jest-expo/${platform}/jest-preset`).transform[SOURCES];
   // As in the bundle, components go through the React Compiler.
-  const compile = [babel, { caller: { ...caller, supportsReactCompiler: true } }];
+  // As on a phone, what is imported late is already there.
+  const plugins = ["@babel/plugin-transform-dynamic-import"];
+  const compile = [babel, { caller: { ...caller, supportsReactCompiler: true }, plugins }];
   return {
     preset: `jest-expo/${platform}`,
     displayName: platform,

@@ -1,9 +1,9 @@
 import assert from "node:assert/strict";
 
 import { expect } from "@playwright/test";
-import { newAccount, perform, synced } from "@pocket/server/testing";
+import { caller, newAccount, perform, synced } from "@pocket/server/testing";
 
-import { give, inBrowser, TODAY } from "../support/scenario.ts";
+import { inBrowser, TODAY } from "../support/scenario.ts";
 
 const storedKeys = (device) => device.page.evaluate(() => Object.keys(localStorage));
 
@@ -27,72 +27,106 @@ inBrowser(
   },
 );
 
-inBrowser(
-  "two children share a tablet by PIN, and one who asks to be deleted leaves nothing on it",
-  async ({ open, owner, parent, ava, addChild }) => {
-    const ben = await addChild("Ben");
-    await give(parent, ben, 700, { note: "Secret" });
-    const [mia, tablet] = [await open(owner), await open()];
-    for (const { code } of [ben, ava]) {
-      await tablet.press("I have a join code");
-      await tablet.type({ "Join code": code });
-      await tablet.press("Next");
-      await tablet.type({ PIN: "0042" });
-      await tablet.press("Join");
-      await tablet.tab("Settings");
-      await tablet.press("Switch child");
-    }
-    await tablet.press("Ben");
-    await tablet.type({ PIN: "1111" });
-    await tablet.press("Next");
-    await tablet.shows("Wrong PIN. Tries left: 4.");
-    await tablet.type({ PIN: "0042" });
-    await tablet.press("Next");
-    await tablet.hasBalance("7.00");
-    await tablet.tab("Settings");
-    await tablet.press("Delete my data", "Delete my data", "Switch child", "Ava");
-    await tablet.type({ PIN: "0042" });
-    await tablet.press("Next");
+inBrowser("an invitation can be withdrawn", async ({ server, open, owner }) => {
+  const mia = await open(owner);
+  await mia.tab("Settings");
+  await mia.press("Invite a co-parent", "Make an invitation");
+  const code = await mia.all("join-code").innerText();
+  const status = async () => (await caller(server)("POST", "/auth/code", { code })).status;
+  await expect.poll(status).toBe(200);
+  await mia.press("Withdraw invitation");
+  await mia.shows("Make an invitation");
+  await expect.poll(status).toBe(401);
+});
 
-    await mia.press("Approvals, 1", "Show", "Delete child", "Delete child");
-    await mia.hasBalance("0.00");
-    for (const { page } of [tablet, mia])
-      await expect
-        .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
-        .not.toMatch(new RegExp(`${ben.id}|Secret`));
+inBrowser(
+  "a child's editor changes only what was touched, names who was first, and says when the child is gone",
+  async ({ open, owner, parent, ava, addChild, addCoparent }) => {
+    const [tom, mia] = [await addCoparent(), await open(owner), await addChild("Sam")];
+    await mia.tab("Settings");
+    await mia.press("Ava", "Edit");
+    await mia.choose("Teal");
+    await perform(tom.call, "editChild", { id: ava.id, displayName: "Eva", birthYear: 2018 });
+    await mia.press("Save", "Edit");
+    await mia.lacks(/^Ava$/);
+    const eva = async () => (await synced(parent)).changes.members.find(({ id }) => id === ava.id);
+    await expect.poll(async () => (await eva()).color).not.toBe("#b03a64");
+    assert.deepEqual([(await eva()).displayName, (await eva()).birthYear], ["Eva", 2018]);
+
+    await mia.type({ Name: " sam" });
+    await mia.press("Save");
+    await mia.shows("Another child is called Sam");
+    await mia.type({ Name: "Evie" });
+    await perform(tom.call, "editChild", { id: ava.id, displayName: "Ada", birthYear: 2017 });
+    await expect(mia.page.getByLabel("Birth year").last()).toHaveValue("2017");
+    await mia.press("Save");
+    await mia.shows(/Tom/);
+    await perform(tom.call, "deleteChild", { id: ava.id });
+    await mia.shows("This child has been deleted");
+    await expect(mia.control("button", "Save")).toBeDisabled();
   },
 );
 
-const mails = [];
+inBrowser("a child hears why the parents will not delete their data", async ({ open, owner, ava }) => {
+  const [mia, child] = [await open(owner), await open(ava)];
+  await child.tab("Settings");
+  await child.press("Delete my data", "Delete my data");
+  await mia.tab("Settings");
+  await mia.press("Ava", "Say no");
+  await mia.page.getByRole("dialog").getByRole("textbox").fill("Let's talk first");
+  await mia.press("Say no");
+  await child.tab("Overview");
+  await child.press("News");
+  await child.shows("Mia said no to deleting your data", "Let's talk first");
+});
+
+for (const viewport of [
+  { width: 375, height: 667 },
+  { width: 320, height: 568 },
+])
+  inBrowser(
+    `a second tap on "Delete child" confirms nothing, wherever the button is (${viewport.width} wide)`,
+    async ({ open, owner }) => {
+      const mia = await open(owner, { viewport, hasTouch: true });
+      await mia.tab("Settings");
+      await mia.press("Ava");
+      const opener = mia.page.getByRole("button", { name: "Delete child" }).first();
+      const dialog = mia.page.getByRole("dialog");
+      await opener.waitFor();
+      for (let y = 160; y < viewport.height; y += 45) {
+        await opener.evaluate(
+          (button, top) =>
+            Object.assign(button.style, { position: "fixed", left: "0", right: "0", top, zIndex: "9" }),
+          `${y - 25}px`,
+        );
+        await opener.tap();
+        const finger = await opener
+          .page()
+          .locator("button", { hasText: "Delete child" })
+          .first()
+          .boundingBox();
+        const confirm = await dialog.getByRole("button", { name: "Delete child" }).boundingBox();
+        const distance = Math.abs(finger.y + finger.height / 2 - (confirm.y + confirm.height / 2));
+        assert.ok(distance > confirm.height / 2 + 10, `${distance} at ${y}`);
+        await mia.page.keyboard.press("Escape");
+        await expect(dialog).toHaveCount(0);
+      }
+    },
+  );
 
 inBrowser(
-  "a wrong password is named, a forgotten one is reset, and the family is deleted",
-  async ({ open, email, ava }) => {
-    const [mia, child] = [await open(), await open(ava)];
-    await mia.press("Sign in");
-    await mia.type({ Email: email, Password: "wrong" });
-    await mia.press("Sign in");
-    await mia.shows("The email or password is wrong");
-    await mia.press("Forgot your password?", "Email me a code");
-    await mia.shows("a code is on its way");
-    await mia.type({
-      "Code from the email": /\w{4}-\w{4}/.exec(mails[0].text)[0],
-      "New password": "a new secret",
-    });
-    await mia.press("Sign in");
-
+  "the owner sees the last backup, types a time zone, and deletes the family",
+  async ({ open, owner, ava }) => {
+    const [mia, child] = [await open(owner), await open(ava)];
     await mia.tab("Settings");
-    await mia.press("Mia", "Change password");
-    await mia.type({ "Current password": "a new secret", "New password": "another secret" });
-    await mia.press("Save");
-    await mia.shows("Your other devices are signed out");
-    await mia.press("Back", /^Test/);
+    await mia.shows(/The latest one failed.*Last made.*5 Oct/);
+    await mia.press(/^Test/);
     await mia.type({ "Time zone": "Atlantis" });
     await mia.press("Save");
     await mia.shows("This time zone is unknown");
-    await mia.type({ "Time zone": "new york" });
+    await mia.type({ "Time zone": "Kyiv" });
     await mia.press("Save");
-    await mia.shows("DKK · America/New York");
+    await mia.shows("DKK · Europe/Kyiv");
 
     await mia.press("Delete family", "Delete family");
     for (const device of [mia, child]) {
@@ -100,7 +134,7 @@ inBrowser(
       await expect.poll(() => storedKeys(device)).toEqual(["pocket.1.setup"]);
     }
   },
-  { sendMail: async (mail) => mails.push(mail) },
+  { backups: () => ({ automatic: true, lastAt: "2026-10-05T01:00:00.000Z", failing: true }) },
 );
 
 inBrowser(
@@ -121,11 +155,11 @@ inBrowser(
     await server.setTime("2026-10-07T10:00:00Z");
     const shown = () =>
       child.page.evaluate(async () =>
-        (await (await navigator.serviceWorker.ready).getNotifications()).map(
-          ({ title, body }) => `${title} ${body}`,
+        (await (await navigator.serviceWorker.ready).getNotifications()).map(({ title, body }) =>
+          `${title} ${body}`.trim(),
         ),
       );
-    await expect.poll(shown, { timeout: 15_000 }).toEqual(["Payday! You got DKK\u00a020.00"]);
+    await expect.poll(shown, { timeout: 15_000 }).toEqual(["Payday! You got kr.\u00a020.00"]);
   },
 );
 

@@ -1,4 +1,4 @@
-import { useClientState } from "@pocket/client";
+import { useIsSignedIn } from "@pocket/client";
 import { Page, type PageProps } from "@pocket/ui";
 import { useNavigation, useNavigationState, useRoute } from "@react-navigation/native";
 import type { ReactElement } from "react";
@@ -11,7 +11,7 @@ export function Screen({ banner, ...page }: PageProps): ReactElement {
   const { key } = useRoute();
   const inTabs = useNavigationState(({ type }) => type === "tab");
   const isFirst = useNavigationState(({ routes }) => routes[0]?.key === key);
-  const isSignedIn = useClientState(({ session }) => session !== undefined);
+  const isSignedIn = useIsSignedIn();
   return (
     <Page
       inTabs={inTabs}

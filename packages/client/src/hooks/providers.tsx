@@ -55,6 +55,11 @@ export function useClient(): PocketClient {
   return client;
 }
 
+/** Whether this screen has a session, which the client's state may say a render too early. */
+export function useIsSignedIn(): boolean {
+  return useContext(OpenSessionContext) !== undefined;
+}
+
 export function useSession(): Session {
   const session = useContext(OpenSessionContext);
   if (!session) throw new Error("This hook needs a SessionProvider.");

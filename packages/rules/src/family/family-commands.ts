@@ -6,6 +6,7 @@ import { id, text } from "../core/fields.ts";
 import { refuse, refuseField } from "../core/refusal.ts";
 import { LIVE_GOAL_STATUSES } from "../records/goals.ts";
 import { decimalsOf } from "../money/currency.ts";
+import { snapshotWindow } from "../sync/protocol.ts";
 import { endCode, issueCode, joinCode } from "./codes.ts";
 import { changesTo } from "./edit.ts";
 import { color, currency, displayName, locale, timeZone } from "./fields.ts";
@@ -14,13 +15,15 @@ import { PLAN_IDS } from "../records/family.ts";
 import { isParent } from "../records/roles.ts";
 
 /** Ledger rows fix the currency. Planned amounts fix only its decimals, since 20.00 must not become 2,000. */
-function canSwitchCurrency({ draft, family }: Scope, next: string): boolean {
+function canSwitchCurrency({ draft, family, today }: Scope, next: string): boolean {
   if (draft.find("balances").some(({ rowCount }) => rowCount > 0)) return false;
   if (decimalsOf(next) === decimalsOf(family.currency)) return true;
   const chores = draft.find("chores", { state: ["active", "proposed"] });
-  const occurrences = draft.find("occurrences", {
-    status: ["open", "done", "missed", "rejected", "skipped"],
-  });
+  // Only what a device shows is read, so that years of unpaid chores cost nothing.
+  const occurrences = [
+    { date: { from: snapshotWindow(today).occurrencesFrom } },
+    { undecided: "yes" },
+  ].flatMap((where) => draft.find("occurrences", where));
   return (
     draft.find("allowances").length === 0 &&
     draft.find("regulars", { state: "active" }).length === 0 &&

@@ -15,7 +15,7 @@ export function SharedDevice({ children }: { children: ReactNode }): ReactElemen
     onKeyDownCapture: touch,
   };
   return (
-    <View className="flex-1" testID="device" onTouchStart={touch} {...mouseAndKeys}>
+    <View className="flex-1" onTouchStart={touch} {...mouseAndKeys}>
       {children}
     </View>
   );

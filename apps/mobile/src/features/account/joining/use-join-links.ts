@@ -10,9 +10,11 @@ export function useJoinLinks(): void {
   useEffect(() => {
     const hold = (url?: string | null): void => {
       const link = readJoinLink(url ?? "");
+      if (!link) return;
       // A browser stays with the server that it knows.
-      if (link)
-        account.holdLink({ ...link, serverUrl: (ownServerUrl && client.serverUrl) ?? link.serverUrl });
+      account.holdLink({ ...link, serverUrl: (ownServerUrl && client.serverUrl) ?? link.serverUrl });
+      // The code would otherwise follow from screen to screen, and into bookmarks.
+      if (Platform.OS === "web") history.replaceState(history.state, "", location.pathname);
     };
     void Linking.getInitialURL().then(hold);
     if (Platform.OS !== "web") {

@@ -1,35 +1,44 @@
-import { type Profile, useAccount, useClientState } from "@pocket/client";
+import { type Profile, useAccount } from "@pocket/client";
 import { useText } from "@pocket/i18n";
 import { colors } from "@pocket/theme";
-import { List, ListRow, PinField, Section } from "@pocket/ui";
+import { Avatar, PinField, Text, Touchable } from "@pocket/ui";
 import { type ReactElement, useState } from "react";
+import { View } from "react-native";
 
 import { FormSheet } from "../../../frame/forms/FormSheet.tsx";
 import { ForgottenPin } from "../account-fields.tsx";
 import { usePinForm } from "../use-pin-form.ts";
 
-/** The children who share this device. Each opens with their own PIN. */
-export function Profiles(): ReactElement | null {
+/** The children who share this device, as faces that need no reading. Each opens with their own PIN. */
+export function Profiles({ profiles }: { profiles: Profile[] }): ReactElement {
   const t = useText();
-  const profiles = useClientState((state) => state.profiles).filter(({ isChild }) => isChild);
   const [chosenId, setChosenId] = useState<string>();
   const chosen = profiles.find(({ memberId }) => memberId === chosenId);
-  if (profiles.length === 0) return null;
   return (
-    <Section title={t("account.whoAreYou")}>
-      <List>
-        {profiles.map((profile) => (
-          <ListRow
-            key={profile.memberId}
-            chevron
-            title={profile.displayName || t("account.someone")}
-            avatar={{ name: profile.displayName, color: profile.color ?? colors.primary }}
-            onPress={() => setChosenId(profile.memberId)}
-          />
-        ))}
-      </List>
+    <View className="grow justify-center gap-6 py-6">
+      <Text role="heading" variant="display" center>
+        {t("account.whoAreYou")}
+      </Text>
+      <View className="flex-row flex-wrap justify-center gap-3">
+        {profiles.map(({ memberId, displayName, color = colors.primary }) => {
+          const name = displayName || t("account.someone");
+          return (
+            <Touchable
+              key={memberId}
+              label={name}
+              className="w-[46%] max-w-48 items-center gap-2 rounded-card border border-line bg-surface px-1 py-4"
+              onPress={() => setChosenId(memberId)}
+            >
+              <Avatar name={name} color={color} size={80} />
+              <Text variant="strong" center className="max-w-full">
+                {name}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
       {chosen && <PinSheet profile={chosen} onClose={() => setChosenId(undefined)} />}
-    </Section>
+    </View>
   );
 }
 

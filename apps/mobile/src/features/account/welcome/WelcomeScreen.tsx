@@ -16,23 +16,23 @@ export function WelcomeScreen(): ReactElement {
   const account = useAccount();
   const endedBy = useClientState((state) => state.endedBy);
   const link = useClientState((state) => state.link);
-  const isTablet = useClientState(({ profiles }) => profiles.some(({ isChild }) => isChild));
+  const children = useClientState((state) => state.profiles).filter(({ isChild }) => isChild);
+  const isTablet = children.length > 0;
   useEffect(() => {
     if (link) navigation.navigate("JoinCode");
   }, [link, navigation]);
   return (
     <Screen>
-      <View className="grow items-center justify-center gap-2 pt-6">
-        {!isTablet && <WelcomeArt />}
+      {isTablet ? <Profiles profiles={children} /> : <View className="grow items-center justify-center gap-2 pt-6">
+        <WelcomeArt />
         <Text role="heading" variant="display" center>
           {t("common.appName")}
         </Text>
         <Text tone="muted" center>
           {t("account.tagline")}
         </Text>
-      </View>
+      </View>}
       {endedBy && <Notice message={t(`errors.${endedBy}`)} />}
-      <Profiles />
       <LeftBehindWrites />
       <View className="gap-2">
         <Button

@@ -1,6 +1,6 @@
-import { failure, useAccount, useRecords } from "@pocket/client";
+import { DONE, failure, useAccount, useClient, useRecords } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
-import { Notice } from "@pocket/ui";
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { FormSheet } from "../../../frame/forms/FormSheet.tsx";
@@ -12,6 +12,8 @@ export function InvitationSheet({ onClose }: { onClose: () => void }): ReactElem
   const t = useText();
   const account = useAccount();
   const { locale } = useFormat();
+  const navigation = useNavigation();
+  const { serverUrl = "" } = useClient();
   const hasFamily = useRecords("families").size > 0;
   const form = useCommandForm({
     initial: { code: "" },
@@ -19,9 +21,13 @@ export function InvitationSheet({ onClose }: { onClose: () => void }): ReactElem
       const found = await account.lookUpCode({ code });
       if (!found.ok) return found;
       const { invitation, displayName: name } = found.value;
-      return invitation
-        ? account.joinAsCoparent({ code, locale })
-        : failure({ code: "childs_code", field: "code", details: { name } });
+      if (!invitation) return failure({ code: "childs_code", field: "code", details: { name } });
+      if (!hasFamily) return account.joinAsCoparent({ code, locale });
+      // The link's own sheet says what is left behind, and asks.
+      onClose();
+      navigation.navigate("Home", undefined, { pop: true });
+      account.holdLink({ code, serverUrl });
+      return DONE;
     },
   });
   return (
@@ -38,7 +44,6 @@ export function InvitationSheet({ onClose }: { onClose: () => void }): ReactElem
         onSubmitEditing={form.submit}
         {...form.field("code")}
       />
-      {hasFamily && <Notice message={t("account.leavesEmptyFamily")} />}
     </FormSheet>
   );
 }
