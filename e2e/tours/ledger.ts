@@ -26,7 +26,7 @@ export async function show({ mia, ava, now, t, openAs, see, close, into, sheet, 
   await eventfulDay(mia, ava, now.slice(0, 10));
   let device = await openAs(mia);
   const stay = async () => {};
-  await into(new RegExp(`^Ava.*${t("overview.available")}`, "i"), "child", async () => {
+  await into(new RegExp(`^Ava.*${t("overview.earned")}`, "i"), "child", async () => {
     await device.control("button", /^Jacket/).scrollIntoViewIfNeeded();
     await device.page.mouse.wheel(0, 300);
     await see("ledger");

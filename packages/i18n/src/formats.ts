@@ -11,7 +11,7 @@ import {
   type TypedAmount,
 } from "@pocket/rules";
 
-import { i18n } from "./translator.ts";
+import { translatorFor } from "./translator.ts";
 
 const SUNDAY_FIRST_REGIONS = (
   "AG AS BD BR BS BT BW BZ CA CO DM DO ET GT GU HK HN ID IL IN JM JP KE KH KR LA MH MM MO MT MX MZ NI NP PA PE " +
@@ -91,7 +91,7 @@ export function formatsFor(locale: Locale, currency: string, region?: string): F
     longDay: dates({ weekday: "long", day: "numeric", month: "long" }),
     relativeDay(date, today) {
       const nearby = NEARBY_DAYS[daysBetween(today, date) + 1];
-      if (nearby) return i18n.getFixedT(locale)(nearby);
+      if (nearby) return translatorFor(locale)(nearby);
       return date.slice(0, 4) === today.slice(0, 4) ? shortDay(date) : day(date);
     },
     month: dates({ month: "long", year: "numeric" }),
