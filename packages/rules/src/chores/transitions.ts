@@ -44,6 +44,9 @@ export function obstacle(
   { actor, today, madeOn }: { actor: Member; today: Day; madeOn: Day },
 ): Refusal | undefined {
   const { status, date, childId, upForGrabs, handedOver, request, decidedBy, skippedForAbsence } = occurrence;
+  // An offline device has not heard yet that the week is over.
+  if (status === "open" && openOrMissed(date, today) === "missed")
+    return obstacle(action, { ...occurrence, status: "missed" }, { actor, today, madeOn });
   const unless = (isAllowed: unknown): Refusal | undefined =>
     isAllowed ? undefined : statusRefusal(occurrence);
   const from: readonly OccurrenceStatus[] = TRANSITIONS[action].from;
