@@ -1,10 +1,19 @@
 import type { Locale, Refusal } from "@pocket/rules";
-import { createContext, type ReactElement, type ReactNode, useCallback, useContext, useMemo } from "react";
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useContext,
+  useEffect,
+  useMemo,
+  useState,
+} from "react";
 import { useTranslation } from "react-i18next";
 
 import { type Formats, formatsFor } from "./formats.ts";
 import { type NameOf, refusalText } from "./refusal-text.ts";
-import { i18n, type Translate } from "./translator.ts";
+import { i18n, loadLanguage, type Translate } from "./translator.ts";
 
 const LanguageContext = createContext<{ formats: Formats; t: Translate } | undefined>(undefined);
 
@@ -13,15 +22,29 @@ export function LanguageProvider(props: {
   region?: string;
   currency: string;
   children: ReactNode;
-}): ReactElement {
-  const { locale, currency, region } = props;
+}): ReactElement | null {
+  const { currency, region } = props;
+  const locale = useArrivedLanguage(props.locale);
   // Once for the whole app, since the hook is too costly for every row of a list.
-  const { t } = useTranslation(undefined, { i18n, lng: locale });
+  const { t } = useTranslation(undefined, { i18n, lng: locale, useSuspense: false });
   const language = useMemo(
-    () => ({ t, formats: formatsFor(locale, currency, region) }),
+    () => locale && { t, formats: formatsFor(locale, currency, region) },
     [t, locale, currency, region],
   );
-  return <LanguageContext value={language}>{props.children}</LanguageContext>;
+  return language ? <LanguageContext value={language}>{props.children}</LanguageContext> : null;
+}
+
+/** The wanted language once it has arrived, and until then the one before it. */
+function useArrivedLanguage(wanted: Locale): Locale | undefined {
+  const [arrived, setArrived] = useState<Locale>();
+  const arrival = useMemo(() => loadLanguage(wanted), [wanted]);
+  if (!arrival && arrived !== wanted) setArrived(wanted);
+  useEffect(() => {
+    let isWanted = true;
+    void arrival?.then(() => isWanted && setArrived(wanted));
+    return () => void (isWanted = false);
+  }, [arrival, wanted]);
+  return arrived;
 }
 
 function useLanguage(): { formats: Formats; t: Translate } {

@@ -2,12 +2,12 @@ import { decimalsOf, isRefusalCode, type OccurrenceStatus, type Refusal } from "
 
 import type { Formats } from "./formats.ts";
 import type { Messages } from "./messages/index.ts";
-import { i18n } from "./translator.ts";
+import { translatorFor } from "./translator.ts";
 
 export type NameOf = (memberId: string) => string | undefined;
 
 export function refusalText({ code, details = {} }: Refusal, format: Formats, nameOf: NameOf): string {
-  const t = i18n.getFixedT(format.locale);
+  const t = translatorFor(format.locale);
   const shown = (name: string, value: string | number | undefined): string | number | undefined => {
     if (name.endsWith("Minor")) return format.money(Number(value));
     if (name === "date") return format.day(String(value));
