@@ -10,6 +10,7 @@ export function diceFor(seed: number) {
     between,
     chance: (percent: number) => between(1, 100) <= percent,
     pick: <T>(items: readonly T[]): T => items[between(0, Math.max(0, items.length - 1))],
+    bytes: (count: number) => Uint8Array.from({ length: count }, () => between(0, 255)),
     id: () => derivedId(String(seed), String(idCount++)),
   };
 }

@@ -1,17 +1,19 @@
 import { simulate } from "./simulate.ts";
+import { QUEUEABLE } from "./wishes/index.ts";
 
 const [first = 1, last = first] = process.argv.slice(2).map(Number);
-const totals = { seeds: 0, failed: 0, queued: 0, accepted: 0 };
+const totals = { seeds: 0, failed: 0 };
+const neverLanded = new Set(QUEUEABLE);
 
 for (let seed = first; seed <= last; seed++, totals.seeds++) {
   try {
-    const { queued, accepted } = await simulate(seed);
-    totals.queued += queued;
-    totals.accepted += accepted;
+    const { counts, landed } = await simulate(seed);
+    for (const [name, count] of Object.entries(counts)) totals[name] = (totals[name] ?? 0) + count;
+    for (const name of landed) neverLanded.delete(name);
   } catch (error) {
     console.error(`Seed ${seed}:`, first === last ? error : error.message.split("\n")[0]);
     totals.failed++;
     process.exitCode = 1;
   }
 }
-console.log(totals);
+console.log({ ...totals, neverLanded: [...neverLanded].join(" ") });

@@ -2,16 +2,71 @@ import assert from "node:assert/strict";
 
 const DAY_MS = 86_400_000;
 
+export const dayAfter = (day, count = 1) =>
+  new Date(Date.parse(day) + count * DAY_MS).toISOString().slice(0, 10);
+/** From 0, on the weekday itself, to 6. */
+const daysUntil = (weekday, day) => (weekday + 7 - new Date(day).getUTCDay()) % 7;
+const sum = (items, field) => items.reduce((total, item) => total + item[field], 0);
+
 /** What each child should own, from the commands that the server said yes to. It shares no code with the rules. */
 export class Model {
+  /** The keys of the commands that the server holds. */
+  readonly accepted = new Set();
   private readonly totals = new Map();
   private readonly entries = new Map();
-  private readonly goals = new Map();
   private readonly approvals = new Map();
+  private readonly requests = new Map();
   private readonly allowances = new Map();
+  private readonly regulars = new Map();
   private readonly paydays = new Map();
 
   constructor(public today: string) {}
+
+  /** For a backup. */
+  copy() {
+    return Object.assign(new Model(this.today), structuredClone({ ...this }));
+  }
+
+  advanceTo(day) {
+    while (this.today < day) {
+      this.today = dayAfter(this.today);
+      for (const allowance of this.allowances.values()) this.payIfDue(allowance);
+      for (const regular of this.regulars.values()) this.runRegular(regular);
+    }
+  }
+
+  /** `purses` and `payday` are what the member saw when they gave the command. */
+  accept(name, input, { purses: [purse], payday }) {
+    const { id, childId, amountMinor, expect } = input;
+    const effects = {
+      recordEntry: () => this.enter(id, childId, amountMinor),
+      undoEntry: () => this.takeBack(this.entries, id),
+      correctEntry: () => this.enter(input.newId, this.takeBack(this.entries, id).childId, amountMinor),
+      recordCount: () => this.totals.set(childId, input.totalMinor),
+      transferMoney: () => [
+        this.add(input.fromChildId, -amountMinor),
+        this.add(input.toChildId, amountMinor),
+      ],
+      requestMoney: () => this.requests.set(id, input),
+      approveMoneyRequest: () => this.grant(id, amountMinor),
+      buyGoal: () => this.add(purse, -(input.priceMinor ?? expect.savedMinor)),
+      approveOccurrence: () => {
+        assert.ok(!this.approvals.has(id), "an approval paid twice");
+        this.approvals.set(id, { childId, amountMinor: expect.rewardMinor });
+        this.add(childId, expect.rewardMinor);
+      },
+      undoApproval: () => this.takeBack(this.approvals, id),
+      setAllowance: () => this.changeAllowance(input),
+      editAllowance: () => this.changeAllowance(input),
+      pauseAllowance: () => this.changeAllowance(input),
+      cancelAllowanceChange: () => delete this.allowances.get(childId).pending,
+      releasePayday: () => this.settlePayday(purse, payday, amountMinor),
+      addRegular: () => this.runRegular(this.regulars.set(id, { ...input }).get(id)),
+      editRegular: () => Object.assign(this.regulars.get(id), { amountMinor }),
+      endRegular: () => this.regulars.delete(id),
+    };
+    effects[name]?.();
+  }
 
   private add(childId, amountMinor) {
     this.totals.set(childId, (this.totals.get(childId) ?? 0) + amountMinor);
@@ -32,60 +87,67 @@ export class Model {
     return taken;
   }
 
-  private payIfDue(day, { childId, weekday, paused, amountMinor }) {
-    if (paused || new Date(day).getUTCDay() !== weekday % 7 || this.paydays.has(childId + day)) return;
-    this.paydays.set(childId + day, amountMinor);
-    this.add(childId, amountMinor);
+  private grant(id, grantedMinor) {
+    const { childId, kind, amountMinor } = this.requests.get(id) ?? assert.fail("a request paid twice");
+    this.requests.delete(id);
+    this.add(childId, (kind === "cash" ? -1 : 1) * (grantedMinor ?? amountMinor));
   }
 
-  nextDay() {
-    this.today = new Date(Date.parse(this.today) + DAY_MS).toISOString().slice(0, 10);
-    for (const allowance of this.allowances.values()) this.payIfDue(this.today, allowance);
+  /** A new amount or weekday waits for the next payday of the old ones. */
+  private changeAllowance({ childId, paused, amountMinor, weekday }) {
+    if (!this.allowances.has(childId)) this.allowances.set(childId, { childId, amountMinor, weekday });
+    const allowance = this.allowances.get(childId);
+    const newest = allowance.pending ?? allowance;
+    const tomorrow = dayAfter(this.today);
+    allowance.paused = paused ?? allowance.paused;
+    allowance.pending = {
+      amountMinor: amountMinor ?? newest.amountMinor,
+      weekday: weekday ?? newest.weekday,
+      from: dayAfter(tomorrow, daysUntil(allowance.weekday, tomorrow)),
+    };
+    this.payIfDue(allowance);
   }
 
-  accept(name, input) {
-    const { id, childId, amountMinor, expect } = input;
-    if (name === "recordEntry") this.enter(id, childId, amountMinor);
-    if (name === "undoEntry") this.takeBack(this.entries, id);
-    if (name === "correctEntry")
-      this.enter(input.newId, this.takeBack(this.entries, id).childId, amountMinor);
-    if (name === "addGoal") this.goals.set(id, childId);
-    if (name === "buyGoal") this.add(this.goals.get(id), -expect.savedMinor);
-    if (name === "undoApproval") this.takeBack(this.approvals, id);
-    if (name === "approveOccurrence") {
-      assert.ok(!this.approvals.has(id), "an approval paid twice");
-      this.approvals.set(id, { childId, amountMinor: expect.rewardMinor });
-      this.add(childId, expect.rewardMinor);
-    }
-    if (name === "setAllowance") {
-      this.allowances.set(childId, input);
-      this.payIfDue(this.today, input);
-    }
+  private payIfDue(allowance) {
+    const { today } = this;
+    if (allowance.pending?.from === today)
+      Object.assign(allowance, allowance.pending, { pending: undefined });
+    const { childId, weekday, paused, amountMinor, from } = allowance;
+    const days = daysUntil(weekday, today);
+    if (paused || (days > 0 && from !== today) || this.paydays.has(childId + today)) return;
+    this.settlePayday(childId, today, days > 0 ? Math.floor((amountMinor * days) / 7) : amountMinor);
+  }
+
+  private settlePayday(childId, date, amountMinor) {
+    this.add(childId, amountMinor - (this.paydays.get(childId + date) ?? 0));
+    this.paydays.set(childId + date, amountMinor);
+  }
+
+  private runRegular(regular) {
+    for (; regular.startDate <= this.today; regular.startDate = dayAfter(regular.startDate))
+      if (daysUntil(regular.weekday, regular.startDate) === 0) this.add(regular.childId, regular.amountMinor);
   }
 
   /** Holds a child's stored ledger, balance and goals against the model. */
-  check(rows, { childId, availableMinor, savedMinor }, goals) {
-    const sum = (items, field) => items.reduce((total, item) => total + item[field], 0);
-    const paid = rows
-      .filter(({ type }) => type === "allowance")
-      .map((row) => [childId + row.date, row.amountMinor]);
+  check(rows, { childId, availableMinor, savedMinor }, { goals, heldPaydays }) {
+    const own = (each) => each.childId === childId;
+    const held = heldPaydays.filter(own);
+    assert.ok(
+      held.every(({ date }) => dayAfter(date, 7) > this.today),
+      "a payday is held for a week at most",
+    );
+    const paid = [...rows.filter(({ type }) => type === "allowance"), ...held];
     assert.deepEqual(
-      paid.sort(),
-      [...this.paydays].filter(([key]) => key.startsWith(childId)).sort(),
+      paid.map(({ date, amountMinor }) => [childId + date, amountMinor]).sort(),
+      [...this.paydays].filter(([key, amountMinor]) => key.startsWith(childId) && amountMinor > 0).sort(),
       "each payday pays once",
     );
     for (const [id, entry] of this.entries)
-      assert.ok(entry.childId !== childId || rows.some((row) => row.id === id), "an accepted write is lost");
-    assert.equal(availableMinor + savedMinor, this.totals.get(childId) ?? 0, "money is conserved");
+      assert.ok(!own(entry) || rows.some((row) => row.id === id), "an accepted write is lost");
+    const totalMinor = availableMinor + savedMinor + sum(held, "amountMinor");
+    assert.equal(totalMinor, this.totals.get(childId) ?? 0, "money is conserved");
     assert.equal(sum(rows, "amountMinor"), availableMinor, "the rows add up to the balance");
-    assert.equal(
-      sum(
-        goals.filter((goal) => goal.childId === childId),
-        "savedMinor",
-      ),
-      savedMinor,
-      "the goals hold what is saved",
-    );
+    assert.equal(sum(goals.filter(own), "savedMinor"), savedMinor, "the goals hold what is saved");
 
     let [before, running] = [0, 0];
     const inOrder = [...rows].sort((a, b) => a.seq - b.seq);

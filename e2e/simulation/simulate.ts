@@ -1,131 +1,140 @@
 import assert from "node:assert/strict";
 
+import FakeTimers from "@sinonjs/fake-timers";
 import { post, snapshotWindow } from "@pocket/rules";
-import { newFamily, perform, startTestServer, synced, wholeLedger } from "@pocket/server/testing";
+import { synced, wholeLedger } from "@pocket/server/testing";
 
 import { diceFor } from "./dice.ts";
-import { Model } from "./model.ts";
+import { dayAfter } from "./model.ts";
 import { Phone } from "./phone.ts";
-import { wishOf } from "./wishes.ts";
+import { wishOf } from "./wishes/index.ts";
+import { World } from "./world.ts";
 
-const DAY_MS = 86_400_000;
-const START = "2026-10-06";
-const DAYS = 90;
-const STEPS_A_DAY = 4;
+const DAYS = 36;
+const TURNS_A_DAY = 5;
+const UNTIL_QUIET = 200;
+/** Nobody misses these, so a device need not give them back after a rewind. */
+const NOT_GIVEN_BACK = ["readNews", "renewJoinCode", "resetPin", "inviteCoparent"];
 
-async function foundWorld(seed, plantedFault) {
-  const dice = diceFor(seed);
-  const world = {
-    dice,
-    plantedFault,
-    nowMs: Date.parse(`${START}T10:00:00Z`),
-    model: new Model(START),
-    accepted: new Set(),
-  };
-  world.server = await startTestServer({ now: new Date(world.nowMs).toISOString() });
-  world.accept = ({ id, name, input }) => {
-    if (!world.accepted.has(id)) world.model.accept(name, input);
-    world.accepted.add(id);
-  };
-  const { familyId, owner, ava, addChild, addCoparent } = await newFamily(world.server);
-  const children = [ava, await addChild("Ben"), await addChild("Carl")];
-  for (const { id: childId } of children) {
-    // It pays today, so that every later change is an edit after a payout.
-    const allowance = { childId, amountMinor: 2000, frequency: "weekly", weekday: 2, startDate: START };
-    await perform(owner.call, "setAllowance", allowance);
-    world.model.accept("setAllowance", allowance);
+export type PlantedFault = "doublePayout" | "lostWrite" | "wrongfulRefusal" | "forgetfulDevice";
+
+async function takeTurn({ dice, entryIds }, phone) {
+  const { network } = phone;
+  if (dice.chance(network.isOffline ? 35 : 12)) network.isOffline = !network.isOffline;
+  if (dice.chance(8)) await phone.restart();
+  await phone.signInIfNeeded();
+  phone.memory.largestValue = dice.chance(4) ? 0 : Infinity;
+  network.comeToTheFront();
+  if (dice.chance(70)) await network.run(dice.between(2, 6));
+  for (let count = dice.between(1, 2); count > 0 && phone.session; count--) {
+    const wish = wishOf(phone.session, dice, entryIds);
+    if (wish) await phone.submit(wish);
   }
-  Object.assign(world, { familyId, owner, childIds: children.map(({ id }) => id) });
-  world.phones = [owner, await addCoparent(), ...children].map((member) => new Phone(world, member));
-  for (const phone of world.phones) await phone.start(true);
-  return world;
+  if (phone.session) await phone.tendQueue();
+  await network.run(dice.chance(30) ? dice.between(1, 4) : 14);
+  phone.memory.largestValue = Infinity;
 }
 
-const subscribe = ({ owner }) => perform(owner.call, "subscribe", { planId: "monthly", receipt: "local" });
-
-async function liveOneDay(world) {
-  const { dice, server, phones } = world;
-  for (let step = 0; step < STEPS_A_DAY; step++) {
+async function liveOneDay(world, phones) {
+  const { dice } = world;
+  // The server's clock is wrong for a day. A device whose own clock is further ahead still would vouch for it.
+  const leapDays = dice.chance(5) ? dice.pick([30, 1826, -30, -1826]) : 0;
+  if (leapDays) world.counts.leaps++;
+  if (leapDays) await world.setServerClock(dayAfter(world.date, leapDays));
+  for (let turn = 0; turn < TURNS_A_DAY; turn++) {
     const phone = dice.pick(phones);
-    if (dice.chance(phone.isOffline ? 30 : 10)) phone.isOffline = !phone.isOffline;
-    if (dice.chance(4)) phone.clockErrorMs = dice.pick([0, 8, -3, 400]) * DAY_MS;
-    if (dice.chance(8)) await phone.start();
-    phone.isFull = dice.chance(5);
-    if (dice.chance(60)) await phone.session.sync();
-    const wish = wishOf(phone.session, dice);
-    if (wish) await phone.submit(...wish);
-    if (dice.chance(30)) await phone.session.outbox.sendNext();
-    else await phone.session.catchUp();
-    phone.isFull = false;
-  }
-  if (dice.chance(1)) await server.restart();
-  if (dice.chance(2))
-    await server.tamper(world.familyId, ({ draft, family }) =>
-      draft.update("families", family, { subscriptionStatus: "expired" }),
-    );
-  else if (dice.chance(35)) await subscribe(world);
-  world.nowMs += DAY_MS;
-  world.model.nextDay();
-  await server.setTime(new Date(world.nowMs).toISOString(), dice.chance(50));
-}
-
-async function checkEnd(world) {
-  const { phones, owner, model, accepted } = world;
-  await subscribe(world);
-  for (const phone of [...phones, ...phones, ...phones]) {
-    Object.assign(phone, { isOffline: false, isFaultless: true });
-    await phone.session.catchUp();
-  }
-  if (world.failure) throw world.failure;
-
-  for (const { session, queued, member } of phones) {
-    const { queue, records } = session.store.getState();
-    assert.deepEqual(
-      queue.filter(({ state }) => state !== "refused"),
-      [],
-      "the queue drains",
-    );
-    for (const id of queued.keys())
-      assert.notEqual(
-        accepted.has(id),
-        queue.some((each) => each.id === id),
-        "every queued write lands or is visibly refused",
-      );
-    for (const [collection, expected] of Object.entries((await synced(member.call)).changes)) {
-      for (const record of expected)
-        assert.deepEqual(records[collection].get(record.id), record, "a device equals the server");
+    if (leapDays !== 30 || phone.clockErrorDays < leapDays) await takeTurn(world, phone);
+    if (!leapDays && dice.chance(4)) await world.backUp();
+    else if (!leapDays && dice.chance(1)) {
+      for (const { network } of phones) network.loseAll();
+      await world.rewind();
     }
-    const recent = ({ date }) => date >= snapshotWindow(model.today).occurrencesFrom;
-    assert.equal(
-      [...records.occurrences.values()].filter(recent).length,
-      (await synced(member.call)).changes.occurrences.filter(recent).length,
-      "a device holds no more than the server",
-    );
   }
-  const { balances, goals } = (await synced(owner.call)).changes;
-  for (const balance of balances) model.check(await wholeLedger(owner.call, balance.childId), balance, goals);
+  if (leapDays) await world.setServerClock(world.date);
+  if (dice.chance(2)) await world.expire();
+  else if (world.family.subscriptionStatus !== "active" && dice.chance(40)) await world.subscribe();
+  for (const phone of phones) {
+    if (dice.chance(4)) phone.clockErrorDays = dice.pick([0, 0, 8, -3, 400]);
+    phone.network.loseAll();
+  }
+  await world.passDays(dice.chance(1) ? dice.between(11, 20) : 1);
 }
 
-/** Three months of one family under faults. It throws at the first broken promise, and otherwise returns the counts. */
-export async function simulate(seed: number, plantedFault?: "doublePayout" | "lostWrite") {
-  const world = await foundWorld(seed, plantedFault);
+/** Every device comes back, and sends all again. */
+async function settleDown(world, phones) {
+  await world.subscribe();
+  for (const phone of [...phones, ...phones, ...phones, ...phones]) {
+    Object.assign(phone.network, { isOffline: false, isFaultless: true });
+    await phone.signInIfNeeded();
+    await phone.session.rewind.sendAgain();
+    phone.network.comeToTheFront();
+    await phone.network.run(UNTIL_QUIET);
+  }
+}
+
+async function checkDevice(world, { session, memberId, writes, queue }) {
+  const { model } = world;
+  assert.deepEqual(
+    queue.filter(({ state }) => state !== "refused"),
+    [],
+    "the queue drains",
+  );
+  for (const { key, name, isWithdrawn, isDismissed, wasNeedless } of writes.values()) {
+    const [isHeld, isListed] = [model.accepted.has(key), queue.some(({ id }) => id === key)];
+    const mayBeGone = isWithdrawn || isDismissed || wasNeedless || NOT_GIVEN_BACK.includes(name);
+    assert.ok(
+      isHeld ? !isListed : isListed || mayBeGone,
+      `every write is present once or visibly listed: ${name}`,
+    );
+  }
+  const { records } = session.store.getState();
+  const { changes } = await synced(await world.callerFor(memberId));
+  for (const [collection, expected] of Object.entries(changes))
+    for (const record of expected)
+      assert.deepEqual(records[collection].get(record.id), record, "a device equals the server");
+  const recent = ({ date }) => date >= snapshotWindow(model.today).occurrencesFrom;
+  assert.equal(
+    [...records.occurrences.values()].filter(recent).length,
+    changes.occurrences.filter(recent).length,
+    "a device holds no more than the server",
+  );
+}
+
+async function checkMoney(world) {
+  const owner = await world.callerFor(world.ownerId);
+  if (world.plantedFault === "doublePayout") {
+    const payout = (await wholeLedger(owner, world.childIds[0])).find(({ type }) => type === "allowance");
+    await world.server.tamper(world.familyId, (scope) =>
+      post(scope, { ...payout, id: world.dice.id(), refId: undefined }),
+    );
+  }
+  const { changes } = await synced(owner);
+  assert.equal(world.model.today, world.date, "the family reaches the true date");
+  for (const balance of changes.balances)
+    world.model.check(await wholeLedger(owner, balance.childId), balance, changes);
+}
+
+/** Some weeks of one family under faults. It throws at the first broken promise, and otherwise returns the counts. */
+export async function simulate(seed: number, plantedFault?: PlantedFault) {
+  const world = new World(diceFor(seed), plantedFault);
+  const phones = (await world.found()).map((memberId) => new Phone(world, memberId));
+  world.timers = FakeTimers.install({
+    toFake: ["setTimeout", "clearTimeout"],
+    shouldClearNativeTimers: true,
+  });
   try {
-    for (let day = 0; day < DAYS; day++) await liveOneDay(world);
-    if (plantedFault === "doublePayout") {
-      const payout = (await wholeLedger(world.owner.call, world.childIds[0])).find(
-        ({ type }) => type === "allowance",
-      );
-      await world.server.tamper(world.familyId, (scope) =>
-        post(scope, { ...payout, id: world.dice.id(), refId: undefined }),
-      );
-    }
-    await checkEnd(world);
-    return {
-      queued: world.phones.reduce((sum, { queued }) => sum + queued.size, 0),
-      accepted: world.accepted.size,
-    };
+    for (const phone of phones) await phone.restart();
+    for (let day = 0; day < DAYS; day++) await liveOneDay(world, phones);
+    await settleDown(world, phones);
+    for (const phone of phones) await checkDevice(world, phone);
+    await checkMoney(world);
+    const { landed, rewinds, leaps } = world.counts;
+    const queued = phones.reduce((sum, { writes }) => sum + writes.size, 0);
+    const listed = phones.reduce((sum, { queue }) => sum + queue.length, 0);
+    return { counts: { queued, accepted: world.model.accepted.size, listed, rewinds, leaps }, landed };
   } finally {
-    await Promise.all(world.phones.map(({ session }) => session.close()));
-    await world.server.close();
+    for (const phone of phones) await phone.stop();
+    world.timers.uninstall();
+    await world.close();
   }
 }

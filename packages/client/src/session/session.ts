@@ -61,6 +61,7 @@ export class Session {
     const { signal } = this.life;
     const stops = [
       context.device.watchConnection(() => {
+        context.followTheClock();
         syncer.restart();
         sender.hurry();
       }),
