@@ -49,7 +49,14 @@ const FIELD_EDITS = ["editChild", "editMyself", "editGoal", "editRegular", "edit
 export const AT_ONCE = [
   ...FOR_WANT_OF_MONEY,
   ...["storage_full", "subscription_expired", "undo_too_late", "goal_short", "child_away", "name_taken"],
-  ...["one_off_done", "one_off_ended", "one_off_needs_date", "limit_parents", "invitation_used"],
+  ...[
+    "one_off_done",
+    "one_off_ended",
+    "one_off_needs_date",
+    "no_pending_change",
+    "limit_parents",
+    "invitation_used",
+  ],
 ];
 
 const meet = (some, others) => some.some((each) => others.includes(each));

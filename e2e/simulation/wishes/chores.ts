@@ -21,7 +21,9 @@ const allowing =
 
 const act = (action, more = () => ({})) =>
   withA(allowing(action), (occurrence, view) => {
-    const childId = occurrence.childId ?? view.childId;
+    const childId =
+      occurrence.childId ??
+      (view.isChild ? view.childId : view.dice.pick(occurrence.offeredTo ?? view.childIds));
     const input = { ...asShown(occurrence), childId, ...more(view) };
     return { input, on: [occurrence.id], within: [occurrence.choreId, AWAY], purses: [childId] };
   });

@@ -1,4 +1,4 @@
-import { type CheckedInput, type CommandName, LIMITS, oneAtATime } from "@pocket/rules";
+import { type CheckedInput, type CommandName, LIMITS, oneAtATime, type Refusal } from "@pocket/rules";
 
 import { DONE, failure, type Outcome } from "../outcome.ts";
 import type { SessionContext } from "../session/state.ts";
@@ -9,6 +9,11 @@ import { StoredQueue } from "./stored-queue.ts";
 import { subjectsOf } from "./subjects.ts";
 
 type Fields = Partial<QueuedCommand>;
+
+/** A record that this device does not hold, the server may. */
+function isBeyondTheCache({ code, field }: Refusal): boolean {
+  return code === "not_found" && !field;
+}
 
 function isTooLarge(command: QueuedCommand): boolean {
   return bytesOf({ commands: [asSent(command)] }) > LIMITS.requestBytes;
@@ -52,8 +57,7 @@ export class Outbox {
       const wanted = inputs.map((input) => this.commandFor(name, input));
       if (wanted.some(isTooLarge)) return failure({ code: "too_large" });
       const { changes, refusals, outcomes } = preview(records, wanted, context.whoAndWhen());
-      // What this device does not hold, the server may.
-      const refusal = refusals.find(({ code, alreadySo }) => code !== "not_found" && !alreadySo);
+      const refusal = refusals.find((each) => !each.alreadySo && !isBeyondTheCache(each));
       if (refusal) return failure(refusal);
       const needless = refusals.filter(({ alreadySo }) => alreadySo);
       if (needless[0] && needless.length === wanted.length) return failure(needless[0]);
