@@ -12,19 +12,10 @@ import type { FormStatus } from "./use-command-form.ts";
 interface FormScreenProps extends PageProps {
   form: FormStatus;
   submitLabel: string;
-  /** The form may be longer than the screen, so a field's error may be out of sight. */
-  long?: boolean;
 }
 
 /** A screen with a pinned save button, which asks before what was typed is lost. */
-export function FormScreen({
-  form,
-  submitLabel,
-  long: _long,
-  footer,
-  children,
-  ...page
-}: FormScreenProps): ReactElement {
+export function FormScreen({ form, submitLabel, footer, children, ...page }: FormScreenProps): ReactElement {
   const t = useText();
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();

@@ -1,7 +1,7 @@
 import type { Outcome } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
 import { isSameValue, type Refusal, Refused } from "@pocket/rules";
-import { useRef, useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 
 import { useExplain } from "../refusals.tsx";
 import { useTypedValues } from "./use-typed-values.ts";
@@ -38,7 +38,6 @@ interface FormOptions<Values, Result> {
   /** Why the record can no longer be saved, such as that it was deleted. The form keeps its last values. */
   closed?: string | false;
   wayOn?: (refusal: Refusal, values: Values) => WayOn<Values> | undefined;
-  onStale?: () => void;
   /** For a command's field, or a refusal code without one, that the form holds under another name. */
   fieldFor?: Record<string, keyof Values & string>;
 }
@@ -80,7 +79,7 @@ export interface CommandForm<Values extends object> extends FormStatus {
 export function useCommandForm<Values extends object, Result = void>(
   options: FormOptions<Values, Result>,
 ): CommandForm<Values> {
-  const { initial, save, onSaved, wayOn, onStale, fieldFor = {} } = options;
+  const { initial, save, onSaved, wayOn, fieldFor = {} } = options;
   const t = useText();
   const format = useFormat();
   const explain = useExplain();
@@ -115,20 +114,17 @@ export function useCommandForm<Values extends object, Result = void>(
       return read.amountMinor;
     };
 
-  const submit = async (answer?: Partial<Values>): Promise<void> => {
-    if (progress.current !== "editing" || options.closed) return;
-    reach("saving");
+  const attempt = async (answer?: Partial<Values>): Promise<void> => {
     const tellWatcher = watcher.current?.();
     const answered = { ...values, ...answers, ...answer };
     setAnswers({ ...answers, ...answer });
-    // The button shows that it is busy before the write renders every screen that it changes.
-    const outcome = await new Promise<void>((resolve) => setTimeout(resolve))
-      .then(() => save(answered, amountsIn(answered), seen, amountsIn(seen)))
-      .catch((error): Outcome<Result> => {
-        if (error instanceof Refused) return { ok: false, refusals: [error.refusal] };
-        reach("editing");
-        throw error;
-      });
+    const saving = async (): Promise<Outcome<Result>> =>
+      save(answered, amountsIn(answered), seen, amountsIn(seen));
+    const outcome = await saving().catch((error): Outcome<Result> => {
+      if (error instanceof Refused) return { ok: false, refusals: [error.refusal] };
+      reach("editing");
+      throw error;
+    });
     reach(outcome.ok ? "saved" : "editing");
     // The paywall says that the subscription has ended.
     setRefusals(outcome.ok ? [] : outcome.refusals.filter(({ code }) => code !== "subscription_expired"));
@@ -136,9 +132,20 @@ export function useCommandForm<Values extends object, Result = void>(
       tellWatcher?.(values);
       return onSaved?.(outcome.value, answered);
     }
-    if (outcome.refusals[0].code !== "stale") return;
-    fields.catchUp();
-    onStale?.();
+    if (outcome.refusals[0].code === "stale") fields.catchUp();
+  };
+
+  // A save begins after the render in which the button shows that it is busy, so it has what was set with the same tap.
+  const [asked, setAsked] = useState<{ answer?: Partial<Values> }>();
+  const begin = useEffectEvent(attempt);
+  useEffect(() => {
+    // The timer lets that render be drawn before the write renders every screen that it changes.
+    if (asked) setTimeout(() => void begin(asked.answer));
+  }, [asked]);
+  const submit = (answer?: Partial<Values>): void => {
+    if (progress.current !== "editing" || options.closed) return;
+    reach("saving");
+    setAsked({ answer });
   };
 
   const [refusal] = refusals;
@@ -165,7 +172,7 @@ export function useCommandForm<Values extends object, Result = void>(
     },
     watchSaves: (watch) => void (watcher.current = watch),
     abandon: () => reach("saved"),
-    submit: () => void submit(),
+    submit: () => submit(),
     isBusy: stage === "saving",
     isDirty: !options.closed && Object.keys(typed).length > 0,
     wasSaved: () => progress.current === "saved",
@@ -176,7 +183,7 @@ export function useCommandForm<Values extends object, Result = void>(
       message: way?.message ?? wordsFor(refusal),
       choices: (way?.choices ?? []).map(({ label, answer }) => ({
         label,
-        onPress: () => void submit(answer),
+        onPress: () => submit(answer),
       })),
     },
     refusal,
