@@ -181,7 +181,7 @@ inBrowser(
 
     for (let count = 0; count < 60; count++) await plan(owner.call, ava, { title: `<b>Job ${count}</b>` });
     await mia.choose("All");
-    await mia.shows("<b>Job 59</b>");
+    await mia.shows("Show 45 more");
     assert.match(await printed("board-long"), /<b>Job 59<\/b>/);
   },
 );

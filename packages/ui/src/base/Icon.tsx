@@ -24,17 +24,15 @@ export const Icon = memo(function Icon({ name, size = 22, color = colors.ink }: 
   return <Glyph aria-hidden name={name} size={size} color={color} />;
 });
 
-export interface PrintedIcons {
-  /** CSS that defines the font family "icons". */
-  fontFace: string;
-  characterOf: (name: IconName) => string;
+/** For a grid of hundreds, where a plain text in this font is lighter than an `Icon`. */
+export const ICON_FONT_FAMILY = Glyph.getFontFamily();
+
+export function iconCharacter(name: IconName): string {
+  return String.fromCodePoint(glyphs[name]);
 }
 
-/** The icons for a page that is printed. They load late, since few visits print. */
-export async function loadPrintedIcons(): Promise<PrintedIcons> {
+/** CSS that defines the font family "icons" in a printed page. It loads late, since few visits print. */
+export async function loadIconFontFace(): Promise<string> {
   const { woff2 } = (await import("../../assets/printed-icons.json")).default;
-  return {
-    fontFace: `@font-face { font-family: icons; src: url(data:font/woff2;base64,${woff2}); }`,
-    characterOf: (name) => String.fromCodePoint(glyphs[name]),
-  };
+  return `@font-face { font-family: icons; src: url(data:font/woff2;base64,${woff2}); }`;
 }

@@ -3,7 +3,7 @@ import { useFormat, useText } from "@pocket/i18n";
 import { type Day, dayOfMonth, type Occurrence, weekdayOf } from "@pocket/rules";
 import { shadows, space } from "@pocket/theme";
 import { Text, Touchable, useIsWide } from "@pocket/ui";
-import { memo, type ReactElement } from "react";
+import { memo, type ReactElement, useDeferredValue } from "react";
 import { useWindowDimensions, View } from "react-native";
 
 import { Legend } from "../calendar/Legend.tsx";
@@ -16,6 +16,7 @@ import { isSameForAll, type Mark, markOf, spokenMark, useBadges } from "./marks.
 const DAYS_WIDTH = 7 * space.target;
 const FRAME_WIDTH = 6;
 const ROOM_FOR_PICTURES = 370;
+const LINES_ON_A_SCREEN = 10;
 
 interface BoardGridProps {
   days: DayPlan[];
@@ -49,7 +50,9 @@ export const BoardGrid = memo(function BoardGrid({
           label: [title, dayNames[at], ...marks.map((mark) => spokenMark(mark, t))].join(", "),
         };
 
-  const choreLines = rows.map(({ key, title, picture, rewardMinor, cells }) => ({
+  // What fits the screen comes first, and the rest in a render that a tap can interrupt.
+  const mounted = useDeferredValue(Infinity, LINES_ON_A_SCREEN);
+  const choreLines = rows.slice(0, mounted).map(({ key, title, picture, rewardMinor, cells }) => ({
     key,
     title,
     icon: picture.icon,
@@ -117,7 +120,7 @@ export const BoardGrid = memo(function BoardGrid({
             </Touchable>
           ))}
         </View>
-        {[...choreLines, ...dayLines].map(({ key, ...line }) => (
+        {[...choreLines, ...(rows.length > mounted ? [] : dayLines)].map(({ key, ...line }) => (
           <BoardLine key={key} {...line} arrangement={arrangement} showsWho={showsWho} />
         ))}
       </View>

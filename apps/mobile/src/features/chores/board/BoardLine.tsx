@@ -1,7 +1,9 @@
+/** @jsxImportSource react */
+// Nothing here has a class name, so the views need not pass through NativeWind.
 import { colors, fonts, space, type Tone, tones } from "@pocket/theme";
-import { Icon, IconBubble, type IconName, Text, Touchable } from "@pocket/ui";
+import { ICON_FONT_FAMILY, iconCharacter, type IconName, Text, Touchable } from "@pocket/ui";
 import type { ReactElement } from "react";
-import { Text as PlainText, StyleSheet, View } from "react-native";
+import { Text as PlainText, type StyleProp, StyleSheet, type TextStyle, View } from "react-native";
 
 import type { Mark } from "./marks.ts";
 
@@ -47,7 +49,7 @@ export function BoardLine({
   const isBeside = arrangement === "beside";
   const words = (
     <View aria-hidden style={isBeside ? LOOKS.wordsBeside : LOOKS.wordsAbove}>
-      {arrangement === "narrow" && <Icon name={icon} size={16} color={tones[tone].strong} />}
+      {arrangement === "narrow" && drawIcon(icon, [ICONS.single, INKS[tone]])}
       <Text variant="label" style={isBeside ? undefined : LOOKS.title}>
         {title}
       </Text>
@@ -62,7 +64,7 @@ export function BoardLine({
     <View testID="board-line" style={LOOKS.line}>
       {arrangement !== "narrow" && (
         <View style={[LOOKS.side, { width: SIDE_WIDTHS[arrangement] }]}>
-          <IconBubble icon={icon} tone={tone} size={36} />
+          {drawIcon(icon, [ICONS.picture, TINTS[tone], INKS[tone]])}
           {isBeside && words}
         </View>
       )}
@@ -89,24 +91,26 @@ export function BoardLine({
   );
 }
 
-const ICON_SIZES = { crowded: 12, single: 14, roomy: 18 };
+function drawIcon(name: IconName, style: StyleProp<TextStyle>): ReactElement {
+  return (
+    <PlainText aria-hidden allowFontScaling={false} style={style}>
+      {iconCharacter(name)}
+    </PlainText>
+  );
+}
 
 function drawMarks({ marks, isForAll }: Cell, showsWho: boolean, isRoomy: boolean): ReactElement[] {
   const drawn = isForAll ? marks.slice(0, 1) : marks;
   const fit = drawn.length > 1 ? "crowded" : isRoomy ? "roomy" : "single";
   return drawn.map(({ icon, tone, badge, isMoved, isSettled }, at) => (
     <View key={at} style={[MARKS[fit], TINTS[tone], isMoved && LOOKS.moved]}>
-      {isForAll ? (
-        <Icon name="family" size={ICON_SIZES[fit] + 3} color={tones[tone].onTint} />
-      ) : (
-        showsWho &&
-        badge && (
-          <PlainText allowFontScaling={false} style={[INITIALS[fit], isSettled ? INKS[tone] : badge.paint]}>
-            {badge.initials}
-          </PlainText>
-        )
+      {isForAll && drawIcon("family", [ICONS[fit], INKS[tone]])}
+      {!isForAll && showsWho && badge && (
+        <PlainText allowFontScaling={false} style={[INITIALS[fit], isSettled ? INKS[tone] : badge.paint]}>
+          {badge.initials}
+        </PlainText>
       )}
-      <Icon name={icon} size={ICON_SIZES[fit]} color={tones[tone].strong} />
+      {drawIcon(icon, [ICONS[fit], INKS[tone]])}
     </View>
   ));
 }
@@ -158,6 +162,14 @@ const INITIALS = StyleSheet.create({
   crowded: { ...INITIAL, alignSelf: "stretch", lineHeight: 15 },
   single: { ...INITIAL, minWidth: 18, lineHeight: 18, borderRadius: 9 },
   roomy: { ...INITIAL, fontSize: 14, minWidth: 25, lineHeight: 25, borderRadius: 13 },
+});
+
+const GLYPH = { fontFamily: ICON_FONT_FAMILY, textAlign: "center", userSelect: "none" } as const;
+const ICONS = StyleSheet.create({
+  crowded: { ...GLYPH, fontSize: 12 },
+  single: { ...GLYPH, fontSize: 15 },
+  roomy: { ...GLYPH, fontSize: 19 },
+  picture: { ...GLYPH, fontSize: 21, width: 36, lineHeight: 36, borderRadius: 18, overflow: "hidden" },
 });
 
 const TINTS = StyleSheet.create(

@@ -15,6 +15,9 @@ import { BoardGrid } from "./BoardGrid.tsx";
 import { CellSheet } from "./CellSheet.tsx";
 import { usePrintBoard } from "./use-print-board.ts";
 
+// Every change redraws the board, which a hundred rows would make slow.
+const ROWS_AT_FIRST = 24;
+
 /** The family's week: chores down, days across. */
 export function WeekBoard({ day, childId, onAdd }: PlanViewProps): ReactElement {
   const t = useText();
@@ -34,6 +37,8 @@ export function WeekBoard({ day, childId, onAdd }: PlanViewProps): ReactElement 
       ),
     [days, chores, children],
   );
+  const [showsAll, setShowsAll] = useState(false);
+  const shownRows = useMemo(() => (showsAll ? rows : rows.slice(0, ROWS_AT_FIRST)), [rows, showsAll]);
   const [openCell, setOpenCell] = useState<Occurrence[]>();
   const [openDay, setOpenDay] = useState<Day>();
   const openPlan = days.find((plan) => plan.day === openDay);
@@ -48,11 +53,19 @@ export function WeekBoard({ day, childId, onAdd }: PlanViewProps): ReactElement 
       {isUnplanned && <Notice message={t("calendar.unplanned", { days: DAYS_PLANNED_AHEAD })} />}
       <BoardGrid
         days={days}
-        rows={rows}
+        rows={shownRows}
         showsWho={!childId && children.length > 1}
         onOpenCell={setOpenCell}
         onOpenDay={setOpenDay}
       />
+      {shownRows.length < rows.length && (
+        <Button
+          variant="quiet"
+          size="small"
+          label={t("chores.more", { rest: rows.length - shownRows.length })}
+          onPress={() => setShowsAll(true)}
+        />
+      )}
       {isEmpty && (
         <EmptyState
           icon="board"

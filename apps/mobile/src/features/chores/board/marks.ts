@@ -4,6 +4,7 @@ import { isFinished, isMoved, type Occurrence } from "@pocket/rules";
 import { textColorOn } from "@pocket/theme";
 import type { StatusTagProps } from "@pocket/ui";
 import { useMemo } from "react";
+import { StyleSheet } from "react-native";
 
 import { statusTag } from "../looks.ts";
 import { initialsOf } from "./board-rows.ts";
@@ -24,7 +25,11 @@ export function useBadges(): Badges {
     return new Map(
       children.map(({ id, displayName: name, color }, at) => [
         id,
-        { name, initials: initials[at] ?? "", paint: { backgroundColor: color, color: textColorOn(color) } },
+        {
+          name,
+          initials: initials[at] ?? "",
+          ...StyleSheet.create({ paint: { backgroundColor: color, color: textColorOn(color) } }),
+        },
       ]),
     );
   }, [children]);

@@ -1,7 +1,7 @@
 import { type Formats, Html, html, type Translate } from "@pocket/i18n";
 import { dayOfMonth, isFinished, type Occurrence, weekdayOf } from "@pocket/rules";
 import { colors, type Tone, tones } from "@pocket/theme";
-import type { IconName, PrintedIcons } from "@pocket/ui";
+import { iconCharacter, type IconName } from "@pocket/ui";
 
 import type { DayPlan } from "../calendar/use-plan.ts";
 import type { BoardRow } from "./board-rows.ts";
@@ -19,7 +19,7 @@ interface Printing {
   format: Formats;
   badges: Badges;
   familyName: string;
-  icons: PrintedIcons;
+  fontFace: string;
 }
 
 interface Line {
@@ -36,10 +36,10 @@ const TALLEST_STEP_MM = 10;
 
 /** The week as one page for the fridge. The more lines it has, the smaller each is. */
 export function printedBoard({ days, rows, childId }: BoardToPrint, printing: Printing): string {
-  const { t, format, badges, familyName, icons } = printing;
+  const { t, format, badges, familyName, fontFace } = printing;
   const child = badges.get(childId);
   const showsWho = !child && badges.size > 1;
-  const glyph = (name: IconName): Html => html`<i>${icons.characterOf(name)}</i>`;
+  const glyph = (name: IconName): Html => html`<i>${iconCharacter(name)}</i>`;
   const entry = (badge: Badge | undefined, sign: Html, words?: string): Html => {
     const label = words ?? (!badge ? t("board.anyone") : showsWho ? badge.name : "");
     return html`<p style="--own:${badge?.paint.backgroundColor ?? colors.edge}">
@@ -94,7 +94,7 @@ export function printedBoard({ days, rows, childId }: BoardToPrint, printing: Pr
         <meta charset="utf-8" />
         <title>${title}</title>
         <style>
-          ${new Html(icons.fontFace + styleOf(stepMm, showsWho))}
+          ${new Html(fontFace + styleOf(stepMm, showsWho))}
         </style>
       </head>
       <body>

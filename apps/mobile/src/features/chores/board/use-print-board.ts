@@ -1,7 +1,7 @@
 import { useOwnFamily } from "@pocket/client";
 import { printPage } from "@pocket/device";
 import { useFormat, useText } from "@pocket/i18n";
-import { loadPrintedIcons } from "@pocket/ui";
+import { loadIconFontFace } from "@pocket/ui";
 
 import { useBadges } from "./marks.ts";
 import { type BoardToPrint, printedBoard } from "./printed-board.ts";
@@ -12,5 +12,5 @@ export function usePrintBoard(): (board: BoardToPrint) => Promise<void> {
   const badges = useBadges();
   const familyName = useOwnFamily().name;
   return async (board) =>
-    printPage(printedBoard(board, { t, format, badges, familyName, icons: await loadPrintedIcons() }));
+    printPage(printedBoard(board, { t, format, badges, familyName, fontFace: await loadIconFontFace() }));
 }
