@@ -1,45 +1,12 @@
 import { ClientProvider, PocketClient } from "@pocket/client";
 import { device, pushGateway } from "@pocket/device";
 import { translatorFor } from "@pocket/i18n/text";
-import { derivedId, emptyBalance, emptyLists, foundFamily } from "@pocket/rules";
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { Text } from "react-native";
 
 import { App } from "./App.tsx";
 import { Language } from "./frame/Language.tsx";
-
-const [today, now] = ["2026-10-06", "2026-10-06T10:00:00.000Z"];
-const founding = {
-  id: "family",
-  name: "Test",
-  currency: "DKK",
-  locale: "de",
-  timeZone: "Europe/Berlin",
-} as const;
-const { family, owner } = foundFamily(founding, { id: "mia", displayName: "Mia" }, today, now);
-const ava = { ...owner, id: derivedId("ava"), role: "child", displayName: "Ava" };
-const SLOW = { timeout: 60_000 };
-
-/** Syncs a family into the phone's storage, and then starts the app without a connection. */
-async function startOffline(members, news = []) {
-  const changes = {
-    ...emptyLists(),
-    families: [family],
-    members,
-    news,
-    balances: [{ ...emptyBalance(ava.id), availableMinor: 123450 }],
-  };
-  const todayEndsAt = "2026-10-06T22:00:00.000Z";
-  const data = { cursor: "v1", today, now, todayEndsAt, reset: true, applied: [], removed: [], changes };
-  const options = { device, serverUrl: "https://example.com", stepByStep: true };
-  const online = new PocketClient({ ...options, adapter: async () => ({ status: 200, data }) });
-  await online.start();
-  await online.admit({ token: "token", memberId: "mia" });
-  await online.state.session.catchUp();
-  await online.stop();
-  const offline = new PocketClient({ ...options, adapter: () => Promise.reject(new Error("offline")) });
-  render(<App makeClient={() => offline} />);
-}
+import { ava, now, owner, SLOW, startOffline, today } from "./testing/offline-family.tsx";
 
 beforeEach(async () => {
   jest.restoreAllMocks();

@@ -8,9 +8,10 @@ import { byRoutine } from "./routine.ts";
 const isClosed = ({ status }: Occurrence): number => Number(status === "approved" || status === "skipped");
 
 /** A day's chores from morning to evening, with those that need nothing more at the end. */
-export function RoutineList({ occurrences }: { occurrences: readonly Occurrence[] }): ReactElement {
+export function RoutineList(list: {
+  occurrences: readonly Occurrence[];
+  ofOneChild?: boolean;
+}): ReactElement {
   const inOrder = byRoutine(useRecords("chores"));
-  return (
-    <OccurrenceList occurrences={occurrences} order={(a, b) => isClosed(a) - isClosed(b) || inOrder(a, b)} />
-  );
+  return <OccurrenceList {...list} order={(a, b) => isClosed(a) - isClosed(b) || inOrder(a, b)} />;
 }

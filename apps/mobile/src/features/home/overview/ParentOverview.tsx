@@ -50,6 +50,7 @@ export function ParentOverview(): ReactElement {
               {isSideBySide && (
                 <TodaysChores
                   title={t("chores.today")}
+                  ofOneChild
                   chores={todays.filter(({ childId }) => childId === child.id)}
                 />
               )}
@@ -68,7 +69,15 @@ export function ParentOverview(): ReactElement {
 }
 
 /** So that a parent can tick for a child who has no phone. */
-function TodaysChores({ title, chores }: { title: string; chores: Occurrence[] }): ReactElement | null {
+function TodaysChores({
+  title,
+  chores,
+  ofOneChild,
+}: {
+  title: string;
+  chores: Occurrence[];
+  ofOneChild?: boolean;
+}): ReactElement | null {
   const t = useText();
   if (chores.length === 0) return null;
   const due = chores.filter(({ status }) => status !== "skipped");
@@ -77,7 +86,7 @@ function TodaysChores({ title, chores }: { title: string; chores: Occurrence[] }
       title={title}
       trailing={t("board.finished", { finished: due.filter(isFinished).length, count: due.length })}
     >
-      <RoutineList occurrences={chores} />
+      <RoutineList occurrences={chores} ofOneChild={ofOneChild} />
     </Section>
   );
 }
