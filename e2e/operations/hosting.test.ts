@@ -6,10 +6,11 @@ import { request as httpRequest } from "node:http";
 import { request as httpsRequest } from "node:https";
 import { join } from "node:path";
 import { test } from "node:test";
+import { checkServerIdentity } from "node:tls";
 
 import { expect } from "@playwright/test";
 
-import { freePort, ROOT, scratchFolder, startServer } from "../support/processes.ts";
+import { freePort, ROOT, scratchFolder, soon, startServer } from "../support/processes.ts";
 import { unlessInstalled } from "../support/programs.ts";
 
 async function get(url, options = {}) {
@@ -49,6 +50,29 @@ test("at home the app and its description are behind TLS, which leaves the plain
   assert.ok(
     JSON.parse((await get(`${server.url}/openapi.json`, { ca })).text).paths["/sync"].get.responses[200],
   );
+});
+
+test("at home a running server follows a new address, under the same root", async (t) => {
+  const DATA_DIR = scratchFolder(t);
+  const addressFile = join(DATA_DIR, "address");
+  writeFileSync(addressFile, "192.168.1.20");
+  const router = `import os from "node:os"; import fs from "node:fs"; import { syncBuiltinESMExports } from "node:module";
+    os.networkInterfaces = () => ({ wifi: [{ address: fs.readFileSync(${JSON.stringify(addressFile)}, "utf8") }] });
+    syncBuiltinESMExports();`;
+  const NODE_OPTIONS = `--import=data:text/javascript,${encodeURIComponent(router)}`;
+  const server = await startServer(t, { DATA_DIR, NODE_OPTIONS }, ["home"]);
+  const ca = (await get(`${/open (http:\S+)/.exec(server.output())[1]}/root.crt`)).text;
+  // The request goes to loopback, and the certificate is checked as if it had gone to the address.
+  const askAs = (address) =>
+    get(`${server.url}/health`, {
+      ca,
+      agent: false,
+      checkServerIdentity: (_host, certificate) => checkServerIdentity(address, certificate),
+    });
+  await askAs("192.168.1.20");
+  await assert.rejects(askAs("10.0.0.8"), /not in the cert's list/);
+  writeFileSync(addressFile, "10.0.0.8");
+  await soon(() => askAs("10.0.0.8"));
 });
 
 test("systemd accepts the unit without a warning", unlessInstalled("systemd-analyze"), () => {
