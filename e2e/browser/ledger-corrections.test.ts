@@ -69,7 +69,7 @@ inBrowser(
 
     await give(ava.call, ava, -300, { date: "2026-10-02", note: "Gum" });
     await mia.lists("total", "160.00");
-    await mia.press(/^Gum/, "Yes, keep the total");
+    await mia.press(/^Gum/, "Yes, it was in the count");
     await child.lists("total", "163.00");
 
     await mia.press("Back", "More", "Adjust balance");

@@ -78,14 +78,16 @@ function dayWords(day: Day, format: Formats): string[] {
   );
 }
 
-/** Finds an entry by any words of what the list shows of it, in any order. Those of its date must be whole. */
+/** Finds an entry by any words of what the list shows of it, in any order. A date takes three letters. */
 export function entryFinder(search: string, wording: EntryWording): (entry: Entry) => boolean {
   const { t, format } = wording;
   const words = searchWords(search);
   const days = new Map<Day, string[]>();
   const isOfDay = (word: string, day: Day): boolean => {
     if (!days.has(day)) days.set(day, dayWords(day, format));
-    return !!days.get(day)?.includes(word.replace(/[.,]$/, ""));
+    const bare = word.replace(/[.,]$/, "");
+    const isName = /^\p{L}{3}/u.test(bare);
+    return !!days.get(day)?.some((each) => (isName ? each.startsWith(bare) : each === bare));
   };
   return (entry) => {
     const { title, details } = entryWords(entry, wording);

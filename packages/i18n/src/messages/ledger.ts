@@ -105,6 +105,8 @@ export const ledger = inThreeLanguages({
     requests: ledgerRequests.en,
     news: ledgerNews.en,
     correctTo: "Correct to {{amount}}",
+    inCount: "Yes, it was in the count",
+    afterCount: "No, it came later",
   },
   de: {
     addSpend: "Ausgabe eintragen",
@@ -207,6 +209,8 @@ export const ledger = inThreeLanguages({
     requests: ledgerRequests.de,
     news: ledgerNews.de,
     correctTo: "Auf {{amount}} korrigieren",
+    inCount: "Ja, das war mitgezählt",
+    afterCount: "Nein, das kam danach",
   },
   da: {
     addSpend: "Tilføj køb",
@@ -309,5 +313,7 @@ export const ledger = inThreeLanguages({
     requests: ledgerRequests.da,
     news: ledgerNews.da,
     correctTo: "Ret til {{amount}}",
+    inCount: "Ja, det var talt med",
+    afterCount: "Nej, det kom bagefter",
   },
 });

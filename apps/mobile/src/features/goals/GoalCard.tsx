@@ -9,7 +9,7 @@ import { View } from "react-native";
 import { pictureOf } from "../../frame/pictures/pictures.ts";
 import { useWhenSubscribed } from "../subscription/index.ts";
 import { GoalMoneySheet, PurchaseSheet } from "./goal-sheets.tsx";
-import { GoalProgress } from "./GoalProgress.tsx";
+import { GoalForecast, GoalProgress } from "./GoalProgress.tsx";
 
 export function GoalCard({ goal }: { goal: Goal }): ReactElement {
   const { id, childId, name, savedMinor, status } = goal;
@@ -50,7 +50,10 @@ export function GoalCard({ goal }: { goal: Goal }): ReactElement {
           onPress={whenSubscribed(() => navigation.navigate("GoalEditor", { childId, id }))}
         />
       </View>
-      <GoalProgress goal={goal} />
+      <View className="gap-1">
+        <GoalProgress goal={goal} />
+        <GoalForecast goal={goal} />
+      </View>
       {useIsPending("goals", id) && <PendingTag />}
       <View className="flex-row flex-wrap gap-2">
         {savedMinor > 0 && button("out", "outline")}

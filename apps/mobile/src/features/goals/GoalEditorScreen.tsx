@@ -48,6 +48,8 @@ export function GoalEditorScreen({ route }: ScreenProps<"GoalEditor">): ReactEle
     navigation.goBack();
   }
   if (!balance || (id && !goal)) return <Gone />;
+  const targetMinor = form.amountOf("targetMinor");
+  const isTypedPlainly = !targetMinor || format.editableAmount(targetMinor) === form.values.targetMinor;
   return (
     <FormScreen
       form={form}
@@ -62,7 +64,7 @@ export function GoalEditorScreen({ route }: ScreenProps<"GoalEditor">): ReactEle
       <TextField autoFocus={!goal} label={t("goals.name")} {...form.field("name")} />
       <AmountField
         label={t("goals.target")}
-        hint={form.amountOf("targetMinor") ? format.money(form.amountOf("targetMinor") ?? 0) : undefined}
+        hint={isTypedPlainly ? undefined : format.money(targetMinor)}
         currency={format.currencySign}
         {...form.field("targetMinor")}
       />

@@ -9,18 +9,25 @@ export function GoalProgress({ goal }: { goal: Goal }): ReactElement {
   const t = useText();
   const format = useFormat();
   const { name, savedMinor, targetMinor } = goal;
-  const fullOn = useGoalFullOn(goal);
   return (
     <View className="gap-1.5">
       <ProgressBar label={name} value={savedMinor} max={targetMinor} />
       <Text variant="caption" tone="muted">
         {t("goals.progress", { saved: format.money(savedMinor), target: format.money(targetMinor) })}
       </Text>
-      {fullOn && savedMinor < targetMinor && (
-        <Text variant="caption" tone="muted">
-          {t("allowance.goalFullOn", { day: format.day(fullOn) })}
-        </Text>
-      )}
     </View>
+  );
+}
+
+/** The payday on which automatic saving fills the goal. */
+export function GoalForecast({ goal }: { goal: Goal }): ReactElement | null {
+  const t = useText();
+  const format = useFormat();
+  const fullOn = useGoalFullOn(goal);
+  if (!fullOn || goal.status !== "active") return null;
+  return (
+    <Text variant="caption" tone="muted">
+      {t("allowance.goalFullOn", { day: format.day(fullOn) })}
+    </Text>
   );
 }

@@ -31,7 +31,7 @@ export const LEDGER_WRITE_WORDS: WriteWording<typeof LEDGER_COMMANDS> = {
     particulars: [wording.nameOf(input.childId), ...valuesWords(input, wording)],
   }),
   answerCountQuestion: ({ id, counted }, wording) => ({
-    title: wording.t(counted ? "ledger.wasCounted" : "ledger.wasNotCounted"),
+    title: wording.t(counted ? "ledger.inCount" : "ledger.afterCount"),
     particulars: entryNamed(id, wording),
   }),
   transferMoney: ({ fromChildId, toChildId, amountMinor, note }, { t, format, nameOf }) => ({

@@ -55,7 +55,10 @@ export const ChildSummary = memo(function ChildSummary({ childId }: { childId: s
               className="flex-row items-center gap-3 px-4 py-3"
               onPress={() => navigation.navigate("GoalEditor", { childId, id: goal.id })}
             >
-              <IconBubble icon={pictureOf("goal", goal.name, goal.picture).icon} />
+              <IconBubble
+                icon={pictureOf("goal", goal.name, goal.picture).icon}
+                tone={pictureOf("goal", goal.name, goal.picture).tone}
+              />
               <View className="flex-1 gap-1">
                 <Text variant="strong">{goal.name}</Text>
                 <GoalProgress goal={goal} />

@@ -64,8 +64,8 @@ export function CountQuestion({ entry, countedOn }: { entry: Entry; countedOn: D
   return (
     <View className="gap-2">
       <Notice tone="warning" message={t("errors.may_be_counted", { date: useFormat().day(countedOn) })} />
-      <Button label={t("ledger.wasCounted")} onPress={answer(true)} />
-      <Button variant="outline" label={t("ledger.wasNotCounted")} onPress={answer(false)} />
+      <Button label={t("ledger.inCount")} onPress={answer(true)} />
+      <Button variant="outline" label={t("ledger.afterCount")} onPress={answer(false)} />
     </View>
   );
 }
