@@ -2,7 +2,7 @@ import { useLedger, useToday } from "@pocket/client";
 import { entryFinder, useFormat } from "@pocket/i18n";
 import { type Day, entriesByDay, type LedgerFilter, type ListedEntry } from "@pocket/rules";
 import { EmptyState, pageListStyle, Section } from "@pocket/ui";
-import { memo, type ReactElement, useDeferredValue, useMemo } from "react";
+import { memo, type ReactElement, useDeferredValue, useMemo, useState } from "react";
 import { FlatList, View } from "react-native";
 
 import { FetchState } from "../../../frame/FetchState.tsx";
@@ -50,6 +50,8 @@ export function LedgerList({
       ]),
     [entries, hasMore],
   );
+  // Rows beyond the screen are mounted only for someone who scrolls.
+  const [hasScrolled, setScrolled] = useState(false);
   const isFiltered = Object.values(filter).some(Boolean);
   return (
     <FlatList
@@ -57,7 +59,9 @@ export function LedgerList({
       renderItem={renderItem}
       initialNumToRender={ITEMS_AT_ONCE}
       maxToRenderPerBatch={ITEMS_AT_ONCE}
-      windowSize={3}
+      updateCellsBatchingPeriod={16}
+      windowSize={hasScrolled ? 5 : 1}
+      onScroll={hasScrolled ? undefined : () => setScrolled(true)}
       contentContainerStyle={pageListStyle}
       keyboardShouldPersistTaps="handled"
       onEndReached={hasMore ? showMore : undefined}
