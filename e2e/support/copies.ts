@@ -1,9 +1,13 @@
+import assert from "node:assert/strict";
 import { createHash, randomUUID } from "node:crypto";
 import { join } from "node:path";
 
 import { allowanceId, occurrenceId } from "@pocket/rules";
-import { caller } from "@pocket/server/testing";
+import { caller, PASSWORD } from "@pocket/server/testing";
 import Sqlite from "better-sqlite3";
+
+import { hasPostgres, startPostgres } from "./postgres.ts";
+import { CLI, runCli, scratchFolder } from "./processes.ts";
 
 const UUID = /([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})/;
 const NOT_COPIED = ["tokens", "codes", "purchases", "tickets", "tries"];
@@ -69,4 +73,23 @@ export function copyFamily(family, count: number) {
   sqlite.pragma("journal_mode = wal");
   sqlite.close();
   return [family, ...copies];
+}
+
+/** The settings of a new PostgreSQL that holds what the folder does, by backup and restore. Tokens stay behind. */
+export async function copyToPostgres(t, DATA_DIR: string, bin = CLI) {
+  const [{ url: DATABASE_URL }, file] = [await startPostgres(t), join(scratchFolder(t), "backup")];
+  assert.equal(runCli(["backup", file], { DATA_DIR }, bin).status, 0);
+  assert.equal(runCli(["restore", file], { DATABASE_URL }, bin).status, 0);
+  return { DATABASE_URL };
+}
+
+/** For each database, a test's options and what gives the settings that serve a data folder's contents from it. */
+export const DATABASES = [
+  { name: "SQLite", skip: false, holding: async (_, DATA_DIR: string) => ({ DATA_DIR, BACKUP_DIR: "off" }) },
+  { name: "PostgreSQL", skip: !hasPostgres && "needs PostgreSQL", holding: copyToPostgres },
+];
+
+export async function signIn(server, email: string) {
+  const { body } = await caller(server)("POST", "/auth/email", { mode: "signIn", email, password: PASSWORD });
+  return { token: body.token as string, call: caller(server, body.token) };
 }

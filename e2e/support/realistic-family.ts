@@ -66,7 +66,7 @@ export async function realisticFamily(
 
   let back = days;
   // Long ago, the parent ticks off many days at once.
-  for (; back > DAYS_LIVED_SINGLY;) {
+  while (back > DAYS_LIVED_SINGLY) {
     const from = dayAt(back);
     await goTo((back = Math.max(DAYS_LIVED_SINGLY, back - DAYS_A_JUMP)));
     await doChores(from, dayAt(back + 1), ({ id }) => perform(parent, "approveOccurrence", { id }));
@@ -108,14 +108,15 @@ export async function bystander(server) {
   await record();
   return async (job: () => Promise<unknown>) => {
     const start = performance.now();
-    let [ms, longestWaitMs] = [0, 0];
+    let [ms, longestWaitMs, writes] = [0, 0, 0];
     const running = job().finally(() => (ms = performance.now() - start));
     running.catch(() => {});
     for (; ms === 0; await sleep(20)) {
       const sentAt = performance.now();
       await record();
       longestWaitMs = Math.max(longestWaitMs, performance.now() - sentAt);
+      writes++;
     }
-    return { result: await running, ms, longestWaitMs };
+    return { result: await running, ms, longestWaitMs, writes };
   };
 }

@@ -5,6 +5,7 @@ import {
   type Draft,
   type Family,
   isDoubted,
+  isLeap,
   plusDays,
   type Witness,
 } from "@pocket/rules";
@@ -12,7 +13,7 @@ import {
 import type { Services } from "../services.ts";
 import { Loader } from "../store/loader.ts";
 import { lockFamilies } from "../writes/lock.ts";
-import { longJobStep } from "../writes/long-jobs.ts";
+import { longJobStep, newLane } from "../writes/long-jobs.ts";
 import { storeVersions } from "../writes/store-versions.ts";
 import { dateInZone, endOfDay, nextDueAt } from "./zones.ts";
 
@@ -43,23 +44,37 @@ export function liveOneDay(draft: Draft, familyId: string, moment: Date): void {
   }
 }
 
-/** One step of a catch-up that a request has begun. */
-export async function catchUpStep(
-  { database, now }: Services,
-  familyId: string,
-  witness: Witness,
-): Promise<void> {
-  await longJobStep(database, async (tx) => {
+/** Returns whether another step must follow. */
+function step({ database, now }: Services, familyId: string, witness: Witness): Promise<boolean> {
+  return longJobStep(database, async (tx) => {
     const moment = now();
     const [clock] = await lockFamilies(tx, [familyId], moment, "request");
-    if (!clock) return;
+    if (!clock) return false;
     const loader = new Loader(tx, [familyId]);
     const draft = loader.draftOf(familyId);
     const family = await loader.run(familyId, (read) => read.require("families", familyId));
-    const isHeld = clock.erasing || doubtedDate(family, moment, witness);
-    const days = isHeld ? 0 : Math.min(DAYS_A_STEP, daysBehind(family, moment));
-    for (let day = 0; day < days && draft.changes().length < CHANGES_A_STEP; day++)
+    let days = clock.erasing || doubtedDate(family, moment, witness) ? 0 : daysBehind(family, moment);
+    for (
+      let done = 0;
+      days > 0 && done < DAYS_A_STEP && draft.changes().length < CHANGES_A_STEP;
+      done++, days--
+    )
       await loader.run(familyId, (next) => liveOneDay(next, familyId, moment));
     await storeVersions(tx, loader, [clock]);
+    return days > 0;
   });
+}
+
+const leaps = newLane();
+
+/** Catches a family up for a request. Leaps go one family at a time, so that the first need not wait for the last. */
+export function catchUp(
+  services: Services,
+  { id, today, timeZone }: Family,
+  witness: Witness,
+): Promise<void> {
+  async function inSteps(): Promise<void> {
+    while (await step(services, id, witness));
+  }
+  return isLeap(today, dateInZone(timeZone, services.now())) ? leaps(services.database, inSteps) : inSteps();
 }

@@ -15,6 +15,7 @@ import { doubtedDate } from "../payday/catch-up.ts";
 import { endOfDay, ownTime } from "../payday/zones.ts";
 import type { Services } from "../services.ts";
 import { dateInUtc } from "../writes/lock.ts";
+import { newLane } from "../writes/long-jobs.ts";
 import { writeFamily } from "../writes/write.ts";
 import { type Contents, delta, snapshot } from "./contents.ts";
 import { cursorAt, readCursor } from "./cursor.ts";
@@ -29,6 +30,12 @@ export interface SyncRequest {
   reset: boolean;
   deviceDate?: Day;
 }
+
+/** Why a read has given no reply. */
+type Obstacle = "family is behind" | "snapshot must wait";
+
+// Hundreds at once, as after a restart, would hold up every write and fill the memory.
+const snapshots = newLane();
 
 /** Under which name a caller's next change is announced, and which child they are if they are one. */
 export interface Interest {
@@ -67,14 +74,17 @@ async function contentsFor(
   clock: Clock,
   today: Day,
   { since, reset }: SyncRequest,
-): Promise<Contents & Pick<SyncReply, "rewound">> {
+  hasItsTurn: boolean,
+): Promise<(Contents & Pick<SyncReply, "rewound">) | undefined> {
   const isNewest = since === cursorAt(clock, today);
   if (isNewest && !reset) return { rewound: false, ...nothing(false) };
   const cursor = isNewest ? undefined : readCursor(since);
   const standing = cursor && (await standingOf(tx, cursor, clock, today, member));
-  const contents =
-    standing?.is === "continues" && !reset ? delta(tx, member, standing.since) : snapshot(tx, member, today);
-  return { rewound: standing?.is === "rewound", ...(await contents) };
+  if (standing?.is === "continues" && !reset)
+    return { rewound: false, ...(await delta(tx, member, standing.since)) };
+  return hasItsTurn
+    ? { rewound: standing?.is === "rewound", ...(await snapshot(tx, member, today)) }
+    : undefined;
 }
 
 /** The token's holder with their family and its clock, in one statement: most reads find nothing more to do. */
@@ -94,17 +104,19 @@ async function findHead(tx: Tx, tokenHash: string): Promise<Head | undefined> {
   return clock && { clock, member: JSON.parse(clock.member), family: JSON.parse(clock.family) };
 }
 
-/** No reply, when the family must be brought up to date first. */
 async function familyReply(
   tx: Tx,
   { clock, member, family }: Head,
   request: SyncRequest,
   moment: Date,
-): Promise<SyncReply | undefined> {
+  hasItsTurn: boolean,
+): Promise<SyncReply | Obstacle> {
   const now = moment.toISOString();
   const isDue = clock.dueAt <= now;
   const doubted = isDue ? doubtedDate(family, moment, request) : undefined;
-  if (clock.erasing || (isDue && !doubted)) return undefined;
+  if (clock.erasing || (isDue && !doubted)) return "family is behind";
+  const contents = await contentsFor(tx, member, clock, family.today, request, hasItsTurn);
+  if (!contents) return "snapshot must wait";
   return {
     protocol: PROTOCOL,
     cursor: cursorAt(clock, family.today),
@@ -113,7 +125,7 @@ async function familyReply(
     doubtedDate: doubted,
     todayEndsAt: endOfDay(family),
     memberId: member.id,
-    ...(await contentsFor(tx, member, clock, family.today, request)),
+    ...contents,
   };
 }
 
@@ -132,24 +144,28 @@ export async function readSync(
   services: Services,
   request: SyncRequest,
 ): Promise<Interest & { reply: SyncReply }> {
-  const moment = services.now();
-  const found = await services.database.read(async (tx) => {
-    const head = await findHead(tx, request.tokenHash);
-    return head
-      ? { ...head, reply: await familyReply(tx, head, request, moment) }
-      : callerWith(tx, request.tokenHash);
-  });
-  if ("memberId" in found)
-    return { topic: found.memberId, reply: withoutFamily(found.memberId, request, moment) };
+  const { database } = services;
+  const read = (hasItsTurn: boolean) =>
+    database.read(async (tx) => {
+      const head = await findHead(tx, request.tokenHash);
+      if (!head) return callerWith(tx, request.tokenHash);
+      return { ...head, reply: await familyReply(tx, head, request, services.now(), hasItsTurn) };
+    });
 
-  const { clock, member, reply } = found;
-  if (!reply) {
-    await writeFamily(services, member.familyId, async () => {}, request);
-    return readSync(services, request);
+  for (let mustWait = false; ;) {
+    const found: Awaited<ReturnType<typeof read>> = await (mustWait
+      ? snapshots(database, () => read(true))
+      : read(false));
+    if ("memberId" in found)
+      return { topic: found.memberId, reply: withoutFamily(found.memberId, request, services.now()) };
+    const { clock, member, reply } = found;
+    mustWait = reply === "snapshot must wait";
+    if (reply === "family is behind") await writeFamily(services, member.familyId, async () => {}, request);
+    if (typeof reply === "string") continue;
+    // The reply waits for no lock.
+    void noteRequest(services, clock, services.now());
+    return { topic: member.familyId, childId: isParent(member) ? undefined : member.id, reply };
   }
-  // The reply waits for no lock.
-  void noteRequest(services, clock, moment);
-  return { topic: member.familyId, childId: isParent(member) ? undefined : member.id, reply };
 }
 
 export function hasNews({ reset, applied, removed, changes }: SyncReply): boolean {

@@ -7,14 +7,24 @@ import type { Database, Work } from "../db/database.ts";
 // A request takes this many turns of the event loop: it is read, its token is checked, it is written and answered.
 const TURNS_A_REQUEST = 4;
 
-const lanes = new WeakMap<Database, ReturnType<typeof oneAtATime>>();
+type Lane = <T>(database: Database, task: () => Promise<T>) => Promise<T>;
+
+/** Runs a database's tasks one after another, and lets waiting requests through between them. */
+export function newLane(): Lane {
+  const lanes = new WeakMap<Database, ReturnType<typeof oneAtATime>>();
+  return (database, task) => {
+    const inTurn = lanes.get(database) ?? oneAtATime();
+    lanes.set(database, inTurn);
+    return inTurn(async () => {
+      for (let turn = 0; turn < TURNS_A_REQUEST; turn++) await setImmediate();
+      return task();
+    });
+  };
+}
+
+const steps = newLane();
 
 /** One bounded transaction of a long job. All long jobs take turns, so a request waits for one step at most. */
 export function longJobStep<T>(database: Database, work: Work<T>): Promise<T> {
-  const inTurn = lanes.get(database) ?? oneAtATime();
-  lanes.set(database, inTurn);
-  return inTurn(async () => {
-    for (let turn = 0; turn < TURNS_A_REQUEST; turn++) await setImmediate();
-    return database.write(work);
-  });
+  return steps(database, () => database.write(work));
 }

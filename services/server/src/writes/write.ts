@@ -1,7 +1,7 @@
 import { childrenConcerned, type Draft, refuse, type Scope, type Witness } from "@pocket/rules";
 
 import type { Tx } from "../db/tables.ts";
-import { catchUpStep, daysBehind, doubtedDate, liveOneDay } from "../payday/catch-up.ts";
+import { catchUp, daysBehind, doubtedDate, liveOneDay } from "../payday/catch-up.ts";
 import { ownTime } from "../payday/zones.ts";
 import type { Services } from "../services.ts";
 import { Loader } from "../store/loader.ts";
@@ -42,7 +42,7 @@ async function attempt<T>(
   if (clock.dueAt <= now) {
     const family = loader.draftOf(familyId).require("families", familyId);
     if (doubtedDate(family, moment, witness)) now = ownTime(family, moment);
-    else if (daysBehind(family, moment) > 1) throw new Behind(() => catchUpStep(services, familyId, witness));
+    else if (daysBehind(family, moment) > 1) throw new Behind(() => catchUp(services, family, witness));
     else await loader.run(familyId, (draft) => liveOneDay(draft, familyId, moment));
   }
 
