@@ -3,6 +3,7 @@ import {
   type Day,
   daysBetween,
   type Draft,
+  earliest,
   type Family,
   isDoubted,
   isLeap,
@@ -11,15 +12,13 @@ import {
 } from "@pocket/rules";
 
 import type { Services } from "../services.ts";
-import { Loader } from "../store/loader.ts";
+import { Loader, readFamily } from "../store/loader.ts";
 import { lockFamilies } from "../writes/lock.ts";
 import { longJobStep, newLane } from "../writes/long-jobs.ts";
 import { storeVersions } from "../writes/store-versions.ts";
-import { dateInZone, endOfDay, nextDueAt } from "./zones.ts";
+import { dateInZone, endOfDay, nextMomentOf, startOfDay } from "./zones.ts";
 
-const DAYS_A_STEP = 14;
-/** A step takes on no further day or family once it has changed this many records. */
-export const CHANGES_A_STEP = 600;
+const DAYS_A_STEP = 10;
 
 /** The server's date, if the family does not follow it. */
 export function doubtedDate({ today, timeZone }: Family, moment: Date, witness: Witness): Day | undefined {
@@ -31,17 +30,20 @@ export function daysBehind({ today, timeZone }: Family, moment: Date): number {
   return daysBetween(today, dateInZone(timeZone, moment));
 }
 
-/** Moves a family on by one day at most. All that has fallen due is run as at its own moment, however late it is. */
-export function liveOneDay(draft: Draft, familyId: string, moment: Date): void {
-  const now = moment.toISOString();
+/** Moves a family on by `days` at most. What falls due within a day, such as the trial's end, keeps its own moment. */
+export function moveOn(draft: Draft, familyId: string, moment: Date, days: number): void {
   // Storing the family, changed or not, sets its next due time.
   let family = draft.update("families", draft.require("families", familyId), {});
-  const tomorrow = plusDays(family.today, 1);
-  for (let at = nextDueAt(family); at <= now; at = nextDueAt(family)) {
-    const endsTheDay = at === endOfDay(family);
-    if (endsTheDay && family.today === tomorrow) return;
-    family = bringUpToToday(draft, family, endsTheDay ? tomorrow : family.today, at);
+  const { timeZone } = family;
+  const lastDay = earliest(plusDays(family.today, days), dateInZone(timeZone, moment));
+  const until = earliest(moment.toISOString(), endOfDay({ today: lastDay, timeZone }));
+  const reach = (day: Day): Family =>
+    day > family.today ? bringUpToToday(draft, family, day, startOfDay(day, timeZone)) : family;
+  for (let at; (at = nextMomentOf(family)) && at <= until;) {
+    family = reach(earliest(lastDay, dateInZone(timeZone, Date.parse(at))));
+    family = bringUpToToday(draft, family, family.today, at);
   }
+  reach(lastDay);
 }
 
 /** Returns whether another step must follow. */
@@ -51,17 +53,14 @@ function step({ database, now }: Services, familyId: string, witness: Witness): 
     const [clock] = await lockFamilies(tx, [familyId], moment, "request");
     if (!clock) return false;
     const loader = new Loader(tx, [familyId]);
-    const draft = loader.draftOf(familyId);
-    const family = await loader.run(familyId, (read) => read.require("families", familyId));
-    let days = clock.erasing || doubtedDate(family, moment, witness) ? 0 : daysBehind(family, moment);
-    for (
-      let done = 0;
-      days > 0 && done < DAYS_A_STEP && draft.changes().length < CHANGES_A_STEP;
-      done++, days--
-    )
-      await loader.run(familyId, (next) => liveOneDay(next, familyId, moment));
+    const days = await loader.run(familyId, (draft) => {
+      const family = readFamily(draft, familyId);
+      if (clock.erasing || doubtedDate(family, moment, witness)) return 0;
+      moveOn(draft, familyId, moment, DAYS_A_STEP);
+      return daysBehind(family, moment);
+    });
     await storeVersions(tx, loader, [clock]);
-    return days > 0;
+    return days > DAYS_A_STEP;
   });
 }
 

@@ -6,16 +6,18 @@ import { sql } from "kysely";
 import { isDatabaseDown } from "../db/database.ts";
 import type { Clock } from "../db/tables.ts";
 import type { Services } from "../services.ts";
-import { Loader } from "../store/loader.ts";
+import { Loader, readFamily } from "../store/loader.ts";
 import { finishErasure } from "../writes/erasure.ts";
 import { dateInUtc, lockFamilies } from "../writes/lock.ts";
 import { longJobStep } from "../writes/long-jobs.ts";
 import { storeVersions } from "../writes/store-versions.ts";
-import { CHANGES_A_STEP, liveOneDay } from "./catch-up.ts";
+import { moveOn } from "./catch-up.ts";
 import { dateInZone } from "./zones.ts";
 
 const PAUSE_MS = 2000;
 const STOPPED_AFTER_MS = 60_000;
+// A step aims at this many changed records, and takes on no further family at twice as many.
+const CHANGES_A_STEP = 1000;
 const FAMILIES_A_STEP = { first: 16, most: 128 };
 const DAY_MS = 24 * 60 * 60 * 1000;
 /** Due for any request, and too long ago for the clock. */
@@ -48,12 +50,12 @@ async function step(
       reached++;
       const clock = clocks.find((each) => each.familyId === familyId);
       if (!clock || clock.erasing || clock.dueAt > moment.toISOString()) continue;
-      const family = await loader.run(familyId, (draft) => draft.require("families", familyId));
+      const family = await loader.run(familyId, (draft) => readFamily(draft, familyId));
       if (isLeap(family.today, dateInZone(family.timeZone, moment))) continue;
       if (isAtRest(family, clock.seenOn || family.createdAt.slice(0, 10), dateInUtc(moment)))
         atRest.push(familyId);
       else {
-        await loader.run(familyId, (draft) => liveOneDay(draft, familyId, moment));
+        await loader.run(familyId, (draft) => moveOn(draft, familyId, moment, 1));
         changed += loader.draftOf(familyId).changes().length;
         moved.push(familyId);
       }

@@ -68,11 +68,16 @@ export function endOfDay({ today, timeZone }: Pick<Family, "today" | "timeZone">
   });
 }
 
-export function nextDueAt(family: Family): Instant {
-  return earliest(endOfDay(family), accessEndsAt(family), trialReminderAt(family));
+/** When something next falls due that does not wait for midnight. */
+export function nextMomentOf(family: Family): Instant | undefined {
+  return trialReminderAt(family) ?? accessEndsAt(family);
 }
 
-function startOfDay(today: Day, timeZone: string): Instant {
+export function nextDueAt(family: Family): Instant {
+  return earliest(endOfDay(family), nextMomentOf(family));
+}
+
+export function startOfDay(today: Day, timeZone: string): Instant {
   return endOfDay({ today: plusDays(today, -1), timeZone });
 }
 

@@ -1,31 +1,43 @@
-import { type Collection, Draft, kindOf, type RecordTypes, type Source, type Where } from "@pocket/rules";
+import {
+  type Collection,
+  Draft,
+  type Family,
+  kindOf,
+  type RecordTypes,
+  type Source,
+  type Where,
+} from "@pocket/rules";
 
 import type { Tx } from "../db/tables.ts";
-import { findRows, wholeCollections } from "./records.ts";
+import { inStatements } from "./changes.ts";
+import { answerRows, type Question } from "./records.ts";
 
 type AnyRecord = RecordTypes[Collection];
 
 interface Loaded {
-  /** By question. */
+  /** By the question's key. */
   answers: Map<string, AnyRecord[]>;
   byId: Map<string, AnyRecord>;
   /** What the rules have changed so far, laid over what is stored. */
   draft: Draft;
 }
 
-class NotLoaded {
-  constructor(readonly load: () => Promise<void>) {}
+const keyOf = (collection: Collection, where: object): string => collection + JSON.stringify(where);
+
+/** Also asks for what nearly every rule reads, so that it all comes in one statement. */
+export function readFamily(draft: Draft, familyId: string): Family {
+  draft.find("members");
+  draft.find("balances");
+  return draft.require("families", familyId);
 }
 
-const questionOf = (collection: Collection, where: object): string => collection + JSON.stringify(where);
-
 /**
- * Runs pure rules against stored families, each rule on top of what the earlier ones changed. When a rule asks for
- * records that are not loaded, they are fetched and it runs again.
+ * Runs pure rules against stored families, each rule on top of what the earlier ones changed. A question whose records
+ * are not loaded is answered with none. That run is then dropped, all that it missed is fetched, and the rule runs again.
  */
 export class Loader {
   private readonly families = new Map<string, Loaded>();
-  private readonly asked = new Set<string>();
+  private readonly missed = new Map<string, Question>();
 
   constructor(
     private readonly tx: Tx,
@@ -47,27 +59,37 @@ export class Loader {
 
   async run<T>(familyId: string, rule: (draft: Draft) => T): Promise<T> {
     const kept = this.draftOf(familyId);
-    for (;;) {
+    for (; ; await this.fetchMissed()) {
       const draft = new Draft(kept);
       try {
         const result = rule(draft);
+        if (this.missed.size > 0) continue;
         kept.absorb(draft.changes());
         kept.effects.push(...draft.effects);
         return result;
-      } catch (signal) {
-        if (!(signal instanceof NotLoaded)) throw signal;
-        await signal.load();
+      } catch (error) {
+        if (this.missed.size === 0) throw error;
       }
     }
   }
 
-  /** Fetches in one statement what the rules are sure to ask for. */
-  async preload(familyId: string, collections: readonly Collection[]): Promise<void> {
-    const { answers } = this.loaded(familyId);
-    const rows = await wholeCollections(this.tx, familyId, collections);
-    for (const collection of collections) {
-      const records = rows.filter(({ kind }) => kind === collection).map(({ data }) => JSON.parse(data));
-      answers.set(questionOf(collection, {}), records);
+  private async fetchMissed(): Promise<void> {
+    const missed = [...this.missed];
+    this.missed.clear();
+    for (const some of inStatements(missed)) {
+      const rows = await answerRows(
+        this.tx,
+        some.map(([, question]) => question),
+      );
+      for (const [key, { familyIds }] of some)
+        for (const id of familyIds) this.loaded(id).answers.set(key, []);
+      for (const { question, familyId, data } of rows) {
+        const [key, { collection }] = some[question] as [string, Question];
+        const { answers, byId } = this.loaded(familyId);
+        const record: AnyRecord = JSON.parse(data);
+        answers.get(key)?.push(record);
+        byId.set(collection + record.id, record);
+      }
     }
   }
 
@@ -76,31 +98,19 @@ export class Loader {
   }
 
   private get<C extends Collection>(familyId: string, collection: C, id: string): RecordTypes[C] | undefined {
-    if (kindOf(collection).few) return this.find(familyId, collection, {}).find((record) => record.id === id);
-    return (
-      (this.loaded(familyId).byId.get(collection + id) as RecordTypes[C] | undefined) ??
-      this.find(familyId, collection, { id } as Where<C>)[0]
-    );
+    const known = this.loaded(familyId).byId.get(collection + id) as RecordTypes[C] | undefined;
+    const where = (kindOf(collection).few ? {} : { id }) as Where<C>;
+    return known ?? this.find(familyId, collection, where).find((record) => record.id === id);
   }
 
   private find<C extends Collection>(familyId: string, collection: C, where: Where<C>): RecordTypes[C][] {
-    const question = questionOf(collection, where);
-    const answer = this.loaded(familyId).answers.get(question);
+    const key = keyOf(collection, where);
+    const answer = this.loaded(familyId).answers.get(key);
     if (answer) return answer as RecordTypes[C][];
-    throw new NotLoaded(async () => {
-      // What a second family asks, the later ones will ask too.
-      const familyIds = this.asked.has(question)
-        ? this.familyIds.slice(this.familyIds.indexOf(familyId))
-        : [familyId];
-      this.asked.add(question);
-      const rows = await findRows(this.tx, familyIds, collection, where);
-      for (const id of familyIds) this.loaded(id).answers.set(question, []);
-      for (const row of rows) {
-        const record: AnyRecord = JSON.parse(row.data);
-        const { answers, byId } = this.loaded(row.familyId);
-        answers.get(question)?.push(record);
-        byId.set(collection + record.id, record);
-      }
-    });
+    // The later families will ask the same, unless the question names one of this family's ids.
+    const isOwn = Object.keys(where).some((column) => /^id$|Id$/.test(column));
+    const familyIds = isOwn ? [familyId] : this.familyIds.slice(this.familyIds.indexOf(familyId));
+    this.missed.set(key, { familyIds, collection, where });
+    return [];
   }
 }

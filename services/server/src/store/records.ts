@@ -13,6 +13,12 @@ import type { Tables, Tx } from "../db/tables.ts";
 
 export type RecordQuery = SelectQueryBuilder<Tables, Collection, { data: string }>;
 
+export interface Question {
+  familyIds: string[];
+  collection: Collection;
+  where: Record<string, Condition | undefined>;
+}
+
 type Comparison = [column: string, operator: "=" | "in" | ">=" | "<=", value: string | readonly string[]];
 
 function comparisonsOf(
@@ -23,7 +29,8 @@ function comparisonsOf(
   for (const [column, condition] of Object.entries({ familyId, ...where })) {
     if (condition === undefined) continue;
     if (typeof condition === "string") comparisons.push([column, "=", condition]);
-    else if ("length" in condition) comparisons.push([column, "in", condition]);
+    // PostgreSQL refuses an empty list.
+    else if ("length" in condition) comparisons.push([column, "in", condition.length > 0 ? condition : [""]]);
     else {
       const { from, until } = condition as Partial<DayRange>;
       if (from) comparisons.push([column, ">=", from]);
@@ -43,43 +50,28 @@ export function selectRecords<C extends Collection>(
   return comparisonsOf(familyId, where).reduce((built, comparison) => built.where(...comparison), query);
 }
 
-/** Records as JSON, each with its family. */
-export async function findRows<C extends Collection>(
+/** The records that answer the questions, as JSON, each with its family and its question's place. One statement. */
+export async function answerRows(
   tx: Tx,
-  familyIds: string[],
-  collection: C,
-  where: Where<C>,
-): Promise<{ familyId: string; data: string }[]> {
-  const comparisons = comparisonsOf(familyIds, where);
-  // PostgreSQL refuses an empty list.
-  if (comparisons.some(([, operator, value]) => operator === "in" && value.length === 0)) return [];
-  const shape =
-    collection +
-    comparisons
-      .map(([column, operator, value]) => column + (operator === "in" ? value.length : operator))
-      .join();
-  const values = comparisons.flatMap(([, , value]) => value);
-  return (
-    await runPrepared(tx, shape, values, () =>
-      selectRecords(tx, familyIds, collection, where).select("familyId").compile(),
-    )
-  ).rows;
-}
-
-/** Every record of several collections, as JSON. */
-export async function wholeCollections(
-  tx: Tx,
-  familyId: string,
-  collections: readonly Collection[],
-): Promise<{ kind: Collection; data: string }[]> {
-  const values = collections.map(() => familyId);
-  const { rows } = await runPrepared(tx, `whole ${collections.join()}`, values, () => {
-    const parts = collections.map(
-      (kind) =>
-        sql`select ${sql.lit(kind)} as kind, data from ${sql.table(kind)} where "familyId" = ${familyId}`,
-    );
-    return sql<{ kind: Collection; data: string }>`${sql.join(parts, sql` union all `)}`.compile(tx);
-  });
+  questions: Question[],
+): Promise<{ question: number; familyId: string; data: string }[]> {
+  const asked = questions.map(({ familyIds, where }) => comparisonsOf(familyIds, where));
+  const shapes = asked.map(
+    (comparisons, at) =>
+      questions[at]?.collection +
+      comparisons
+        .map(([column, operator, value]) => column + (operator === "in" ? value.length : operator))
+        .join(),
+  );
+  const values = asked.flat().flatMap(([, , value]) => value);
+  const { rows } = await runPrepared(tx, shapes.join(" "), values, () =>
+    questions
+      .map(({ familyIds, collection, where }, at) =>
+        selectRecords(tx, familyIds, collection, where).select(["familyId", sql.lit(at).as("question")]),
+      )
+      .reduce((all, next) => all.unionAll(next))
+      .compile(),
+  );
   return rows;
 }
 
@@ -93,7 +85,8 @@ export async function findRecords<C extends Collection>(
   collection: C,
   where?: Where<C>,
 ): Promise<RecordTypes[C][]> {
-  return (await findRows(tx, [familyId], collection, where ?? {})).map(({ data }) => JSON.parse(data));
+  const rows = await answerRows(tx, [{ familyIds: [familyId], collection, where: where ?? {} }]);
+  return rows.map(({ data }) => JSON.parse(data));
 }
 
 export async function requireRecord<C extends Collection>(

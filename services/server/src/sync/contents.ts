@@ -42,8 +42,7 @@ async function inSnapshot<C extends Collection>(
   const { snapshot } = kindOf(collection);
   if (snapshot === "newest ledger rows") return (await newestLedgerRows(tx, member)) as RecordTypes[C][];
   const byId = new Map<string, RecordTypes[C]>();
-  // Those that await a decision have no end, so they come in pages.
-  for (const where of snapshot(snapshotWindow(today)).filter((each) => !("undecided" in each)))
+  for (const where of snapshot(snapshotWindow(today)))
     for (const record of await findRecords(tx, member.familyId, collection, where as Where<C>))
       byId.set(record.id, record);
   return [...byId.values()];

@@ -1,15 +1,13 @@
 import { childrenConcerned, type Draft, refuse, type Scope, type Witness } from "@pocket/rules";
 
 import type { Tx } from "../db/tables.ts";
-import { catchUp, daysBehind, doubtedDate, liveOneDay } from "../payday/catch-up.ts";
+import { catchUp, daysBehind, doubtedDate, moveOn } from "../payday/catch-up.ts";
 import { ownTime } from "../payday/zones.ts";
 import type { Services } from "../services.ts";
-import { Loader } from "../store/loader.ts";
+import { Loader, readFamily } from "../store/loader.ts";
 import { finishErasure } from "./erasure.ts";
 import { lockFamilies } from "./lock.ts";
 import { storeVersions } from "./store-versions.ts";
-
-const READ_BY_MOST_RULES = ["families", "members", "balances"] as const;
 
 export interface FamilyWrite {
   tx: Tx;
@@ -36,14 +34,13 @@ async function attempt<T>(
   const clock = (await lockFamilies(tx, [familyId], moment, "request"))[0] ?? refuse("deleted");
   if (clock.erasing) throw new Behind(() => finishErasure(services.database, familyId));
   const loader = new Loader(tx, [familyId]);
-  await loader.preload(familyId, READ_BY_MOST_RULES);
+  const family = await loader.run(familyId, (draft) => readFamily(draft, familyId));
 
   let now = moment.toISOString();
   if (clock.dueAt <= now) {
-    const family = loader.draftOf(familyId).require("families", familyId);
     if (doubtedDate(family, moment, witness)) now = ownTime(family, moment);
     else if (daysBehind(family, moment) > 1) throw new Behind(() => catchUp(services, family, witness));
-    else await loader.run(familyId, (draft) => liveOneDay(draft, familyId, moment));
+    else await loader.run(familyId, (draft) => moveOn(draft, familyId, moment, 1));
   }
 
   const apply: FamilyWrite["apply"] = (rule) =>
