@@ -8,7 +8,7 @@ import {
   type SyncReply,
 } from "@pocket/rules";
 
-import { callerWith } from "../auth/tokens.ts";
+import { type Caller, callerWith } from "../auth/tokens.ts";
 import { runPrepared } from "../db/prepared.ts";
 import type { Clock, Tx } from "../db/tables.ts";
 import { doubtedDate } from "../payday/catch-up.ts";
@@ -48,6 +48,8 @@ interface Head {
   member: Member;
   family: Family;
 }
+
+type Found = Caller | (Head & { reply: SyncReply | Obstacle });
 
 function nothing(reset: boolean): Contents {
   return { reset, applied: [], removed: [], changes: emptyLists() };
@@ -145,20 +147,19 @@ export async function readSync(
   request: SyncRequest,
 ): Promise<Interest & { reply: SyncReply }> {
   const { database } = services;
-  const read = (hasItsTurn: boolean) =>
+  const read = (hasItsTurn: boolean): Promise<Found> =>
     database.read(async (tx) => {
       const head = await findHead(tx, request.tokenHash);
       if (!head) return callerWith(tx, request.tokenHash);
       return { ...head, reply: await familyReply(tx, head, request, services.now(), hasItsTurn) };
     });
 
-  for (let mustWait = false; ;) {
-    const found: Awaited<ReturnType<typeof read>> = await (mustWait
-      ? snapshots(database, () => read(true))
-      : read(false));
+  let mustWait = false;
+  for (;;) {
+    const found: Found = await (mustWait ? snapshots(database, () => read(true)) : read(false));
     if ("memberId" in found)
       return { topic: found.memberId, reply: withoutFamily(found.memberId, request, services.now()) };
-    const { clock, member, reply } = found;
+    const { clock, member, reply }: Exclude<Found, Caller> = found;
     mustWait = reply === "snapshot must wait";
     if (reply === "family is behind") await writeFamily(services, member.familyId, async () => {}, request);
     if (typeof reply === "string") continue;

@@ -35,6 +35,8 @@ onBothDatabases("a batch runs in order, and each command has its own answer", as
     (await wholeLedger(parent, ava.id)).map(({ amountMinor }) => amountMinor),
     [-300, -700, 1000],
   );
+  const times = (await wholeLedger(parent, ava.id)).map(({ createdAt }) => createdAt);
+  assert.ok(times[1] > times[2], "commands that share a transaction keep their order in time");
   const keysOf = (...places) => places.map((at) => commands[at].key);
   assert.deepEqual((await synced(parent, cursor)).applied.sort(), keysOf(1, 2, 6).sort());
   const { body } = await parent("POST", "/sync/missing", { keys: keysOf(0, 1, 2, 4) });

@@ -43,11 +43,15 @@ async function attempt<T>(
     else await loader.run(familyId, (draft) => moveOn(draft, familyId, moment, 1));
   }
 
-  const apply: FamilyWrite["apply"] = (rule) =>
-    loader.run(familyId, (draft) => {
+  let rulesRun = 0;
+  const apply: FamilyWrite["apply"] = (rule) => {
+    // A millisecond apart, so that what is sorted by time keeps the order of the rules.
+    const at = new Date(Date.parse(now) + rulesRun++).toISOString();
+    return loader.run(familyId, (draft) => {
       const family = draft.require("families", familyId);
-      return rule({ draft, family, today: family.today, now });
+      return rule({ draft, family, today: family.today, now: at });
     });
+  };
   const outcome = await work({ tx, version: clock.version, apply });
   await storeVersions(tx, loader, [clock]);
   return { outcome, draft: loader.draftOf(familyId) };
