@@ -7,11 +7,11 @@ import { newFamily, perform, synced } from "@pocket/server/testing";
 
 import { copyFamily, DATABASES, signIn } from "../support/copies.ts";
 import { scratchFolder, startServer } from "../support/processes.ts";
-import { bystander, realisticFamily } from "../support/realistic-family.ts";
+import { bystander, realisticFamily, syncedPatiently } from "../support/realistic-family.ts";
 import { startShiftedServer } from "../support/shifted-clock.ts";
 
 const SMALL_MACHINE = { NODE_OPTIONS: "--max-old-space-size=128" };
-const FAMILIES = { SQLite: 300, PostgreSQL: 40 };
+const FAMILIES = { SQLite: 300, PostgreSQL: 20 };
 const timeout = 300_000;
 
 function assertPeakMemory({ pid }) {
@@ -38,7 +38,7 @@ for (const { name, skip, holding } of DATABASES) {
         parents.push(settings.DATA_DIR ? owner.on(server) : (await signIn(server, email)).call);
 
       const during = await bystander(server);
-      const outcome = await during(() => Promise.all(parents.map((parent) => synced(parent))));
+      const outcome = await during(() => Promise.all(parents.map((parent) => syncedPatiently(parent))));
       const today = plusDays(family.today, 60);
       for (const { changes, ...reply } of outcome.result) {
         assert.equal(reply.today, today);

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { setTimeout as sleep } from "node:timers/promises";
 
 import { plusDays } from "@pocket/rules";
-import { caller, newFamily, perform } from "@pocket/server/testing";
+import { caller, newFamily, perform, synced } from "@pocket/server/testing";
 
 import { CLI, deposit, scratchFolder } from "./processes.ts";
 import { startShiftedServer } from "./shifted-clock.ts";
@@ -119,4 +119,11 @@ export async function bystander(server) {
     }
     return { result: await running, ms, longestWaitMs, writes };
   };
+}
+
+/** The server closes a connection that has waited for long, and a device then asks again. */
+export async function syncedPatiently(call, tries = 10) {
+  return synced(call).catch((error) =>
+    tries > 1 ? syncedPatiently(call, tries - 1) : Promise.reject(error),
+  );
 }
