@@ -7,7 +7,7 @@ import { Device, launchChromium, webRoot } from "./browser.ts";
 import { demoMembers } from "./demo.ts";
 import { ROOT } from "./processes.ts";
 
-const now = "2026-10-21T13:00:00Z";
+const now = "2026-10-22T13:00:00Z";
 const server = await startTestServer({ now, webRoot });
 const browser = await launchChromium();
 const { mia, ava } = await demoMembers(server, now);
@@ -26,6 +26,7 @@ await draw(parent, "ledger");
 await parent.press("Back");
 await parent.tab("Calendar");
 await parent.choose("Week");
+await parent.all("board-line").first().waitFor();
 await draw(parent, "week");
 await draw(await open(ava), "child");
 await browser.close();

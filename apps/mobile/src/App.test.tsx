@@ -69,7 +69,7 @@ test("on a cold start, news that came while the app was closed is announced once
     about: { kind: "deletionAsked" },
   });
   for (const news of [["old"], ["old", "new"], ["old", "new"]]) {
-    await startOffline([owner, ava], news.map(asked));
+    await startOffline([owner, ava], { news: news.map(asked) });
     await screen.findByTestId("balance", {}, SLOW);
     await act(async () => {});
     screen.unmount();
