@@ -8,11 +8,11 @@ import { give, inBrowser } from "../support/scenario.ts";
 const stored = ({ page }) => page.evaluate(() => JSON.stringify(localStorage));
 
 /** Ben joins by typing his code, and Ava by her link while he is still in. He has 7.00, and she has 10.00. */
-async function sharedTablet({ server, open, parent, ava, addChild }) {
+async function sharedTablet({ server, open, parent, ava, addChild }, options?) {
   const ben = await addChild("Ben");
   await give(parent, ben, 700, { note: "Secret" });
   await give(parent, ava, 1000);
-  const tablet = await open();
+  const tablet = await open(undefined, options);
   await tablet.press("I have a join code");
   await tablet.type({ "Join code": ben.code });
   await tablet.press("Next");
@@ -33,21 +33,26 @@ async function sharedTablet({ server, open, parent, ava, addChild }) {
   return { tablet, ben, enter, leave };
 }
 
-inBrowser("a shared tablet asks who you are at every start, and clears a wrong PIN", async (world) => {
-  const { tablet, enter } = await sharedTablet(world);
-  await tablet.page.reload();
-  await tablet.shows("Who are you?");
-  await enter("Ben", "1111");
-  await tablet.shows("Wrong PIN. Tries left: 4.", "A parent can reset it");
-  await tablet.page.getByLabel("PIN", { exact: true }).pressSequentially("٠٠٤٢");
-  await tablet.press("Next");
-  await tablet.hasBalance("7.00");
+inBrowser(
+  "a shared tablet asks who you are at every start, also offline, and clears a wrong PIN",
+  async (world) => {
+    const { tablet, enter } = await sharedTablet(world, { serviceWorkers: "allow" });
+    await tablet.page.evaluate(() => navigator.serviceWorker.ready);
+    await tablet.setOffline(true);
+    await tablet.page.reload();
+    await tablet.shows("Who are you?");
+    await enter("Ben", "1111");
+    await tablet.shows("Wrong PIN. Tries left: 4.", "A parent can reset it");
+    await tablet.page.getByLabel("PIN", { exact: true }).pressSequentially("٠٠٤٢");
+    await tablet.press("Next");
+    await tablet.hasBalance("7.00");
 
-  const secondTab = await tablet.page.context().newPage();
-  await secondTab.goto(world.server.url);
-  await expect(secondTab.getByText("Who are you?")).toBeVisible({ timeout: 15_000 });
-  await tablet.hasBalance("7.00");
-});
+    const secondTab = await tablet.page.context().newPage();
+    await secondTab.goto(world.server.url);
+    await expect(secondTab.getByText("Who are you?")).toBeVisible({ timeout: 15_000 });
+    await tablet.hasBalance("7.00");
+  },
+);
 
 inBrowser(
   "a shared tablet locks after five minutes untouched, and a touch in a dialog counts",

@@ -4,10 +4,17 @@ const path = require("node:path");
 
 const { buildSync } = require("esbuild");
 
-/** Most of zod is unused. */
+/** Most of zod is unused. bcrypt is left to Metro, which gives it a file of its own. */
 exports.shakenRules = function shakenRules(entry) {
   const outfile = path.join(entry, "../../dist/rules.js");
-  buildSync({ entryPoints: [entry], outfile, bundle: true, format: "esm", platform: "browser" });
+  buildSync({
+    entryPoints: [entry],
+    outfile,
+    bundle: true,
+    format: "esm",
+    platform: "browser",
+    external: ["bcryptjs"],
+  });
   return outfile;
 };
 

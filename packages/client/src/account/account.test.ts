@@ -202,6 +202,20 @@ test("a child is listed by name before any sync, and keeps only a language that 
   );
 });
 
+test("with a failing keychain, signing out still wipes and ends the token, and joining says why it cannot", async (t) => {
+  const { server, owner, ava, client, account, device } = await home(t);
+  await client.admit({ memberId: owner.id, token: owner.token });
+  await client.state.session.catchUp();
+  device.secrets.write = device.secrets.remove = () => Promise.reject(new Error("The keychain is locked."));
+  await account.signOut();
+  assert.deepEqual([...device.values.keys()], ["pocket.1.setup"]);
+  assert.equal((await caller(server, owner.token)("GET", "/sync")).status, 401);
+  assert.equal(
+    (await account.joinAsChild({ code: ava.code, pin: "0042" })).refusals[0].code,
+    "sign_in_not_stored",
+  );
+});
+
 test("a join link is found in both its forms, also in a pasted message", () => {
   for (const serverUrl of ["https://pi.local:4280", "https://example.com/money"]) {
     const link = { code: "ACDE3467", serverUrl };

@@ -165,9 +165,11 @@ export class Account {
     const outcome = await this.post<SignedIn>(name, url, "token", input);
     if (!outcome.ok) return outcome;
     // An invitation waits for a parent who only signs in.
-    if ("code" in input) this.holdLink();
-    await this.client.admit(outcome.value, pinHash);
-    return DONE;
+    if ("code" in input && input.code === this.client.state.link?.code) this.holdLink();
+    return this.client.admit(outcome.value, pinHash).then(
+      () => DONE,
+      () => failure({ code: "sign_in_not_stored" }),
+    );
   }
 
   private async postAndSync(name: InputName, url: string, input: unknown): Promise<Outcome> {

@@ -91,7 +91,8 @@ export function writeCredentials(
 
 /** Without `withQueue`, unsent writes wait for the same member to sign in again. */
 export async function wipeMember(device: Device, memberId: string, withQueue: boolean): Promise<void> {
-  await device.secrets.remove(credentialsKey(memberId));
+  // A keychain that fails must not keep the records here.
+  await device.secrets.remove(credentialsKey(memberId)).catch(() => undefined);
   await removeUnder(device.storage, cachePrefix(memberId));
   await device.storage.remove([announcedKey(memberId)]);
   if (!withQueue) return;

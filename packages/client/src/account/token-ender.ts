@@ -40,8 +40,8 @@ export class TokenEnder {
   }
 
   async end(ending: Ending): Promise<void> {
-    await this.change((endings) => [...endings, ending].slice(-MOST_TOKENS));
-    await this.send();
+    const isStored = await this.change((endings) => [...endings, ending].slice(-MOST_TOKENS));
+    await (isStored ? this.send() : this.sendOne(ending));
   }
 
   async send(retryMs = FIRST_RETRY_MS): Promise<void> {
@@ -64,12 +64,14 @@ export class TokenEnder {
     return parseStored<Ending[]>(await this.secrets.read(ENDING_TOKENS_KEY)) ?? [];
   }
 
-  private change(changed: (endings: Ending[]) => Ending[]): Promise<void> {
+  /** Whether the keychain took it. */
+  private change(changed: (endings: Ending[]) => Ending[]): Promise<boolean> {
     return this.inTurn(async () => {
       const endings = changed(await this.read());
       await (endings.length > 0
         ? this.secrets.write(ENDING_TOKENS_KEY, JSON.stringify(endings))
         : this.secrets.remove(ENDING_TOKENS_KEY));
-    });
+      return true;
+    }).catch(() => false);
   }
 }

@@ -9,9 +9,7 @@ export const news = inThreeLanguages({
     seeAll: "Open the app to see them all.",
     empty: "No news",
     emptyBody: "What happens to money and chores shows here for 30 days.",
-    trialEnding: "The trial ends within a day",
     someone: "Someone",
-    deletionAsked: "{{name}} asks to be deleted",
   },
   de: {
     title: "Neuigkeiten",
@@ -21,9 +19,7 @@ export const news = inThreeLanguages({
     seeAll: "Öffne die App, um alles zu sehen.",
     empty: "Nichts Neues",
     emptyBody: "Was mit Geld und Aufgaben passiert, steht 30 Tage lang hier.",
-    trialEnding: "Die Testzeit endet binnen eines Tages",
     someone: "Jemand",
-    deletionAsked: "{{name}} bittet um Löschung",
   },
   da: {
     title: "Nyheder",
@@ -33,8 +29,6 @@ export const news = inThreeLanguages({
     seeAll: "Åbn appen for at se det hele.",
     empty: "Intet nyt",
     emptyBody: "Det, der sker med penge og opgaver, står her i 30 dage.",
-    trialEnding: "Prøvetiden slutter inden for et døgn",
     someone: "Nogen",
-    deletionAsked: "{{name}} beder om at blive slettet",
   },
 });

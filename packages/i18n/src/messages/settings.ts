@@ -122,7 +122,7 @@ export const settings = inThreeLanguages({
     trial: "Prøvetid til {{day}}",
     active: "Aktivt · {{plan}}",
     expired: "Udløbet",
-    notifications: "Beskeder",
+    notifications: "Notifikationer",
     signOut: "Log ud",
     deleteFamily: "Slet familien",
     deleteChild: "Slet barnet",

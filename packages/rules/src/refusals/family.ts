@@ -32,6 +32,7 @@ export const FAMILY_REFUSALS = {
   not_our_server: [400, "No Pocket Money server answers at this address."],
   name_taken: [400, "Another child has this name."],
   childs_code: [400, "This is a child's join code."],
+  sign_in_not_stored: [400, "This device could not store the sign-in."],
   pins_differ: [400, "The two PINs differ."],
   purchase_cancelled: [400, "The purchase was cancelled."],
   purchase_failed: [400, "The purchase failed."],

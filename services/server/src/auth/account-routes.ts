@@ -53,7 +53,7 @@ export function accountRoutes(app: FastifyInstance, services: Services): void {
       input.displayName || [...email.replace(/@.*/, "")].slice(0, LIMITS.nameLength).join("");
     const account = { email, displayName, passwordHash: await hash(password) };
     if (code) {
-      const { family } = await lookUpCode(services, code, ip);
+      const { family } = await lookUpCode(services, code, request);
       return openInvitedAccount(services, family.id, { code, locale }, account, {
         deviceDate: deviceDateOf(request),
       });

@@ -11,10 +11,14 @@ import {
   type SignedIn,
   type Witness,
 } from "@pocket/rules";
+import type { FastifyRequest } from "fastify";
 
 import type { Tables, Tx } from "../db/tables.ts";
+import { doubtedDate } from "../payday/catch-up.ts";
+import { ownTime } from "../payday/zones.ts";
 import type { Services } from "../services.ts";
 import { findRecords, requireRecord } from "../store/records.ts";
+import { deviceDateOf } from "../sync/headers.ts";
 import { applyEffect } from "../writes/effects.ts";
 import { finishErasure } from "../writes/erasure.ts";
 import { type FamilyWrite, writeFamily } from "../writes/write.ts";
@@ -29,15 +33,19 @@ export const unknownCode = (): never => refuseField("code", "unknown_code");
 export function lookUpCode(
   services: Services,
   code: string,
-  ip: string,
+  request: FastifyRequest,
 ): Promise<{ family: Family; child?: Member }> {
-  return limitTries(services, codeLimits(ip), "unknown_code", () =>
+  return limitTries(services, codeLimits(request.ip), "unknown_code", () =>
     services.database.read(async (tx) => {
       const { familyId } =
         (await tx.selectFrom("codes").selectAll().where("code", "=", code).executeTakeFirst()) ??
         unknownCode();
       const family = await requireRecord(tx, familyId, "families", familyId);
-      const { childId } = liveCode(family, code, services.now().toISOString()) ?? unknownCode();
+      const moment = services.now();
+      // No code expires by a date that is doubted.
+      const isDoubted = doubtedDate(family, moment, { deviceDate: deviceDateOf(request) });
+      const now = isDoubted ? ownTime(family, moment) : moment.toISOString();
+      const { childId } = liveCode(family, code, now) ?? unknownCode();
       return { family, child: childId ? await requireRecord(tx, familyId, "members", childId) : undefined };
     }),
   );

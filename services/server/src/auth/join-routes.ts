@@ -24,18 +24,18 @@ import { issueToken } from "./tokens.ts";
 export function joinRoutes(app: FastifyInstance, services: Services): void {
   const { database } = services;
 
-  app.post("/auth/code", async ({ body, ip }): Promise<FoundCode> => {
-    const { family, child } = await lookUpCode(services, read(ACCOUNT_INPUTS.lookUpCode, body).code, ip);
+  app.post("/auth/code", async (request): Promise<FoundCode> => {
+    const { code } = read(ACCOUNT_INPUTS.lookUpCode, request.body);
+    const { family, child } = await lookUpCode(services, code, request);
     return child
       ? { displayName: child.displayName, hasPin: child.hasPin ?? false }
       : { displayName: family.name, hasPin: false, invitation: true };
   });
 
   app.post("/auth/join", async (request): Promise<JoinedChild> => {
-    const { body, ip } = request;
     const witness = { deviceDate: deviceDateOf(request) };
-    const { code, pinHash, locale } = read(ACCOUNT_INPUTS.joinAsChild, body);
-    const { child = unknownCode() } = await lookUpCode(services, code, ip);
+    const { code, pinHash, locale } = read(ACCOUNT_INPUTS.joinAsChild, request.body);
+    const { child = unknownCode() } = await lookUpCode(services, code, request);
     const { familyId, displayName, color } = child;
     // The try is counted before the slow comparison, so parallel guesses get no more than five.
     const { wrongPins, pin } = await database.write(async (tx) => {
@@ -90,7 +90,7 @@ export function joinRoutes(app: FastifyInstance, services: Services): void {
     const { id, member, email, displayName, passwordHash } = await requireAccount(services, request);
     if (member && !(await database.read((tx) => isEmptyFamily(tx, member.familyId)))) refuse("has_family");
     const input = read(ACCOUNT_INPUTS.joinAsCoparent, request.body);
-    const { family } = await lookUpCode(services, input.code, request.ip);
+    const { family } = await lookUpCode(services, input.code, request);
     const witness = { deviceDate: deviceDateOf(request) };
     if (!member) {
       await writeFamily(

@@ -136,3 +136,16 @@ test("a time zone is found by its city, in today's spelling and with its accents
     assert.equal((await synced(parent)).changes.families[0].timeZone, expected);
   }
 });
+
+test("a clock that is five years ahead ends no code, and leaves no lockout behind", async (t) => {
+  const { server, email, ava } = await started(t);
+  await server.setTime("2031-10-06T10:00:00Z");
+  const joined = await caller(server)("POST", "/auth/join", {
+    code: ava.code,
+    pinHash: await pinSecret("0042"),
+  });
+  assert.equal(joined.status, 200);
+  await times(10, () => signIn(server, email, "wrong"));
+  await server.setTime(`${TODAY}T10:01:00Z`);
+  assert.equal((await signIn(server, email, PASSWORD)).status, 200);
+});

@@ -26,9 +26,14 @@ export function codeLimits(ip: string): TryLimits {
 }
 
 async function add({ database, now }: Services, limits: TryLimits, step: 1 | -1): Promise<void> {
-  const lapsed = new Date(now().getTime() - WINDOW_MINUTES * 60_000).toISOString();
+  const inMinutes = (minutes: number): string => new Date(now().getTime() + minutes * 60_000).toISOString();
+  const lapsed = inMinutes(-WINDOW_MINUTES);
   await database.write(async (tx) => {
-    await tx.deleteFrom("tries").where("since", "<", lapsed).execute();
+    // Those that a wrong clock dated ahead would otherwise count for years.
+    await tx
+      .deleteFrom("tries")
+      .where((row) => row.or([row("since", "<", lapsed), row("since", ">", inMinutes(WINDOW_MINUTES))]))
+      .execute();
     for (const [about, limit] of Object.entries(limits)) {
       const { count, since } = await tx
         .insertInto("tries")

@@ -99,7 +99,7 @@ function AddChild(): ReactElement {
     initial: { displayName: "", birthYear: "", color, opening: "" },
     async save(values, amount) {
       const amountMinor = amount("opening", 0);
-      const child = { id, ...fieldsOf(values) };
+      const child = { id, ...fieldsOf(values), birthYear: fieldsOf(values).birthYear ?? null };
       // The child is there already if only the opening balance was refused.
       const saved =
         namesake(siblings, values.displayName) ??

@@ -40,6 +40,8 @@ export const familyErrors = inThreeLanguages({
     purchase_ended: "This purchase has run out. Choose a plan again.",
     name_taken: "Another child is called {{name}}. Add something, such as an initial, to tell them apart.",
     childs_code: "This code is for {{name}}. Use it on the child's device, or sign out here first.",
+    sign_in_not_stored:
+      "This device could not store your sign-in. Free some space or restart it, then try again.",
   },
   de: {
     wrong_credentials: "E-Mail oder Passwort ist falsch.",
@@ -84,6 +86,8 @@ export const familyErrors = inThreeLanguages({
       "Ein anderes Kind heißt schon {{name}}. Ergänze etwas zum Unterscheiden, etwa einen Buchstaben.",
     childs_code:
       "Dieser Code ist für {{name}}. Nutze ihn auf dem Gerät des Kindes, oder melde dich hier erst ab.",
+    sign_in_not_stored:
+      "Dieses Gerät konnte deine Anmeldung nicht speichern. Schaff Platz oder starte es neu, und versuch es dann noch einmal.",
   },
   da: {
     wrong_credentials: "E-mail eller adgangskode er forkert.",
@@ -127,5 +131,7 @@ export const familyErrors = inThreeLanguages({
     name_taken:
       "Et andet barn hedder allerede {{name}}. Tilføj noget, fx et forbogstav, så I kan kende forskel.",
     childs_code: "Koden er til {{name}}. Brug den på barnets enhed, eller log ud her først.",
+    sign_in_not_stored:
+      "Enheden kunne ikke gemme dit login. Frigør plads eller genstart den, og prøv så igen.",
   },
 });

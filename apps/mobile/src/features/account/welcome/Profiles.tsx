@@ -1,8 +1,9 @@
 import { type Profile, useAccount } from "@pocket/client";
 import { useText } from "@pocket/i18n";
+import { loadPinHashing } from "@pocket/rules";
 import { colors } from "@pocket/theme";
 import { Avatar, PinField, Text, Touchable } from "@pocket/ui";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { View } from "react-native";
 
 import { FormSheet } from "../../../frame/forms/FormSheet.tsx";
@@ -14,6 +15,8 @@ export function Profiles({ profiles }: { profiles: Profile[] }): ReactElement {
   const t = useText();
   const [chosenId, setChosenId] = useState<string>();
   const chosen = profiles.find(({ memberId }) => memberId === chosenId);
+  // The connection may be gone by the time a PIN is typed.
+  useEffect(() => void loadPinHashing().catch(() => undefined), []);
   return (
     <View className="grow justify-center gap-6 py-6">
       <Text role="heading" variant="display" center>
