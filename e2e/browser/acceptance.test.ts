@@ -54,8 +54,8 @@ inBrowser("2. Child joins", async ({ server, open }) => {
   await ava.press("Next");
   await ava.type({ PIN: "0042", "The same PIN again": "0043" });
   await ava.press("Join");
-  await ava.shows("The two PINs differ");
-  await ava.type({ "The same PIN again": "0042" });
+  await ava.shows("The two PINs are not the same");
+  await ava.type({ PIN: "0042", "The same PIN again": "0042" });
   await ava.press("Join");
   await ava.hasBalance("0.00");
 });
@@ -132,7 +132,7 @@ inBrowser("8. Goal reached", async ({ open, parent, ava }) => {
   await child.type({ "Saving for": "Kite", Target: "30" });
   await child.press("Add goal", "Put in");
   await child.type({ Amount: "30,-" });
-  await child.press("Save");
+  await child.press("Put in");
   await child.shows("Achieved", /kr\.\s10\.00 available/);
   await child.press("Mark bought: Kite", /^Mark bought$/);
   await child.shows(/^Bought$/, /kr\.\s10\.00 available/);

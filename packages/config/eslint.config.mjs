@@ -84,7 +84,7 @@ export default typescript.config(
         },
         {
           selector: "TryStatement",
-          message: "The server loads records by throwing through the rule, so it must catch nothing.",
+          message: "A refusal must reach the caller, which drops the half-changed draft.",
         },
       ],
     },

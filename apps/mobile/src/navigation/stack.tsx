@@ -7,7 +7,7 @@ import {
   useNavigationContainerRef,
 } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { type ComponentType, type ReactElement, useState } from "react";
+import { type ComponentType, type ReactElement, useDeferredValue, useEffect, useState } from "react";
 
 import type { Address } from "../routes/address.ts";
 import { linkingFor } from "./linking.ts";
@@ -38,10 +38,7 @@ export function StackOf({
   return (
     <NavigationContainer
       ref={navigation}
-      onReady={() => {
-        loadScreens();
-        if (goesOnTo) navigation.navigate(goesOnTo);
-      }}
+      onReady={() => goesOnTo && navigation.navigate(goesOnTo)}
       theme={THEME}
       linking={linking}
       documentTitle={{ formatter: () => t("common.appName") }}
@@ -59,6 +56,7 @@ export function StackOf({
         ))}
       </Stack.Navigator>
       <OverlayHistory navigation={navigation} />
+      <OtherScreens />
     </NavigationContainer>
   );
 }
@@ -66,5 +64,14 @@ export function StackOf({
 /** A component of its own, so that opening a sheet does not render the navigator for it. */
 function OverlayHistory({ navigation }: { navigation: Parameters<typeof useOverlayHistory>[0] }): null {
   useOverlayHistory(navigation);
+  return null;
+}
+
+/** A page's body is deferred in the same way, so the other screens are fetched once the first is whole. */
+function OtherScreens(): null {
+  const hasBody = useDeferredValue(true, false);
+  useEffect(() => {
+    if (hasBody) loadScreens();
+  }, [hasBody]);
   return null;
 }
