@@ -114,7 +114,7 @@ inBrowser(
     await mia.press("Every second week: Fri – Sun", "End it today");
     await mia.lacks("Fri – Sun");
     await mia.press("Undo");
-    await mia.shows("Next: Fri 16 Oct – Sun 18 Oct");
+    await mia.shows("Next: 16 Oct – 18 Oct");
   },
 );
 

@@ -37,7 +37,7 @@ export async function show({ server, now, mia, ava, t, openAs, see, into, sheet,
     async () => {
       await device.page.getByRole("checkbox").nth(6).click();
       await device.page.getByRole("checkbox").nth(5).click();
-      await device.all("edit-summary").waitFor();
+      await device.all("edit-summary").first().waitFor();
       await scrollTo(t("chores.swapsOn"));
       await see("chore-preview");
       await scrollTo(t("chores.partOfDay"));
@@ -81,4 +81,13 @@ export async function show({ server, now, mia, ava, t, openAs, see, into, sheet,
   await perform(mia.call, "handOverOccurrence", { id: occurrenceId(offer, day(0)), childId: ben.id });
   await child.shows(t("chores.takenTitle"));
   await see("offer-taken");
+  await perform(mia.call, "approveOccurrence", {
+    ...saturday(0),
+    rewardMinor: 3000,
+    reason: "The mirrors are left",
+  });
+  await perform(mia.call, "editChore", { id: car, weekdays: [3, 6], rewardMinor: 4500 });
+  await child.page.goto(`${server.url}/app/news`);
+  await child.shows("The mirrors are left");
+  await see("chore-news");
 }

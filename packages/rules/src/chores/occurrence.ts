@@ -41,6 +41,11 @@ export function byDate(a: Occurrence, b: Occurrence): number {
   return a.date + a.originalDate < b.date + b.originalDate ? -1 : 1;
 }
 
+/** V8 is many times slower at a spread that is followed by new keys, and every planned day passes through here. */
+export function withFields(occurrence: Occurrence, fields: Partial<Occurrence>): Occurrence {
+  return Object.assign({}, occurrence, fields);
+}
+
 /** Clears what belongs to an earlier attempt at an occurrence. */
 export const FRESH_START = {
   doneAt: undefined,
@@ -73,7 +78,7 @@ export function offeredTo(childIds: string[]): Assigned {
 }
 
 export function ownedBy(childId: string): Assigned {
-  return { ...UNASSIGNED, childId, candidates: [childId] };
+  return { childId, candidates: [childId], ...UNASSIGNED };
 }
 
 function assignmentOn(chore: Chore, day: Day): Assigned {
@@ -82,8 +87,16 @@ function assignmentOn(chore: Chore, day: Day): Assigned {
 }
 
 export function newOccurrence(chore: Chore, date: Day): Occurrence {
-  const day = { id: idOn(chore, date), choreId: chore.id, originalDate: date, date };
-  return { ...day, status: "open", ...termsOf(chore), ...assignmentOn(chore, date) };
+  const id = idOn(chore, date);
+  return {
+    id,
+    choreId: chore.id,
+    originalDate: date,
+    date,
+    status: "open",
+    ...termsOf(chore),
+    ...assignmentOn(chore, date),
+  };
 }
 
 /** The occurrence with the child that its chore now gives it. A claim stands while that child may still claim. */
@@ -101,5 +114,5 @@ export function withDetails(occurrence: Occurrence, chore: Chore): Occurrence {
   const { childId } = occurrence;
   const isSeen = chore.active && (!childId || chore.childIds.includes(childId));
   const { note, partOfDay, position, picture }: ChoreDetails = isSeen ? {} : chore;
-  return { ...occurrence, note, partOfDay, position, picture };
+  return withFields(occurrence, { note, partOfDay, position, picture });
 }

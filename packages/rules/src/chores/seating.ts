@@ -1,7 +1,7 @@
 import type { Absence, Chore, Occurrence } from "../records/chores.ts";
 import type { Day } from "../time/days.ts";
 import { isAway } from "./away.ts";
-import { isUntouched, openOrMissed, ownerOf } from "./occurrence.ts";
+import { isUntouched, openOrMissed, ownerOf, withFields } from "./occurrence.ts";
 import { orderFrom } from "./turns.ts";
 
 /** All that a plan depends on beside its chore. */
@@ -57,7 +57,7 @@ function turnSeat(
 
 /** An offer that nobody took in time. It is nobody's. */
 export function lapsed(occurrence: Occurrence): Occurrence {
-  return { ...occurrence, status: "missed", offeredTo: undefined };
+  return withFields(occurrence, { status: "missed", offeredTo: undefined });
 }
 
 /** Gives an untouched occurrence to whoever is at home, or skips it when nobody is. */
@@ -74,6 +74,6 @@ export function seated(occurrence: Occurrence, chore: Chore | undefined, now: Ci
   const seat = findSeat();
   if (!seat) return { ...occurrence, status: "skipped", skippedForAbsence: true, request: undefined };
   const request = seat.childId === childId ? occurrence.request : undefined;
-  const next = { ...occurrence, ...seat, request, skippedForAbsence: undefined };
-  return openOrMissed(date, now.today) === "open" ? { ...next, status: "open" } : lapsed(next);
+  const next = withFields(occurrence, { status: "open", request, skippedForAbsence: undefined, ...seat });
+  return openOrMissed(date, now.today) === "open" ? next : lapsed(next);
 }

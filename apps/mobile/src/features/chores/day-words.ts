@@ -2,10 +2,13 @@ import type { Formats, Translate } from "@pocket/i18n";
 import { type Absence, type Day, weekdayOf } from "@pocket/rules";
 
 const DAYS_NAMED = 4;
+const NO_BREAK = "\u00a0";
 
 export function daysWords(days: readonly Day[], t: Translate, format: Formats): string {
   const rest = days.length - DAYS_NAMED;
-  const named = (rest > 1 ? days.slice(0, DAYS_NAMED) : days).map((day) => format.shortDay(day)).join("; ");
+  const named = (rest > 1 ? days.slice(0, DAYS_NAMED) : days)
+    .map((day) => format.shortDay(day).replaceAll(" ", NO_BREAK))
+    .join("; ");
   return rest > 1 ? t("chores.andMore", { days: named, rest }) : named;
 }
 

@@ -1,12 +1,4 @@
-import {
-  useAccount,
-  useChildren,
-  useIsParent,
-  useRecord,
-  useRecords,
-  useSession,
-  useToday,
-} from "@pocket/client";
+import { useAccount, useIsParent, useRecord, useRecords, useSession, useToday } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
 import {
   type Chore,
@@ -32,6 +24,7 @@ import { type ChoreWrites, choreWrites, firstDayChanged, type Saving } from "./c
 import { ChorePreview } from "./ChorePreview.tsx";
 import { DeleteChore } from "./DeleteChore.tsx";
 import { DetailFields } from "./DetailFields.tsx";
+import { useDefaults } from "./use-defaults.ts";
 import { WhatFields } from "./WhatFields.tsx";
 import { WhenFields } from "./WhenFields.tsx";
 import { WhoFields } from "./WhoFields.tsx";
@@ -53,21 +46,6 @@ export function ChoreEditorScreen({ route }: ScreenProps<"ChoreEditor">): ReactE
       isGone={!!params.id && !live}
     />
   );
-}
-
-/** What a new chore begins with: a day and a child from where it was opened, or all of one that is planned again. */
-function useDefaults({ date, childId, like }: ChoreRoutes["ChoreEditor"]): Parameters<typeof choreValues>[0] {
-  const children = useChildren().map(({ id }) => id);
-  const dueDate = useToday();
-  const model = useRecord("occurrences", like);
-  const { note, partOfDay, picture } = useRecord("chores", model?.choreId) ?? model ?? {};
-  const wanted = model?.upForGrabs ? (model.candidates ?? []) : [model?.childId ?? childId];
-  return {
-    dueDate: date ?? dueDate,
-    childIds: children.length === 1 ? children : children.filter((id) => wanted.includes(id)),
-    ...(model && { title: model.title, rewardMinor: model.rewardMinor, needsApproval: !model.selfApproving }),
-    ...{ note, partOfDay, picture, assignment: model?.upForGrabs ? "grabs" : undefined },
-  };
 }
 
 function useOccurrencesOf(choreId: string | undefined): Occurrence[] {

@@ -64,7 +64,6 @@ export function ChorePreview({
           }
         />
       )}
-      {isEdit && <EditSummary plan={plan} before={chore} />}
       {plan.coming.length + unplanned.length > 0 && (
         <List>
           {plan.coming.slice(0, count).map(({ id, date }, at) => (
@@ -87,6 +86,7 @@ export function ChorePreview({
           )}
         </List>
       )}
+      {isEdit && <EditSummary plan={plan} before={chore} />}
     </Section>
   );
 }
@@ -103,14 +103,27 @@ function EditSummary({ plan, before }: { plan: Planned; before: Chore }): ReactE
   const isNewlyLeftOut = (day: Day): boolean =>
     !before.leftOutDates?.includes(day) &&
     ![...coming, ...removed].some(({ originalDate, date }) => originalDate === day || date === day);
-  const lines = (
-    [
-      ["chores.removes", removed.map(({ date }) => date)],
-      ["chores.keeps", chore.repeat === "none" ? [] : coming.filter(isChosen).map(({ date }) => date)],
-      ["chores.leftOut", chore.leftOutDates?.filter(isNewlyLeftOut) ?? []],
-    ] as const
-  ).flatMap(([key, days]) => (days.length > 0 ? t(key, { days: daysWords(days, t, format) }) : []));
-  return lines.length > 0 ? <Notice testID="edit-summary" message={lines.join("\n")} /> : null;
+  const chosen = chore.repeat === "none" ? [] : coming.filter(isChosen);
+  const lines = [
+    { name: "removes", icon: "close", days: removed.map(({ date }) => date) },
+    { name: "keeps", icon: "check", days: chosen.map(({ date }) => date) },
+    { name: "leftOut", icon: "skip", days: chore.leftOutDates?.filter(isNewlyLeftOut) ?? [] },
+  ] as const;
+  const rows = lines.flatMap(({ name, icon, days }) =>
+    days.length > 0 ? (
+      <ListRow
+        key={name}
+        testID="edit-summary"
+        icon={icon}
+        tone="neutral"
+        title={t(`chores.${name}`)}
+        subtitle={daysWords(days, t, format)}
+      />
+    ) : (
+      []
+    ),
+  );
+  return rows.length > 0 ? <List>{rows}</List> : null;
 }
 
 /** One day, with an occurrence for each child who gets their own chore. */

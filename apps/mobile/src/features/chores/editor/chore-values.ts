@@ -45,10 +45,9 @@ export interface Editing {
   firstWeekday: number;
 }
 
-export function choreValues(
-  terms: Partial<ChoreTerms> & Pick<ChoreTerms, "dueDate" | "childIds">,
-  format: Formats,
-): ChoreValues {
+export type ChoreStart = Partial<ChoreTerms> & Pick<ChoreTerms, "dueDate" | "childIds">;
+
+export function choreValues(terms: ChoreStart, format: Formats): ChoreValues {
   const { dueDate, childIds, rewardMinor } = terms;
   return {
     title: terms.title ?? "",

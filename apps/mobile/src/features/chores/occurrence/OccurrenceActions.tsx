@@ -168,13 +168,13 @@ function HandOver({
   return (
     <FieldFrame label={label}>
       <View className="flex-row flex-wrap gap-2">
-        {others.map(({ value, label: name, avatar }) => {
+        {others.map(({ value, label: name }) => {
           const isOut = isAway(absences, value, occurrence.date);
           const shown = isOut ? t("away.isAway", { name }) : name;
           return (
             <Chip
               key={value}
-              avatar={avatar}
+              icon="swap"
               label={shown}
               spokenLabel={`${label}: ${shown}`}
               disabled={isOut}
