@@ -124,6 +124,7 @@ export const deleteAbsence = command({
   input: z.object({ id }),
   rule(scope, input) {
     const absence = scope.draft.get("absences", input.id) ?? alreadySo("not_found");
+    if (absence.endDate && absence.endDate < dayOfChange(scope)) alreadySo("not_found");
     rearrange(scope, [remove(scope, absence)]);
     tellOfAbsence(scope, "awayRemoved", absence);
   },
