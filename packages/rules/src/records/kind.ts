@@ -1,7 +1,7 @@
 import type { Day, Month } from "../time/days.ts";
 
 /** A value, one of several values, or a range whose ends count. */
-export type Condition = string | readonly string[] | { from?: string; until?: string };
+export type Condition = string | number | readonly string[] | { from?: string; until?: string };
 
 /** A list names the children who see the record beside the parents. `only` leaves the parents out. */
 export type Audience = "everyone" | "nobody" | readonly string[] | { only: string };

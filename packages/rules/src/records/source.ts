@@ -11,8 +11,8 @@ export interface Source {
 }
 
 function meets(value: unknown, condition: Condition): boolean {
+  if (typeof condition !== "object") return value === condition;
   if (typeof value !== "string") return false;
-  if (typeof condition === "string") return value === condition;
   if ("length" in condition) return condition.includes(value);
   return (condition.from ?? value) <= value && value <= (condition.until ?? value);
 }

@@ -19,7 +19,11 @@ export interface Question {
   where: Record<string, Condition | undefined>;
 }
 
-type Comparison = [column: string, operator: "=" | "in" | ">=" | "<=", value: string | readonly string[]];
+type Comparison = [
+  column: string,
+  operator: "=" | "in" | ">=" | "<=",
+  value: string | number | readonly string[],
+];
 
 function comparisonsOf(
   familyId: string | string[],
@@ -28,7 +32,7 @@ function comparisonsOf(
   const comparisons: Comparison[] = [];
   for (const [column, condition] of Object.entries({ familyId, ...where })) {
     if (condition === undefined) continue;
-    if (typeof condition === "string") comparisons.push([column, "=", condition]);
+    if (typeof condition !== "object") comparisons.push([column, "=", condition]);
     // PostgreSQL refuses an empty list.
     else if ("length" in condition) comparisons.push([column, "in", condition.length > 0 ? condition : [""]]);
     else {
@@ -60,10 +64,10 @@ export async function answerRows(
     (comparisons, at) =>
       questions[at]?.collection +
       comparisons
-        .map(([column, operator, value]) => column + (operator === "in" ? value.length : operator))
+        .map(([column, operator, value]) => column + (typeof value === "object" ? value.length : operator))
         .join(),
   );
-  const values = asked.flat().flatMap(([, , value]) => value);
+  const values = asked.flat().flatMap<unknown>(([, , value]) => value);
   const { rows } = await runPrepared(tx, shapes.join(" "), values, () =>
     questions
       .map(({ familyIds, collection, where }, at) =>
