@@ -13,7 +13,7 @@ const WITH_TIME = {
   correctEntry: ["undo_too_late"],
   cancelAllowanceChange: ["no_pending_change"],
   releasePayday: ["payday_decided", "not_found"],
-  editChore: ["one_off_needs_date"],
+  editChore: ["one_off_needs_date", "not_found"],
   deleteChore: ["not_found"],
   deleteAbsence: ["not_found"],
 };

@@ -59,10 +59,7 @@ export const CHORE_WISHES = {
         : { weekdays: [dice.between(1, 7)] },
       { repeat: chore.repeat === "none" ? "weekly" : "none", weekdays: [dice.between(1, 7)] },
     ]);
-    return {
-      ...about(chore, { ...editing(chore, fields), includeCurrent: dice.chance(50) }),
-      isOneOff: chore.repeat === "none",
-    };
+    return about(chore, { ...editing(chore, fields), includeCurrent: dice.chance(50) });
   }),
   deleteChore: withA(
     aChangeableChore,

@@ -47,7 +47,8 @@ export class Sender {
       .slice(0, answers.length)
       .map((command, at) => [command.id, afterAnswer(command, answers[at] as Answer<unknown>)] as const);
     const answered = outbox.change(new Map(fields));
-    const turnedDown = answered.filter(({ state }) => state === "refused" || state === "blocked");
+    // A success need not be stored: after a restart it is repeated, which does no harm.
+    const turnedDown = answered.filter(({ state, refusal }) => refusal && state !== "waiting");
     await outbox.store(turnedDown);
 
     for (const command of answered.filter((each) => !isIncidental(each))) {

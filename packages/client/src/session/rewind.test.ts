@@ -165,3 +165,30 @@ test("acknowledged writes are kept for thirty days, and within the device's room
     await make(cramped, "recordEntry", { ...entry("deposit", 1), note: `No. ${count}` });
   assert.ok(kept().length < 6100 && kept().includes("No. 20"));
 });
+
+test("a crash after the cache is stored keeps a write that was once blocked, and not one that was needless", async (t) => {
+  const { server, parent, owner, familyId, entry, open } = await phoneWithTenKroner(t);
+  const spend = await perform(parent, "recordEntry", entry("spend", -1));
+  const putBack = await copyToPutBack(server.database);
+  const { session, device, restart } = await open(owner);
+  await session.submit("undoEntry", { id: spend });
+  await session.submit("recordEntry", entry("deposit", 7));
+  await perform(parent, "undoEntry", { id: spend });
+  await server.tamper(familyId, ({ draft, family }) =>
+    draft.update("families", family, { subscriptionStatus: "expired" }),
+  );
+  await session.catchUp();
+  await perform(parent, "subscribe", { planId: "yearly", receipt: "local" });
+  await session.sync();
+  const { write } = device.storage;
+  device.storage.write = (key, value) =>
+    key.includes(".kept.") ? Promise.reject(new Error("Crash.")) : write(key, value);
+  await session.catchUp();
+  device.storage.write = write;
+
+  const restarted = await restart();
+  await restarted.catchUp();
+  await putBack();
+  await restarted.catchUp();
+  assert.deepEqual(listed(restarted), ["recordEntry lost"]);
+});

@@ -26,8 +26,8 @@ interface Bookmark {
 
 /** What is kept of an acknowledged command. Codes and PINs are neither kept nor sent again. */
 function worthKeeping(command: QueuedCommand): QueuedCommand[] {
-  const { form, isFaulty, failures, ...kept } = command;
-  if (command.refusal || isIncidental(command)) return [];
+  const { form, isFaulty, failures, refusal, ...kept } = command;
+  if (refusal?.alreadySo || isIncidental(command)) return [];
   if (command.name === "addChild") return [{ ...kept, input: { ...kept.input, joinCode: "" } as never }];
   return commandNamed(command.name).needs?.includes("join code") ? [] : [kept];
 }
