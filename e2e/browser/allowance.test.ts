@@ -38,8 +38,8 @@ inBrowser(
 
     await mia.choose("Save automatically", "switch");
     await mia.press("New goal");
-    await mia.type({ Name: "Kite", Target: "90" });
-    await mia.press("Save");
+    await mia.type({ "Saving for": "Kite", "Target": "90" });
+    await mia.press("Add goal");
     await expect(mia.control("radio", "Kite")).toBeChecked();
     await mia.choose("Fixed amount");
     await expect(mia.control("textbox", "From each payout")).toHaveValue("");
@@ -206,7 +206,7 @@ inBrowser("a refused pause is named with its days", async ({ server, open, owner
   await mia.setOffline(true);
   await mia.choose("Plan a pause", "switch");
   await mia.press("Save");
-  await mia.shows("Pause: 7 October – 20 October");
+  await mia.shows("Paused until 20 October");
   const days = Array.from({ length: 12 }, (_, at) => plusDays("2026-12-01", at));
   const plannedPauses = days.map((day) => ({ from: day, until: day }));
   await perform(parent, "editAllowance", { childId: ava.id, plannedPauses });
