@@ -12,7 +12,8 @@ import { isSameRhythm, rhythmOf } from "./rhythm.ts";
 function* whatChanged(scope: CommandScope, next: Allowance, current?: Allowance): Generator<AllowanceNews> {
   const { draft, family, today } = scope;
   const { amountMinor, pending, paused, tiedToChores = false } = next;
-  const firstFrom = (day?: Day): Day | undefined => nextPaydays(next, family.currency, 1, day)[0]?.date;
+  const firstFrom = (day?: Day): Day | undefined =>
+    nextPaydays(next, family.currency, 2, day).find(({ isBridge }) => !isBridge)?.date;
   const isSameTerms =
     current?.amountMinor === amountMinor &&
     isSameRhythm(current, next) &&
@@ -25,7 +26,7 @@ function* whatChanged(scope: CommandScope, next: Allowance, current?: Allowance)
   for (const days of planned) yield { kind: "allowancePaused", days };
   if (paused && !current?.paused) yield { kind: "allowancePaused" };
   if (current && planned.length === 0 && !freesNoDay(current, next, today))
-    yield { kind: "allowanceResumed", next: firstFrom() };
+    yield { kind: "allowanceResumed", next: nextPaydays(next, family.currency, 1)[0]?.date };
 
   if (tiedToChores !== (current?.tiedToChores ?? false)) yield { kind: "allowanceTied", tied: tiedToChores };
   if (!isSameValue(savingsOf(next), current ? savingsOf(current) : [])) {

@@ -38,15 +38,15 @@ export function changeOutlook(
   allowance: Allowance,
   { former, from }: PendingChange,
   currency: string,
-): { formerUntil: Day; daysBetween: number; bridge?: Payday; first?: Payday } {
+): { formerUntil: Day; daysBetween: number; bridge?: Payday; first: Payday } {
   const uncoveredFrom = paydayFrom(former, from);
-  const paydays = nextPaydays(allowance, currency, 2, from);
+  const paydays = nextPaydays({ ...allowance, paused: false }, currency, 2, from);
   return {
     formerUntil: plusDays(uncoveredFrom, -1),
     // Negative when a restart pays some days a second time.
     daysBetween: daysBetween(uncoveredFrom, paydayFrom(allowance, from)),
     bridge: paydays.find(({ isBridge }) => isBridge),
-    first: paydays.find(({ isBridge }) => !isBridge),
+    first: paydays.find(({ isBridge }) => !isBridge) as Payday,
   };
 }
 

@@ -22,7 +22,7 @@ import { View } from "react-native";
 import { useReport } from "../../frame/refusals.tsx";
 import { useWhenSubscribed } from "../subscription/index.ts";
 import { HeldPaydays } from "./held/HeldPaydays.tsx";
-import { changeSentence, usePaydayWording } from "./payday-words.ts";
+import { changeSentences, usePaydayWording } from "./payday-words.ts";
 import { RegularRow } from "./regulars/RegularRow.tsx";
 import { useSplit } from "./use-split.ts";
 
@@ -117,7 +117,7 @@ function PendingRow({ allowance, pending }: { allowance: Allowance; pending: Pen
         icon="update"
         tone="info"
         title={t("allowance.change.title")}
-        subtitle={changeSentence(allowance, pending, words)}
+        subtitle={changeSentences(allowance, pending, words).join("\n")}
       />
       {isParent && (
         <Button

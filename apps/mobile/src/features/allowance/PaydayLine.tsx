@@ -17,7 +17,8 @@ function Outlook({ allowance }: { allowance: Allowance }): ReactElement {
   const words = usePaydayWording();
   const { t, format, today } = words;
   const { next, pausedUntil, comingPause } = paydayOutlook(allowance, format.currency, today);
-  const score = useChoreScore(allowance.childId, next && holdingDays(allowance, next));
+  const scored = next && holdingDays(allowance, next);
+  const score = useChoreScore(allowance.childId, scored && scored.from <= today ? scored : undefined);
   const split = useSplit(allowance.childId);
   const days = next ? daysBetween(today, next.date) : 0;
   // Only the server pays, so a payday stays due on a device that is offline.

@@ -61,7 +61,11 @@ export function usePaydayWording(): PaydayWording {
 }
 
 /** "20.00 until 24 January. 11.42 on 25 January for the 4 days between. Then 20.00 every Friday, from 29 January." */
-export function changeSentence(allowance: Allowance, pending: PendingChange, words: PaydayWording): string {
+export function changeSentences(
+  allowance: Allowance,
+  pending: PendingChange,
+  words: PaydayWording,
+): string[] {
   const { t, format, day } = words;
   const { formerUntil, daysBetween, bridge, first } = changeOutlook(allowance, pending, format.currency);
   const count = Math.abs(daysBetween);
@@ -72,10 +76,6 @@ export function changeSentence(allowance: Allowance, pending: PendingChange, wor
   return [
     t("allowance.change.former", { amount: format.money(pending.former.amountMinor), day: day(formerUntil) }),
     between,
-    first
-      ? t("allowance.change.thenFrom", { terms, day: day(first.date) })
-      : t("allowance.change.then", { terms }),
-  ]
-    .filter(Boolean)
-    .join("\n");
+    t("allowance.change.thenFrom", { terms, day: day(first.date) }),
+  ].filter((sentence) => typeof sentence === "string");
 }

@@ -3,7 +3,7 @@ import { paydayOutlook } from "@pocket/rules";
 import { Notice, Text } from "@pocket/ui";
 import type { ReactElement } from "react";
 
-import { changeSentence, paydayWords, usePaydayWording } from "../payday-words.ts";
+import { changeSentences, paydayWords, usePaydayWording } from "../payday-words.ts";
 import type { Foreseen } from "./use-foreseen.ts";
 
 /** What saving does, in a sentence beside the button. */
@@ -16,7 +16,7 @@ export function Outcome({ allowance, paidNow }: Foreseen): ReactElement {
   const rhythm = paydayWords(allowance, t, format);
   const sentences = [
     pending
-      ? changeSentence(allowance, pending, words)
+      ? changeSentences(allowance, pending, words).join(" ")
       : next && t("allowance.sentence", { name, amount: format.money(amountMinor), rhythm }),
     pausedUntil && `${t("allowance.pausedUntil", { day: words.day(pausedUntil) })}.`,
     !next && t("allowance.pausedSentence"),
@@ -25,7 +25,7 @@ export function Outcome({ allowance, paidNow }: Foreseen): ReactElement {
   return (
     <>
       <Text variant="label" center testID="rule">
-        {sentences.filter(Boolean).join("\n")}
+        {sentences.filter(Boolean).join(" ")}
       </Text>
       {paidNow.length > 0 && <PaidNow allowance={allowance} paidNow={paidNow} />}
     </>

@@ -8,17 +8,20 @@ import { View } from "react-native";
 
 import { useReport } from "../../../frame/refusals.tsx";
 import { usePaydayWording } from "../payday-words.ts";
-import { ReleaseSheet } from "./ReleaseSheet.tsx";
+import { type Asked, ReleaseSheet } from "./ReleaseSheet.tsx";
 
 const CHORES_SHOWN = 4;
 
 /** Paydays that wait for chores: one child's, or everyone's. A parent decides, and a child sees what is left. */
 export function HeldPaydays({ childId }: { childId?: string }): ReactElement {
+  // Kept above the cards, so that the sheet can say it if someone else decides first.
+  const [asked, setAsked] = useState<Asked>();
   return (
     <>
       {useHeldPaydays(childId).map((held) => (
-        <HeldCard key={held.id} held={held} />
+        <HeldCard key={held.id} held={held} onAsk={(amountMinor) => setAsked({ held, amountMinor })} />
       ))}
+      {asked && <ReleaseSheet {...asked} onClose={() => setAsked(undefined)} />}
     </>
   );
 }
@@ -29,7 +32,13 @@ function wayOn(score?: ChoreScore): "allDone" | "tooLate" | "whatNow" {
   return score?.left.some(({ status }) => status === "missed") ? "tooLate" : "whatNow";
 }
 
-function HeldCard({ held }: { held: HeldPayday }): ReactElement {
+interface HeldProps {
+  held: HeldPayday;
+  /** For less than all of it. Without an amount, the parent types one. */
+  onAsk: (amountMinor?: number) => void;
+}
+
+function HeldCard({ held, onAsk }: HeldProps): ReactElement {
   const words = usePaydayWording();
   const { t, format } = words;
   const isParent = useIsParent();
@@ -59,7 +68,7 @@ function HeldCard({ held }: { held: HeldPayday }): ReactElement {
       <Text variant="caption" tone="muted">
         {t(`allowance.held.${isParent ? "byItself" : wayOn(score)}`, { day })}
       </Text>
-      {isParent && <Decision held={held} score={score} />}
+      {isParent && <Decision held={held} score={score} onAsk={onAsk} />}
     </Card>
   );
 }
@@ -98,11 +107,10 @@ function ChoresLeft({ score: { left } }: { score: ChoreScore }): ReactElement {
   );
 }
 
-function Decision({ held, score }: { held: HeldPayday; score?: ChoreScore }): ReactElement {
+function Decision({ held, score, onAsk }: HeldProps & { score?: ChoreScore }): ReactElement {
   const { t, format } = usePaydayWording();
   const report = useReport();
   const release = useCommand("releasePayday");
-  const [asked, setAsked] = useState<{ amountMinor?: number }>();
   const { id, amountMinor } = held;
   const shareMinor = score ? earnedShareMinor(amountMinor, score) : 0;
   const full = format.money(amountMinor);
@@ -124,12 +132,11 @@ function Decision({ held, score }: { held: HeldPayday; score?: ChoreScore }): Re
             done: score.done,
             of: score.count,
           })}
-          onPress={() => setAsked({ amountMinor: shareMinor })}
+          onPress={() => onAsk(shareMinor)}
         />
       )}
-      <Button {...lesser} label={t("allowance.held.other")} onPress={() => setAsked({})} />
-      <Button {...lesser} label={t("allowance.held.nothing")} onPress={() => setAsked({ amountMinor: 0 })} />
-      {asked && <ReleaseSheet held={held} {...asked} onClose={() => setAsked(undefined)} />}
+      <Button {...lesser} label={t("allowance.held.other")} onPress={() => onAsk()} />
+      <Button {...lesser} label={t("allowance.held.nothing")} onPress={() => onAsk(0)} />
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { useCommand, useNameOf } from "@pocket/client";
+import { useCommand, useNameOf, useRecord } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
 import type { HeldPayday } from "@pocket/rules";
 import { AmountField, TextField } from "@pocket/ui";
@@ -7,14 +7,13 @@ import type { ReactElement } from "react";
 import { FormSheet } from "../../../frame/forms/FormSheet.tsx";
 import { useCommandForm } from "../../../frame/forms/use-command-form.ts";
 
-interface ReleaseSheetProps {
+export interface Asked {
   held: HeldPayday;
   /** Absent when the parent is to type it. */
   amountMinor?: number;
-  onClose: () => void;
 }
 
-export function ReleaseSheet({ held, amountMinor, onClose }: ReleaseSheetProps): ReactElement {
+export function ReleaseSheet({ held, amountMinor, onClose }: Asked & { onClose: () => void }): ReactElement {
   const t = useText();
   const format = useFormat();
   const name = useNameOf()(held.childId);
@@ -22,6 +21,7 @@ export function ReleaseSheet({ held, amountMinor, onClose }: ReleaseSheetProps):
   const form = useCommandForm({
     initial: { amountMinor: amountMinor === undefined ? "" : format.editableAmount(amountMinor), reason: "" },
     save: ({ reason }, amount) => release({ id: held.id, amountMinor: amount("amountMinor"), reason }),
+    closed: !useRecord("heldPaydays", held.id) && t("allowance.held.decided"),
     onSaved: onClose,
   });
   const typedMinor = form.amountOf("amountMinor");
