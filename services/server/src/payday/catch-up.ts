@@ -74,6 +74,7 @@ export function catchUp(
 ): Promise<void> {
   async function inSteps(): Promise<void> {
     while (await step(services, id, witness));
+    await services.database.announce([id]);
   }
   return isLeap(today, dateInZone(timeZone, services.now())) ? leaps(services.database, inSteps) : inSteps();
 }

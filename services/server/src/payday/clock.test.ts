@@ -1,7 +1,11 @@
 import assert from "node:assert/strict";
+import { EventEmitter, once } from "node:events";
+import { test } from "node:test";
+import { setImmediate } from "node:timers/promises";
 
 import { newFamily, perform, synced, wholeLedger } from "../testing/family.ts";
 import { available, entry, onBothDatabases, times } from "../testing/scenarios.ts";
+import { startPaydayClock } from "./clock.ts";
 
 const MONDAYS = { amountMinor: 2000, frequency: "weekly", weekday: 1, startDate: "2026-10-05" };
 const allow = (parent, child, rule) =>
@@ -77,3 +81,21 @@ onBothDatabases(
     assert.deepEqual(await paydays(ava), ["2026-10-05", "2026-10-12"]);
   },
 );
+
+test("the clock says that it has stopped after a minute without progress, until a round gets through", async (t) => {
+  let elapsedMs = 0;
+  t.mock.method(performance, "now", () => elapsedMs);
+  const stalled = new EventEmitter();
+  const answered = once(stalled, "answer");
+  const database = { read: () => (stalled.emit("asked"), answered) };
+  const clock = startPaydayClock({ database, now: () => new Date() }, assert.ifError);
+  t.after(clock.stop);
+  await once(stalled, "asked");
+  elapsedMs = 59_000;
+  assert.equal(clock.hasStopped(), false);
+  elapsedMs = 61_000;
+  assert.equal(clock.hasStopped(), true);
+  stalled.emit("answer");
+  await setImmediate();
+  assert.equal(clock.hasStopped(), false);
+});

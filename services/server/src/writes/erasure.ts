@@ -140,13 +140,17 @@ async function eraseInSteps(database: Database, familyId: string): Promise<void>
     return true;
   };
   while (await longJobStep(database, step));
-  await database.scrub();
+  if (job) await database.scrub();
 }
 
 /** Erases the rest of a deleted member's or family's records. After a crash it can begin again. */
 export function finishErasure(database: Database, familyId: string): Promise<void> {
   const jobs = running.get(database) ?? new Map<string, Promise<void>>();
-  const job = jobs.get(familyId) ?? eraseInSteps(database, familyId).finally(() => jobs.delete(familyId));
+  // One that is running may have ended its work before this caller's erasure began.
+  const erase = (): Promise<void> => eraseInSteps(database, familyId);
+  const job: Promise<void> = (jobs.get(familyId)?.then(erase, erase) ?? erase()).finally(
+    () => jobs.get(familyId) === job && jobs.delete(familyId),
+  );
   running.set(database, jobs.set(familyId, job));
   return job;
 }

@@ -65,10 +65,10 @@ export async function writeFamily<T>(
   witness: Witness = {},
 ): Promise<T> {
   const { database } = services;
-  for (let wasBehind = false; ; wasBehind = true) {
+  for (;;) {
     try {
       const { outcome, draft } = await database.write((tx) => attempt(services, tx, familyId, work, witness));
-      const concernsAll = wasBehind || draft.effects.length > 0;
+      const concernsAll = draft.effects.length > 0;
       await database.announce([familyId], concernsAll ? undefined : childrenConcerned(draft.changes()));
       if (draft.effects.some(({ kind }) => kind === "eraseMember" || kind === "eraseFamily"))
         await finishErasure(database, familyId);
