@@ -22,9 +22,10 @@ export async function show({ server, now, mia, ava, t, openAs, see, into, sheet,
   await device.page.route("**/occurrences?*", (route) => requests.push(route));
   for (let week = 0; week < 6; week++) await device.press(t("calendar.previousWeek"));
   await see("board-loading");
-  await device.page.unroute("**/occurrences?*");
   await device.setOffline(true);
   await Promise.allSettled(requests.map((route) => route.abort()));
+  await device.page.unroute("**/occurrences?*");
+  await device.press(t("calendar.previousWeek"));
   await device.shows(t("shell.historyNeedsConnection"));
   await see("board-not-fetched");
   await device.setOffline(false);

@@ -1,6 +1,6 @@
 import { PocketClient } from "@pocket/client";
 import { device } from "@pocket/device";
-import { derivedId, emptyBalance, emptyLists, foundFamily, type Member } from "@pocket/rules";
+import { derivedId, emptyBalance, emptyLists, foundFamily, type Member, PROTOCOL } from "@pocket/rules";
 import { render } from "@testing-library/react-native";
 
 import { App } from "../App.tsx";
@@ -27,7 +27,17 @@ export async function startOffline(members: Member[], records = {}, memberId = "
     ...records,
   };
   const todayEndsAt = "2026-10-06T22:00:00.000Z";
-  const data = { cursor: "v1", today, now, todayEndsAt, reset: true, applied: [], removed: [], changes };
+  const data = {
+    cursor: "v1",
+    protocol: PROTOCOL,
+    today,
+    now,
+    todayEndsAt,
+    reset: true,
+    applied: [],
+    removed: [],
+    changes,
+  };
   const options = { device, serverUrl: "https://example.com", stepByStep: true };
   const online = new PocketClient({ ...options, adapter: async () => ({ status: 200, data }) as never });
   await online.start();

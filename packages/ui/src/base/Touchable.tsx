@@ -16,7 +16,7 @@ export interface TouchableProps {
   className?: string;
   style?: StyleProp<ViewStyle>;
   testID?: string;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** The base of everything that can be tapped: a name, a role, a thumb-sized target and a pressed look. */

@@ -107,6 +107,7 @@ export const BoardGrid = memo(function BoardGrid({
           {days.map(({ day }, at) => (
             <Touchable
               key={at}
+              namedByContent
               label={[dayNames[at], day === today && t("common.today")].filter(Boolean).join(", ")}
               onPress={() => onOpenDay(day)}
               className={`flex-1 items-center justify-center rounded-field ${day === today ? "bg-primary" : ""}`}

@@ -1,5 +1,5 @@
 /** @jsxImportSource react */
-// Nothing here has a class name, so the views need not pass through NativeWind.
+// No view here has a class name, so they need not pass through NativeWind.
 import { colors, fonts, space, type Tone, tones } from "@pocket/theme";
 import { ICON_FONT_FAMILY, iconCharacter, type IconName, Text, Touchable } from "@pocket/ui";
 import type { ReactElement } from "react";
@@ -71,20 +71,27 @@ export function BoardLine({
       <View style={LOOKS.days}>
         {!isBeside && words}
         <View style={isBeside ? LOOKS.cells : LOOKS.cellsUnderTitle}>
-          {cells.map((cell, at) =>
-            cell ? (
-              <Touchable
-                key={at}
-                label={cell.label}
-                onPress={cell.onPress}
-                style={isBeside ? LOOKS.cell : LOOKS.cellUnderTitle}
-              >
+          {cells.map((cell, at) => {
+            const style = isBeside ? LOOKS.cell : LOOKS.cellUnderTitle;
+            if (!cell) return <View key={at} style={style} />;
+            const { label, onPress, marks, isForAll } = cell;
+            const letters = showsWho && !isForAll ? marks.map(({ badge }) => badge?.initials).join("") : "";
+            // Several letters inside a button would pass for its name, so there the button lies over them.
+            return letters.length > 1 ? (
+              <View key={at} style={style}>
+                {drawMarks(cell, showsWho, isBeside)}
+                <Touchable
+                  label={label}
+                  onPress={onPress}
+                  className="absolute bottom-0 left-0 right-0 top-0 rounded-lg active:bg-edge"
+                />
+              </View>
+            ) : (
+              <Touchable key={at} label={label} onPress={onPress} style={style}>
                 {drawMarks(cell, showsWho, isBeside)}
               </Touchable>
-            ) : (
-              <View key={at} style={LOOKS.cell} />
-            ),
-          )}
+            );
+          })}
         </View>
       </View>
     </View>
@@ -103,7 +110,7 @@ function drawMarks({ marks, isForAll }: Cell, showsWho: boolean, isRoomy: boolea
   const drawn = isForAll ? marks.slice(0, 1) : marks;
   const fit = drawn.length > 1 ? "crowded" : isRoomy ? "roomy" : "single";
   return drawn.map(({ icon, tone, badge, isMoved, isSettled }, at) => (
-    <View key={at} style={[MARKS[fit], TINTS[tone], isMoved && LOOKS.moved]}>
+    <View key={at} aria-hidden style={[MARKS[fit], TINTS[tone], isMoved && LOOKS.moved]}>
       {isForAll && drawIcon("family", [ICONS[fit], INKS[tone]])}
       {!isForAll && showsWho && badge && (
         <PlainText allowFontScaling={false} style={[INITIALS[fit], isSettled ? INKS[tone] : badge.paint]}>

@@ -71,17 +71,11 @@ export function MonthGrid({ days, chosen, onChoose }: MonthGridProps): ReactElem
         ))}
         <View style={{ width: `${blanks * 14.28}%` }} />
         {summaries.map(({ day, isPayday, allTags, tags, tone, finished, count }, at) => (
-          <Touchable
-            key={at}
-            label={[
-              format.longDay(day),
-              ...allTags.map(({ label }) => label),
-              ...(count > 0 ? [t("board.finishedSpoken", { finished, count })] : []),
-            ].join(", ")}
-            onPress={() => onChoose(day)}
-            className={`w-[14.28%] rounded-field border-2 ${day === chosen ? "border-primary" : "border-transparent"}`}
-          >
-            <View style={[LOOKS.face, { minHeight }, tone && { backgroundColor: tones[tone].tint }]}>
+          <View key={at} className="w-[14.28%] p-0.5">
+            <View
+              aria-hidden
+              style={[LOOKS.face, { minHeight }, tone && { backgroundColor: tones[tone].tint }]}
+            >
               <View style={LOOKS.line}>
                 <Text
                   variant={day === today ? "strong" : "body"}
@@ -103,7 +97,17 @@ export function MonthGrid({ days, chosen, onChoose }: MonthGridProps): ReactElem
                 </View>
               )}
             </View>
-          </Touchable>
+            {/* It lies over the figures, since its name says them in other words. */}
+            <Touchable
+              label={[
+                format.longDay(day),
+                ...allTags.map(({ label }) => label),
+                ...(count > 0 ? [t("board.finishedSpoken", { finished, count })] : []),
+              ].join(", ")}
+              onPress={() => onChoose(day)}
+              className={`absolute bottom-0 left-0 right-0 top-0 rounded-field active:bg-edge border-2 ${day === chosen ? "border-primary" : "border-transparent"}`}
+            />
+          </View>
         ))}
       </View>
       <Legend tags={summaries.flatMap(({ allTags }) => allTags)} />

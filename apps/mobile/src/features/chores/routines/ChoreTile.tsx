@@ -12,7 +12,7 @@ import { statusTag } from "../looks.ts";
 import { routineOf } from "./routine.ts";
 
 // Room for a long word, so that large text gets fewer tiles a row.
-const ROOM_FOR_TITLE = { flexBasis: 140 * PixelRatio.getFontScale() };
+const ROOM_FOR_TITLE = { flexBasis: 128 * PixelRatio.getFontScale() };
 
 interface ChoreTileProps {
   occurrence: Occurrence;
@@ -56,8 +56,9 @@ export function ChoreTile({ occurrence, isAlone, onFinish }: ChoreTileProps): Re
   const spoken = [
     action ? `${action.label}: ${title}` : title,
     ...facts,
-    status !== "open" && tag.label,
     remark,
+    status !== "open" && tag.label,
+    isPending && t("common.pending"),
   ];
   const frame = isOver
     ? "border-positive-tint bg-positive-tint"
@@ -86,6 +87,11 @@ export function ChoreTile({ occurrence, isAlone, onFinish }: ChoreTileProps): Re
           )}
         </View>
         <View className={`gap-0.5 ${isAlone ? "flex-1 items-start" : "max-w-full items-center"}`}>
+          {!childId && (
+            <View>
+              <StatusTag icon="grab" tone="primary" label={t("chores.actions.claim")} />
+            </View>
+          )}
           <Text variant="strong" center={!isAlone} struck={status === "skipped"} className="max-w-full">
             {title}
           </Text>
@@ -106,7 +112,6 @@ export function ChoreTile({ occurrence, isAlone, onFinish }: ChoreTileProps): Re
           )}
           <View className={`max-w-full flex-row flex-wrap gap-1 ${isAlone ? "" : "justify-center"}`}>
             {status !== "open" && <StatusTag {...tag} />}
-            {!childId && <StatusTag icon="grab" tone="primary" label={t("chores.actions.claim")} />}
             {isPending && <PendingTag />}
           </View>
         </View>

@@ -77,7 +77,7 @@ export function ApprovalsScreen(): ReactElement {
             <View key={childId} className="gap-2.5">
               <View className="flex-row flex-wrap items-center justify-end gap-x-2.5 px-1">
                 <Avatar {...personOf(child)} size={30} />
-                <Text role="heading" aria-level={2} variant="heading" className="shrink grow basis-32">
+                <Text role="heading" aria-level={2} variant="heading" className="shrink grow basis-48">
                   {name}
                 </Text>
                 {worth && (

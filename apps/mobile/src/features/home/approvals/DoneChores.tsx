@@ -92,7 +92,7 @@ const DoneChore = memo(function DoneChore({
         onChange={(chosen) => onChoose(id, chosen)}
       />
       <Touchable
-        label={[title, day, amount].filter(Boolean).join(", ")}
+        label={[title, amount, day].filter(Boolean).join(", ")}
         onPress={() => onOpen(occurrence)}
         className="flex-1 flex-row items-center gap-2.5 rounded-card py-1 pl-1 pr-3"
       >
