@@ -6,9 +6,9 @@ import * as planning from "./planning-commands.ts";
 export const CHORE_COMMANDS = { ...chores, ...approvals, ...planning, ...absences };
 
 export { asShown } from "./actions.ts";
-export { comingStretch, daysAway, isAway, lastDayAway, type TurnlessChild, turnlessChild } from "./away.ts";
+export { comingStretch, isAway, type TurnlessChild, turnlessChild } from "./away.ts";
 export { pastOccurrenceWithout } from "./departure.ts";
-export { type ChoreFields, type ChoreTerms, choreTerms } from "./form.ts";
+export { type ChoreTerms, choreTerms } from "./form.ts";
 export { childsList, inRoutineOrder } from "./lists.ts";
 export { byDate, isFinished, occurrenceId, onlyIdOf, ownerOf } from "./occurrence.ts";
 export { nextOpenDay } from "./one-off.ts";
@@ -16,4 +16,4 @@ export { currentOccurrence } from "./replan.ts";
 export { DAYS_PLANNED_AHEAD, DAYS_UNTIL_MISSED, nextScheduledDays } from "./schedule.ts";
 export * from "./tallies.ts";
 export { availableActions, obstacle } from "./transitions.ts";
-export { orderFrom, swapsWeekly, type Turn } from "./turns.ts";
+export { orderFrom, swapsWeekly } from "./turns.ts";

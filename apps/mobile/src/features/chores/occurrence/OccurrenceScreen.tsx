@@ -20,13 +20,16 @@ export function OccurrenceScreen({ route }: ScreenProps<"Occurrence">): ReactEle
   const { id } = route.params;
   const { record, ...fetching } = useOlderRecord("occurrences", id);
   // A child loses sight of a day that goes to a sibling, and only their news says so.
-  const lastHeard = [...useRecords("news").values()]
-    .filter(({ about }) => "occurrenceId" in about && about.occurrenceId === id)
-    .sort((a, b) => a.at.localeCompare(b.at))
-    .at(-1)?.about.kind;
+  const heard = [...useRecords("news").values()].filter(
+    ({ about }) => "occurrenceId" in about && about.occurrenceId === id,
+  );
+  const loss = heard.find(
+    ({ about: { kind }, at }) =>
+      (kind === "offerTaken" || kind === "choreTakenAway") && heard.every((other) => other.at <= at),
+  );
   if (record) return <OccurrenceDetail occurrence={record} />;
-  if (lastHeard !== "offerTaken" && lastHeard !== "choreTakenAway") return <Gone fetching={fetching} />;
-  const what = lastHeard === "offerTaken" ? "taken" : "passedOn";
+  if (!loss) return <Gone fetching={fetching} />;
+  const what = loss.about.kind === "offerTaken" ? "taken" : "passedOn";
   return (
     <Screen>
       <EmptyState icon="grab" title={t(`chores.${what}Title`)} message={t(`chores.${what}Body`)} />
