@@ -27,6 +27,15 @@ async function relaunch(server, now, { values, secrets }) {
   return launch({ device, serverUrl: server.url });
 }
 
+/** 1.0.0 stored the same absence twice, and let an edit or deletion pass by a one-off chore's day today. */
+function asOfToday(name, after) {
+  if (name === "addAbsence") return { ...after, absences: [...new Set(after.absences)] };
+  const becomes = { editChore: ["2026-10-06,Laundry,open,1500"], deleteChore: [] }[name];
+  if (!becomes) return after;
+  const at = after.occurrences.indexOf("2026-10-06,Dishes,open,1500");
+  return { ...after, occurrences: after.occurrences.toSpliced(at, 1, ...becomes).sort() };
+}
+
 test("this release's files are kept", () => assert.ok(versions.includes(manifest.version)));
 
 for (const version of versions) {
@@ -66,7 +75,8 @@ for (const version of versions) {
         assert.equal(session.store.getState().queue.length, 1, name);
         await session.catchUp();
         assert.deepEqual(session.store.getState().queue, [], name);
-        assert.deepEqual(await held(device), { name, ...after });
+        const isRunToday = version === "1.0.0" && device === unsent;
+        assert.deepEqual(await held(device), { name, ...(isRunToday ? asOfToday(name, after) : after) });
       }
     }
   });

@@ -1,6 +1,6 @@
 import { LIMITS } from "../core/limits.ts";
 import type { Absence } from "../records/chores.ts";
-import { type Day, type DayRange, daysBetween, daysOf, latest, plusDays } from "../time/days.ts";
+import { type Day, type DayRange, daysBetween, latest, plusDays } from "../time/days.ts";
 import { nextScheduledDays, scheduledDays } from "./schedule.ts";
 import { childOn, type Rota, type Turn, withTurn } from "./turns.ts";
 
@@ -12,10 +12,6 @@ function covers({ from, until, everyWeeks, endDate }: Absence, day: Day): boolea
 
 export function isAway(absences: readonly Absence[], childId: string, day: Day): boolean {
   return absences.some((absence) => absence.childId === childId && covers(absence, day));
-}
-
-export function daysAway(absences: readonly Absence[], childId: string, range: DayRange): Day[] {
-  return daysOf(range).filter((day) => isAway(absences, childId, day));
 }
 
 /** Nothing, for one that repeats for good. */
