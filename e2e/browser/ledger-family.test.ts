@@ -85,7 +85,7 @@ inBrowser(
     await mia.tab("Settings");
     await mia.press("Add child");
     await mia.setOffline(true);
-    await mia.type({ Name: "Ben", "Money so far (optional)": "120.50" });
+    await mia.type({ Name: "Ben", "Opening balance (optional)": "120.50" });
     await mia.press("Save");
     await mia.shows("2 changes are waiting");
     await perform(parent, "editFamily", { currency: "ISK" });

@@ -66,7 +66,7 @@ export function useMoneyWrites(): MoneyWrites {
 
   function obstacleTo(write: MoneyWrite, answers: Answers): Outcome | undefined {
     const asGiven = tryOut(write, answers);
-    const lenient = isParent && tryOut(write, { ...answers, advance: true });
+    const lenient = isParent && (asGiven.ok ? asGiven : tryOut(write, { ...answers, advance: true }));
     const refusal = asGiven.ok ? undefined : asGiven.refusals[0];
     // The session opens the paywall.
     if (refusal?.code === "subscription_expired") return undefined;
