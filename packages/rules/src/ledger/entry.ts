@@ -60,9 +60,12 @@ export function foldEntries(all: Iterable<Transaction>): Entry[] {
 }
 
 /** The entry that a row is a part of. A reversal is in none. */
-export function entryOf(source: Source, { id, childId, date }: Transaction): Entry | undefined {
-  return foldEntries(source.find("transactions", { childId, date })).find(({ rows }) =>
-    rows.some((row) => row.id === id),
+export function entryOf(source: Source, row: Transaction): Entry | undefined {
+  const { id, childId, date } = row;
+  // In a cache that 1.0.0 stored, linked rows share only their date.
+  const place = row.linkedId && !row.place ? {} : { place: placeOf(row) };
+  return foldEntries(source.find("transactions", { childId, date, ...place })).find(({ rows }) =>
+    rows.some((each) => each.id === id),
   );
 }
 

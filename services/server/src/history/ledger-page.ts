@@ -15,6 +15,7 @@ import {
   type Month,
   monthRange,
   newestFirst,
+  placeOf,
   refuse,
   type Transaction,
   wholeEntryRows,
@@ -124,6 +125,6 @@ export async function filteredPage(
 
 /** All rows at a row's place: its entry, with any reversals and corrections of the same date. */
 export async function rowsAround(tx: Tx, familyId: string, row: Transaction): Promise<Transaction[]> {
-  const ofTheDay = await findRecords(tx, familyId, "transactions", { childId: row.childId, date: row.date });
-  return ofTheDay.filter((each) => ledgerCursor(each) === ledgerCursor(row)).sort(newestFirst);
+  const where = { childId: row.childId, date: row.date, place: placeOf(row) };
+  return (await findRecords(tx, familyId, "transactions", where)).sort(newestFirst);
 }
