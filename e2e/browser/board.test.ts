@@ -174,7 +174,7 @@ inBrowser(
     await openBoard(mia);
     assert.match(await printed("board-family"), /The Holms: our week[^]*Feed the rabbit[^]*Ben[^]*Payday/);
     await mia.choose("Ava");
-    await mia.lacks("Put your toys away");
+    await expect(mia.all("board-line").filter({ hasText: "toys" })).toHaveCount(0);
     const own = await printed("board-child");
     assert.match(own, /Ava: my week[^]*Feed the rabbit/);
     assert.doesNotMatch(own, /Ben|rubbish/);

@@ -16,7 +16,7 @@ export const approvals = inThreeLanguages({
     approved_other: "{{count}} chores approved.",
     approveCount_one: "Approve 1",
     approveCount_other: "Approve {{count}}",
-    hint: "Tap a chore to reject it or change its reward.",
+    hint: "Tap a chore to send it back or change its reward.",
     emptyBody: "Done chores, suggestions and requests appear here.",
     reasonHint: "The child sees it. A lower reward needs one.",
     rejectOrChange: "Reject or change the reward",

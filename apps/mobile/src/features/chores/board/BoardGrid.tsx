@@ -1,5 +1,5 @@
 import { useToday } from "@pocket/client";
-import { useFormat, useText } from "@pocket/i18n";
+import { type Translate, useFormat, useText } from "@pocket/i18n";
 import { type Day, dayOfMonth, type Occurrence, weekdayOf } from "@pocket/rules";
 import { shadows, space } from "@pocket/theme";
 import { Text, Touchable, useIsWide } from "@pocket/ui";
@@ -26,6 +26,16 @@ interface BoardGridProps {
   onOpenDay: (day: Day) => void;
 }
 
+function legendOf(lines: { cells: (Cell | undefined)[] }[], t: Translate): Mark[] {
+  const filled = lines.flatMap(({ cells }) => cells.flatMap((cell) => cell ?? []));
+  const legend = filled.flatMap(({ marks }) => marks);
+  if (legend.some(({ isMoved }) => isMoved))
+    legend.push({ icon: "moved", tone: "neutral", label: t("board.moved") });
+  if (filled.some(({ isForAll }) => isForAll))
+    legend.push({ icon: "family", tone: "neutral", label: t("common.all") });
+  return legend;
+}
+
 export const BoardGrid = memo(function BoardGrid({
   days,
   rows,
@@ -39,6 +49,8 @@ export const BoardGrid = memo(function BoardGrid({
   const badges = useBadges();
   const { width } = useWindowDimensions();
   const arrangement: Arrangement = useIsWide() ? "beside" : width >= ROOM_FOR_PICTURES ? "above" : "narrow";
+  // What fits the screen comes first, and the rest in a render that a tap can interrupt.
+  const isWhole = useDeferredValue(true, rows.length <= LINES_ON_A_SCREEN);
   const dayNames = days.map(({ day }) => format.longDay(day));
   const cellOf = (title: string, at: number, marks: Mark[], onPress: () => void): Cell | undefined =>
     marks.length === 0
@@ -50,9 +62,7 @@ export const BoardGrid = memo(function BoardGrid({
           label: [title, dayNames[at], ...marks.map((mark) => spokenMark(mark, t))].join(", "),
         };
 
-  // What fits the screen comes first, and the rest in a render that a tap can interrupt.
-  const mounted = useDeferredValue(Infinity, LINES_ON_A_SCREEN);
-  const choreLines = rows.slice(0, mounted).map(({ key, title, picture, rewardMinor, cells }) => ({
+  const choreLines = rows.map(({ key, title, picture, rewardMinor, cells }) => ({
     key,
     title,
     icon: picture.icon,
@@ -72,12 +82,6 @@ export const BoardGrid = memo(function BoardGrid({
     key: line.icon,
     cells: days.map(({ day }, at) => cellOf(line.title, at, marks[at] ?? [], () => onOpenDay(day))),
   }));
-  const filled = choreLines.flatMap(({ cells }) => cells.flatMap((cell) => cell ?? []));
-  const legend: Mark[] = filled.flatMap(({ marks }) => marks);
-  if (legend.some(({ isMoved }) => isMoved))
-    legend.push({ icon: "moved", tone: "neutral", label: t("board.moved") });
-  if (filled.some(({ isForAll }) => isForAll))
-    legend.push({ icon: "family", tone: "neutral", label: t("common.all") });
   const todaysPlace = days.findIndex(({ day }) => day === today);
 
   return (
@@ -121,11 +125,13 @@ export const BoardGrid = memo(function BoardGrid({
             </Touchable>
           ))}
         </View>
-        {[...choreLines, ...(rows.length > mounted ? [] : dayLines)].map(({ key, ...line }) => (
-          <BoardLine key={key} {...line} arrangement={arrangement} showsWho={showsWho} />
-        ))}
+        {[...choreLines, ...dayLines]
+          .slice(0, isWhole ? undefined : LINES_ON_A_SCREEN)
+          .map(({ key, ...line }) => (
+            <BoardLine key={key} {...line} arrangement={arrangement} showsWho={showsWho} />
+          ))}
       </View>
-      <Legend tags={legend} />
+      <Legend tags={legendOf(choreLines, t)} />
     </View>
   );
 });

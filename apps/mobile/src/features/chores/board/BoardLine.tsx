@@ -2,7 +2,7 @@
 // No view here has a class name, so they need not pass through NativeWind.
 import { colors, fonts, space, type Tone, tones } from "@pocket/theme";
 import { ICON_FONT_FAMILY, iconCharacter, type IconName, Text, Touchable } from "@pocket/ui";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { Text as PlainText, type StyleProp, StyleSheet, type TextStyle, View } from "react-native";
 
 import type { Mark } from "./marks.ts";
@@ -37,7 +37,7 @@ interface BoardLineProps {
 }
 
 /** A chore across the week. A board has over sixty cells, so each is a few plain views with declared styles. */
-export function BoardLine({
+export const BoardLine = memo(function BoardLine({
   title,
   note,
   icon,
@@ -96,7 +96,7 @@ export function BoardLine({
       </View>
     </View>
   );
-}
+});
 
 function drawIcon(name: IconName, style: StyleProp<TextStyle>): ReactElement {
   return (

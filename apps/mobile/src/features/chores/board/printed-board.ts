@@ -133,9 +133,10 @@ function styleOf(stepMm: number, showsWho: boolean): string {
     em, b { flex: none; display: flex; align-items: center; justify-content: center; }
     em { width: ${steps(1.7, 11)}; height: ${steps(1.7, 11)}; border-radius: 50%; font-size: ${steps(1.1, 7)}; }
     i { flex: none; font: normal 400 1em/1 icons; }
-    p { max-width: 100%; display: flex; flex-direction: ${showsWho ? "row" : "column"}; gap: 1mm; align-items: center;
-      color: var(--own); font-size: ${box}; }
-    p span { color: ${colors.ink}; font-size: ${steps(0.55, 3)}; white-space: nowrap; overflow: hidden; text-overflow: ellipsis; }
+    p { max-width: 100%; display: flex; flex-direction: ${showsWho ? "row" : "column"}; gap: ${steps(0.12, 1)};
+      align-items: center; color: var(--own); font-size: ${box}; }
+    p:only-child { flex-direction: column; align-self: center; }
+    p span { max-width: 100%; color: ${colors.ink}; font-size: ${steps(0.55, 3)}; white-space: nowrap; overflow: hidden; text-overflow: ellipsis; }
     b { width: 1em; height: 1em; border: 0.07em solid; border-radius: 0.22em; }
     b i { font-size: 0.8em; }`;
 }

@@ -41,12 +41,13 @@ export const ChildCard = memo(function ChildCard({ child, waiting }: ChildCardPr
     <Card
       testID="child"
       low
+      className="grow"
       label={[displayName, format.money(availableMinor)].join(", ")}
       onPress={() => navigation.navigate("Child", { childId })}
     >
-      <View className="flex-row flex-wrap items-center justify-end gap-x-2.5">
-        <Avatar {...personOf(child)} size={34} />
-        <View className="shrink grow basis-20 flex-row flex-wrap items-center gap-x-2">
+      <View className="flex-row flex-wrap items-center justify-end gap-x-2">
+        <Avatar {...personOf(child)} size={32} />
+        <View className="shrink grow basis-20 flex-row flex-wrap items-center gap-x-1.5">
           <Text variant="heading" className="max-w-full">
             {displayName}
           </Text>

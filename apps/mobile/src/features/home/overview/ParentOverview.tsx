@@ -43,24 +43,25 @@ export function ParentOverview(): ReactElement {
       )}
       <View className="gap-2.5">
         {count > 0 && <WaitingRow count={count} onPress={openApprovals} />}
-        <Columns close={!isSideBySide} count={columns}>
+        <Columns close count={columns}>
           {children.map((child) => (
-            <View key={child.id} className="gap-section">
-              <ChildCard child={child} waiting={countOf(child.id)} />
-              {isSideBySide && (
-                <TodaysChores
-                  title={t("chores.today")}
-                  ofOneChild
-                  chores={todays.filter(({ childId }) => childId === child.id)}
-                />
-              )}
-            </View>
+            <ChildCard key={child.id} child={child} waiting={countOf(child.id)} />
           ))}
         </Columns>
       </View>
       <Checklist />
       {isSideBySide ? (
-        <TodaysChores title={t("chores.grabs")} chores={todays.filter(({ childId }) => !childId)} />
+        <Columns count={columns}>
+          {[...children, undefined].flatMap((child) => {
+            const chores = todays.filter(({ childId }) => childId === child?.id);
+            const title = child ? `${t("common.today")}: ${child.displayName}` : t("chores.grabs");
+            return chores.length === 0 ? (
+              []
+            ) : (
+              <TodaysChores key={child?.id ?? ""} ofOneChild={!!child} title={title} chores={chores} />
+            );
+          })}
+        </Columns>
       ) : (
         <TodaysChores title={t("chores.today")} chores={todays} />
       )}
