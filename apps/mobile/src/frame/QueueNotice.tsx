@@ -19,8 +19,20 @@ export function QueueNotice(): ReactElement {
   const hasFamily = useSessionState(({ records }) => records.families.size > 0);
   return (
     <ClearOfToasts isInFront={useIsFocused()}>
-      {hasFamily ? <FamilyNotices /> : <ConnectionNotice />}
+      {hasFamily ? <FamilyNotices /> : <NoticesWithoutAFamily />}
     </ClearOfToasts>
+  );
+}
+
+/** A backup may be older than the family itself. */
+function NoticesWithoutAFamily(): ReactElement {
+  const t = useText();
+  const isRewound = useSessionState((state) => state.isRewound);
+  return (
+    <>
+      <ConnectionNotice />
+      {isRewound && <Notice tone="warning" icon="backup" message={t("queue.rewind.notice")} />}
+    </>
   );
 }
 

@@ -107,7 +107,7 @@ export class Outbox {
 
   /** Stores with these writes the form that made them. */
   async noteForm(ids: readonly string[], form: FormNote): Promise<void> {
-    await this.changeAndStore(ids, { form });
+    await this.inTurn(() => this.changeAndStore(ids, { form }));
   }
 
   /** Lets the commands behind one that keeps failing go first. */

@@ -10,12 +10,15 @@ import { asSent, isIncidental, type QueuedCommand } from "./queued-command.ts";
 /** "idle" when nothing waits, or no sync has yet shown that the server can be reached and is of this release. */
 export type SendResult = "answered" | "idle" | "failed";
 
+/** Statuses that say nothing about a write: no answer, signed out, and another release. */
+const NOT_HEARD = [0, 401, 426];
+const UNREADABLE = [413, 422];
+
 function afterAnswer(command: QueuedCommand, answer: Answer<unknown>): Partial<QueuedCommand> {
   if (answer.ok) return { state: "sent", refusal: undefined };
   const { status } = answer;
   const [refusal] = answer.refusals;
-  // These say nothing about the write.
-  if (status === 0 || status === 401 || status === 426) return {};
+  if (NOT_HEARD.includes(status)) return {};
   if (status === 429 || status >= 500) return { refusal, failures: (command.failures ?? 0) + 1 };
   // Like a success it goes on showing until the next sync, which brings what holds.
   if (refusal.alreadySo || isIncidental(command)) return { state: "sent", refusal };
@@ -72,6 +75,7 @@ export class Sender {
     let failures = 0;
     while (!signal.aborted) {
       const result = await this.sendNext();
+      if (signal.aborted) break;
       if (result === "answered") failures = 0;
       else if (result === "failed") await this.backoff.wait(retryDelayMs(++failures));
       else {
@@ -111,8 +115,11 @@ export class Sender {
     }
     // A server without this route has been replaced by an older one, as the next sync will say.
     if (reply.status === 404) context.store.setState({ maySend: false });
-    const isAboutTheWrite = batch.length === 1 && reply.status !== 404;
-    return [isAboutTheWrite || reply.status === 0 ? reply : refusedWith(503, reply.refusals[0])];
+    const isAboutTheWrite = batch.length === 1 && UNREADABLE.includes(reply.status);
+    // Any other refusal of the whole request is the server's trouble, and the write is tried again.
+    return [
+      isAboutTheWrite || NOT_HEARD.includes(reply.status) ? reply : refusedWith(503, reply.refusals[0]),
+    ];
   }
 
   private rest(): SendResult {

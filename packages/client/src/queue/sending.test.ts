@@ -79,6 +79,10 @@ test("writes that meet a 503 stay waiting, and only one that the server fails on
   assert.deepEqual(shown(session), { available: 700, rows: 3, queue: ["waiting", "waiting"] });
   assert.deepEqual(queueOf(session).map(needsAttention), [false, false]);
 
+  fault = [403, "https_required"];
+  await session.catchUp();
+  assert.deepEqual(shown(session).queue, ["waiting", "waiting"]);
+
   fault = [500, "internal"];
   await session.catchUp();
   assert.deepEqual(queueOf(session).map(needsAttention), [true, false]);
