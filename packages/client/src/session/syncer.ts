@@ -12,7 +12,7 @@ import type { Obstacle, SessionContext } from "./state.ts";
 // Below the idle limit of common proxies.
 const WAIT_SECONDS = 25;
 // While a long queue drains, a sync for each batch would replay the rest of the queue each time.
-const GAP_WHILE_SENDING_MS = 250;
+const GAP_WHILE_SENDING_MS = 1000;
 // A browser has six connections to a host, and a tablet up to twelve children, so these cannot all wait.
 const RESTING_GAP_MS = 5000;
 const CONFIRMATION_DUE_MS = 300;
