@@ -29,6 +29,7 @@ export function Profiles({ profiles }: { profiles: Profile[] }): ReactElement {
             <Touchable
               key={memberId}
               label={name}
+              namedByContent
               className="w-[46%] max-w-48 items-center gap-2 rounded-card border border-line bg-surface px-1 py-4"
               onPress={() => setChosenId(memberId)}
             >
