@@ -97,7 +97,6 @@ export class PocketClient {
     ];
     if (!stepByStep) this.tokenEnder.start();
     await follow();
-    await pruneLeftBehind(device, this.setup);
   }
 
   stop(): Promise<void> {
@@ -225,6 +224,9 @@ export class PocketClient {
         ),
       }));
     });
+    // Only the server's date counts: a wrong clock would drop what a restored server still lacks.
+    const today = session.store.getState().cache?.today;
+    if (today) await pruneLeftBehind(device, this.setup, today);
     if (stepByStep) session.takeCharge();
     else session.goLive({ resting });
     return session;

@@ -1,3 +1,5 @@
+import type { Day } from "@pocket/rules";
+
 import type { Device } from "../device.ts";
 import { Acknowledged } from "../queue/acknowledged.ts";
 import { isUnsaved } from "../queue/queued-command.ts";
@@ -37,8 +39,7 @@ export async function findLeftBehind(device: Device, setup: Setup): Promise<Left
 }
 
 /** Writes that were kept against a restore run out also when their member never comes back. */
-export async function pruneLeftBehind(device: Device, setup: Setup): Promise<void> {
-  const today = new Date(device.now()).toISOString().slice(0, 10);
+export async function pruneLeftBehind(device: Device, setup: Setup, today: Day): Promise<void> {
   for (const memberId of await formerMembers(device, KEPT_PREFIX, setup))
     await new Acknowledged(device.storage, memberId).prune(today, Infinity);
 }
