@@ -15,6 +15,9 @@ const WITH_TIME = {
   releasePayday: ["payday_decided", "not_found"],
   editChore: ["one_off_needs_date", "not_found"],
   deleteChore: ["not_found"],
+  moveOccurrence: ["one_off_ended"],
+  handOverOccurrence: ["one_off_ended"],
+  swapOccurrences: ["one_off_ended"],
   deleteAbsence: ["not_found"],
 };
 const CONFLICTS = [
