@@ -134,7 +134,7 @@ inBrowser(
     await child.shows(/kr\.\s270\.00 more than the goal needs/);
     await child.press(/^Put in kr/, "Mark bought");
     await child.shows(/kr\.\s270\.00 is left over/);
-    await child.press(/^Mark bought$/);
+    await child.press(/^Mark bought for kr\.\s30\.00/);
     await child.shows(/Bought 6 Oct 2026/);
     await mia.shows("This goal has been bought");
     await mia.lacks("Delete goal");

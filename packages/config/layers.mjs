@@ -6,7 +6,7 @@ const FEATURES = "subscription account ledger goals allowance chores family queu
 const LAYERS = {
   "apps/mobile/src/": ["routes", "frame", ...FEATURES.map((name) => `features/${name}`), "navigation"],
   "packages/rules/src/":
-    "time money records refusals core news sync ledger goals allowance chores family".split(" "),
+    "time records refusals core money news sync ledger goals allowance chores family".split(" "),
   "services/server/src/": "db store".split(" "),
 };
 

@@ -12,6 +12,7 @@ export { derivedId } from "./core/ids.ts";
 export * from "./core/in-turn.ts";
 export * from "./core/limits.ts";
 export * from "./core/refusal.ts";
+export * from "./core/typing.ts";
 export * from "./family/index.ts";
 export * from "./goals/index.ts";
 export * from "./ledger/index.ts";

@@ -38,6 +38,7 @@ export const goals = inThreeLanguages({
     takenOutBy: "{{name}} took {{amount}} out of {{goal}}",
     deletedBy: "{{name}} deleted your goal: {{goal}}",
     returned: "{{amount}} can be spent again",
+    boughtFor: "Mark bought for {{amount}}",
   },
   de: {
     add: "Neues Ziel",
@@ -76,6 +77,7 @@ export const goals = inThreeLanguages({
     takenOutBy: "{{name}} hat {{amount}} aus {{goal}} genommen",
     deletedBy: "{{name}} hat dein Ziel gelöscht: {{goal}}",
     returned: "{{amount}} sind wieder verfügbar",
+    boughtFor: "Gekauft für {{amount}}",
   },
   da: {
     add: "Nyt mål",
@@ -114,5 +116,6 @@ export const goals = inThreeLanguages({
     takenOutBy: "{{name}} har taget {{amount}} ud af {{goal}}",
     deletedBy: "{{name}} har slettet dit mål: {{goal}}",
     returned: "{{amount}} kan bruges igen",
+    boughtFor: "Købt for {{amount}}",
   },
 });

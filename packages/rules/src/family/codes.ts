@@ -5,7 +5,7 @@ import { failsWith } from "../core/fields.ts";
 import { refuse } from "../core/refusal.ts";
 import type { Instant } from "../time/days.ts";
 import type { Family, JoinCode } from "../records/family.ts";
-import { plainTyping } from "./typing.ts";
+import { plainTyping } from "../core/typing.ts";
 
 // Without 0, O, 1, I, L, 2, Z, 5, S, 8, B, U and V, which are misread as one another.
 const ALPHABET = "34679ACDEFGHJKMNPQRTWXY";

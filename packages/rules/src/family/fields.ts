@@ -5,7 +5,7 @@ import { LIMITS } from "../core/limits.ts";
 import { isCurrency } from "../money/currency.ts";
 import { joinCode } from "./codes.ts";
 import { LOCALES } from "../records/family.ts";
-import { plainTyping } from "./typing.ts";
+import { plainTyping } from "../core/typing.ts";
 
 export const displayName = requiredText(LIMITS.nameLength);
 export const color = z.string().check(z.regex(/^#[0-9a-f]{6}$/i));

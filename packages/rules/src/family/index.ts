@@ -10,4 +10,3 @@ export * from "./names.ts";
 export * from "./pin.ts";
 export type * from "./replies.ts";
 export * from "./trial.ts";
-export * from "./typing.ts";

@@ -1,6 +1,6 @@
 import { splitGraphemes } from "unicode-segmenter/grapheme";
 
-import { plainTyping } from "./typing.ts";
+import { plainTyping } from "../core/typing.ts";
 
 function asRead(name: string): string {
   return plainTyping(name).normalize("NFKC").trim().replace(/\s+/g, " ").toUpperCase();

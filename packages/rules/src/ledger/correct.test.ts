@@ -249,3 +249,17 @@ test("only the approval of a money request writes a row, once, as the parent's",
     "limit_money_requests",
   );
 });
+
+test("a gift that a count found before it was approved lies before that count", () => {
+  for (const countedOn of ["2026-10-06", "2026-10-13"]) {
+    const { home, list } = ledgerWith(50);
+    const id = home.must("requestMoney", { kind: "deposit", amountMinor: 100, note: "Grandma" }, AVA);
+    home.goTo(countedOn);
+    home.must("recordCount", { totalMinor: 150 });
+    home.must("approveMoneyRequest", { id, counted: true });
+    const [count, gift] = list({ availableMinor: home.available() });
+    assert.deepEqual([count.line, count.balanceAfterMinor, gift.lead.date], ["count", 150, "2026-10-06"]);
+    home.must("correctEntry", { id: gift.lead.id, amountMinor: 50, counted: true });
+    assert.equal(home.available(), 150);
+  }
+});

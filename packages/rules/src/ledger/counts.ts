@@ -21,7 +21,7 @@ function momentOf({ date, place, counted }: Pick<NewRow, "date" | "place" | "cou
 }
 
 /** The first standing count that comes after one of the moments. */
-function countAfter({ counts }: Balance, moments: readonly Moment[]): StandingCount | undefined {
+export function countAfter({ counts }: Balance, moments: readonly Moment[]): StandingCount | undefined {
   return counts?.find((count) =>
     moments.some(
       ({ date, place = Infinity }) => date < count.date || (date === count.date && place < count.place),
@@ -79,8 +79,6 @@ interface EntryChange extends Answers {
   former?: Entry;
   /** The reversals, and then the new entry with its lead first. */
   rows: readonly NewRow[];
-  /** When it happened, if that is before its date. */
-  happened?: Moment;
 }
 
 /** Whether a count absorbs a new row, given the parent's answer. */
@@ -93,7 +91,7 @@ export function isAbsorbed(balance: Balance, row: NewRow, counted: boolean | und
  * parent says that it held it already. Without an answer the change counts in full, and the parents are asked.
  */
 export function writeEntry(scope: CommandScope, change: EntryChange): Entry {
-  const { former, rows, happened, advance } = change;
+  const { former, rows, advance } = change;
   const fresh = rows.find((row) => !row.reversesId && !isGoalMove(row));
   const lead = (fresh ?? former?.lead) as NewRow;
   const balance = scope.draft.require("balances", lead.childId);
@@ -102,7 +100,7 @@ export function writeEntry(scope: CommandScope, change: EntryChange): Entry {
 
   const open = former && questionAbout(balance, former);
   const ownPlace = former && placeOf(former.lead);
-  const moments = [fresh, former && { ...former.lead, place: ownPlace }, happened].flatMap((each) =>
+  const moments = [fresh, former && { ...former.lead, place: ownPlace }].flatMap((each) =>
     each ? momentOf(each) : [],
   );
   const others = { ...balance, counts: balance.counts?.filter(({ place }) => place !== ownPlace) };

@@ -34,6 +34,17 @@ export function lineMinor({ rows }: Pick<Entry, "rows">, line: Line): number {
   return sumMinor(rows.filter((row) => lineOf(row) === line));
 }
 
+/** What was recorded after a count that already held it goes just below that count. */
+function inOrderOfEvents(leads: readonly Transaction[]): Transaction[] {
+  const counts = leads.filter(({ kind }) => kind === "count");
+  const positionOf = (lead: Transaction): Position => {
+    if (!lead.counted) return lead;
+    const sameDay = counts.filter(({ date }) => date === lead.date);
+    return { ...lead, place: Math.min(placeOf(lead), ...sameDay.map((count) => placeOf(count) - 0.5)) };
+  };
+  return [...leads].sort((a, b) => newestFirst(positionOf(a), positionOf(b)));
+}
+
 /** The one fold from rows to entries, newest first. */
 export function foldEntries(all: Iterable<Transaction>): Entry[] {
   const leads: Transaction[] = [];
@@ -45,7 +56,7 @@ export function foldEntries(all: Iterable<Transaction>): Entry[] {
     else if (leadId) parts.set(leadId, [...(parts.get(leadId) ?? []), row]);
     else leads.push(row);
   }
-  return leads.sort(newestFirst).map((lead) => {
+  return inOrderOfEvents(leads).map((lead) => {
     const rows = [lead, ...(parts.get(lead.id) ?? []).sort((a, b) => a.seq - b.seq)];
     const line = lineOf(lead);
     return {

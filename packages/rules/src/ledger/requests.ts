@@ -10,7 +10,7 @@ import { requireWithinLimit } from "../money/currency.ts";
 import { tell } from "../news/tell.ts";
 import { type MoneyRequest, REQUEST_KINDS, type ToldRequest } from "../records/ledger.ts";
 import { isParent } from "../records/roles.ts";
-import { writeEntry } from "./counts.ts";
+import { countAfter, writeEntry } from "./counts.ts";
 import { answers, requireSound } from "./entries.ts";
 import { told } from "./news.ts";
 import type { NewRow } from "./post.ts";
@@ -103,9 +103,14 @@ export const approveMoneyRequest = command({
       createdBy: scope.actor.id,
     };
     requireSound(scope, row);
-    // The child had the money when they told of it, while cash is handed over only now.
-    const happened = isCash ? undefined : { date: request.date, place: request.rowCount };
-    const entry = writeEntry(scope, { rows: [row], advance: true, counted: input.counted, happened });
+    // The child had the money when they told of it, so a count since then may hold it. Cash is handed over only now.
+    const asked = { date: request.date, place: request.rowCount };
+    const count = countAfter(scope.draft.require("balances", request.childId), [asked]);
+    if (count && !isCash && input.counted !== false) {
+      row.date = request.date;
+      if (count.date === row.date) row.counted = true;
+    }
+    const entry = writeEntry(scope, { rows: [row], advance: true, counted: input.counted });
     tell(scope, "child", { kind: "moneyRequestApproved", ...about(request), entry: told(entry) });
   },
 });

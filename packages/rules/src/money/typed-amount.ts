@@ -1,5 +1,5 @@
 import type { Refusal, RefusalCode } from "../core/refusal.ts";
-import { plainTyping } from "../family/typing.ts";
+import { plainTyping } from "../core/typing.ts";
 import type { Locale } from "../records/family.ts";
 import { decimalsOf, largestEntryMinor } from "./currency.ts";
 import { withoutUnit } from "./units.ts";

@@ -70,7 +70,7 @@ export interface Transaction {
   leavesGoalOpen?: true;
   /** On a count, the total that was counted. */
   countedMinor?: number;
-  /** It was recorded after a count of the same day, but a parent said that it had happened before. */
+  /** It was recorded after a count of the same day, but had happened before it. */
   counted?: true;
   /** On a transfer, the other child. */
   siblingId?: string;

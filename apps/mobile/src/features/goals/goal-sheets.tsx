@@ -75,13 +75,11 @@ export function PurchaseSheet({ goal, onClose }: GoalSheetProps): ReactElement {
   });
   const leftMinor = savedMinor - (form.amountMinor || savedMinor);
   const amount = format.money(Math.abs(leftMinor));
+  const label = form.amountMinor
+    ? t("goals.boughtFor", { amount: format.money(form.amountMinor) })
+    : t("goals.bought");
   return (
-    <FormSheet
-      title={name}
-      form={form}
-      submit={{ variant: "positive", label: t("goals.bought") }}
-      onClose={onClose}
-    >
+    <FormSheet title={name} form={form} submit={{ variant: "positive", label }} onClose={onClose}>
       <AmountField
         label={t("goals.price")}
         hint={t(savedMinor > targetMinor ? "goals.holdsMore" : "goals.holds", {
