@@ -103,12 +103,18 @@ export const addAbsence = command({
     for (const childId of new Set(input.childIds)) {
       requireChild(scope, childId);
       const own = known.filter((each) => each.childId === childId);
-      if (own.some(hasTheseDays)) continue;
-      if (own.filter((each) => (lastDayAway(each) ?? today) >= today).length >= limit)
+      const same = own.find(hasTheseDays);
+      if (same && input.replaces) continue;
+      if (!same && own.filter((each) => (lastDayAway(each) ?? today) >= today).length >= limit)
         refuse("limit_absences", { limit });
       const absenceId = childId === input.childIds[0] ? input.id : derivedId(input.id, childId);
       draft.requireUnused("absences", absenceId);
       const absence = draft.add("absences", { id: absenceId, childId, ...days });
+      // A sender who replaces in two steps deletes the old id next, so the days go on under the new one.
+      if (same) {
+        draft.remove("absences", same);
+        continue;
+      }
       changed.push({ childId, from, until: lastDayAway(absence) });
       tellOfAbsence(scope, "awayAdded", absence);
     }

@@ -14,6 +14,7 @@ import { isParent } from "../records/roles.ts";
 import { canSee } from "../records/visibility.ts";
 import type { Day } from "../time/days.ts";
 import { tellOfAction } from "./news.ts";
+import { occurrenceId } from "./occurrence.ts";
 import { lastActor, obstacle, statusRefusal } from "./transitions.ts";
 
 const EVENTS_KEPT = 40;
@@ -115,8 +116,16 @@ function holdsAlready(action: OccurrenceAction, occurrence: Occurrence, intent: 
   return outcomes[action];
 }
 
-export function requireOccurrence({ draft, actor }: CommandScope, occurrenceId: string): Occurrence {
-  const occurrence = draft.require("occurrences", occurrenceId);
+/** A one-off chore's occurrence also answers to the id that its present date would give it. */
+function byDerivedId({ draft }: CommandScope, id: string): Occurrence {
+  const chores = draft.find("chores", { state: "active" });
+  const chore = chores.find((each) => each.onlyId && occurrenceId(each.id, each.dueDate) === id);
+  return draft.require("occurrences", chore?.onlyId ?? id);
+}
+
+export function requireOccurrence(scope: CommandScope, id: string): Occurrence {
+  const { draft, actor } = scope;
+  const occurrence = draft.get("occurrences", id) ?? byDerivedId(scope, id);
   if (canSee(actor, "occurrences", occurrence)) return occurrence;
   const { upForGrabs, candidates, childId, status } = occurrence;
   if (!upForGrabs || !candidates?.includes(actor.id)) refuse("not_found");

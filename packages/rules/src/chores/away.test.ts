@@ -43,10 +43,18 @@ test("entering the same days twice changes nothing, and changing them is one ste
   const { home, holders } = planned({}, MONDAY);
   const id = home.must("addAbsence", away(AVA, MONDAY, "2027-01-13"));
   const before = home.records;
-  home.must("addAbsence", away(AVA, MONDAY, "2027-01-13"));
+  home.must("addAbsence", away(AVA, MONDAY, "2027-01-13", { replaces: [] }));
   assert.deepEqual(home.records, before);
   home.must("addAbsence", away(AVA, "2027-01-12", "2027-01-12", { replaces: [id] }));
   assert.deepEqual([holders(4), home.all("absences").length], ["A-AA", 1]);
+});
+
+test("days away that are entered again and then deleted under their old id stay, once", () => {
+  const { home, holders } = planned({}, MONDAY);
+  const id = home.must("addAbsence", away(AVA, MONDAY, "2027-01-12"));
+  home.must("addAbsence", { ...away(AVA, MONDAY, "2027-01-12"), childIds: [AVA, BEN] });
+  assert.equal(home.run("deleteAbsence", { id }).alreadySo, true);
+  assert.deepEqual([holders(3), home.all("absences").map(({ childId }) => childId)], ["--A", [AVA, BEN]]);
 });
 
 test("days away repeat for good, and removing them ends them today", () => {

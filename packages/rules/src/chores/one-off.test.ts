@@ -58,6 +58,13 @@ test("an open one-off and its day agree after any edit, move or hand-over, and g
   assert.deepEqual(plan(), []);
 });
 
+test("a one-off that has a new date also answers to the id that this date gives", () => {
+  const { home, edit, act, plan } = oneOff({ dueDate: "2027-01-15" });
+  edit({ dueDate: MONDAY });
+  act("approveOccurrence", MONDAY);
+  assert.deepEqual([plan().map(({ status }) => status), home.available()], [["approved"], 5000]);
+});
+
 test("a one-off offer that was given to a child goes up for grabs again among the same children", () => {
   const { chore, plan, act } = oneOff({ ...TURNS, assignment: "grabs" });
   act("handOverOccurrence", MONDAY, { childId: CARL });
