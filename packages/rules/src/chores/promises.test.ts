@@ -106,7 +106,7 @@ class Family {
 
   absence({ childId, inDays, length, everyWeeks }) {
     const from = shift(this.home.today, inDays);
-    return { childIds: [childId], from, until: shift(from, length), everyWeeks };
+    return { childIds: [childId], from, until: shift(from, length), everyWeeks, replaces: [] };
   }
 
   isAway(childId, day) {

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { AVA, Household, MIA } from "../testing/household.ts";
+import { plusDays } from "../time/days.ts";
 
 const chore = { title: "Dishes", rewardMinor: 0, repeat: "none", dueDate: "2026-10-06", childId: AVA };
 const CASES = [
@@ -20,7 +21,7 @@ const CASES = [
     "limit_absences",
     50,
     "addAbsence",
-    () => ({ childIds: [AVA], from: "2026-11-01", until: "2026-11-02" }),
+    (at) => ({ childIds: [AVA], from: "2026-11-01", until: plusDays("2026-11-01", at) }),
     MIA,
   ],
 ];
