@@ -134,7 +134,7 @@ inBrowser("8. Goal reached", async ({ open, parent, ava }) => {
   await child.type({ Amount: "30,-" });
   await child.press("Put in");
   await child.shows("Achieved", /kr\.\s10\.00 available/);
-  await child.press("Mark bought: Kite", /^Mark bought$/);
+  await child.press("Mark bought: Kite", "Mark bought for");
   await child.shows(/^Bought$/, /kr\.\s10\.00 available/);
 });
 

@@ -93,11 +93,12 @@ function correctedCountRows({ lead: former, amountMinor }: Entry, count: NewRow)
 
 function replace(scope: CommandScope, former: Entry, wanted: NewRow, given: Answers): void {
   const { lead, line } = former;
-  const { periodFrom, coversUntil, regularId, instalment, basisPoints, counted } = lead;
+  const { periodFrom, coversUntil, regularId, instalment, basisPoints } = lead;
   const row: NewRow = {
-    ...{ periodFrom, coversUntil, regularId, instalment, basisPoints, counted },
+    ...{ periodFrom, coversUntil, regularId, instalment, basisPoints },
     ...wanted,
     place: placeOf(lead),
+    counted: wanted.date === lead.date ? lead.counted : undefined,
     correctsId: lead.id,
     before: valuesOf(former),
   };
