@@ -1,11 +1,13 @@
 import assert from "node:assert/strict";
 import { execFileSync } from "node:child_process";
 import { mkdirSync } from "node:fs";
+import { describe } from "node:test";
 
 import { expect } from "@playwright/test";
 import { synced } from "@pocket/server/testing";
 
 import { demoMembers } from "../support/demo.ts";
+import { unlessInstalled } from "../support/programs.ts";
 import { inBrowser, plan, TODAY } from "../support/scenario.ts";
 
 /** How many taps `work` takes on a device. */
@@ -149,39 +151,41 @@ inBrowser(
   },
 );
 
-inBrowser(
-  "the board prints on one A4 or Letter page, however many chores it has",
-  async ({ server, open }) => {
-    const { mia: owner, ava } = await demoMembers(server, `${TODAY}T10:00:00Z`);
-    const mia = await open(owner);
-    const paper = await mia.page.context().newPage();
-    mkdirSync("test-results", { recursive: true });
-    async function printed(name) {
-      await mia.page.evaluate(`document.getElementById("printed-page")?.remove()`);
-      await mia.press("Print");
-      const frame = mia.page.locator("#printed-page");
-      await expect
-        .poll(() => frame.evaluate((own) => [...own.contentDocument.fonts][0]?.status))
-        .toBe("loaded");
-      await paper.setContent(await frame.getAttribute("srcdoc"));
-      const path = `test-results/${name}.pdf`;
-      for (const format of ["Letter", "A4"]) {
-        await paper.pdf({ path, format });
-        assert.match(execFileSync("pdfinfo", [path], { encoding: "utf8" }), /Pages: +1\n/);
+describe("printing", unlessInstalled("pdfinfo", "pdftotext"), () => {
+  inBrowser(
+    "the board prints on one A4 or Letter page, however many chores it has",
+    async ({ server, open }) => {
+      const { mia: owner, ava } = await demoMembers(server, `${TODAY}T10:00:00Z`);
+      const mia = await open(owner);
+      const paper = await mia.page.context().newPage();
+      mkdirSync("test-results", { recursive: true });
+      async function printed(name) {
+        await mia.page.evaluate(`document.getElementById("printed-page")?.remove()`);
+        await mia.press("Print");
+        const frame = mia.page.locator("#printed-page");
+        await expect
+          .poll(() => frame.evaluate((own) => [...own.contentDocument.fonts][0]?.status))
+          .toBe("loaded");
+        await paper.setContent(await frame.getAttribute("srcdoc"));
+        const path = `test-results/${name}.pdf`;
+        for (const format of ["Letter", "A4"]) {
+          await paper.pdf({ path, format });
+          assert.match(execFileSync("pdfinfo", [path], { encoding: "utf8" }), /Pages: +1\n/);
+        }
+        return execFileSync("pdftotext", ["-raw", path, "-"], { encoding: "utf8" });
       }
-      return execFileSync("pdftotext", ["-raw", path, "-"], { encoding: "utf8" });
-    }
-    await openBoard(mia);
-    assert.match(await printed("board-family"), /The Holms: our week[^]*Feed the rabbit[^]*Ben[^]*Payday/);
-    await mia.choose("Ava");
-    await expect(mia.all("board-line").filter({ hasText: "toys" })).toHaveCount(0);
-    const own = await printed("board-child");
-    assert.match(own, /Ava: my week[^]*Feed the rabbit/);
-    assert.doesNotMatch(own, /Ben|rubbish/);
+      await openBoard(mia);
+      assert.match(await printed("board-family"), /The Holms: our week[^]*Feed the rabbit[^]*Ben[^]*Payday/);
+      await mia.choose("Ava");
+      await expect(mia.all("board-line").filter({ hasText: "toys" })).toHaveCount(0);
+      const own = await printed("board-child");
+      assert.match(own, /Ava: my week[^]*Feed the rabbit/);
+      assert.doesNotMatch(own, /Ben|rubbish/);
 
-    for (let count = 0; count < 60; count++) await plan(owner.call, ava, { title: `<b>Job ${count}</b>` });
-    await mia.choose("All");
-    await mia.shows("Show 45 more");
-    assert.match(await printed("board-long"), /<b>Job 59<\/b>/);
-  },
-);
+      for (let count = 0; count < 60; count++) await plan(owner.call, ava, { title: `<b>Job ${count}</b>` });
+      await mia.choose("All");
+      await mia.shows("Show 45 more");
+      assert.match(await printed("board-long"), /<b>Job 59<\/b>/);
+    },
+  );
+});

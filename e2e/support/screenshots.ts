@@ -13,7 +13,9 @@ const browser = await launchChromium();
 const { mia, ava } = await demoMembers(server, now);
 const open = (member) => Device.open(browser, server.url, member, { deviceScaleFactor: 1.5 });
 
-async function draw({ page }, name: string): Promise<void> {
+async function draw(device, name: string, awaited = "balance"): Promise<void> {
+  const { page } = device;
+  await device.all(awaited).first().waitFor();
   await page.mouse.move(0, 0);
   await page.waitForTimeout(1500);
   await page.screenshot({ path: join(ROOT, `docs/screenshots/${name}.png`) });
@@ -26,8 +28,7 @@ await draw(parent, "ledger");
 await parent.press("Back");
 await parent.tab("Calendar");
 await parent.choose("Week");
-await parent.all("board-line").first().waitFor();
-await draw(parent, "week");
+await draw(parent, "week", "board-line");
 await draw(await open(ava), "child");
 await browser.close();
 await server.close();

@@ -71,27 +71,19 @@ export const BoardLine = memo(function BoardLine({
       <View style={LOOKS.days}>
         {!isBeside && words}
         <View style={isBeside ? LOOKS.cells : LOOKS.cellsUnderTitle}>
-          {cells.map((cell, at) => {
-            const style = isBeside ? LOOKS.cell : LOOKS.cellUnderTitle;
-            if (!cell) return <View key={at} style={style} />;
-            const { label, onPress, marks, isForAll } = cell;
-            const letters = showsWho && !isForAll ? marks.map(({ badge }) => badge?.initials).join("") : "";
-            // Several letters inside a button would pass for its name, so there the button lies over them.
-            return letters.length > 1 ? (
-              <View key={at} style={style}>
-                {drawMarks(cell, showsWho, isBeside)}
+          {cells.map((cell, at) => (
+            <View key={at} style={isBeside ? LOOKS.cell : LOOKS.cellUnderTitle}>
+              {cell && drawMarks(cell, showsWho, isBeside)}
+              {/* The button lies over the marks, since initials inside it would pass for its name. */}
+              {cell && (
                 <Touchable
-                  label={label}
-                  onPress={onPress}
+                  label={cell.label}
+                  onPress={cell.onPress}
                   className="absolute bottom-0 left-0 right-0 top-0 rounded-lg active:bg-edge"
                 />
-              </View>
-            ) : (
-              <Touchable key={at} label={label} onPress={onPress} style={style}>
-                {drawMarks(cell, showsWho, isBeside)}
-              </Touchable>
-            );
-          })}
+              )}
+            </View>
+          ))}
         </View>
       </View>
     </View>

@@ -1,7 +1,7 @@
 import { useToday } from "@pocket/client";
 import { type Translate, useFormat, useText } from "@pocket/i18n";
 import { type Day, daysBetween, isFinished, type OccurrenceStatus, weekStart } from "@pocket/rules";
-import { colors, type Tone, tones } from "@pocket/theme";
+import { type Tone, tones } from "@pocket/theme";
 import { Icon, type StatusTagProps, Text, Touchable, useIsWide } from "@pocket/ui";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
@@ -50,14 +50,18 @@ export function MonthGrid({ days, chosen, onChoose }: MonthGridProps): ReactElem
   const first = days[0]?.day ?? chosen;
   const blanks = daysBetween(weekStart(first, format.firstWeekday), first);
   const payday: StatusTagProps = { icon: "cash", tone: "positive", label: t("board.payday") };
+  const regular: StatusTagProps = { icon: "repeat", tone: "info", label: t("allowance.regular.title") };
   const summaries = days.map((plan) => {
     const summary = summaryOf(plan, today, t);
-    const isPayday = plan.paydays.length > 0;
+    const money = [
+      ...(plan.paydays.length > 0 ? [payday] : []),
+      ...(plan.regulars.length > 0 ? [regular] : []),
+    ];
     return {
       ...summary,
       day: plan.day,
-      isPayday,
-      allTags: isPayday ? [payday, ...summary.tags] : summary.tags,
+      sign: money[0],
+      allTags: [...money, ...summary.tags],
     };
   });
   return (
@@ -70,7 +74,7 @@ export function MonthGrid({ days, chosen, onChoose }: MonthGridProps): ReactElem
           </Text>
         ))}
         <View style={{ width: `${blanks * 14.28}%` }} />
-        {summaries.map(({ day, isPayday, allTags, tags, tone, finished, count }, at) => (
+        {summaries.map(({ day, sign, allTags, tags, tone, finished, count }, at) => (
           <View key={at} className="w-[14.28%] p-0.5">
             <View
               aria-hidden
@@ -84,7 +88,7 @@ export function MonthGrid({ days, chosen, onChoose }: MonthGridProps): ReactElem
                 >
                   {at + 1}
                 </Text>
-                {isPayday && <Icon name="cash" size={13} color={colors.income} />}
+                {sign && <Icon name={sign.icon} size={13} color={tones[sign.tone].strong} />}
               </View>
               {count > 0 && (
                 <Text variant="tiny" tone="muted" maxFontSizeMultiplier={1.1}>{`${finished}/${count}`}</Text>

@@ -1,6 +1,5 @@
 import type { Occurrence } from "@pocket/rules";
-import { colors } from "@pocket/theme";
-import { Icon, List, ListRow, type ListRowProps } from "@pocket/ui";
+import { List, ListRow, type ListRowProps } from "@pocket/ui";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
@@ -18,11 +17,7 @@ export function FoldedChores({ occurrences, order, ...row }: FoldedChoresProps):
   return (
     <View className="gap-2">
       <List>
-        <ListRow
-          {...row}
-          onPress={() => setOpen(!isOpen)}
-          trailing={<Icon name={isOpen ? "up" : "down"} color={colors.muted} />}
-        />
+        <ListRow {...row} onPress={() => setOpen(!isOpen)} chevron={!isOpen} />
       </List>
       {isOpen && <OccurrenceList showsDay occurrences={occurrences} order={order} />}
     </View>
