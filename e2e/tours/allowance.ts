@@ -47,11 +47,11 @@ async function planEverything({ server, now, mia, ava }) {
 }
 
 export async function show(world) {
-  const { mia, ava, t, openAs, see, into, sheet, discard } = world;
+  const { server, mia, ava, t, openAs, see, into, sheet, discard } = world;
   await planEverything(world);
   const device = await openAs(mia);
   const reveal = (testId) => device.all(testId).last().scrollIntoViewIfNeeded();
-  await device.press(new RegExp(`^Ava.*${t("overview.available")}`, "is"));
+  await device.page.goto(`${server.url}/app/children/${ava.id}`);
   await reveal("held-payday");
   await see("held-payday");
   await sheet(t("allowance.held.other"), "release");
