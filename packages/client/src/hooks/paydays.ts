@@ -7,6 +7,7 @@ import {
   type Goal,
   goalFullOn,
   type HeldPayday,
+  type Holdings,
   isWithin,
   type LedgerFilter,
   lineOf,
@@ -145,15 +146,21 @@ export function usePayoutScore({
   return useChoreScore(childId, periodFrom ? scoredDays({ date, periodFrom }) : undefined);
 }
 
+export function useHoldings(childId: string): Holdings {
+  const { live: goals } = useGoals(childId);
+  const { availableMinor } = useBalance(childId);
+  const held = useHeldPaydays(childId);
+  return useMemo(() => ({ goals, availableMinor, held }), [goals, availableMinor, held]);
+}
+
 /** The payday on which the present automatic saving fills a goal. */
 export function useGoalFullOn({ id, childId }: Pick<Goal, "id" | "childId">): Day | undefined {
   const allowance = useAllowance(childId);
-  const { live: goals } = useGoals(childId);
-  const { availableMinor } = useBalance(childId);
+  const holdings = useHoldings(childId);
   const { currency } = useOwnFamily();
   const today = useToday();
   return useMemo(
-    () => allowance && goalFullOn(id, allowance, { goals, availableMinor }, today, currency),
-    [id, allowance, goals, availableMinor, today, currency],
+    () => allowance && goalFullOn(id, allowance, holdings, today, currency),
+    [id, allowance, holdings, today, currency],
   );
 }

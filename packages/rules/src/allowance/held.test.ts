@@ -3,6 +3,7 @@ import { test } from "node:test";
 
 import { AVA, BEN, MIA, TOM } from "../testing/household.ts";
 import { allowanceId } from "./edit.ts";
+import { goalFullOn, nextShares } from "./outlook.ts";
 import { expire, MONDAYS, newsOf, paid, paying } from "../testing/allowance.ts";
 
 const PAYDAY = "2026-10-12";
@@ -122,4 +123,15 @@ test("deleting a child whose payday is held pays nothing", () => {
   const { home } = heldWeek(0);
   home.must("deleteChild", { id: AVA });
   assert.deepEqual(paid(home, PAYDAY), []);
+});
+
+test("the next split and the day on which a goal is full count on the held payday", () => {
+  const { home, held } = week(0);
+  const goalId = home.must("addGoal", { name: "Kite", targetMinor: 1400 });
+  const savings = [{ goalId, percent: 50 }];
+  home.must("editAllowance", { savings });
+  home.goTo(PAYDAY);
+  const holdings = { goals: home.all("goals"), availableMinor: home.available(), held: held() };
+  assert.deepEqual(nextShares(savings, 2000, holdings), [{ goalId, amountMinor: 400 }]);
+  assert.equal(goalFullOn(goalId, home.all("allowances")[0], holdings, PAYDAY, "DKK"), "2026-10-19");
 });

@@ -1,13 +1,17 @@
-import { savedShares } from "../ledger/payout.ts";
+import { sumMinor } from "../ledger/fold.ts";
+import { type SavedShare, savedShares } from "../ledger/payout.ts";
 import {
   type Allowance,
+  type AutoSaving,
+  type HeldPayday,
   pausesOf,
   type Payday,
   type PendingChange,
   savingsOf,
 } from "../records/allowance.ts";
-import { type Goal, isLiveGoal, stillNeededMinor } from "../records/goals.ts";
+import { type Goal, stillNeededMinor } from "../records/goals.ts";
 import { type Day, type DayRange, daysBetween, plusDays, plusMonths } from "../time/days.ts";
+import { heldUntil } from "./held.ts";
 import { comingPauses, pausedThrough } from "./pauses.ts";
 import { nextPaydays, scheduledFrom, unpaidPaydays } from "./paydays.ts";
 import { paydayFrom } from "./rhythm.ts";
@@ -50,28 +54,55 @@ export function changeOutlook(
   };
 }
 
-/** The payday on which automatic saving fills a goal, if nothing changes. */
+/** What a child has, and the paydays that are held for them. */
+export interface Holdings {
+  goals: readonly Goal[];
+  availableMinor: number;
+  held: readonly HeldPayday[];
+}
+
+type Savings = Omit<Holdings, "held">;
+
+function afterPayout(
+  { goals, availableMinor }: Savings,
+  { savings, amountMinor }: Pick<HeldPayday, "savings" | "amountMinor">,
+): Savings {
+  const shares = savedShares(savings, goals, amountMinor, availableMinor);
+  const shareOf = ({ id }: Goal): number => shares.find(({ goalId }) => goalId === id)?.amountMinor ?? 0;
+  return {
+    goals: goals.map((goal) => ({ ...goal, savedMinor: goal.savedMinor + shareOf(goal) })),
+    availableMinor: availableMinor + amountMinor - sumMinor(shares),
+  };
+}
+
+/** What the next payout will save. Held paydays are taken to be paid in full before it. */
+export function nextShares(savings: AutoSaving[], payoutMinor: number, holdings: Holdings): SavedShare[] {
+  const { goals, availableMinor } = holdings.held.reduce<Savings>(afterPayout, holdings);
+  return savedShares(savings, goals, payoutMinor, availableMinor);
+}
+
+/** The day on which automatic saving fills a goal, if nothing changes. */
 export function goalFullOn(
   goalId: string,
   allowance: Allowance,
-  { goals, availableMinor }: { goals: readonly Goal[]; availableMinor: number },
+  holdings: Holdings,
   today: Day,
   currency: string,
 ): Day | undefined {
+  let saved: Savings = holdings;
+  const isFull = (): boolean => !saved.goals.some((goal) => goal.id === goalId && stillNeededMinor(goal) > 0);
+  if (isFull()) return undefined;
+  for (const held of holdings.held) {
+    saved = afterPayout(saved, held);
+    if (isFull()) return heldUntil(held);
+  }
   const savings = savingsOf(allowance);
-  const filling = goals.filter(isLiveGoal).map((goal) => ({ ...goal }));
-  const goal = filling.find(({ id }) => id === goalId);
-  if (!goal || stillNeededMinor(goal) === 0 || !savings.some((each) => each.goalId === goalId))
-    return undefined;
+  if (!savings.some((each) => each.goalId === goalId)) return undefined;
   const horizon = plusMonths(today, 12 * YEARS_FORESEEN);
-  let debtMinor = Math.max(0, -availableMinor);
   for (const { date, amountMinor } of unpaidPaydays(allowance, currency)) {
     if (date > horizon) break;
-    const shares = savedShares(savings, filling, amountMinor, -debtMinor);
-    for (const each of filling)
-      each.savedMinor += shares.find((share) => share.goalId === each.id)?.amountMinor ?? 0;
-    debtMinor = Math.max(0, debtMinor - amountMinor);
-    if (stillNeededMinor(goal) === 0) return date;
+    saved = afterPayout(saved, { savings, amountMinor });
+    if (isFull()) return date;
   }
   return undefined;
 }

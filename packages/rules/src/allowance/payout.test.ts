@@ -123,7 +123,7 @@ function savingForThree() {
 test("three goals share a payout in order, never take more than it, and fill on the day that was foreseen", () => {
   const { home, goals, saved } = savingForThree();
   assert.deepEqual([saved(), home.available()], [[1000, 800, 200], 0]);
-  const holdings = { goals: home.all("goals"), availableMinor: 0 };
+  const holdings = { goals: home.all("goals"), availableMinor: 0, held: [] };
   assert.deepEqual(
     goals.map((id) => goalFullOn(id, home.all("allowances")[0], holdings, home.today, "DKK")),
     ["2026-10-12", "2026-12-21", "2026-12-21"],

@@ -1,6 +1,6 @@
-import { useBalance, useGoals } from "@pocket/client";
+import { useHoldings } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
-import { type AutoSaving, savedShares } from "@pocket/rules";
+import { type AutoSaving, nextShares } from "@pocket/rules";
 
 /** Words a payout as the child will get it: "15.00, and 5.00 to Bike". Nothing, if none of it is saved. */
 export function useSplit(
@@ -8,20 +8,24 @@ export function useSplit(
 ): (savings: AutoSaving[], payoutMinor: number) => string | undefined {
   const t = useText();
   const format = useFormat();
-  const { live: goals } = useGoals(childId);
-  const { availableMinor } = useBalance(childId);
+  const holdings = useHoldings(childId);
   return (savings, payoutMinor) => {
-    const saved = savedShares(savings, goals, payoutMinor, availableMinor);
+    const saved = nextShares(savings, payoutMinor, holdings);
     if (saved.length === 0) return undefined;
     const shares = saved
       .map(({ goalId, amountMinor }) =>
         t("allowance.shareTo", {
           amount: format.money(amountMinor),
-          goal: goals.find(({ id }) => id === goalId)?.name,
+          goal: holdings.goals.find(({ id }) => id === goalId)?.name,
         }),
       )
       .join(", ");
     const keptMinor = saved.reduce((left, { amountMinor }) => left - amountMinor, payoutMinor);
-    return keptMinor > 0 ? t("allowance.split", { amount: format.money(keptMinor), shares }) : shares;
+    return keptMinor > 0
+      ? t(saved.length > 1 ? "allowance.splitMany" : "allowance.split", {
+          amount: format.money(keptMinor),
+          shares,
+        })
+      : shares;
   };
 }
