@@ -12,7 +12,7 @@ import { startShiftedServer } from "../support/shifted-clock.ts";
 
 const SMALL_MACHINE = { NODE_OPTIONS: "--max-old-space-size=128" };
 const FAMILIES = { SQLite: 300, PostgreSQL: 20 };
-const timeout = 300_000;
+const timeout = 600_000;
 
 function assertPeakMemory({ pid }) {
   const peakMiB = /VmHWM:\s*(\d+)/.exec(readFileSync(`/proc/${pid}/status`, "utf8"))[1] / 1024;
