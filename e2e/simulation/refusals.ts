@@ -6,7 +6,7 @@ import { dayAfter } from "./model.ts";
  */
 const FOR_WANT_OF_MONEY = ["insufficient_balance", "undo_overdraws", "count_matches"];
 /** What a device with a clock that runs ahead takes to be possible already. */
-const TOO_EARLY = ["not_due_yet", "claim_too_early", "future_date"];
+const TOO_EARLY = ["not_due_yet", "claim_too_early", "future_date", "not_found"];
 /** By command, what the mere passing of days can bring. What the server does by itself is never "stale". */
 const WITH_TIME = {
   undoEntry: ["undo_too_late"],
