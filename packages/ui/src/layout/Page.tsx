@@ -95,12 +95,14 @@ export function Page({
 }
 
 /** A title stays large while it fits one line beside the buttons, and medium while it fits two. */
-function useTitleSize({ length }: string, buttons: number, widest: number): TextVariant {
+function useTitleSize(title: string, buttons: number, widest: number): TextVariant {
   const { width, fontScale } = useWindowDimensions();
   const room = Math.min(width, widest) - 2 * space.gutter - buttons * (space.target + 8);
-  const linesAs = (variant: TextVariant): number =>
+  const linesAs = (variant: TextVariant, { length } = title): number =>
     (length * typeScale[variant].fontSize * fontScale * LETTER_WIDTH_EM) / room;
-  return linesAs("title") <= 1 ? "title" : linesAs("heading") <= 2 ? "heading" : "strong";
+  if (linesAs("title") <= 1) return "title";
+  const keepsWordsWhole = title.split(/[\s-]/).every((word) => linesAs("heading", word) <= 1);
+  return keepsWordsWhole && linesAs("heading") <= 2 ? "heading" : "strong";
 }
 
 function Heading({

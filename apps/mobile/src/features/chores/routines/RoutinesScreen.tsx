@@ -2,12 +2,14 @@ import { useNameOf, useRecords, useSession } from "@pocket/client";
 import { useText } from "@pocket/i18n";
 import { EmptyState, IconAction, List, ListRow, Section, Text } from "@pocket/ui";
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { useReport } from "../../../frame/refusals.tsx";
 import { Screen } from "../../../frame/Screen.tsx";
 import { dayOrderOf, placementsAfterMove, type Step } from "./day-order.ts";
 import { DAY_PARTS } from "./routine.ts";
+
+const ROOM_FOR_A_PICTURE = 360;
 
 /** Puts the family's chores into the order in which a child meets them. */
 export function RoutinesScreen(): ReactElement {
@@ -16,6 +18,7 @@ export function RoutinesScreen(): ReactElement {
   const session = useSession();
   const nameOf = useNameOf();
   const chores = [...useRecords("chores").values()].filter(({ active }) => active);
+  const { width, fontScale } = useWindowDimensions();
   const order = dayOrderOf(chores);
   const arrow = (step: Step, by: -1 | 1): ReactElement => {
     const placements = placementsAfterMove(order, step, by);
@@ -50,7 +53,7 @@ export function RoutinesScreen(): ReactElement {
                     <ListRow
                       key={step.key}
                       testID="step"
-                      icon={step.picture.icon}
+                      icon={width >= ROOM_FOR_A_PICTURE * fontScale ? step.picture.icon : undefined}
                       tone={step.picture.tone}
                       title={step.title}
                       subtitle={[...new Set(step.chores.flatMap(({ childIds }) => childIds))]

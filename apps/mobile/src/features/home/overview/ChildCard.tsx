@@ -4,10 +4,13 @@ import { type Member, monthOf, totalsId } from "@pocket/rules";
 import { Avatar, Card, PendingTag, StatusTag, Text, type TextTone } from "@pocket/ui";
 import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactElement } from "react";
-import { View } from "react-native";
+import { PixelRatio, View } from "react-native";
 
 import { personOf } from "../../../frame/people.ts";
 import { PaydayLine } from "../../allowance/index.ts";
+
+// With less, the balance moves under the name.
+const ROOM_FOR_NAME = { flexBasis: 88 * PixelRatio.getFontScale() };
 
 interface ChildCardProps {
   child: Member;
@@ -47,7 +50,7 @@ export const ChildCard = memo(function ChildCard({ child, waiting }: ChildCardPr
     >
       <View className="flex-row flex-wrap items-center justify-end gap-x-2">
         <Avatar {...personOf(child)} size={32} />
-        <View className="shrink grow basis-20 flex-row flex-wrap items-center gap-x-1.5">
+        <View className="shrink grow flex-row flex-wrap items-center gap-x-1.5" style={ROOM_FOR_NAME}>
           <Text variant="heading" className="max-w-full">
             {displayName}
           </Text>
