@@ -37,6 +37,7 @@ export const allowance = inThreeLanguages({
     countdown_one: "Payday is tomorrow",
     countdown_other: "Payday in {{count}} days",
     onItsWay: "Payday! It arrives once you are online",
+    waitsForChores: "Payday is waiting for chores",
     forDays: "For {{days}}",
     covers: "Covers {{from}} to {{until}}",
     change: {
@@ -156,6 +157,7 @@ export const allowance = inThreeLanguages({
     countdown_one: "Morgen ist Zahltag",
     countdown_other: "Zahltag in {{count}} Tagen",
     onItsWay: "Zahltag! Das Geld kommt, sobald du online bist",
+    waitsForChores: "Der Zahltag wartet auf die Pflichten",
     forDays: "Für {{days}}",
     covers: "Gilt von {{from}} bis {{until}}",
     change: {
@@ -274,6 +276,7 @@ export const allowance = inThreeLanguages({
     countdown_one: "Lommepenge i morgen",
     countdown_other: "Lommepenge om {{count}} dage",
     onItsWay: "Lommepenge! De kommer, når du er online",
+    waitsForChores: "Lommepengene venter på pligterne",
     forDays: "For {{days}}",
     covers: "Dækker {{from}} til {{until}}",
     change: {

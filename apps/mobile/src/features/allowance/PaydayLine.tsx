@@ -22,7 +22,8 @@ function Outlook({ allowance }: { allowance: Allowance }): ReactElement {
   const split = useSplit(allowance.childId);
   const days = next ? daysBetween(today, next.date) : 0;
   // Only the server pays, so a payday stays due on a device that is offline.
-  const countdown = days <= 0 ? t("allowance.onItsWay") : t("allowance.countdown", { count: days });
+  const due = t(score && score.done < score.count ? "allowance.waitsForChores" : "allowance.onItsWay");
+  const countdown = days <= 0 ? due : t("allowance.countdown", { count: days });
   const pause = pausedUntil && t("allowance.pausedUntil", { day: words.day(pausedUntil) });
   const way = score && t("allowance.done", { done: score.done, of: score.count });
   const lines = next && [
