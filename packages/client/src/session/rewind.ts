@@ -99,15 +99,17 @@ export class Rewind {
    * Before a snapshot replaces the cache, lists what the server has lost, or drops whom it has deleted. If that
    * fails the snapshot must wait, since it would hide what happened. `notYetKept` are the latest confirmed commands.
    */
-  prepareFor(snapshot: SyncReply, notYetKept: QueuedCommand[]): Promise<boolean> {
+  async prepareFor(snapshot: SyncReply, notYetKept: ReadonlyMap<string, QueuedCommand>): Promise<boolean> {
+    const kept = async (): Promise<QueuedCommand[]> => {
+      const all = [...(await this.acknowledged.load()), ...[...notYetKept.values()].flatMap(worthKeeping)];
+      return [...new Map(all.map((command) => [command.id, command])).values()];
+    };
+    // The server cannot place a very old cursor, so every snapshot is checked. No tap waits for this answer.
+    const missing = await this.missingOf(await this.inTurn(kept));
+    if (!missing.ok) return false;
     return this.inTurn(async () => {
-      // The server cannot place a very old cursor, so every snapshot is checked.
-      const all = [...(await this.acknowledged.load()), ...notYetKept.flatMap(worthKeeping)];
-      const kept = [...new Map(all.map((command) => [command.id, command])).values()];
-      const missing = await this.missingOf(kept);
-      if (!missing.ok) return false;
-      const lost = kept.filter(({ id }) => missing.value.has(id));
-      return snapshot.rewound || lost.length > 0 ? this.listLost(lost) : this.dropDeleted(snapshot);
+      const lost = (await kept()).filter(({ id }) => missing.value.has(id));
+      return snapshot.rewound || missing.value.size > 0 ? this.listLost(lost) : this.dropDeleted(snapshot);
     });
   }
 

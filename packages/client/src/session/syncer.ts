@@ -132,7 +132,7 @@ export class Syncer {
 
   private async prepareFor(snapshot: SyncReply): Promise<boolean> {
     const { settled } = this.keeper;
-    if (!(await this.rewind.prepareFor(snapshot, [...settled.values()]))) return false;
+    if (!(await this.rewind.prepareFor(snapshot, settled))) return false;
     for (const { id } of this.context.state.queue) settled.delete(id);
     return true;
   }
