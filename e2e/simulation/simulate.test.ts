@@ -19,7 +19,7 @@ test("weeks under faults, leaps and rewinds lose nothing, pay nothing twice and 
 for (const [fault, complaint] of Object.entries({
   doublePayout: /each payday pays once/,
   lostWrite: /present once or visibly listed|an unexpected refusal/,
-  wrongfulRefusal: /an unexpected refusal: correctEntry stale/,
+  wrongfulRefusal: /an unexpected refusal: addGoal stale/,
   forgetfulDevice: /present once or visibly listed/,
 }))
   test(`a planted fault is caught: ${fault}`, () =>

@@ -94,7 +94,7 @@ export class World {
     if (body.cursor && !this.knownAt.has(body.cursor)) this.knownAt.set(body.cursor, this.events.length);
     for (const [index, answer] of body.answers?.entries() ?? []) {
       const { key, input } = JSON.parse(config.data).commands[index];
-      const isWronged = this.plantedFault === "wrongfulRefusal" && "newId" in input;
+      const isWronged = this.plantedFault === "wrongfulRefusal" && writes.get(key).name === "addGoal";
       this.judge(writes.get(key), input, isWronged ? { code: "stale" } : answer);
     }
     return { status: reply.status, data: body };
