@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 
+import { expect } from "@playwright/test";
 import { occurrenceId } from "@pocket/rules";
 import { perform, synced } from "@pocket/server/testing";
 
@@ -43,7 +44,9 @@ inBrowser(
     await passTo("2026-10-17");
     await child.hasBalance("60.00");
 
-    await mia.press(/^Lego.*30\.00/s, "Undo", "Undo entry");
+    await mia.press(/^Lego.*30\.00/s);
+    await expect(mia.control("heading", "Spending")).toBeVisible();
+    await mia.press("Undo", "Undo entry");
     await child.hasBalance("65.00");
     for (const day of ["2026-10-21", "2026-10-28"]) await passTo(day);
     await child.hasBalance("100.00");

@@ -10,7 +10,7 @@ import { Screen } from "../../../frame/Screen.tsx";
 import type { ScreenProps } from "../../../routes/index.ts";
 import { LINE_ICONS, toneOf } from "../looks.ts";
 import { useEntryWording } from "../use-entry-wording.ts";
-import { valuesWords } from "../values-words.ts";
+import { headingWords, valuesWords } from "../values-words.ts";
 import { CountQuestion, EntryActions } from "./EntryActions.tsx";
 import { EntryLinks } from "./EntryLinks.tsx";
 
@@ -31,7 +31,7 @@ function EntryDetail({ entry }: { entry: Entry }): ReactElement {
   const obstacle = undoObstacle(sourceOf(records), entry, me, useToday());
   const question = questionAbout(useBalance(lead.childId), entry);
   const { title, details } = entryWords(entry, wording);
-  const heading = t(`terms.lines.${line}`);
+  const heading = headingWords(line, wording);
   const tone = toneOf(line, amountMinor);
   const who = ({ createdBy }: Transaction): string => nameOf(createdBy) ?? t("common.formerMember");
   const actions = obstacle ? (

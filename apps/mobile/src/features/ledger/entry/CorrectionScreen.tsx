@@ -9,6 +9,7 @@ import { Gone } from "../../../frame/Gone.tsx";
 import { useExplain } from "../../../frame/refusals.tsx";
 import type { ScreenProps } from "../../../routes/index.ts";
 import { useMoneyForm } from "../use-money-form.ts";
+import { headingWords } from "../values-words.ts";
 import { BalanceAfter } from "./BalanceAfter.tsx";
 import { correctingWrites, valuesOfEntry } from "./entry-values.ts";
 import { EntryFields } from "./EntryFields.tsx";
@@ -38,7 +39,7 @@ function Correction({ entry }: { entry: Entry }): ReactElement {
     <FormScreen
       form={form}
       title={t("ledger.correct")}
-      subtitle={`${useNameOf()(lead.childId)} · ${t(`terms.lines.${line}`)}`}
+      subtitle={`${useNameOf()(lead.childId)} · ${headingWords(line, { t })}`}
       footer={!form.problem && <BalanceAfter balances={form.balancesAfter} isTotal={line === "count"} />}
       submitLabel={
         form.amountMinor
