@@ -135,7 +135,7 @@ inBrowser("8. Goal reached", async ({ open, parent, ava }) => {
   await child.press("Put in");
   await child.shows("Achieved", /kr\.\s10\.00 available/);
   await child.press("Mark bought: Kite", "Mark bought for");
-  await child.shows(/^Bought$/, /kr\.\s10\.00 available/);
+  await child.shows(/^Bought 6 Oct/, /kr\.\s10\.00 available/);
 });
 
 inBrowser("9. Overspending", async ({ open, parent, ava }) => {

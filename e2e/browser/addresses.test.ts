@@ -15,8 +15,10 @@ inBrowser(
     await mia.press("Monthly statement");
     await isAt(mia, `/app/children/${ava.id}/statement`);
     await mia.page.goBack();
+    await mia.lists("closing");
     await isAt(mia, `/app/children/${ava.id}`);
     await mia.page.goForward();
+    await mia.lists("closing", "50.00");
     await mia.page.reload();
     await mia.lists("closing", "50.00");
     await mia.press("Back");

@@ -1,3 +1,3 @@
-export * from "../time/leap.ts";
+export * from "./leap.ts";
 export * from "./currency.ts";
 export * from "./protocol.ts";

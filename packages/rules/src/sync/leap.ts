@@ -1,5 +1,5 @@
 import type { Family } from "../records/family.ts";
-import { type Day, daysBetween } from "./days.ts";
+import { type Day, daysBetween } from "../time/days.ts";
 
 export const DAYS_WITHOUT_A_LEAP = 10;
 const LONGEST_LEAP_BELIEVED_DAYS = 400;
