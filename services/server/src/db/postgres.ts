@@ -1,13 +1,13 @@
 import { Socket } from "node:net";
 
-import { Kysely, PostgresDialect, type PostgresPool, type PostgresPoolClient } from "kysely";
-import type { ClientConfig, Pool } from "pg";
+import { Kysely, PostgresDialect, type PostgresPool } from "kysely";
+import type { ClientConfig, Pool, PoolClient } from "pg";
 
-import { type Database, migrated } from "./database.ts";
+import { type Database, migrated, type Work } from "./database.ts";
 import { migrate } from "./migrate.ts";
 import { shareChanges } from "./postgres-changes.ts";
 import { schemaOf } from "./schema.ts";
-import type { Tables } from "./tables.ts";
+import type { Tables, Tx } from "./tables.ts";
 
 const SILENCE_MS = 12_000;
 
@@ -27,22 +27,65 @@ const TIMEOUTS: ClientConfig = {
 const MOST_PREPARED = 500;
 const MOST_PREPARED_VALUES = 200;
 
+const ignore = (): void => {};
+
+type Query = (text: string, values?: unknown[]) => Promise<unknown>;
+
 /** pg parses and plans a statement once for each connection only if it has a name. */
-function preparing(pool: Pool): PostgresPool {
+function preparing(): (client: PoolClient) => Query {
   const names = new Map<string, string>();
   const nameOf = (text: string, { length }: unknown[]): string | undefined => {
     if (length > 0 && length <= MOST_PREPARED_VALUES && names.size < MOST_PREPARED && !names.has(text))
       names.set(text, `s${names.size}`);
     return names.get(text);
   };
+  return (client) =>
+    (text, values = []) => {
+      // Statements that are given together leave in one packet.
+      const { stream } = client.connection;
+      stream.cork();
+      process.nextTick(() => stream.uncork());
+      return client.query({ name: nameOf(text, values), text, values });
+    };
+}
+
+function kyselyOn(connect: () => Promise<{ query: Query; release(): void }>): Tx {
+  const pool = { connect, end: async () => {} } as PostgresPool;
+  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+}
+
+/** Kysely's own transaction waits for each statement's answer before it sends the next, which `inOrder` must not. */
+function workOn(pool: Pool): Pick<Database, "write" | "read" | "peek"> {
+  const queryOn = preparing();
+  const db = kyselyOn(async () => {
+    const client = await pool.connect();
+    return { query: queryOn(client), release: () => client.release() };
+  });
+  const bound = new WeakMap<PoolClient, Tx>();
+  function boundTo(client: PoolClient): Tx {
+    const connection = { query: queryOn(client), release: ignore };
+    const tx = kyselyOn(async () => connection);
+    bound.set(client, tx);
+    return tx;
+  }
+  async function transaction<T>(begin: string, work: Work<T>): Promise<T> {
+    const client = await pool.connect();
+    try {
+      await client.query(begin);
+      const result = await work(bound.get(client) ?? boundTo(client));
+      await client.query("commit");
+      return result;
+    } catch (error) {
+      await client.query("rollback");
+      throw error;
+    } finally {
+      client.release();
+    }
+  }
   return {
-    end: () => pool.end(),
-    async connect() {
-      const client = await pool.connect();
-      const query = (text: string, values: unknown[]): Promise<unknown> =>
-        client.query({ name: nameOf(text, values), text, values });
-      return { query, release: () => client.release() } as PostgresPoolClient;
-    },
+    write: (work) => transaction("begin", work),
+    read: (work) => transaction("begin isolation level repeatable read", work),
+    peek: (work) => work(db),
   };
 }
 
@@ -51,21 +94,18 @@ export async function connectPostgres(connectionString: string): Promise<Databas
   // Loaded here, so that a server on SQLite does not hold it in memory.
   const { default: pg } = await import("pg");
   // A lost connection fails the query that uses it, and the pool makes a new one.
-  const ignore = (): void => {};
   const newPool = (config: ClientConfig): Pool =>
     new pg.Pool({ connectionString, ...config })
       .on("error", ignore)
       .on("connect", (client) => client.on("error", ignore));
 
-  const pool = newPool(TIMEOUTS);
-  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool: preparing(pool) }) });
-  await schemaOf(db);
+  const pool = newPool({ ...TIMEOUTS, pipeline: true });
+  const work = workOn(pool);
+  await work.peek(schemaOf);
   const shared = await shareChanges(pool, () => new pg.Client({ connectionString, ...TIMEOUTS }));
 
   return {
-    write: (work) => db.transaction().execute(work),
-    read: (work) => db.transaction().setIsolationLevel("repeatable read").execute(work),
-    peek: (work) => work(db),
+    ...work,
     changes: shared.changes,
     announce: shared.announce,
     scrub: async () => {},
@@ -74,7 +114,7 @@ export async function connectPostgres(connectionString: string): Promise<Databas
       const patient = new Kysely<Tables>({ dialect: new PostgresDialect({ pool: newPool({}) }) });
       return migrate(patient, "postgres", upTo).finally(() => patient.destroy());
     },
-    close: () => shared.close().then(() => db.destroy()),
+    close: () => shared.close().then(() => pool.end()),
   };
 }
 

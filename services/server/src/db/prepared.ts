@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from "node:util";
 
-import { CompiledQuery, type QueryResult } from "kysely";
+import { CompiledQuery, PostgresAdapter, type QueryResult } from "kysely";
 import { LRUCache } from "lru-cache";
 
 import type { Tx } from "./tables.ts";
@@ -26,4 +26,16 @@ export function runPrepared<Row>(
     texts.set(key, (text = built.sql));
   }
   return tx.executeQuery<Row>(CompiledQuery.raw(text, parameters));
+}
+
+/** Sends its statements at once, and needs no other step's answer. */
+export type Step = () => Promise<unknown>;
+
+/** Fails as the first step that fails. PostgreSQL is sent them all in one round trip, and runs them in order. */
+export async function inOrder(tx: Tx, steps: Step[]): Promise<void> {
+  // Some errors end SQLite's transaction, and a later step would then be stored by itself.
+  if (!(tx.getExecutor().adapter instanceof PostgresAdapter)) for (const step of steps) await step();
+  else
+    for (const outcome of await Promise.allSettled(steps.map((step) => step())))
+      if (outcome.status === "rejected") throw outcome.reason;
 }

@@ -1,7 +1,7 @@
 import { type Change, type Collection, kindOf, type RecordTypes, refuse } from "@pocket/rules";
 import { sql } from "kysely";
 
-import { runPrepared } from "../db/prepared.ts";
+import { inOrder, runPrepared, type Step } from "../db/prepared.ts";
 import type { RecordRow, Tx } from "../db/tables.ts";
 
 // Each number of rows makes a statement of its own, and few enough of them stay prepared.
@@ -76,6 +76,7 @@ async function remove(tx: Tx, collection: Collection, familyId: string, ids: str
 
 /** A few statements for each collection, however many families there are. */
 export async function storeChanges(tx: Tx, families: FamilyChanges[]): Promise<void> {
+  const steps: Step[] = [];
   const byCollection = new Map<
     Collection,
     { added: RecordRow[]; altered: RecordRow[]; changed: Set<string> }
@@ -91,11 +92,13 @@ export async function storeChanges(tx: Tx, families: FamilyChanges[]): Promise<v
         for (const name of changedColumns(collection, before, after)) rows.changed.add(name);
     }
     for (const [collection, all] of Object.entries(removed))
-      for (const ids of inStatements(all)) await remove(tx, collection as Collection, familyId, ids);
+      for (const ids of inStatements(all))
+        steps.push(() => remove(tx, collection as Collection, familyId, ids));
   }
   for (const [collection, { added, altered, changed }] of byCollection) {
-    for (const rows of inStatements(added)) await write(tx, collection, rows);
+    for (const rows of inStatements(added)) steps.push(() => write(tx, collection, rows));
     for (const rows of inStatements(altered))
-      await write(tx, collection, rows, ["version", "data", ...changed]);
+      steps.push(() => write(tx, collection, rows, ["version", "data", ...changed]));
   }
+  await inOrder(tx, steps);
 }

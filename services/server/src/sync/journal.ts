@@ -11,7 +11,7 @@ import {
 } from "@pocket/rules";
 import { sql } from "kysely";
 
-import { runPrepared } from "../db/prepared.ts";
+import { inOrder, runPrepared } from "../db/prepared.ts";
 import type { Clock, JournalRow, Tx } from "../db/tables.ts";
 import { inStatements } from "../store/changes.ts";
 import type { Cursor } from "./cursor.ts";
@@ -49,11 +49,15 @@ export function journalRow(
   return { familyId, date, version, parent, kinds, removed: removed ? JSON.stringify(removed) : null };
 }
 
-export async function addToJournal(tx: Tx, all: JournalRow[]): Promise<void> {
-  for (const rows of inStatements(all))
-    await runPrepared(tx, `journal ${rows.length}`, rows.flatMap(Object.values), () =>
+export function addToJournal(tx: Tx, all: JournalRow[]): Promise<void> {
+  const add = (rows: JournalRow[]): Promise<unknown> =>
+    runPrepared(tx, `journal ${rows.length}`, rows.flatMap(Object.values), () =>
       tx.insertInto("journal").values(rows).compile(),
     );
+  return inOrder(
+    tx,
+    inStatements(all).map((rows) => () => add(rows)),
+  );
 }
 
 export async function pruneJournal(tx: Tx, familyIds: string[], today: Day): Promise<void> {

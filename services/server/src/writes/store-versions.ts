@@ -1,5 +1,6 @@
 import { type Change, type Day, type Family, type Instant, type Member } from "@pocket/rules";
 
+import { inOrder } from "../db/prepared.ts";
 import type { Clock, JournalRow, Tx } from "../db/tables.ts";
 import { nextDueAt } from "../payday/zones.ts";
 import { type FamilyChanges, storeChanges } from "../store/changes.ts";
@@ -44,8 +45,7 @@ export async function storeVersions(tx: Tx, loader: Loader, clocks: Clock[]): Pr
     journal.push(journalRow(clock, family.today, members, changes));
     await pruneKeys(tx, members, version);
   }
-  await storeChanges(tx, families);
-  await addToJournal(tx, journal);
+  await inOrder(tx, [() => storeChanges(tx, families), () => addToJournal(tx, journal)]);
   await followFamilies(
     tx,
     families.flatMap(({ changes }) => changes),
