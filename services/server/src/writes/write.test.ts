@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 
+import { inOrder } from "../db/prepared.ts";
 import { newFamily, perform, synced } from "../testing/family.ts";
 import { available, entry, onBothDatabases, plannedToday, times } from "../testing/scenarios.ts";
 
@@ -101,3 +102,20 @@ onBothDatabases("a cursor that cannot be continued gets a snapshot", async ({ pa
   for (const since of ["v0", "v999", "2026-10-06", "v1e3"])
     assert.equal((await synced(parent, since)).reset, true);
 });
+
+onBothDatabases(
+  "statements that are sent together fail as the first, and store nothing",
+  async ({ server }) => {
+    const count = (subject) => (tx) =>
+      tx.insertInto("tries").values({ subject, count: 1, since: "" }).execute();
+    const write = (...subjects) =>
+      server.database.write((tx) =>
+        inOrder(
+          tx,
+          subjects.map((subject) => () => count(subject)(tx)),
+        ),
+      );
+    await assert.rejects(write("a", "a", "b"), /unique/i);
+    await write("a", "b");
+  },
+);
