@@ -12,7 +12,12 @@ export function canSee<C extends Collection>(viewer: Viewer, collection: C, reco
   return isParent(viewer) || (isChild(viewer) && audience.includes(viewer.id));
 }
 
-/** The record as this member may receive it, or nothing. Every record leaves the server through here. */
+/** Whether every record of the kind reaches this member unchanged, so that the server need not read them. */
+export function seesAsStored(viewer: Viewer, collection: Collection): boolean {
+  return isParent(viewer) && collection === "occurrences";
+}
+
+/** The record as this member may receive it, or nothing. Unless `seesAsStored`, it leaves the server through here. */
 export function asSeenBy<C extends Collection>(
   viewer: Viewer,
   collection: C,

@@ -7,23 +7,31 @@ import {
   kindOf,
   type Member,
   type RecordTypes,
+  seesAsStored,
   SNAPSHOT_APPLIED_KEYS,
   SNAPSHOT_LEDGER_ROWS,
   snapshotWindow,
   type SyncReply,
   type Transaction,
-  type Where,
 } from "@pocket/rules";
 import { sql } from "kysely";
 
 import { runPrepared } from "../db/prepared.ts";
 import type { Tx } from "../db/tables.ts";
 import { ledgerPage } from "../history/ledger-page.ts";
-import { findRecords } from "../store/records.ts";
+import { answerRows, findRecords, type Question } from "../store/records.ts";
 import type { Since } from "./journal.ts";
 import { undecidedPage } from "./undecided.ts";
 
-export type Contents = Pick<SyncReply, "reset" | "applied" | "removed" | "changes" | "olderUndecided">;
+/** Each record as JSON, since most are sent just as they are stored. */
+export type JsonLists = Record<Collection, string[]>;
+export type Contents = Pick<SyncReply, "reset" | "applied" | "removed" | "olderUndecided"> & {
+  changes: JsonLists;
+};
+
+export function emptyJsonLists(): JsonLists {
+  return emptyLists() as Record<Collection, never[]>;
+}
 
 export function seenBy<C extends Collection>(
   member: Member,
@@ -33,19 +41,20 @@ export function seenBy<C extends Collection>(
   return records.flatMap((record) => asSeenBy(member, collection, record) ?? []);
 }
 
-async function inSnapshot<C extends Collection>(
-  tx: Tx,
+function addStored(lists: JsonLists, member: Member, collection: Collection, data: string): void {
+  if (seesAsStored(member, collection)) return void lists[collection].push(data);
+  const record = JSON.parse(data);
+  const seen = asSeenBy(member, collection, record);
+  if (seen) lists[collection].push(seen === record ? data : JSON.stringify(seen));
+}
+
+function addRead<C extends Collection>(
+  lists: JsonLists,
   member: Member,
   collection: C,
-  today: Day,
-): Promise<RecordTypes[C][]> {
-  const { snapshot } = kindOf(collection);
-  if (snapshot === "newest ledger rows") return (await newestLedgerRows(tx, member)) as RecordTypes[C][];
-  const byId = new Map<string, RecordTypes[C]>();
-  for (const where of snapshot(snapshotWindow(today)))
-    for (const record of await findRecords(tx, member.familyId, collection, where as Where<C>))
-      byId.set(record.id, record);
-  return [...byId.values()];
+  records: RecordTypes[C][],
+): void {
+  for (const seen of seenBy(member, collection, records)) lists[collection].push(JSON.stringify(seen));
 }
 
 async function newestLedgerRows(tx: Tx, member: Member): Promise<Transaction[]> {
@@ -58,13 +67,21 @@ async function newestLedgerRows(tx: Tx, member: Member): Promise<Transaction[]> 
 
 /** A window around today, so that its cost does not grow with history. */
 export async function snapshot(tx: Tx, member: Member, today: Day): Promise<Contents> {
-  const changes = emptyLists();
+  const [changes, window] = [emptyJsonLists(), snapshotWindow(today)];
+  // One statement for all kinds.
+  const questions: Question[] = [];
   for (const collection of COLLECTIONS) {
-    const held = await inSnapshot(tx, member, collection, today);
-    (changes[collection] as unknown[]) = seenBy(member, collection, held);
+    const { snapshot } = kindOf(collection);
+    if (snapshot === "newest ledger rows")
+      addRead(changes, member, collection, await newestLedgerRows(tx, member));
+    else
+      for (const where of snapshot(window))
+        questions.push({ familyIds: [member.familyId], collection, where });
   }
-  const { items, older } = await undecidedPage(tx, member, snapshotWindow(today).occurrencesFrom);
-  changes.occurrences.push(...seenBy(member, "occurrences", items));
+  for (const { question, data } of await answerRows(tx, questions))
+    addStored(changes, member, (questions[question] as Question).collection, data);
+  const { items, older } = await undecidedPage(tx, member, window.occurrencesFrom);
+  addRead(changes, member, "occurrences", items);
   const keys = await tx
     .selectFrom("commandKeys")
     .select("key")
@@ -91,10 +108,10 @@ export async function delta(tx: Tx, member: Member, { version, kinds, removed }:
       tx,
     );
   });
-  const contents: Contents = { reset: false, applied: [], removed, changes: emptyLists() };
+  const contents: Contents = { reset: false, applied: [], removed, changes: emptyJsonLists() };
   for (const { kind, data } of rows) {
     if (kind === "applied") contents.applied.push(data);
-    else (contents.changes[kind] as unknown[]).push(...seenBy(member, kind, [JSON.parse(data)]));
+    else addStored(contents.changes, member, kind, data);
   }
   return contents;
 }

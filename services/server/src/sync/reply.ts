@@ -1,12 +1,4 @@
-import {
-  type Day,
-  emptyLists,
-  type Family,
-  isParent,
-  type Member,
-  PROTOCOL,
-  type SyncReply,
-} from "@pocket/rules";
+import { type Day, type Family, isParent, type Member, PROTOCOL, type SyncReply } from "@pocket/rules";
 
 import { type Caller, callerWith } from "../auth/tokens.ts";
 import { runPrepared } from "../db/prepared.ts";
@@ -17,7 +9,7 @@ import type { Services } from "../services.ts";
 import { dateInUtc } from "../writes/lock.ts";
 import { newLane } from "../writes/long-jobs.ts";
 import { writeFamily } from "../writes/write.ts";
-import { type Contents, delta, snapshot } from "./contents.ts";
+import { type Contents, delta, emptyJsonLists, snapshot } from "./contents.ts";
 import { cursorAt, readCursor } from "./cursor.ts";
 import { standingOf } from "./journal.ts";
 
@@ -30,6 +22,8 @@ export interface SyncRequest {
   reset: boolean;
   deviceDate?: Day;
 }
+
+export type Reply = Omit<SyncReply, keyof Contents> & Contents;
 
 /** Why a read has given no reply. */
 type Obstacle = "family is behind" | "snapshot must wait";
@@ -49,13 +43,13 @@ interface Head {
   family: Family;
 }
 
-type Found = Caller | (Head & { reply: SyncReply | Obstacle });
+type Found = Caller | (Head & { reply: Reply | Obstacle });
 
 function nothing(reset: boolean): Contents {
-  return { reset, applied: [], removed: [], changes: emptyLists() };
+  return { reset, applied: [], removed: [], changes: emptyJsonLists() };
 }
 
-function withoutFamily(memberId: string, { since, reset }: SyncRequest, moment: Date): SyncReply {
+function withoutFamily(memberId: string, { since, reset }: SyncRequest, moment: Date): Reply {
   const today = dateInUtc(moment);
   return {
     protocol: PROTOCOL,
@@ -112,7 +106,7 @@ async function familyReply(
   request: SyncRequest,
   moment: Date,
   hasItsTurn: boolean,
-): Promise<SyncReply | Obstacle> {
+): Promise<Reply | Obstacle> {
   const now = moment.toISOString();
   const isDue = clock.dueAt <= now;
   const doubted = isDue ? doubtedDate(family, moment, request) : undefined;
@@ -145,7 +139,7 @@ async function noteRequest({ database }: Services, { familyId, seenOn }: Clock, 
 export async function readSync(
   services: Services,
   request: SyncRequest,
-): Promise<Interest & { reply: SyncReply }> {
+): Promise<Interest & { reply: Reply }> {
   const { database } = services;
   const read = (hasItsTurn: boolean): Promise<Found> =>
     database.read(async (tx) => {
@@ -169,6 +163,12 @@ export async function readSync(
   }
 }
 
-export function hasNews({ reset, applied, removed, changes }: SyncReply): boolean {
+export function hasNews({ reset, applied, removed, changes }: Reply): boolean {
   return reset || [applied, removed, ...Object.values(changes)].some(({ length }) => length > 0);
+}
+
+/** The text of a `SyncReply`. */
+export function asJson({ changes, ...rest }: Reply): string {
+  const lists = Object.entries(changes).map(([collection, records]) => `"${collection}":[${records.join()}]`);
+  return `${JSON.stringify(rest).slice(0, -1)},"changes":{${lists.join()}}}`;
 }

@@ -4,11 +4,10 @@ import {
   LONGEST_SYNC_WAIT_SECONDS,
   type MissingKeys,
   refuse,
-  type SyncReply,
   type UndecidedPage,
   WAITING_SYNCS_A_TOKEN,
 } from "@pocket/rules";
-import type { FastifyInstance } from "fastify";
+import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
 import { LRUCache } from "lru-cache";
 import * as z from "zod/mini";
 
@@ -18,7 +17,7 @@ import type { Services } from "../services.ts";
 import { storedKeys } from "../writes/keys.ts";
 import { seenBy } from "./contents.ts";
 import { deviceDateOf, requireSameProtocol } from "./headers.ts";
-import { hasNews, type Interest, readSync } from "./reply.ts";
+import { asJson, hasNews, type Interest, readSync, type Reply } from "./reply.ts";
 import { undecidedPage } from "./undecided.ts";
 
 export const syncQuery = z.object({
@@ -40,7 +39,7 @@ export function syncRoutes(app: FastifyInstance, services: Services): void {
   app.addHook("preClose", async () => waits.forEach((ends) => ends.forEach((end) => end())));
   requireSameProtocol(app, services);
 
-  app.get("/sync", async (request, response): Promise<SyncReply> => {
+  async function sync(request: FastifyRequest, response: FastifyReply): Promise<Reply> {
     const tokenHash = tokenHashOf(request);
     const { since, wait, reset } = readQuery(syncQuery, request);
     const asked = { tokenHash, since, reset, deviceDate: deviceDateOf(request) };
@@ -82,6 +81,12 @@ export function syncRoutes(app: FastifyInstance, services: Services): void {
       ends.delete(end);
       if (ends.size === 0) waits.delete(tokenHash);
     }
+  }
+
+  app.get("/sync", async (request, response): Promise<string> => {
+    const reply = await sync(request, response);
+    response.type("application/json");
+    return asJson(reply);
   });
 
   app.get("/sync/undecided", async (request): Promise<UndecidedPage> => {

@@ -180,3 +180,24 @@ onBothDatabases(
     assert.deepEqual((await ben.call("GET", `/sync/undecided?before=${TODAY}`)).body.items, []);
   },
 );
+
+onBothDatabases(
+  "occurrences that sync sends unread are those that each member may list",
+  async ({ parent, ava, addChild }) => {
+    const ben = await addChild("Ben");
+    const childIds = [ava.id, ben.id];
+    const callers = [parent, ava.call, ben.call];
+    const cursors = await Promise.all(callers.map(async (call) => (await synced(call)).cursor));
+    await plannedToday(parent, { assignment: "grabs", childIds });
+    const { path } = await plannedToday(parent, { childId: ava.id, title: 'Feed "Mø" \\ 🐈' });
+    await ava.call("POST", `${path}/done`);
+    const counts = [];
+    for (const [at, call] of callers.entries()) {
+      const { items } = (await call("GET", `/occurrences?from=${TODAY}&until=${plusDays(TODAY, 30)}`)).body;
+      counts.push(items.length);
+      for (const since of ["", cursors[at]])
+        assert.deepEqual(new Set((await synced(call, since)).changes.occurrences), new Set(items));
+    }
+    assert.deepEqual(counts, [2, 2, 1]);
+  },
+);
