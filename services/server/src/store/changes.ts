@@ -7,8 +7,8 @@ import type { RecordRow, Tx } from "../db/tables.ts";
 // Each number of rows makes a statement of its own, and few enough of them stay prepared.
 const ROWS_A_STATEMENT = 50;
 
-/** The primary keys that are not the family and the id. */
-const KEYS: Partial<Record<Collection, string[]>> = { news: ["familyId", "date", "id"] };
+/** What follows the family in a table's primary key. */
+const keyOf = (collection: Collection): string[] => (collection === "news" ? ["date", "id"] : ["id"]);
 
 /** What one transaction changes in one family. */
 export interface FamilyChanges {
@@ -56,7 +56,7 @@ async function write(tx: Tx, collection: Collection, rows: RecordRow[], changed?
       .onConflict((conflict) =>
         changed
           ? conflict
-              .columns(KEYS[collection] ?? ["familyId", "id"])
+              .columns(["familyId", ...keyOf(collection)])
               .doUpdateSet(
                 Object.fromEntries(changed.map((name) => [name, sql.ref<string>(`excluded.${name}`)])),
               )
@@ -68,9 +68,25 @@ async function write(tx: Tx, collection: Collection, rows: RecordRow[], changed?
   if (Number(numAffectedRows) < rows.length) refuse("id_in_use");
 }
 
-async function remove(tx: Tx, collection: Collection, familyId: string, ids: string[]): Promise<void> {
-  await runPrepared(tx, `remove ${collection} ${ids.length}`, [familyId, ...ids], () =>
-    tx.deleteFrom(collection).where("familyId", "=", familyId).where("id", "in", ids).compile(),
+/** Names the whole key, so that no other row of the family is visited. */
+async function remove<C extends Collection>(
+  tx: Tx,
+  collection: C,
+  familyId: string,
+  records: RecordTypes[C][],
+): Promise<void> {
+  const { columns } = kindOf(collection);
+  const key = keyOf(collection).map((name) => {
+    const valueIn = columns[name] ?? (({ id }: RecordTypes[C]) => id);
+    return { name, values: [...new Set(records.map(valueIn))] as string[] };
+  });
+  const shape = `remove ${collection} ${key.map(({ values }) => values.length)}`;
+  await runPrepared(tx, shape, [familyId, ...key.flatMap(({ values }) => values)], () =>
+    tx
+      .deleteFrom(collection as Collection)
+      .where("familyId", "=", familyId)
+      .where((row) => row.and(key.map(({ name, values }) => row(name, "in", values))))
+      .compile(),
   );
 }
 
@@ -82,18 +98,18 @@ export async function storeChanges(tx: Tx, families: FamilyChanges[]): Promise<v
     { added: RecordRow[]; altered: RecordRow[]; changed: Set<string> }
   >();
   for (const { familyId, version, changes } of families) {
-    const removed: Partial<Record<Collection, string[]>> = {};
-    for (const { collection, id, before, after } of changes) {
+    const removed: Partial<Record<Collection, RecordTypes[Collection][]>> = {};
+    for (const { collection, before, after } of changes) {
       const rows = byCollection.get(collection) ?? { added: [], altered: [], changed: new Set<string>() };
       byCollection.set(collection, rows);
-      if (!after) (removed[collection] ??= []).push(id);
-      else (before ? rows.altered : rows.added).push(rowOf(collection, after, familyId, version));
+      if (after) (before ? rows.altered : rows.added).push(rowOf(collection, after, familyId, version));
+      else if (before) (removed[collection] ??= []).push(before);
       if (before && after)
         for (const name of changedColumns(collection, before, after)) rows.changed.add(name);
     }
     for (const [collection, all] of Object.entries(removed))
-      for (const ids of inStatements(all))
-        steps.push(() => remove(tx, collection as Collection, familyId, ids));
+      for (const records of inStatements(all))
+        steps.push(() => remove(tx, collection as Collection, familyId, records));
   }
   for (const [collection, { added, altered, changed }] of byCollection) {
     for (const rows of inStatements(added)) steps.push(() => write(tx, collection, rows));
