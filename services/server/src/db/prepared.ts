@@ -30,12 +30,20 @@ export function runPrepared<Row>(
 
 /** Sends its statements at once, and needs no other step's answer. */
 export type Step = () => Promise<unknown>;
+type Results<Steps extends readonly Step[]> = { [At in keyof Steps]: Awaited<ReturnType<Steps[At]>> };
 
 /** Fails as the first step that fails. PostgreSQL is sent them all in one round trip, and runs them in order. */
-export async function inOrder(tx: Tx, steps: Step[]): Promise<void> {
-  // Some errors end SQLite's transaction, and a later step would then be stored by itself.
-  if (!(tx.getExecutor().adapter instanceof PostgresAdapter)) for (const step of steps) await step();
-  else
-    for (const outcome of await Promise.allSettled(steps.map((step) => step())))
+export async function inOrder<const Steps extends readonly Step[]>(
+  tx: Tx,
+  steps: Steps,
+): Promise<Results<Steps>> {
+  const results: unknown[] = [];
+  if (tx.getExecutor().adapter instanceof PostgresAdapter)
+    for (const outcome of await Promise.allSettled(steps.map((step) => step()))) {
       if (outcome.status === "rejected") throw outcome.reason;
+      results.push(outcome.value);
+    }
+  // Some errors end SQLite's transaction, and a later step would then be stored by itself.
+  else for (const step of steps) results.push(await step());
+  return results as Results<Steps>;
 }

@@ -49,7 +49,7 @@ export function journalRow(
   return { familyId, date, version, parent, kinds, removed: removed ? JSON.stringify(removed) : null };
 }
 
-export function addToJournal(tx: Tx, all: JournalRow[]): Promise<void> {
+export function addToJournal(tx: Tx, all: JournalRow[]): Promise<unknown> {
   const add = (rows: JournalRow[]): Promise<unknown> =>
     runPrepared(tx, `journal ${rows.length}`, rows.flatMap(Object.values), () =>
       tx.insertInto("journal").values(rows).compile(),

@@ -119,3 +119,20 @@ onBothDatabases(
     await write("a", "b");
   },
 );
+
+onBothDatabases(
+  "statements that are sent together run in order, also on a new connection",
+  async ({ server }) => {
+    const found = await times(10, (at) =>
+      server.database.write(async (tx) => {
+        const subject = `at ${at}`;
+        const [, rows] = await inOrder(tx, [
+          () => tx.insertInto("tries").values({ subject, count: 1, since: "" }).execute(),
+          () => tx.selectFrom("tries").select("count").where("subject", "=", subject).execute(),
+        ]);
+        return rows.length;
+      }),
+    );
+    assert.deepEqual(found, Array(10).fill(1));
+  },
+);

@@ -1,6 +1,7 @@
 import { childrenConcerned, type Draft, refuse, type Scope, type Witness } from "@pocket/rules";
 
-import type { Tx } from "../db/tables.ts";
+import { inOrder } from "../db/prepared.ts";
+import type { Clock, Tx } from "../db/tables.ts";
 import { catchUp, daysBehind, doubtedDate, moveOn } from "../payday/catch-up.ts";
 import { ownTime } from "../payday/zones.ts";
 import type { Services } from "../services.ts";
@@ -31,10 +32,16 @@ async function attempt<T>(
   witness: Witness,
 ): Promise<{ outcome: T; draft: Draft }> {
   const moment = services.now();
-  const clock = (await lockFamilies(tx, [familyId], moment, "request"))[0] ?? refuse("deleted");
-  if (clock.erasing) throw new Behind(() => finishErasure(services.database, familyId));
   const loader = new Loader(tx, [familyId]);
-  const family = await loader.run(familyId, (draft) => readFamily(draft, familyId));
+  async function lock(): Promise<Clock> {
+    const clock = (await lockFamilies(tx, [familyId], moment, "request"))[0] ?? refuse("deleted");
+    if (clock.erasing) throw new Behind(() => finishErasure(services.database, familyId));
+    return clock;
+  }
+  const [clock, family] = await inOrder(tx, [
+    lock,
+    () => loader.run(familyId, (draft) => readFamily(draft, familyId)),
+  ]);
 
   let now = moment.toISOString();
   if (clock.dueAt <= now) {
