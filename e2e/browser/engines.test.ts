@@ -75,7 +75,8 @@ for (const [name, engine] of Object.entries(ENGINES))
       await press('[aria-label^="Add spending"]');
       await type("Amount", `4,50${Key.ENTER}`);
       await hasBalance(/45\.50/);
-      await browser.navigate().refresh();
+      // Firefox's driver refreshes past the service worker, as Shift does.
+      await browser.get(await browser.getCurrentUrl());
       await hasBalance(/45\.50/);
 
       await startServer(t, settings);

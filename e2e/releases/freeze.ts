@@ -1,5 +1,6 @@
 // Keeps what this release stores, in a folder named after it. Every later release must open these files.
 import assert from "node:assert/strict";
+import { execFileSync } from "node:child_process";
 import { randomUUID } from "node:crypto";
 import { mkdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
@@ -9,6 +10,7 @@ import { launch, memoryDevice } from "@pocket/client/testing";
 import { backUp, startTestServer, synced, wholeLedger } from "@pocket/server/testing";
 
 import manifest from "../../package.json";
+import { webRoot } from "../support/browser.ts";
 import { demoMembers } from "../support/demo.ts";
 import { ROOT } from "../support/processes.ts";
 import { freezeEveryCommand } from "./every-command.ts";
@@ -50,3 +52,12 @@ writeFileSync(`${file}.gz`, gzipSync(readFileSync(file)));
 writeFileSync(join(folder, "device.json.gz"), gzipSync(JSON.stringify(frozen)));
 rmSync(file);
 await freezeEveryCommand(folder, now);
+execFileSync("tar", [
+  "-czf",
+  join(folder, "web.tar.gz"),
+  "--exclude=*.br",
+  "--exclude=*.gz",
+  "-C",
+  webRoot,
+  ".",
+]);

@@ -32,7 +32,7 @@ test("a parent spends, reads the statement, and plans and approves a chore, all 
   await press(/^Ava, /);
   await press(t("ledger.addSpend"));
   await type(t("ledger.amount"), "4,5");
-  await press(/^4,50.DKK speichern/);
+  await press(/^4,50.kr\. ausgeben/);
   await press(t("ledger.statement"));
   expect(await screen.findByTestId("closing", {}, SLOW)).toHaveTextContent(/1\.230,00/);
   for (let level = 0; level < 2; level++) await press(t("common.back"));
@@ -40,7 +40,7 @@ test("a parent spends, reads the statement, and plans and approves a chore, all 
   for (const label of [t("chores.add"), "Bett machen", t("chores.paid")]) await press(label);
   await type(t("chores.reward"), "15");
   await press(t("common.save"));
-  await press("Bestätigen: Bett machen");
+  await press(/^Abhaken.*Bett machen/);
   fireEvent.press(screen.getByText("Übersicht"));
   await waitFor(() => expect(screen.getByTestId("balance")).toHaveTextContent(/1\.245,00/), SLOW);
 });
@@ -99,7 +99,7 @@ test("a phone asks for its server's address, refuses a plain one, and signs in a
   ]) {
     fireEvent.changeText(screen.getByLabelText(t("account.server")), address);
     fireEvent.press(screen.getAllByRole("button", { name: t("account.signIn") }).at(-1));
-    await screen.findByText(t(`errors.${code}`), {}, SLOW);
+    await screen.findAllByText(t(`errors.${code}`), {}, SLOW);
   }
   expect(called).toEqual(["https://money.example.com/health", "https://money.example.com/auth/email"]);
 });
