@@ -38,7 +38,8 @@ export async function freezeEveryCommand(folder: string, now: string): Promise<v
   async function queued(key: string) {
     const [name] = key.split(" ");
     const { inputs, ava, tom, callers } = await busyFamily(server);
-    if (name === "inviteCoparent") await perform(callers.owner, "removeCoparent", { id: tom.id });
+    if (["inviteCoparent", "withdrawInvitation"].includes(name))
+      await perform(callers.owner, "removeCoparent", { id: tom.id });
     const { memberId: id } = await synced(callers.owner);
     const { token } = await server.database.write((tx) => issueToken(tx, id));
     const device = memoryDevice(() => Date.parse(now));
@@ -47,7 +48,8 @@ export async function freezeEveryCommand(folder: string, now: string): Promise<v
       commandNamed(name).who === "child" ? ava : { id, token },
     );
     const ownCode = inputs[key].joinCode && { joinCode: drawJoinCode(randomBytes) };
-    assert.ok((await session.submit(name, { ...inputs[key], ...ownCode })).ok, key);
+    const { refusals } = await session.submit(name, { ...inputs[key], ...ownCode });
+    assert.equal(refusals, undefined, `${key}: ${JSON.stringify(refusals)}`);
     return {
       session,
       owner: callers.owner,
