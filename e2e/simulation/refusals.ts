@@ -71,10 +71,12 @@ function setsSameField(write, other) {
 }
 
 /** Its day was a week gone, or it was an offer that a later one has replaced. Only the server marks those as missed. */
-function wasTooLate({ input: { expect }, madeOn }) {
+function wasTooLate({ name, input: { expect }, madeOn }, today) {
+  // Done counts if it was tapped in time. A missed day can no longer be given back.
+  const day = name === "giveBackOccurrence" ? today : madeOn;
   return (
     expect?.status === "open" &&
-    (dayAfter(expect.date, 7) <= madeOn || (!expect.childId && expect.date < madeOn))
+    (dayAfter(expect.date, 7) <= day || (!expect.childId && expect.date < madeOn))
   );
 }
 
@@ -86,7 +88,7 @@ export function isExpected(code, write, unseen, { today, isExpired }) {
   if (TOO_EARLY.includes(code) && madeOn > today) return code !== "future_date" || input.date !== madeOn;
   if (unseen.includes("rewind")) return [...CONFLICTS, ...AT_ONCE].includes(code);
   if (hasDayBegun && WITH_TIME[name]?.includes(code)) return true;
-  if (hasDayBegun && code === "wrong_status" && wasTooLate(write)) return true;
+  if (hasDayBegun && code === "wrong_status" && wasTooLate(write, today)) return true;
   if (FOR_WANT_OF_MONEY.includes(code))
     return hasDayBegun || others.some((other) => meet(purses, other.purses));
 
