@@ -3,6 +3,7 @@ import assert from "node:assert/strict";
 import { expect } from "@playwright/test";
 import { caller, newAccount, perform, synced } from "@pocket/server/testing";
 
+import { notificationsOn, WITH_NOTIFICATIONS } from "../support/notifications.ts";
 import { inBrowser, TODAY } from "../support/scenario.ts";
 
 const storedKeys = (device) => device.page.evaluate(() => Object.keys(localStorage));
@@ -137,19 +138,14 @@ inBrowser(
       weekday: 3,
       startDate: TODAY,
     });
-    const child = await open(ava, { serviceWorkers: "allow", permissions: ["notifications"] });
+    const child = await open(ava, WITH_NOTIFICATIONS);
+    const shown = await notificationsOn(child);
     await child.shows("Payday is tomorrow");
     const endpoint = async () =>
       (await synced(ava.call)).changes.members.find(({ id }) => id === ava.id).pushEndpoint;
     await expect.poll(endpoint, { timeout: 15_000 }).toMatch(/^local:/);
     await server.setTime("2026-10-07T10:00:00Z");
-    const shown = () =>
-      child.page.evaluate(async () =>
-        (await (await navigator.serviceWorker.ready).getNotifications()).map(({ title, body }) =>
-          `${title} ${body}`.trim(),
-        ),
-      );
-    await expect.poll(shown, { timeout: 15_000 }).toEqual(["Payday! You got kr.\u00a020.00"]);
+    await expect.poll(() => shown, { timeout: 15_000 }).toEqual(["Payday! You got kr.\u00a020.00"]);
   },
 );
 

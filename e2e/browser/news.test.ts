@@ -4,22 +4,12 @@ import { expect } from "@playwright/test";
 import { occurrenceId } from "@pocket/rules";
 import { perform } from "@pocket/server/testing";
 
+import { notificationsOn, WITH_NOTIFICATIONS } from "../support/notifications.ts";
 import { inBrowser, plan, TODAY } from "../support/scenario.ts";
-
-const WITH_NOTIFICATIONS = { serviceWorkers: "allow", permissions: ["notifications"] };
 
 const planned = async (parent, child, more?) => ({
   id: occurrenceId(await plan(parent, child, more), TODAY),
 });
-
-/** Each notification that the device has shown. */
-function notifications({ page }) {
-  return page.evaluate(async () =>
-    (await (await navigator.serviceWorker.ready).getNotifications()).map(
-      ({ title, body }) => `${title} | ${body}`,
-    ),
-  );
-}
 
 async function settled(device) {
   await device.page.waitForFunction(
@@ -27,7 +17,7 @@ async function settled(device) {
       navigator.serviceWorker.controller &&
       Object.keys(localStorage).some((key) => key.includes(".announced.")),
   );
-  return device;
+  return Object.assign(device, { notifications: await notificationsOn(device) });
 }
 
 inBrowser(
@@ -42,11 +32,11 @@ inBrowser(
     await Promise.all([child.page, secondTab].map((page) => page.goto(server.url)));
     await child.hasBalance("5.00");
     await expect
-      .poll(() => notifications(child))
+      .poll(() => child.notifications)
       .toEqual([expect.stringMatching(/Mia.*Dishes.*5\.00.*Only the cups/)]);
     await child.page.reload();
     await child.hasBalance("5.00");
-    assert.equal((await notifications(child)).length, 1);
+    assert.equal(child.notifications.length, 1);
   },
 );
 
@@ -60,7 +50,7 @@ inBrowser("thirty approvals are one notification with their sum", async ({ open,
   const [child, mia] = [await settled(await open(ava, WITH_NOTIFICATIONS)), await open(owner)];
   await mia.press("Approvals", /^Approve 30/);
   await child.hasBalance("300.00");
-  await expect.poll(() => notifications(child)).toEqual([expect.stringMatching(/^Mia.*30 chores.*300\.00/)]);
+  await expect.poll(() => child.notifications).toEqual([expect.stringMatching(/^Mia.*30 chores.*300\.00/)]);
 });
 
 inBrowser(
