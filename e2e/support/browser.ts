@@ -16,6 +16,13 @@ export function launchChromium({ args = [], ...options } = {}) {
   return chromium.launch({ executablePath, args: ["--no-proxy-server", ...args], ...options });
 }
 
+// A closed screen leaves the address a moment after the page, sooner than a person could reload but not than a test.
+const NOTE_GOING_BACK = `{
+  const go = history.go.bind(history);
+  history.go = (steps) => ((window.isGoingBack = true), go(steps));
+  addEventListener("popstate", () => (window.isGoingBack = false));
+}`;
+
 /** A page, with the few things that a person does on one. */
 export class Device {
   readonly errors: string[] = [];
@@ -23,6 +30,11 @@ export class Device {
   constructor(readonly page) {
     page.setDefaultTimeout(15_000);
     page.on("pageerror", (error) => this.errors.push(String(error.stack)));
+    const reload = page.reload.bind(page);
+    page.reload = async () => {
+      await expect.poll(() => page.evaluate("!window.isGoingBack")).toBe(true);
+      return reload();
+    };
   }
 
   /** A new browser profile. With `member`, it is signed in as them already. */
@@ -42,6 +54,7 @@ export class Device {
       storageState: { cookies: [], origins: member ? [{ origin: url, localStorage }] : [] },
       ...options,
     });
+    await context.addInitScript(NOTE_GOING_BACK);
     const device = new Device(await context.newPage());
     await device.page.goto(url);
     return device;
