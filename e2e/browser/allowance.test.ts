@@ -38,7 +38,7 @@ inBrowser(
 
     await mia.choose("Save automatically", "switch");
     await mia.press("New goal");
-    await mia.type({ "Saving for": "Kite", "Target": "90" });
+    await mia.type({ "Saving for": "Kite", Target: "90" });
     await mia.press("Add goal");
     await expect(mia.control("radio", "Kite")).toBeChecked();
     await mia.choose("Fixed amount");

@@ -6,7 +6,10 @@ export async function show({ server, mia, ava, codes, t, openAs, see, into, shee
   await perform(mia.call, "inviteCoparent", { joinCode: INVITATION });
   const { members } = (await synced(mia.call)).changes;
   const ben = members.find(({ displayName }) => displayName === "Ben");
-  await perform(mia.call, "editChild", { id: ben.id, locale: members.find(({ id }) => id === ava.id).locale });
+  await perform(mia.call, "editChild", {
+    id: ben.id,
+    locale: members.find(({ id }) => id === ava.id).locale,
+  });
   let device = await openAs();
   const openLink = (code) => device.page.goto(`${server.url}/app/join#${code}`);
   const showing = (text, name) => device.shows(text).then(() => see(name));

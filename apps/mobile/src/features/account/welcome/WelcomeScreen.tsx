@@ -23,15 +23,19 @@ export function WelcomeScreen(): ReactElement {
   }, [link, navigation]);
   return (
     <Screen>
-      {isTablet ? <Profiles profiles={children} /> : <View className="grow items-center justify-center gap-2 pt-6">
-        <WelcomeArt />
-        <Text role="heading" variant="display" center>
-          {t("common.appName")}
-        </Text>
-        <Text tone="muted" center>
-          {t("account.tagline")}
-        </Text>
-      </View>}
+      {isTablet ? (
+        <Profiles profiles={children} />
+      ) : (
+        <View className="grow items-center justify-center gap-2 pt-6">
+          <WelcomeArt />
+          <Text role="heading" variant="display" center>
+            {t("common.appName")}
+          </Text>
+          <Text tone="muted" center>
+            {t("account.tagline")}
+          </Text>
+        </View>
+      )}
       {endedBy && <Notice message={t(`errors.${endedBy}`)} />}
       <LeftBehindWrites />
       <View className="gap-2">
