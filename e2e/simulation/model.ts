@@ -155,7 +155,9 @@ export class Model {
       running += row.amountMinor;
       // Rows that are written together count by their net effect.
       const next = inOrder[at + 1];
-      if (next && (next.correctsId || next.linkedId === row.id)) continue;
+      const undonePart = rows.find(({ id }) => id === next?.reversesId);
+      const isSameUndo = row.reversesId && undonePart?.linkedId === row.reversesId;
+      if (next && (next.correctsId || next.linkedId === row.id || isSameUndo)) continue;
       assert.ok(running >= Math.min(0, before) || row.type === "adjustment", "only adjustments overdraw");
       before = running;
     }
