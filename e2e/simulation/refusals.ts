@@ -89,7 +89,7 @@ export function isExpected(code, write, unseen, { today, isExpired }) {
   if (unseen.includes("rewind")) return [...CONFLICTS, ...AT_ONCE].includes(code);
   if (hasDayBegun && WITH_TIME[name]?.includes(code)) return true;
   if (hasDayBegun && code === "wrong_status" && wasTooLate(write, today)) return true;
-  if (FOR_WANT_OF_MONEY.includes(code))
+  if (FOR_WANT_OF_MONEY.includes(code) || (name === "recordCount" && code === "stale"))
     return hasDayBegun || others.some((other) => meet(purses, other.purses));
 
   // It acts on the same record, on one that this belongs to, or on a part of this one.

@@ -1,4 +1,4 @@
-import { isLiveGoal, plusDays } from "@pocket/rules";
+import { isLiveGoal, plusDays, totalMinor } from "@pocket/rules";
 
 import { editing, withA } from "./view.ts";
 
@@ -39,12 +39,18 @@ export const LEDGER_WISHES = {
   correctEntry: withA(anEntry, (row, view) => {
     const amountMinor = row.amountMinor + Math.sign(row.amountMinor) * view.dice.between(1, 500);
     const wish = about(row, { newId: view.id, amountMinor, advance: advanceFor(view) });
-    return { ...wish, on: [row.id, view.id] };
+    // A higher price takes more from the goal that paid.
+    return { ...wish, on: [row.id, view.id, ...(row.goalId ? [row.goalId] : [])] };
   }),
   // The model does not know on which day a held payday is paid, so that child's money is not counted.
   recordCount: ({ id, childId, amountMinor, records }) =>
     ![...records.allowances.values()].some((each) => each.childId === childId && each.tiedToChores) && {
-      input: { id, childId, totalMinor: amountMinor * 3 },
+      input: {
+        id,
+        childId,
+        totalMinor: amountMinor * 3,
+        expect: { totalMinor: totalMinor(records.balances.get(childId)) },
+      },
       on: [],
       purses: [childId],
     },

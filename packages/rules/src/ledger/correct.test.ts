@@ -53,6 +53,19 @@ test("a count absorbs what a parent says that it held, and goes with it when it 
   assert.deepEqual([home.available(), month().lines.count], [153, 0]);
 });
 
+test("a count that arrives days later keeps its day, so nobody is asked about what followed it", () => {
+  const { home, record, list, news } = ledgerWith(160);
+  const countedOn = home.today;
+  home.goTo("2026-10-09");
+  assert.equal(
+    home.run("recordCount", { totalMinor: 153, expect: { totalMinor: 160 } }, MIA, countedOn),
+    undefined,
+  );
+  record(-7, { date: countedOn });
+  assert.deepEqual([home.available(), list()[1].lead.date], [146, countedOn]);
+  assert.ok(news(TOM).every(({ kind }) => kind !== "mayBeCounted"));
+});
+
 test("a child's late spend counts in full, and a parent answers the question once", () => {
   const { home, record, news } = ledgerWith(160);
   home.must("recordCount", { totalMinor: 153 });

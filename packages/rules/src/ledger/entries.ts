@@ -9,7 +9,7 @@ import { requireWithinLimit } from "../money/currency.ts";
 import { tell } from "../news/tell.ts";
 import { isLiveGoal } from "../records/goals.ts";
 import { CATEGORIES, lineOf } from "../records/ledger.ts";
-import type { Day } from "../time/days.ts";
+import { type Day, earliest } from "../time/days.ts";
 import { absorbingRow, type Answers, isAbsorbed, questionAbout, setQuestion, writeEntry } from "./counts.ts";
 import { totalMinor } from "./fold.ts";
 import { LINES } from "./lines.ts";
@@ -139,7 +139,8 @@ export const recordCount = command({
       amountMinor: input.totalMinor - recordedMinor,
       countedMinor: input.totalMinor,
       note: input.note || undefined,
-      date: scope.today,
+      // The total is still what its sender saw, so a count that waited in a queue keeps its day.
+      date: input.expect ? earliest(scope.today, scope.madeOn) : scope.today,
       createdBy: scope.actor.id,
     };
     requireSound(scope, row, "totalMinor");
