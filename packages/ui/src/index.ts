@@ -31,6 +31,7 @@ export type { BuiltInLabels } from "./base/labels.ts";
 export { Chip, ChipChoice, ChipMultiChoice, type ChipOption } from "./controls/Chips.tsx";
 export { ClearOfToasts } from "./feedback/Toast.tsx";
 export { hideToast, showToast, type Toast } from "./feedback/toast-store.ts";
+export { isErrorInView } from "./fields/FieldError.tsx";
 export { FieldFrame } from "./fields/FieldFrame.tsx";
 export { loadedLater } from "./base/loaded-later.tsx";
 export * from "./late-drawings";

@@ -1,9 +1,8 @@
-import { colors } from "@pocket/theme";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
-import { Icon } from "../base/Icon.tsx";
 import { Text } from "../base/Text.tsx";
+import { FieldError } from "./FieldError.tsx";
 
 export interface FieldText {
   label: string;
@@ -38,18 +37,7 @@ export function FieldFrame({
       )}
       {children}
       {error ? (
-        <View
-          id={noteId}
-          role="alert"
-          accessible
-          aria-live="polite"
-          className={`flex-row gap-1.5 ${center ? "justify-center" : ""}`}
-        >
-          <Icon name="error" size={18} color={colors.danger} />
-          <Text variant="label" tone="danger" className="shrink">
-            {error}
-          </Text>
-        </View>
+        <FieldError id={noteId} message={error} center={center} />
       ) : (
         !!hint && (
           <Text id={noteId} variant="caption" tone="muted" center={center}>

@@ -1,12 +1,13 @@
 import { space, type TextVariant, typeScale } from "@pocket/theme";
 import { type ReactElement, type ReactNode, useDeferredValue } from "react";
-import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from "react-native";
+import { KeyboardAvoidingView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useLabels } from "../base/labels.ts";
 import { Text } from "../base/Text.tsx";
 import { type Action, FloatingAdd, IconAction, type IconActionProps } from "../controls/IconButtons.tsx";
 import { useIsWide } from "./Columns.tsx";
+import { ScrollArea } from "./ScrollArea.tsx";
 
 const WIDTHS = { column: "w-full max-w-column self-center", spread: "w-full max-w-spread self-center" };
 const ROOM_FOR_FLOATING_BUTTON = 88;
@@ -63,18 +64,14 @@ export function Page({
         {!!banner && <View className={`${frame} gap-2 px-gutter`}>{banner}</View>}
         <View className="flex-1">
           {!hasBody ? null : scroll ? (
-            <ScrollView
-              tabIndex={0}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={{ flexGrow: 1 }}
-            >
+            <ScrollArea contentContainerStyle={{ flexGrow: 1 }}>
               <View
                 className={`${frame} grow gap-section px-gutter pt-2`}
                 style={{ paddingBottom: add ? ROOM_FOR_FLOATING_BUTTON : space.gutter }}
               >
                 {children}
               </View>
-            </ScrollView>
+            </ScrollArea>
           ) : (
             <View className={`${frame} flex-1`}>{children}</View>
           )}

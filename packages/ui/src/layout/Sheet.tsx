@@ -7,6 +7,7 @@ import { Text } from "../base/Text.tsx";
 import { Button } from "../controls/Button.tsx";
 import { type Action, IconAction } from "../controls/IconButtons.tsx";
 import { Overlay, type OverlayProps } from "./Overlay.tsx";
+import { ScrollArea } from "./ScrollArea.tsx";
 
 export function Sheet({ footer, children, ...overlay }: OverlayProps & { footer?: ReactNode }): ReactElement {
   const labels = useLabels();
@@ -24,9 +25,9 @@ export function Sheet({ footer, children, ...overlay }: OverlayProps & { footer?
           </Text>
           <IconAction icon="close" label={labels.close} onPress={overlay.onClose} />
         </View>
-        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+        <ScrollArea>
           <View className="gap-4 px-gutter pb-3 pt-1">{children}</View>
-        </ScrollView>
+        </ScrollArea>
         {!!footer && <View className="gap-2 px-gutter pt-2">{footer}</View>}
       </View>
     </Overlay>
