@@ -1,13 +1,8 @@
-import { type News, NEWS_KEPT_DAYS, plusDays } from "@pocket/rules";
+import { compareNews, type News, NEWS_KEPT_DAYS, plusDays } from "@pocket/rules";
 import { useMemo } from "react";
 
 import { useSession } from "../hooks/providers.tsx";
 import { useRecords, useToday } from "../hooks/records.ts";
-
-function newestFirst(a: News, b: News): number {
-  const field = a.date !== b.date ? "date" : a.at !== b.at ? "at" : "id";
-  return a[field] < b[field] ? 1 : -1;
-}
 
 /** The member's news of the last 30 days, newest first. */
 export function useNews(): { news: News[]; unread: News[] } {
@@ -18,7 +13,7 @@ export function useNews(): { news: News[]; unread: News[] } {
     const tooOld = plusDays(today, -NEWS_KEPT_DAYS);
     const news = [...records.values()]
       .filter(({ readerId, date }) => readerId === memberId && date > tooOld)
-      .sort(newestFirst);
+      .sort((a, b) => compareNews(b, a));
     return { news, unread: news.filter(({ read }) => !read) };
   }, [records, memberId, today]);
 }

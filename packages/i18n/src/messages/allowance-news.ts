@@ -46,6 +46,7 @@ export const allowanceNews = inThreeLanguages({
       skipped: "“{{what}}” was skipped on {{day}}",
       short: "It costs {{amount}}, and {{name}} had {{available}}",
       short_own: "It costs {{amount}}, and you had {{available}}",
+      whileHeld: "The allowance was still waiting for chores",
     },
   },
   de: {
@@ -93,6 +94,7 @@ export const allowanceNews = inThreeLanguages({
       skipped: "„{{what}}“ ist am {{day}} ausgefallen",
       short: "Es kostet {{amount}}, und {{name}} hatte {{available}}",
       short_own: "Es kostet {{amount}}, und du hattest {{available}}",
+      whileHeld: "Das Taschengeld wartete noch auf Aufgaben",
     },
   },
   da: {
@@ -140,6 +142,7 @@ export const allowanceNews = inThreeLanguages({
       skipped: "“{{what}}” blev sprunget over den {{day}}",
       short: "Det koster {{amount}}, og {{name}} havde {{available}}",
       short_own: "Det koster {{amount}}, og du havde {{available}}",
+      whileHeld: "Lommepengene ventede stadig på pligter",
     },
   },
 });

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
+import { compareNews } from "../records/news.ts";
 import { AVA, BEN, MIA, TOM } from "../testing/household.ts";
 import { allowanceId } from "./edit.ts";
 import { goalFullOn, nextShares } from "./outlook.ts";
@@ -47,6 +48,23 @@ test("otherwise it is held, everyone is told the score, and later edits and paus
   assert.equal(held().length, 1);
   home.goTo("2026-10-19");
   assert.deepEqual([paid(home, PAYDAY), held()], [["2026-10-12 2000"], []]);
+});
+
+test("a regular spend that only the held money would cover is skipped, and the news says why, in order", () => {
+  const { home } = week(4);
+  const phone = { type: "spend", amountMinor: -3000, note: "Phone", frequency: "weekly", weekday: 1 };
+  home.must("addRegular", { ...phone, startDate: PAYDAY });
+  home.must("addRegular", { ...phone, type: "deposit", amountMinor: 100, startDate: PAYDAY });
+  home.goTo(PAYDAY);
+  const told = home.all("news", { readerId: AVA }).filter(({ date }) => date === PAYDAY);
+  assert.deepEqual(
+    told.sort(compareNews).map(({ about }) => [about.kind, about.paydayHeld]),
+    [
+      ["paydayHeld", undefined],
+      ["regularPaid", undefined],
+      ["regularSkipped", true],
+    ],
+  );
 });
 
 test("it pays once the rest is approved or skipped, and a late tick alone is not enough", () => {

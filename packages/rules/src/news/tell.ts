@@ -20,13 +20,15 @@ export function tell(
         ? member.id === readers.memberId
         : (readers !== "parents" && member.id === childId) || (readers !== "child" && isParent(member));
     if (!isReader || member.id === actor?.id) continue;
+    const place = draft.count("news");
     draft.add("news", {
-      id: derivedId("news", commandId, member.id, String(draft.count("news")), JSON.stringify(about)),
+      id: derivedId("news", commandId, member.id, String(place), JSON.stringify(about)),
       readerId: member.id,
       childId,
       by: actor?.id,
       date: today,
       at: now,
+      place,
       about: about as Happening,
     });
   }

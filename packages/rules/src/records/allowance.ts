@@ -160,7 +160,7 @@ export type AllowanceNews =
   | ({ kind: "regularSet"; times?: number; changed?: true } & RegularWords & Rhythm)
   | ({ kind: "regularEnded" } & RegularWords)
   | ({ kind: "regularPaid"; entryId: string; instalment?: { number: number; of: number } } & RegularWords)
-  | ({ kind: "regularSkipped"; date: Day; availableMinor: number } & RegularWords);
+  | ({ kind: "regularSkipped"; date: Day; availableMinor: number; paydayHeld?: true } & RegularWords);
 
 export const ALLOWANCE_KINDS = {
   allowances: recordKind<Allowance>()({

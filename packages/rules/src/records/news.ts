@@ -21,6 +21,8 @@ export interface News<About = Happening> {
   by?: string;
   date: Day;
   at: Instant;
+  /** Orders what one rule told at one instant. */
+  place?: number;
   about: About;
   read?: true;
 }
@@ -34,3 +36,9 @@ export const NEWS_KINDS = {
     whenChildIsDeleted: "erased",
   }),
 };
+
+/** The order in which things happened. */
+export function compareNews(a: News, b: News): number {
+  const field = a.date !== b.date ? "date" : a.at !== b.at ? "at" : a.place !== b.place ? "place" : "id";
+  return (a[field] ?? 0) < (b[field] ?? 0) ? -1 : 1;
+}

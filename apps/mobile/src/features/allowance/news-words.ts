@@ -175,7 +175,7 @@ export const ALLOWANCE_NEWS_WORDS: NewsWording<AllowanceNews> = {
   regularSkipped: {
     one(news, wording) {
       const { t, format } = wording;
-      const { amountMinor = 0, availableMinor, date } = news.about;
+      const { amountMinor = 0, availableMinor, date, paydayHeld } = news.about;
       const amounts = { amount: format.money(-amountMinor), available: format.money(availableMinor) };
       return {
         icon: "skip",
@@ -183,7 +183,10 @@ export const ALLOWANCE_NEWS_WORDS: NewsWording<AllowanceNews> = {
           what: regularName(news.about, t),
           day: format.dayAndMonth(date),
         }),
-        details: [t("allowance.news.short", { ...whose(news, wording), ...amounts })],
+        details: [
+          t("allowance.news.short", { ...whose(news, wording), ...amounts }),
+          paydayHeld && t("allowance.news.whileHeld"),
+        ],
         opens: childPage(news),
       };
     },

@@ -60,7 +60,8 @@ function postRegular(scope: Scope, regular: Regular, date: Day): boolean {
   const availableMinor = spendableMinor(draft, childId);
   const isShort = availableMinor < -amountMinor;
   if (isShort && !regular.advance) {
-    tell(scope, "child and parents", { kind: "regularSkipped", ...words, date, availableMinor });
+    const paydayHeld = draft.find("heldPaydays").some((held) => held.childId === childId) || undefined;
+    tell(scope, "child and parents", { kind: "regularSkipped", ...words, date, availableMinor, paydayHeld });
     return false;
   }
   const refId = regularId + date;
