@@ -40,7 +40,11 @@ function ChildGoals({ child }: { child: Member }): ReactElement {
       trailing={t("ledger.availableNow", { amount: format.money(useBalance(child.id).availableMinor) })}
     >
       {live.length === 0 && !isParent && (
-        <EmptyState icon="goal" title={t("goals.none")} message={t("goals.noneBody")} />
+        <EmptyState
+          icon="goal"
+          title={t(bought.length > 0 ? "goals.next" : "goals.none")}
+          message={t("goals.noneBody")}
+        />
       )}
       {live.map((goal) => (
         <GoalCard key={goal.id} goal={goal} />

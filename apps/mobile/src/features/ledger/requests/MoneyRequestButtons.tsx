@@ -1,7 +1,7 @@
 import { useAccount, useBalance, useCommand, useIsPending, useWaitingMoneyRequests } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
 import { type MoneyRequest, REQUEST_KINDS } from "@pocket/rules";
-import { AmountField, Button, IconAction, List, ListRow, TextField } from "@pocket/ui";
+import { AmountField, Button, IconAction, List, ListRow, Notice, TextField } from "@pocket/ui";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
@@ -80,7 +80,8 @@ function RequestSheet({
   const format = useFormat();
   const account = useAccount();
   const requestMoney = useCommand("requestMoney");
-  const available = t("ledger.availableNow", { amount: format.money(useBalance(childId).availableMinor) });
+  const { availableMinor } = useBalance(childId);
+  const available = t("ledger.availableNow", { amount: format.money(availableMinor) });
   const form = useCommandForm({
     initial: { amountMinor: "", note: "" },
     save: ({ note }, amount) =>
@@ -106,6 +107,9 @@ function RequestSheet({
         onSubmitEditing={form.submit}
         {...form.field("note")}
       />
+      {kind === "cash" && !!amountMinor && amountMinor > availableMinor && (
+        <Notice tone="warning" message={t("ledger.requests.moreThanYouHave")} />
+      )}
     </FormSheet>
   );
 }
