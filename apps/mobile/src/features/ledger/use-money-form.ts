@@ -1,6 +1,6 @@
 import { DONE, type MoneyWrite, useMoneyWrites } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
-import type { Answers, Balance, Refusal } from "@pocket/rules";
+import { type Answers, type Balance, type Refusal, refuseField } from "@pocket/rules";
 
 import { type CommandForm, useCommandForm, type WayOn } from "../../frame/forms/use-command-form.ts";
 import { useExplain } from "../../frame/refusals.tsx";
@@ -9,6 +9,8 @@ import { useOwingWords } from "./use-owing-question.tsx";
 /** Every form about money has one amount at most, which it holds as typed. */
 export interface MoneyValues extends Answers {
   amountMinor: string;
+  /** Whom it is for, where the form lets that be chosen. */
+  childIds?: string[];
 }
 
 interface MoneyFormOptions<Values> {
@@ -61,6 +63,7 @@ export function useMoneyForm<Values extends MoneyValues>({
     fieldFor: { totalMinor: "amountMinor", priceMinor: "amountMinor" },
     wayOn: wayOn as (refusal: Refusal) => WayOn<Values> | undefined,
     async save(values, amount, seen) {
+      if (values.childIds?.length === 0) refuseField("childIds", "child_required");
       const writes = writesOf(values, amount("amountMinor" as never), seen, sizeIn(seen) ?? 0);
       return writes.length > 0 ? send(writes, answersIn(values)) : DONE;
     },
@@ -68,6 +71,7 @@ export function useMoneyForm<Values extends MoneyValues>({
   const { values, seen } = form;
   const amountMinor = sizeIn(values);
   const isOpen = amountMinor !== undefined && !form.isBusy && !form.wasSaved() && !options.closed;
-  const writes = isOpen ? writesOf(values, amountMinor, seen, sizeIn(seen) ?? 0) : [];
+  const writes =
+    isOpen && values.childIds?.length !== 0 ? writesOf(values, amountMinor, seen, sizeIn(seen) ?? 0) : [];
   return { ...form, amountMinor, balancesAfter: balancesAfter(writes, answersIn(values)) };
 }

@@ -27,7 +27,7 @@ import { Fragment, type ReactElement } from "react";
 
 import { FormSheet } from "../../../frame/forms/FormSheet.tsx";
 import { useCommandForm } from "../../../frame/forms/use-command-form.ts";
-import { useChildOptions } from "../../../frame/people.ts";
+import { useChildOptions, useOnlyChild, useWithoutDeleted } from "../../../frame/people.ts";
 import { useReport } from "../../../frame/refusals.tsx";
 
 const EVERY_WEEKS = [0, 1, 2] as const;
@@ -78,7 +78,7 @@ export function AwaySheet({ opened, onClose }: { opened: Absence[]; onClose: () 
     .flatMap(({ id }) => absences.get(id) ?? [])
     .filter(({ endDate = today }) => endDate >= today);
   const isNew = opened.length === 0;
-  const initial = awayValues(trip, children.length === 1 ? children.map(({ value }) => value) : [], today);
+  const initial = awayValues(trip, useOnlyChild(), today);
 
   const form = useCommandForm({
     initial,
@@ -94,6 +94,7 @@ export function AwaySheet({ opened, onClose }: { opened: Absence[]; onClose: () 
     onSaved: onClose,
   });
   const { childIds, from, until, everyWeeks, endDate, reordered } = form.values;
+  useWithoutDeleted(childIds, form.field("childIds").onChange);
   const turnless = useTurnless(everyWeeks ? absenceInput(form.values, PREVIEW_ID, trip) : undefined);
 
   async function remove(): Promise<void> {

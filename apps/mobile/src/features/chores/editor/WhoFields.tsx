@@ -5,7 +5,7 @@ import { ChipChoice, ChipMultiChoice, Segments } from "@pocket/ui";
 import type { ReactElement } from "react";
 
 import type { CommandForm } from "../../../frame/forms/use-command-form.ts";
-import { useChildOptions } from "../../../frame/people.ts";
+import { useChildOptions, useWithoutDeleted } from "../../../frame/people.ts";
 import { useWeekdayOptions } from "../../../frame/weekdays.ts";
 import { type ChoreValues, type Editing, sharingsOf, weekStartOf } from "./chore-values.ts";
 
@@ -21,6 +21,7 @@ export function WhoFields({
   const t = useText();
   const nameOf = useNameOf();
   const { childIds, repeat } = form.values;
+  useWithoutDeleted(childIds, form.field("childIds").onChange);
   const { offered, chosen: sharing } = sharingsOf(form.values, editing);
   const weekdays = useWeekdayOptions();
   const isShared = childIds.length > 1;

@@ -3,7 +3,7 @@ import { useFormat, useText } from "@pocket/i18n";
 import { AmountField, ChipChoice, ChipMultiChoice, List, Segments, SwitchRow, TextField } from "@pocket/ui";
 import type { ReactElement } from "react";
 
-import { useChildOptions } from "../../../frame/people.ts";
+import { useChildOptions, useWithoutDeleted } from "../../../frame/people.ts";
 import { CategoryPicker } from "../CategoryPicker.tsx";
 import { EntryDayChoice } from "../EntryDayChoice.tsx";
 import type { MoneyForm } from "../use-money-form.ts";
@@ -28,7 +28,8 @@ export function EntryFields({ hint, ...props }: FieldsProps & { hint: string }):
   const { form, childId, isCorrection } = props;
   const t = useText();
   const format = useFormat();
-  const { kind } = form.values;
+  const { kind, childIds } = form.values;
+  useWithoutDeleted(childIds, form.field("childIds").onChange);
   const needsReason = kind === "plus" || kind === "minus";
   return (
     <>
@@ -100,29 +101,31 @@ function KindChoice({ form, childId, isCorrection }: FieldsProps): ReactElement 
   );
 }
 
-function SeveralChildren({ form }: FieldsProps): ReactElement | null {
+function SeveralChildren({ form, childId }: FieldsProps): ReactElement | null {
   const t = useText();
   const options = useChildOptions();
-  if (options.length < 2) return null;
+  if (options.length < 2 && form.values.childIds[0] === childId) return null;
   return (
     <ChipMultiChoice
       label={t("ledger.children")}
       options={options}
       values={form.values.childIds}
+      error={form.field("childIds").error}
       onChange={(childIds) => childIds.length > 0 && form.set({ childIds })}
     />
   );
 }
 
-function OtherChild({ form }: FieldsProps): ReactElement | null {
+function OtherChild({ form, childId }: FieldsProps): ReactElement | null {
   const t = useText();
   const options = useChildOptions();
-  if (options.length < 2) return null;
+  if (options.length < 2 && form.values.childIds[0] === childId) return null;
   return (
     <ChipChoice
       label={t("ledger.child")}
       options={options}
       value={form.values.childIds[0]}
+      error={form.field("childIds").error}
       onChange={(childId) => form.set({ childIds: [childId] })}
     />
   );

@@ -2,11 +2,11 @@ import { useAccount, useBalance, useNameOf } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
 import { AmountField, ChipChoice, TextField } from "@pocket/ui";
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 
 import { FormScreen } from "../../../frame/forms/FormScreen.tsx";
 import { Gone } from "../../../frame/Gone.tsx";
-import { useChildOptions } from "../../../frame/people.ts";
+import { useChildOptions, useWithoutDeleted } from "../../../frame/people.ts";
 import type { ScreenProps } from "../../../routes/index.ts";
 import { useMoneyForm } from "../use-money-form.ts";
 import { BalanceAfter } from "./BalanceAfter.tsx";
@@ -20,9 +20,11 @@ export function TransferScreen({ route }: ScreenProps<"Transfer">): ReactElement
   const name = useNameOf()(childId);
   const { availableMinor } = useBalance(childId);
   const siblings = useChildOptions().filter(({ value }) => value !== childId);
+  // Money never goes to another sibling because the chosen one was deleted.
+  const [firstSibling] = useState(siblings.slice(0, 1).map(({ value }) => value));
   const form = useMoneyForm({
-    initial: { toChildId: siblings[0]?.value ?? "", amountMinor: "", note: "" },
-    writesOf: ({ toChildId, note }, amountMinor) => [
+    initial: { childIds: firstSibling, amountMinor: "", note: "" },
+    writesOf: ({ childIds: [toChildId = ""], note }, amountMinor) => [
       {
         name: "transferMoney",
         input: { id: account.newId(), fromChildId: childId, toChildId, amountMinor, note },
@@ -30,6 +32,7 @@ export function TransferScreen({ route }: ScreenProps<"Transfer">): ReactElement
     ],
     onSaved: () => navigation.goBack(),
   });
+  useWithoutDeleted(form.values.childIds, form.field("childIds").onChange);
   if (!name || siblings.length === 0) return <Gone />;
   return (
     <FormScreen
@@ -43,7 +46,13 @@ export function TransferScreen({ route }: ScreenProps<"Transfer">): ReactElement
           : t("common.save")
       }
     >
-      <ChipChoice label={t("ledger.transferTo")} options={siblings} {...form.field("toChildId")} />
+      <ChipChoice
+        label={t("ledger.transferTo")}
+        options={siblings}
+        error={form.field("childIds").error}
+        value={form.values.childIds[0]}
+        onChange={(toChildId) => form.set({ childIds: [toChildId] })}
+      />
       <AmountField
         big
         autoFocus
