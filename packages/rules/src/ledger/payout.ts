@@ -2,6 +2,7 @@ import type { Scope } from "../core/command.ts";
 import { derivedId } from "../core/ids.ts";
 import type { AutoSaving } from "../records/allowance.ts";
 import { type Goal, isLiveGoal, LIVE_GOAL_STATUSES, stillNeededMinor } from "../records/goals.ts";
+import type { Transaction } from "../records/ledger.ts";
 import { type Entry, goalPartsOf } from "./entry.ts";
 import { sumMinor } from "./fold.ts";
 import { goalRow, type NewRow, post } from "./post.ts";
@@ -75,21 +76,31 @@ export function postPayout(
   return sumMinor(shares);
 }
 
-/** A payout's rows at another amount. A share follows by its own rule while its goal is open, and otherwise stays. */
+/**
+ * A payout's rows at another amount. A share follows by its own rule while its goal is open, and otherwise stays.
+ * Shares grow from the rise alone, since what they did not take before may have paid a debt or been spent.
+ */
 export function correctedPayoutRows({ draft }: Scope, entry: Entry, payout: Omit<NewRow, "type">): NewRow[] {
   const { saving, savings = saving ? [saving] : [] } = entry.lead;
   const parts = goalPartsOf(entry);
-  const wishes = parts.map(({ goalId = "", amountMinor }) => {
+  const partFor = (goalId: string): Transaction | undefined => parts.find((part) => part.goalId === goalId);
+  let riseMinor = Math.max(0, payout.amountMinor - entry.amountMinor);
+  const goalIds = new Set([...savings, ...parts].map(({ goalId = "" }) => goalId));
+  const wishes = [...goalIds].map((goalId) => {
+    const heldMinor = -(partFor(goalId)?.amountMinor ?? 0);
     const goal = draft.get("goals", goalId);
     const rule = savings.find((each) => each.goalId === goalId);
-    if (!goal || !rule || !isLiveGoal(goal) || payout.amountMinor === entry.amountMinor)
-      return { goalId, amountMinor: -amountMinor };
-    const roomMinor = stillNeededMinor(goal) - amountMinor;
-    return { goalId, amountMinor: Math.min(wantedMinor(rule, payout.amountMinor), roomMinor) };
+    if (!goal || !rule || !isLiveGoal(goal)) return { goalId, amountMinor: heldMinor };
+    const changeMinor = wantedMinor(rule, payout.amountMinor) - heldMinor;
+    if (payout.amountMinor < entry.amountMinor)
+      return { goalId, amountMinor: heldMinor + Math.min(0, changeMinor) };
+    const moreMinor = Math.max(0, Math.min(changeMinor, stillNeededMinor(goal), riseMinor));
+    riseMinor -= moreMinor;
+    return { goalId, amountMinor: heldMinor + moreMinor };
   });
   return payoutRows(
-    { ...payout, ...(parts.length > 0 && { savings }) },
+    { ...payout, ...(savings.length > 0 && { savings }) },
     inOrder(wishes, payout.amountMinor),
-    (goalId) => parts.find((part) => part.goalId === goalId)?.note,
+    (goalId) => partFor(goalId)?.note ?? draft.get("goals", goalId)?.name,
   );
 }
