@@ -28,8 +28,8 @@ export interface Device {
   meetsSignInProxy(): Promise<boolean>;
   /** A web app then replaces itself, if its server has another. */
   lookForUpdate(): void;
-  /** Runs `work` once no other browser tab holds the lock, unless `signal` aborts first. */
-  exclusively(lock: string, signal: AbortSignal, work: () => Promise<void>): Promise<void>;
+  /** Runs `work` once no other browser tab holds the lock. */
+  exclusively(lock: string, work: () => Promise<void>): Promise<void>;
   /** Until `signal` aborts, runs `work` whenever this browser tab gets the lead. `turn` aborts when it loses it. */
   whenLeading(lock: string, signal: AbortSignal, work: (turn: AbortSignal) => Promise<void>): void;
   randomUuid(): string;

@@ -5,6 +5,7 @@ export * from "./hooks/chores.ts";
 export { type Fetching, useOlderRecord } from "./hooks/fetching.ts";
 export * from "./hooks/paydays.ts";
 export * from "./hooks/ledger.ts";
+export { type MoneyWrite, useMoneyWrites } from "./hooks/ledger-writes.ts";
 export * from "./hooks/preview.ts";
 export * from "./hooks/providers.tsx";
 export * from "./hooks/queue.ts";

@@ -9,6 +9,7 @@ export const queuePrefix = (memberId: string): string => `${QUEUES_PREFIX}${memb
 export const KEPT_PREFIX = "pocket.1.kept.";
 /** What a device needs if the server goes back in time. It lives as long as the queue. */
 export const keptPrefix = (memberId: string): string => `${KEPT_PREFIX}${memberId}.`;
+export const announcedKey = (memberId: string): string => `pocket.1.announced.${memberId}`;
 export const cachePrefix = (memberId: string): string => `pocket.1.cache.${memberId}.`;
 
 export async function keysUnder(storage: KeyValueStorage, prefix: string): Promise<string[]> {

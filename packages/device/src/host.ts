@@ -40,6 +40,6 @@ export const host: Host = {
   // Only a browser can sign in at a proxy.
   meetsSignInProxy: async () => false,
   // A phone runs one copy of the app.
-  exclusively: (_lock, _signal, work) => work(),
+  exclusively: (_lock, work) => work(),
   whenLeading: (_lock, signal, work) => void work(signal),
 };

@@ -71,12 +71,7 @@ export const host: Host = {
       ({ type, status }) => type === "opaqueredirect" || status === 401,
       () => false,
     ),
-  exclusively: (lock, signal, work) =>
-    hasLocks
-      ? navigator.locks.request(lock, { signal }, work).catch((error) => {
-          if (!signal.aborted) throw error;
-        })
-      : work(),
+  exclusively: (lock, work) => (hasLocks ? navigator.locks.request(lock, work) : work()),
   whenLeading: hasLocks ? takeTurns : (_lock, signal, work) => void work(signal),
   ownServerUrl: window.location.origin,
 };

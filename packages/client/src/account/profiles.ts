@@ -1,9 +1,9 @@
 import type { Locale } from "@pocket/rules";
 
 import type { Device } from "../device.ts";
-import { announcedKey } from "../news/announced.ts";
 import { DONE, failure, type Outcome } from "../outcome.ts";
 import {
+  announcedKey,
   cachePrefix,
   credentialsKey,
   keptPrefix,

@@ -4,6 +4,7 @@ import {
   type Day,
   type DayRange,
   daysOf,
+  groupedBy,
   monthOf,
   type Occurrence,
   type RecordMaps,
@@ -33,12 +34,10 @@ function useOccurrenceIndex(): OccurrenceIndex {
   const occurrences = useRecords("occurrences");
   const known = indexes.get(occurrences);
   if (known) return known;
-  const index: OccurrenceIndex = { byDay: new Map(), undecided: [] };
-  for (const occurrence of occurrences.values()) {
-    if (!index.byDay.get(occurrence.date)?.push(occurrence)) index.byDay.set(occurrence.date, [occurrence]);
-    if (awaitsDecision(occurrence)) index.undecided.push(occurrence);
-  }
-  index.undecided.sort(inPlanOrder);
+  const index = {
+    byDay: groupedBy(occurrences.values(), ({ date }) => date),
+    undecided: [...occurrences.values()].filter(awaitsDecision).sort(inPlanOrder),
+  };
   indexes.set(occurrences, index);
   return index;
 }

@@ -120,5 +120,3 @@ export function useExportLink(childId: string): () => Promise<Outcome<string>> {
     return link.ok ? { ok: true, value: serverUrl + link.value.path } : link;
   };
 }
-
-export { type MoneyWrite, useMoneyWrites } from "./ledger-writes.ts";

@@ -1,9 +1,7 @@
 import { type Day, type News, NEWS_KEPT_DAYS, plusDays } from "@pocket/rules";
 
 import type { Device } from "../device.ts";
-import { parseStored } from "../storage-keys.ts";
-
-export const announcedKey = (memberId: string): string => `pocket.1.announced.${memberId}`;
+import { announcedKey, parseStored } from "../storage-keys.ts";
 
 /**
  * The unread news that this device has not announced yet, which from now on counts as announced. The first call
@@ -17,7 +15,7 @@ export async function takeUnannounced(
 ): Promise<News[]> {
   const key = announcedKey(memberId);
   let fresh: News[] = [];
-  await device.exclusively(key, new AbortController().signal, async () => {
+  await device.exclusively(key, async () => {
     const announced = parseStored<Record<string, Day>>((await device.storage.read([key]))[0]);
     if (announced) fresh = unread.filter(({ id }) => !announced[id]);
     if (announced && fresh.length === 0) return;

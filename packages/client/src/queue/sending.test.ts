@@ -58,9 +58,7 @@ test("when both parents approve thirty chores, the second gets one note and no e
 
   assert.deepEqual(shown(tom.session), { available: 4000, rows: 31, queue: [] });
   assert.deepEqual(
-    tom.events
-      .filter(({ type }) => type !== "snapshot")
-      .map(({ type, count, refusal }) => [type, count, refusal.details.by]),
+    tom.events.map(({ type, count, refusal }) => [type, count, refusal.details.by]),
     [["alreadySo", 30, owner.id]],
   );
 });

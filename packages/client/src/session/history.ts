@@ -122,7 +122,7 @@ export class History {
     if (collection === "transactions") return this.fetchEntry(id);
     return this.fetch<Occurrence>(
       "id",
-      `/${collection}/${id}`,
+      `/occurrences/${id}`,
       () => ({}),
       (record) => ({ lists: { occurrences: [record] } }),
     );

@@ -32,7 +32,6 @@ export type SessionEvent =
   /** Writes were needless, since their outcome already held. The refusal is the first one's. */
   | { type: "alreadySo"; count: number; refusal: Refusal }
   | { type: "subscriptionNeeded" }
-  | { type: "snapshot" }
   | { type: "revoked"; code: "unauthenticated" | "deleted" };
 
 /** What the parts of one member's session share. */

@@ -149,7 +149,6 @@ export class Syncer {
     if (!context.state.maySend) context.store.setState({ maySend: true, obstacle: undefined });
 
     if (context.family && context.family.subscriptionStatus !== "expired") outbox.unblock();
-    if (reply.reset) context.emit({ type: "snapshot" });
     const hasMoved = cache.cursor !== before?.cursor || cache.doubtedDate !== before.doubtedDate;
     if (this.isLive && (hasMoved || reply.reset || settled.length > 0)) keeper.saveSoon();
   }

@@ -38,7 +38,7 @@ export function memoryDevice(now = Date.now): MemoryDevice {
     watchConnection: () => () => {},
     meetsSignInProxy: async () => false,
     lookForUpdate() {},
-    exclusively: (_lock, _signal, work) => work(),
+    exclusively: (_lock, work) => work(),
     whenLeading: (_lock, signal, work) => void work(signal),
     randomUuid: randomUUID,
     randomBytes,

@@ -5,6 +5,7 @@ import { always, command, type CommandScope, requireSeen } from "../core/command
 import { isSameValue, requireUnchanged } from "../core/edit.ts";
 import { id } from "../core/fields.ts";
 import { refuse } from "../core/refusal.ts";
+import { byItself } from "../news/tell.ts";
 import { type Allowance, savingsOf } from "../records/allowance.ts";
 import { pickedStartOf, termsOf, withAmountsOfToday, withoutChange } from "./changeover.ts";
 import { allowanceId, requireSoundAllowance, reviseAllowance } from "./edit.ts";
@@ -12,7 +13,7 @@ import { tellOfEdit } from "./edit-news.ts";
 import { type AllowanceEdit, allowanceEdit, type AllowanceInput, allowanceInput } from "./input.ts";
 import { comingPauses, freesNoDay, mergePauses } from "./pauses.ts";
 import { allowanceAsOf } from "./paydays.ts";
-import { byItself, payWhatIsDue } from "./payout.ts";
+import { payWhatIsDue } from "./payout.ts";
 
 type Patch = z.output<typeof allowanceEdit>;
 

@@ -1,12 +1,11 @@
 import type { CommandScope } from "../core/command.ts";
 import { isSameValue } from "../core/edit.ts";
 import { reversalId } from "../ledger/post.ts";
-import { tell } from "../news/tell.ts";
+import { byItself, tell } from "../news/tell.ts";
 import { type Allowance, type AllowanceNews, pausesOf, savingsOf } from "../records/allowance.ts";
 import { type Day, plusDays } from "../time/days.ts";
 import { comingPauses, freesNoDay, pausedThrough, pausesBeyond } from "./pauses.ts";
 import { nextPaydays } from "./paydays.ts";
-import { byItself } from "./payout.ts";
 import { isSameRhythm, rhythmOf } from "./rhythm.ts";
 
 function* whatChanged(scope: CommandScope, next: Allowance, current?: Allowance): Generator<AllowanceNews> {

@@ -1,11 +1,10 @@
 import type { CommandScope } from "../core/command.ts";
-import { tell } from "../news/tell.ts";
+import { byItself, tell } from "../news/tell.ts";
 import { savingsOf } from "../records/allowance.ts";
 import type { Occurrence } from "../records/chores.ts";
 import { type Goal, isLiveGoal } from "../records/goals.ts";
 import { allowanceId, savingFields } from "./edit.ts";
 import { releaseIfEarned } from "./held.ts";
-import { byItself } from "./payout.ts";
 
 /** A share rests while its goal is bought, and goes when the goal is deleted. */
 function followGoal(scope: CommandScope, before: Goal, { id, childId, name: goalName, status }: Goal): void {

@@ -1,4 +1,4 @@
-import type { CommandScope, Scope } from "../core/command.ts";
+import type { Scope } from "../core/command.ts";
 import { derivedId } from "../core/ids.ts";
 import { postPayout } from "../ledger/payout.ts";
 import { tell } from "../news/tell.ts";
@@ -13,11 +13,6 @@ import { termsOn } from "./raise.ts";
 import { scoredChores, scoredDays, scoreOf } from "./score.ts";
 
 type Payout = Omit<HeldPayday, "scored" | "owed">;
-
-/** What falls due is the server's own doing, whoever's command made it due, so everyone is told of it. */
-export function byItself(scope: CommandScope): Scope & { actor: undefined } {
-  return { ...scope, actor: undefined };
-}
 
 /** A catch-up may come long after the subscription's end, so the day is worked out from that moment. */
 function expiredSince(family: Family, now: Instant): Day | undefined {

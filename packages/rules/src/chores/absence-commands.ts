@@ -4,11 +4,12 @@ import { requireChild } from "../core/access.ts";
 import { command, type CommandScope } from "../core/command.ts";
 import { isSameValue } from "../core/edit.ts";
 import { day, failsWith, id } from "../core/fields.ts";
+import { groupedBy } from "../core/grouping.ts";
 import { derivedId } from "../core/ids.ts";
 import { LIMITS } from "../core/limits.ts";
 import { alreadySo, refuse, refuseField } from "../core/refusal.ts";
 import { tell } from "../news/tell.ts";
-import type { Absence, Occurrence } from "../records/chores.ts";
+import type { Absence } from "../records/chores.ts";
 import { type Day, daysBetween, earliest, latest, plusDays } from "../time/days.ts";
 import { lastDayAway } from "./away.ts";
 import { tellOfPlan } from "./news.ts";
@@ -28,10 +29,9 @@ function rearrange(scope: CommandScope, changed: ChangedDays[]): void {
   const ends = changed.map((days) => days.until);
   const until = ends.includes(undefined) ? undefined : latest(from, ...ends);
   const now = circumstancesOf(scope, from);
-  const byChore = new Map<string, Occurrence[]>();
   const status = ["open", "missed", "skipped"];
-  for (const each of scope.draft.find("occurrences", { date: { from, until }, status }))
-    if (!byChore.get(each.choreId)?.push(each)) byChore.set(each.choreId, [each]);
+  const reached = scope.draft.find("occurrences", { date: { from, until }, status });
+  const byChore = groupedBy(reached, ({ choreId }) => choreId);
 
   const chores = scope.draft.find("chores", { state: "active" });
   const revisions = [...byChore].flatMap(([choreId, occurrences]) => {

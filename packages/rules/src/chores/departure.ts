@@ -1,10 +1,11 @@
 import type { Scope } from "../core/command.ts";
+import { groupedBy } from "../core/grouping.ts";
 import type { Chore, Occurrence } from "../records/chores.ts";
 import type { Day } from "../time/days.ts";
 import { isUntouched, offeredTo, onlyIdOf, ownedBy, ownerOf } from "./occurrence.ts";
 import { agreeingWith } from "./one-off.ts";
 import { ENDED } from "./plan.ts";
-import { circumstancesOf, reseat, type Revision, storePlan } from "./planner.ts";
+import { circumstancesOf, reseat, storePlan } from "./planner.ts";
 import { daysInReach, replanned } from "./replan.ts";
 import { orderFrom } from "./turns.ts";
 
@@ -82,18 +83,18 @@ export function leaveThePlan(scope: Scope, childId: string): void {
     else storePlan(scope, before, replanned(scope, { before, chore, existing }));
   }
 
-  const byChore = new Map<string, Revision[]>();
-  for (const before of inReach().filter((each) => names(each, childId))) {
-    const order = formerChores.get(before.choreId)?.childIds ?? [];
-    const revision = { before, after: without(before, childId, order, today) };
-    if (!byChore.get(before.choreId)?.push(revision)) byChore.set(before.choreId, [revision]);
-  }
-  for (const [choreId, revisions] of byChore) {
+  const naming = inReach().filter((each) => names(each, childId));
+  for (const [choreId, occurrences] of groupedBy(naming, (each) => each.choreId)) {
+    const order = formerChores.get(choreId)?.childIds ?? [];
+    const revisions = occurrences.map((before) => ({
+      before,
+      after: without(before, childId, order, today),
+    }));
     const chore = formerChores.has(choreId) ? draft.get("chores", choreId) : undefined;
     const erased = revisions.flatMap(({ before, after }) =>
-      before && !after && before.originalDate >= today ? before.originalDate : [],
+      !after && before.originalDate >= today ? before.originalDate : [],
     );
-    const only = chore && revisions.find(({ before }) => before?.id === onlyIdOf(chore));
+    const only = chore && revisions.find(({ before }) => before.id === onlyIdOf(chore));
     const next =
       chore &&
       draft.update("chores", chore, {

@@ -13,7 +13,7 @@ export { childsList, inRoutineOrder } from "./lists.ts";
 export { byDate, isFinished, occurrenceId, onlyIdOf, ownerOf } from "./occurrence.ts";
 export { nextOpenDay } from "./one-off.ts";
 export { currentOccurrence } from "./replan.ts";
-export { DAYS_PLANNED_AHEAD, DAYS_UNTIL_MISSED, nextScheduledDays } from "./schedule.ts";
+export { DAYS_PLANNED_AHEAD, nextScheduledDays } from "./schedule.ts";
 export * from "./tallies.ts";
 export { availableActions, obstacle } from "./transitions.ts";
 export { orderFrom, swapsWeekly } from "./turns.ts";

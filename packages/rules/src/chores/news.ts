@@ -1,5 +1,5 @@
 import type { CommandScope } from "../core/command.ts";
-import { tell } from "../news/tell.ts";
+import { byItself, tell } from "../news/tell.ts";
 import type { ChoreDayNews, Occurrence, OccurrenceEvent } from "../records/chores.ts";
 import { isParent } from "../records/roles.ts";
 import { type Day, isWithin, plusDays } from "../time/days.ts";
@@ -69,7 +69,7 @@ export function tellOfAction(
     if (before.childId && before.childId !== childId)
       tell(scope, "child", { ...day, date: before.date, kind: "choreTakenAway", childId: before.childId });
     // What a sibling does is not theirs to know.
-    const anonymous = isParent(scope.actor) ? scope : { ...scope, actor: undefined };
+    const anonymous = isParent(scope.actor) ? scope : byItself(scope);
     const kind = childId ? "offerTaken" : "offerFree";
     const offered = !before.childId === !childId ? [] : childrenOf(childId ? before : after);
     for (const id of offered.filter((each) => each !== (childId ?? before.childId)))

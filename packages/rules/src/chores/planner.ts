@@ -74,7 +74,7 @@ export function planChore(
 }
 
 /** Stores only what differs, so that sync carries no more, and returns that. */
-export function storeRevisions({ draft }: Scope, revisions: readonly Revision[]): Revision[] {
+function storeRevisions({ draft }: Scope, revisions: readonly Revision[]): Revision[] {
   const changed = revisions.filter(({ before, after }) => !isSameValue(before, after));
   for (const { before, after } of changed) {
     if (before && after) draft.update("occurrences", before, after);

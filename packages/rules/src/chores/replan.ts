@@ -73,7 +73,7 @@ function isLoose(occurrence: Occurrence): boolean {
 }
 
 /** Of the occurrences that a change leaves alone, the recent ones, for which the chore's details still matter. */
-export function recent(occurrences: readonly Occurrence[], today: Day): Occurrence[] {
+function recent(occurrences: readonly Occurrence[], today: Day): Occurrence[] {
   return occurrences.filter(({ date }) => date >= plusDays(today, -DAYS_UNTIL_MISSED));
 }
 

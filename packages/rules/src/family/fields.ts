@@ -32,7 +32,7 @@ const password = z.string().check(
   ),
 );
 
-export const newPassword = password.check(
+const newPassword = password.check(
   z.refine(
     ({ length }) => length >= LIMITS.passwordMinLength,
     failsWith("password_short", { limit: LIMITS.passwordMinLength }),

@@ -1,11 +1,11 @@
 import type { Scope } from "../core/command.ts";
 import { refuse, refuseField } from "../core/refusal.ts";
-import type { Day, Instant } from "../time/days.ts";
+import { type Day, DAY_MS, type Instant } from "../time/days.ts";
 import { endCode, liveCode } from "./codes.ts";
 import type { AccountInput } from "./fields.ts";
 import type { Family, Locale, Member } from "../records/family.ts";
 
-const TRIAL_MS = 7 * 24 * 60 * 60 * 1000;
+const TRIAL_MS = 7 * DAY_MS;
 const PARENT_COLORS = { parent: "#8c491a", coparent: "#3f5d6e" };
 
 export interface Account {

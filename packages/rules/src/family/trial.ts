@@ -1,9 +1,7 @@
 import type { Scope } from "../core/command.ts";
 import { tell } from "../news/tell.ts";
 import type { Family } from "../records/family.ts";
-import type { Instant } from "../time/days.ts";
-
-const DAY_MS = 24 * 60 * 60 * 1000;
+import { DAY_MS, type Instant } from "../time/days.ts";
 
 function lastDayBeginsAt({ trialEndsAt }: Family): Instant {
   return new Date(Date.parse(trialEndsAt) - DAY_MS).toISOString();

@@ -1,6 +1,6 @@
 import type { CommandScope } from "../core/command.ts";
 import { derivedId } from "../core/ids.ts";
-import { tell } from "../news/tell.ts";
+import { byItself, tell } from "../news/tell.ts";
 import { type Balance, type CountQuestion, lineOf, placeOf, type StandingCount } from "../records/ledger.ts";
 import type { Day } from "../time/days.ts";
 import type { Entry } from "./entry.ts";
@@ -121,7 +121,7 @@ export function writeEntry(scope: CommandScope, change: EntryChange): Entry {
     });
     // A parent who wrote it without knowing of the count is asked too.
     const about = { childId: lead.childId, entry: told(entry), countedOn: count.date };
-    tell({ ...scope, actor: undefined }, "parents", { kind: "mayBeCounted", ...about });
+    tell(byItself(scope), "parents", { kind: "mayBeCounted", ...about });
   }
   return entry;
 }

@@ -30,10 +30,6 @@ export function leadIdOf(row: Pick<Transaction, "type" | "kind" | "linkedId">): 
   return isGoalMove(row) || row.kind === "advance" || row.kind === "count" ? row.linkedId : undefined;
 }
 
-export function lineMinor({ rows }: Pick<Entry, "rows">, line: Line): number {
-  return sumMinor(rows.filter((row) => lineOf(row) === line));
-}
-
 /** What was recorded after a count that already held it goes just below that count. */
 function inOrderOfEvents(leads: readonly Transaction[]): Transaction[] {
   const counts = leads.filter(({ kind }) => kind === "count");
@@ -63,7 +59,7 @@ export function foldEntries(all: Iterable<Transaction>): Entry[] {
       lead,
       rows,
       line,
-      amountMinor: lineMinor({ rows }, line),
+      amountMinor: sumMinor(rows.filter((row) => lineOf(row) === line)),
       advanceMinor: Math.abs(sumMinor(rows.filter(({ kind }) => kind === "advance"))),
       reversal: reversals.get(lead.id),
     };

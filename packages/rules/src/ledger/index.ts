@@ -19,7 +19,6 @@ export * from "./fold.ts";
 export * from "./lines.ts";
 export * from "./listing.ts";
 export { told } from "./news.ts";
-export { type SavedShare, savedShares } from "./payout.ts";
-export { post, reversalId } from "./post.ts";
+export { post } from "./post.ts";
 export * from "./statement.ts";
 export { undoObstacle } from "./undo.ts";

@@ -1,2 +1,2 @@
-export { decimalsOf, isCurrency, largestEntryMinor } from "./currency.ts";
+export { decimalsOf, largestEntryMinor } from "./currency.ts";
 export * from "./typed-amount.ts";

@@ -7,6 +7,11 @@ import { plusDays } from "../time/days.ts";
 /** "child" is the one whom it concerns. */
 type Readers = "child" | "parents" | "child and parents" | { memberId: string };
 
+/** For news that names nobody as its cause, such as what falls due. The command's own sender is told of it too. */
+export function byItself(scope: CommandScope): Scope & { actor: undefined } {
+  return { ...scope, actor: undefined };
+}
+
 /** Adds to the readers' news. Nobody is told what they did themselves; a scope without an actor is the server's. */
 export function tell(
   scope: Scope & Partial<Pick<CommandScope, "actor" | "commandId">>,

@@ -2,7 +2,7 @@ import { refuse } from "../core/refusal.ts";
 import type { Family } from "../records/family.ts";
 
 /** Every amount's field ends in `Minor`. Zero is the same in every currency. */
-export function holdsAmount(input: unknown): boolean {
+function holdsAmount(input: unknown): boolean {
   if (typeof input !== "object" || input === null) return false;
   return Object.entries(input).some(([name, value]) =>
     name.endsWith("Minor") ? Boolean(value) : holdsAmount(value),

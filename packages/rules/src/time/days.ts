@@ -18,6 +18,8 @@ export interface DayRange {
   until: Day;
 }
 
+export const DAY_MS = 24 * 60 * 60 * 1000;
+
 const pad = (value: number): string => String(value).padStart(2, "0");
 
 // In UTC, so that the zone of the machine can neither skip nor repeat a day.

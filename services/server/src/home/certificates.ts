@@ -12,11 +12,11 @@ import {
   NameConstraints,
 } from "@peculiar/asn1-x509";
 import * as x509 from "@peculiar/x509";
+import { DAY_MS } from "@pocket/rules";
 
 import { HOME_DOMAINS, HOME_NETWORKS } from "./addresses.ts";
 
 const ALGORITHM = { name: "ECDSA", namedCurve: "P-256", hash: "SHA-256" };
-const DAY_MS = 24 * 60 * 60 * 1000;
 // iOS refuses a server's certificate that lasts much more than a year.
 const LEAF_DAYS = 180;
 // Fixed, so that an authority made under a wrong clock is as good as any.

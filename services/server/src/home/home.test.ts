@@ -7,13 +7,14 @@ import { join } from "node:path";
 import { test } from "node:test";
 import { checkServerIdentity, connect, createServer } from "node:tls";
 
+import { DAY_MS } from "@pocket/rules";
+
 import { homeNames } from "./addresses.ts";
 import { newAuthority, newLeaf } from "./certificates.ts";
 import { renewalOf } from "./renewal.ts";
 import { buildSetupApp } from "./setup-app.ts";
 import { storedAuthority } from "./stored-authority.ts";
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const authority = await newAuthority();
 
 /** What a device that trusts the root says to this certificate under this name. The server is on loopback. */

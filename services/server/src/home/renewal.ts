@@ -1,7 +1,9 @@
+import { DAY_MS } from "@pocket/rules";
+
 import type { HomeNames } from "./addresses.ts";
 import { type Authority, newLeaf } from "./certificates.ts";
 
-const RENEWED_AFTER_MS = 30 * 24 * 60 * 60 * 1000;
+const RENEWED_AFTER_MS = 30 * DAY_MS;
 
 export interface Leaf {
   names: HomeNames;

@@ -1,6 +1,6 @@
 import type { X509Certificate } from "node:crypto";
 
-import { html } from "@pocket/i18n/text";
+import { html, LANGUAGE_NAMES } from "@pocket/i18n/text";
 import { type Locale, LOCALES } from "@pocket/rules";
 import { piggyBank } from "@pocket/theme";
 
@@ -14,7 +14,7 @@ export function setupPage(locale: Locale, root: X509Certificate): string {
   const languages = LOCALES.map(
     (each) =>
       html`<a href="/?lang=${each}" lang="${each}" ${each === locale && html`aria-current="page"`}
-        >${SETUP_WORDS[each].language}</a
+        >${LANGUAGE_NAMES[each]}</a
       >`,
   );
   const steps = DEVICES.map(

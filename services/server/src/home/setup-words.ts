@@ -4,7 +4,6 @@ export const DEVICES = ["ios", "android", "mac", "windows", "linux"] as const;
 export type Device = (typeof DEVICES)[number];
 
 export interface SetupWords {
-  language: string;
   title: string;
   intro: string;
   trust: string;
@@ -29,7 +28,6 @@ export interface SetupWords {
 }
 
 const en: SetupWords = {
-  language: "English",
   title: "Set up this device",
   intro: "Pocket Money runs on a computer in your home. Tell this device once to trust it.",
   trust: "Trust your server",
@@ -102,7 +100,6 @@ const en: SetupWords = {
 };
 
 const de: SetupWords = {
-  language: "Deutsch",
   title: "Dieses Gerät einrichten",
   intro:
     "Pocket Money läuft auf einem Computer bei euch zu Hause. Sag diesem Gerät einmal, dass es ihm vertrauen darf.",
@@ -178,7 +175,6 @@ const de: SetupWords = {
 };
 
 const da: SetupWords = {
-  language: "Dansk",
   title: "Gør denne enhed klar",
   intro:
     "Pocket Money kører på en computer hjemme hos jer. Fortæl denne enhed én gang, at den kan stole på den.",

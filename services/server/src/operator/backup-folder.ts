@@ -2,10 +2,11 @@ import { existsSync, mkdirSync, readdirSync } from "node:fs";
 import { rm } from "node:fs/promises";
 import { join } from "node:path";
 
+import { DAY_MS } from "@pocket/rules";
+
 import type { Database } from "../db/database.ts";
 import { backUp, readBack, UNFINISHED } from "./backup.ts";
 
-export const DAY_MS = 24 * 60 * 60 * 1000;
 const KEPT_DAYS = 30;
 // With an hour to spare, since the folder is not looked at all the time.
 const KEPT_MS = KEPT_DAYS * DAY_MS - DAY_MS / 24;

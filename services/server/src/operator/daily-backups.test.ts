@@ -4,8 +4,10 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { test } from "node:test";
 
+import { DAY_MS } from "@pocket/rules";
+
 import { newFamily, startTestServer } from "../testing/index.ts";
-import { addBackupBeforeUpgrade, backupsIn, DAY_MS } from "./backup-folder.ts";
+import { addBackupBeforeUpgrade, backupsIn } from "./backup-folder.ts";
 import { dailyBackups, LOOK_EVERY_MS } from "./daily-backups.ts";
 
 const START = Date.parse("2026-10-06T10:00:00Z");

@@ -1,7 +1,7 @@
-import type { BackupStatus } from "@pocket/rules";
+import { type BackupStatus, DAY_MS } from "@pocket/rules";
 
 import type { Database } from "../db/database.ts";
-import { addBackup, backupsIn, DAY_MS, dropOldBackups } from "./backup-folder.ts";
+import { addBackup, backupsIn, dropOldBackups } from "./backup-folder.ts";
 import { holdsAccounts } from "./restore.ts";
 
 export const LOOK_EVERY_MS = 10 * 60 * 1000;

@@ -1,8 +1,8 @@
+import { DAY_MS } from "@pocket/rules";
 import type { FastifyBaseLogger } from "fastify";
 
 import type { Database } from "../db/database.ts";
 import type { Services } from "../services.ts";
-import { DAY_MS } from "./backup-folder.ts";
 import { dailyBackups, LOOK_EVERY_MS } from "./daily-backups.ts";
 import { hasDamagedPages, watchedForDamage } from "./damage.ts";
 import { connectDatabase, damageAndWayOut, sqliteFile } from "./open-database.ts";

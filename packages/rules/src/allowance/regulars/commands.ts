@@ -1,7 +1,6 @@
 import * as z from "zod/mini";
 
 import { earliestAllowanceStart } from "../edit.ts";
-import { byItself } from "../payout.ts";
 import { rhythmFields, rhythmOf } from "../rhythm.ts";
 import { requireChild } from "../../core/access.ts";
 import { always, command, type CommandScope } from "../../core/command.ts";
@@ -10,7 +9,7 @@ import { day, edited, failsWith, id, note, positiveAmount, signedAmount } from "
 import { LIMITS } from "../../core/limits.ts";
 import { alreadySo, refuse, refuseField } from "../../core/refusal.ts";
 import { requireWithinLimit } from "../../money/currency.ts";
-import { tell } from "../../news/tell.ts";
+import { byItself, tell } from "../../news/tell.ts";
 import type { Regular } from "../../records/allowance.ts";
 import { CATEGORIES } from "../../records/ledger.ts";
 import { earliest, latest } from "../../time/days.ts";
