@@ -1,6 +1,6 @@
 import { useIsParent, usePayoutScore, useRecord } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
-import { type Entry, isLiveGoal, type Transaction } from "@pocket/rules";
+import { type Entry, isLiveGoal } from "@pocket/rules";
 import { List, ListRow } from "@pocket/ui";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
@@ -11,8 +11,9 @@ export function EntryLinks({ entry: { lead } }: { entry: Entry }): ReactElement 
   const format = useFormat();
   const navigation = useNavigation();
   const isParent = useIsParent();
-  const { childId, type, date, periodFrom, coversUntil, occurrenceId, goalId } = lead;
+  const { childId, type, date, coversUntil, occurrenceId, goalId } = lead;
   const goal = useRecord("goals", goalId);
+  const score = usePayoutScore(lead);
   const links = [
     type === "allowance" && (
       <ListRow
@@ -29,7 +30,14 @@ export function EntryLinks({ entry: { lead } }: { entry: Entry }): ReactElement 
         onPress={isParent ? () => navigation.navigate("Allowance", { childId }) : undefined}
       />
     ),
-    periodFrom && <UnpaidChores key="chores" payout={lead} />,
+    score && (
+      <ListRow
+        key="chores"
+        icon="chore"
+        title={t("allowance.unpaidChores")}
+        value={t("allowance.score", { ...score })}
+      />
+    ),
     occurrenceId && (
       <ListRow
         key="chore"
@@ -52,11 +60,4 @@ export function EntryLinks({ entry: { lead } }: { entry: Entry }): ReactElement 
     ),
   ].filter(Boolean);
   return links.length > 0 ? <List>{links}</List> : null;
-}
-
-function UnpaidChores({ payout }: { payout: Transaction }): ReactElement {
-  const t = useText();
-  const score = usePayoutScore(payout);
-  const value = score && (score.count > 0 ? t("allowance.score", { ...score }) : t("common.none"));
-  return <ListRow icon="chore" title={t("allowance.unpaidChores")} value={value ?? "…"} />;
 }
