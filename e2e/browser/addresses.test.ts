@@ -41,8 +41,10 @@ inBrowser(
   "a link to a parent's screen, to nothing or with broken parts leaves a way on",
   async ({ server, open, ava }) => {
     const child = await open(ava);
-    await child.page.goto(`${server.url}/app/children/${ava.id}/allowance`);
-    await child.shows("Only a parent can do this.");
+    for (const path of ["away", `children/${ava.id}/allowance`]) {
+      await child.page.goto(`${server.url}/app/${path}`);
+      await child.shows("Only a parent can do this.");
+    }
     await child.press("Back");
     await child.hasBalance("0.00");
     for (const path of ["nowhere", `children/${ava.id}?filter=%7B`]) {

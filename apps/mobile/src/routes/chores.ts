@@ -16,7 +16,7 @@ export const CHORE_ADDRESSES: Addresses<ChoreRoutes> = {
   Chores: { path: "chores" },
   ChoreEditor: { path: "chore" },
   Occurrence: { path: "chore-days/:id" },
-  Away: { path: "away" },
+  Away: { path: "away", who: "parent" },
   Starters: { path: "chores/ideas", who: "parent" },
   Routines: { path: "chores/order", who: "parent" },
 };
