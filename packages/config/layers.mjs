@@ -38,10 +38,7 @@ export const importsPointDown = {
           messageId: "upward",
           data: { from: from.folder, to: to.folder ?? to.inside },
         });
-      else if (
-        to.folder?.startsWith("features/") &&
-        !/^features\/\w+\/(index|screens|tabs)\.ts$/.test(to.inside)
-      )
+      else if (to.folder?.startsWith("features/") && !/^features\/\w+\/(index|screens)\.ts$/.test(to.inside))
         context.report({ node: source, messageId: "inside" });
     }
     return {

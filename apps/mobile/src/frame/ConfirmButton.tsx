@@ -1,20 +1,25 @@
-import { Button, ConfirmDialog } from "@pocket/ui";
+import { Button, ConfirmDialog, type ConfirmDialogProps } from "@pocket/ui";
 import { type ReactElement, useState } from "react";
+
+interface ConfirmButtonProps extends Pick<ConfirmDialogProps, "message" | "alternative"> {
+  label: string;
+  /** The label, unless given. */
+  confirmLabel?: string;
+  onConfirm: () => unknown;
+}
 
 /** A destructive action, behind a question. */
 export function ConfirmButton({
   label,
   message,
+  confirmLabel = label,
+  alternative,
   onConfirm,
-}: {
-  label: string;
-  message?: string;
-  onConfirm: () => unknown;
-}): ReactElement {
+}: ConfirmButtonProps): ReactElement {
   const [isAsking, setAsking] = useState(false);
-  const confirm = (): void => {
+  const answering = (action: () => unknown) => (): void => {
     setAsking(false);
-    onConfirm();
+    action();
   };
   return (
     <>
@@ -24,9 +29,10 @@ export function ConfirmButton({
         visible={isAsking}
         title={label}
         message={message}
-        confirmLabel={label}
+        confirmLabel={confirmLabel}
+        alternative={alternative && { ...alternative, onPress: answering(alternative.onPress) }}
         onClose={() => setAsking(false)}
-        onConfirm={confirm}
+        onConfirm={answering(onConfirm)}
       />
     </>
   );

@@ -9,7 +9,7 @@ export function MonthStepper({
   onChange,
 }: {
   month: Month;
-  last?: Month;
+  last: Month;
   onChange: (month: Month) => void;
 }): ReactElement {
   const t = useText();

@@ -1,5 +1,5 @@
-import type { Formats, MessageKey, Translate } from "@pocket/i18n";
-import type { CommandInput, CommandName, EntryType, News, RecordMaps } from "@pocket/rules";
+import type { Formats, Translate } from "@pocket/i18n";
+import type { CommandInput, CommandName, News, RecordMaps } from "@pocket/rules";
 import type { IconName } from "@pocket/ui";
 
 import type { MemberRoutes } from "../routes/index.ts";
@@ -44,30 +44,3 @@ export type NewsWording<About extends { kind: string }> = {
     many?(news: News<About & { kind: Kind }>[], wording: Wording): string;
   };
 };
-
-type Recognisable = Partial<
-  Record<"id" | "childId" | "title" | "name" | "displayName" | "note" | "reason", string> &
-    Record<"amountMinor" | "rewardMinor" | "targetMinor" | "totalMinor", number> & { type: EntryType }
->;
-
-/** For a write that the words of its control and its plainest fields describe well enough. */
-export function titled(title: MessageKey): (input: object, wording: Wording) => WriteWords {
-  return (input, { t, format, records }) => {
-    const { id = "", type, ...typed } = input as Recognisable;
-    const subject: Recognisable | undefined =
-      records.occurrences.get(id) ??
-      records.chores.get(id) ??
-      records.goals.get(id) ??
-      records.transactions.get(id);
-    const amountMinor =
-      typed.amountMinor ?? typed.rewardMinor ?? typed.targetMinor ?? typed.totalMinor ?? subject?.amountMinor;
-    const particulars = [
-      typed.displayName ?? records.members.get(typed.childId ?? subject?.childId ?? id)?.displayName,
-      typed.title ?? typed.name ?? subject?.title ?? subject?.name,
-      amountMinor ? format.money(amountMinor) : undefined,
-      typed.note,
-      typed.reason,
-    ];
-    return { title: t(type ? `terms.lines.${type}` : title), particulars };
-  };
-}

@@ -29,9 +29,3 @@ export function ifReadable<Read>(read: () => Read): Read | undefined {
     throw error;
   }
 }
-
-export function readAmount(typed: string, format: Formats, field: string): number {
-  const read = format.readAmount(typed);
-  if (!read.ok) throw new Refused({ ...read.refusal, field });
-  return read.amountMinor;
-}

@@ -9,7 +9,7 @@ import {
   pausesOf,
 } from "@pocket/rules";
 
-import { titled, type Wording, type WriteWording, type WriteWords } from "../../frame/wording.ts";
+import { type Wording, type WriteWording, type WriteWords } from "../../frame/wording.ts";
 import { paydayWords } from "./payday-words.ts";
 import { regularAmount, regularName } from "./regulars/regular-words.ts";
 
@@ -101,7 +101,7 @@ export const ALLOWANCE_WRITE_WORDS: WriteWording<typeof ALLOWANCE_COMMANDS> = {
     const terms = stored && `${format.money(stored.amountMinor)} ${paydayWords(stored, t, format)}`;
     return { title: t("allowance.change.cancel"), particulars: [nameOf(childId), terms] };
   },
-  runAllowances: titled("allowance.title"),
+  runAllowances: (_, { t }) => ({ title: t("allowance.title"), particulars: [] }),
   releasePayday: ({ id, amountMinor, reason }, { t, format, records, nameOf }) => {
     const held = records.heldPaydays.get(id);
     const paid = amountMinor ? format.money(amountMinor) : t("allowance.held.nothing");

@@ -1,5 +1,5 @@
 export { DecisionSheet } from "./occurrence/DecisionSheet.tsx";
-export { OccurrenceList, useFirstFew } from "./occurrence/OccurrenceList.tsx";
+export { useFirstFew } from "./occurrence/OccurrenceList.tsx";
 export { RequestCard } from "./occurrence/RequestCard.tsx";
 export { useApprove } from "./occurrence/use-approve.ts";
 export { ProposalCard } from "./proposals/ProposalCard.tsx";

@@ -3,8 +3,6 @@ import type { Screens } from "../../routes/index.ts";
 import { ApprovalsScreen } from "./approvals/ApprovalsScreen.tsx";
 import { ChildScreen } from "./child/ChildScreen.tsx";
 
-export { OverviewScreen } from "./overview/OverviewScreen.tsx";
-
 export const HOME_SCREENS: Screens<HomeRoutes> = {
   Child: ChildScreen,
   Approvals: ApprovalsScreen,

@@ -2,6 +2,7 @@ import { DONE, type MoneyWrite, useMoneyWrites } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
 import { type Answers, type Balance, type Refusal, refuseField } from "@pocket/rules";
 
+import { amountSoFar } from "../../frame/forms/typed-amounts.ts";
 import { type CommandForm, useCommandForm, type WayOn } from "../../frame/forms/use-command-form.ts";
 import { useExplain } from "../../frame/refusals.tsx";
 import { useOwingWords } from "./use-owing-question.tsx";
@@ -39,10 +40,7 @@ export function useMoneyForm<Values extends MoneyValues>({
   const owingWords = useOwingWords();
   const { send, balancesAfter } = useMoneyWrites();
   const answersIn = ({ advance, counted }: Values): Answers => ({ advance, counted });
-  const sizeIn = ({ amountMinor }: Values): number | undefined => {
-    const read = format.readAmount(amountMinor);
-    return read.ok ? read.amountMinor : undefined;
-  };
+  const sizeIn = ({ amountMinor }: Values): number | undefined => amountSoFar(amountMinor, format);
 
   function wayOn(refusal: Refusal): WayOn<Answers> | undefined {
     if (refusal.code === "may_be_counted") {

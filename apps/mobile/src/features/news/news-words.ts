@@ -1,4 +1,4 @@
-import type { Happening, News } from "@pocket/rules";
+import { groupedBy, type Happening, type News } from "@pocket/rules";
 
 import type { NewsWording, NewsWords, Wording } from "../../frame/wording.ts";
 import { ALLOWANCE_NEWS_WORDS } from "../allowance/index.ts";
@@ -27,11 +27,7 @@ export function notificationWords(batch: [News, ...News[]], wording: Wording): [
   const { title, details } = newsWords(batch[0], wording);
   if (batch.length === 1) return [title, details];
 
-  const alike = new Map<string, [News, ...News[]]>();
-  for (const news of batch) {
-    const key = news.about.kind + news.by;
-    if (!alike.get(key)?.push(news)) alike.set(key, [news]);
-  }
+  const alike = groupedBy(batch, ({ about, by }) => about.kind + by);
   const lines = [...alike.values()].flatMap((group) => {
     const summary = group.length > 1 && NEWS_WORDS[group[0].about.kind].many?.(group as never, wording);
     return summary || group.map((news) => newsWords(news, wording).title);

@@ -1,7 +1,7 @@
 import type { QueuedCommand } from "@pocket/client";
 import { applyChanges, type COMMANDS } from "@pocket/rules";
 
-import { titled, type Wording, type WriteWording } from "../../frame/wording.ts";
+import { type Wording, type WriteWording } from "../../frame/wording.ts";
 import { ALLOWANCE_WRITE_WORDS } from "../allowance/index.ts";
 import { CHORE_WRITE_WORDS } from "../chores/index.ts";
 import { FAMILY_WRITE_WORDS } from "../family/index.ts";
@@ -14,7 +14,7 @@ const WRITE_WORDS: WriteWording<typeof COMMANDS> = {
   ...FAMILY_WRITE_WORDS,
   ...GOAL_WRITE_WORDS,
   ...LEDGER_WRITE_WORDS,
-  readNews: titled("news.title"),
+  readNews: (_, { t }) => ({ title: t("news.title"), particulars: [] }),
 };
 
 /** A write is worded by the records as they were when it was made, since what it names may have changed or gone. */

@@ -4,6 +4,7 @@ import { isSameValue, type Refusal, Refused } from "@pocket/rules";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 
 import { useExplain } from "../refusals.tsx";
+import { amountSoFar, readAmount } from "./typed-amounts.ts";
 import { useTypedValues } from "./use-typed-values.ts";
 
 type TextField<Values> = {
@@ -109,9 +110,7 @@ export function useCommandForm<Values extends object, Result = void>(
     (name, whenEmpty) => {
       const text = held[name] as string;
       if (whenEmpty !== undefined && text.trim() === "") return whenEmpty;
-      const read = format.readAmount(text);
-      if (!read.ok) throw new Refused({ ...read.refusal, field: name });
-      return read.amountMinor;
+      return readAmount(text, format, name);
     };
 
   const attempt = async (answer?: Partial<Values>): Promise<void> => {
@@ -166,10 +165,7 @@ export function useCommandForm<Values extends object, Result = void>(
         error: atField && explain(atField),
       };
     },
-    amountOf(name) {
-      const read = format.readAmount(values[name] as string);
-      return read.ok ? read.amountMinor : undefined;
-    },
+    amountOf: (name) => amountSoFar(values[name] as string, format),
     watchSaves: (watch) => void (watcher.current = watch),
     abandon: () => reach("saved"),
     submit: () => submit(),

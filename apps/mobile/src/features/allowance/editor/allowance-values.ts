@@ -20,7 +20,8 @@ import {
   type YearlyRaise,
 } from "@pocket/rules";
 
-import { readAmount, readNumber } from "../typed-numbers.ts";
+import { readAmount } from "../../../frame/forms/typed-amounts.ts";
+import { readNumber } from "../typed-numbers.ts";
 
 export interface TypedShare {
   goalId: string;

@@ -1,7 +1,8 @@
 import type { Formats } from "@pocket/i18n";
 import { type Category, type Day, isInterest, type Regular, type Rhythm } from "@pocket/rules";
 
-import { editableRate, readAmount, readNumber } from "../typed-numbers.ts";
+import { readAmount } from "../../../frame/forms/typed-amounts.ts";
+import { editableRate, readNumber } from "../typed-numbers.ts";
 
 export const REGULAR_KINDS = ["deposit", "spend", "interest"] as const;
 

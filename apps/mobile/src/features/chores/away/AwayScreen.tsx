@@ -1,6 +1,6 @@
 import { useIsPending, useNameOf, useRecords, useToday } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
-import { type Absence, comingStretch, type Day } from "@pocket/rules";
+import { type Absence, comingStretch, type Day, groupedBy } from "@pocket/rules";
 import { AddRow, List, ListRow, Text } from "@pocket/ui";
 import { type ReactElement, useState } from "react";
 
@@ -13,12 +13,10 @@ type Trip = [Absence, ...Absence[]];
 
 /** Children who are away on the same days are one trip. Those that repeat come first, and then the latest. */
 function tripsOf(absences: Iterable<Absence>, today: Day): Trip[] {
-  const trips = new Map<string, Trip>();
-  for (const absence of absences) {
-    const { from, until, everyWeeks = 0, endDate = today } = absence;
-    const days = [everyWeeks, from, until, absence.endDate].join();
-    if (endDate >= today && !trips.get(days)?.push(absence)) trips.set(days, [absence]);
-  }
+  const standing = [...absences].filter(({ endDate = today }) => endDate >= today);
+  const trips = groupedBy(standing, ({ from, until, everyWeeks = 0, endDate }) =>
+    [everyWeeks, from, until, endDate].join(),
+  );
   return [...trips].sort(([a], [b]) => (a < b ? 1 : -1)).map(([, trip]) => trip);
 }
 

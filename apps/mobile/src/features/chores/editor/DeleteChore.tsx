@@ -1,9 +1,9 @@
 import { useCommand } from "@pocket/client";
 import { useText } from "@pocket/i18n";
 import type { Chore } from "@pocket/rules";
-import { Button, ConfirmDialog } from "@pocket/ui";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 
+import { ConfirmButton } from "../../../frame/ConfirmButton.tsx";
 import { useReport } from "../../../frame/refusals.tsx";
 
 interface DeleteChoreProps {
@@ -17,12 +17,9 @@ export function DeleteChore({ chore, isOpenToday, onDeleted }: DeleteChoreProps)
   const t = useText();
   const report = useReport();
   const deleteChore = useCommand("deleteChore");
-  const [isAsking, setAsking] = useState(false);
   const { id, active, repeat, revision } = chore;
-  const label = t(active ? "chores.delete" : "chores.withdraw");
 
   async function answer(includeCurrent: boolean): Promise<void> {
-    setAsking(false);
     if (await report(deleteChore({ id, includeCurrent, expect: { revision } }))) onDeleted();
   }
 
@@ -31,20 +28,12 @@ export function DeleteChore({ chore, isOpenToday, onDeleted }: DeleteChoreProps)
     isOpenToday && t("chores.stillOpen"),
   ];
   return (
-    <>
-      <Button variant="quietDanger" label={label} onPress={() => setAsking(true)} />
-      <ConfirmDialog
-        danger
-        visible={isAsking}
-        title={label}
-        message={message.filter(Boolean).join(" ")}
-        confirmLabel={isOpenToday ? t("chores.deleteItToo") : label}
-        alternative={
-          isOpenToday ? { label: t("chores.deleteButIt"), onPress: () => answer(false) } : undefined
-        }
-        onConfirm={() => answer(isOpenToday || repeat === "none")}
-        onClose={() => setAsking(false)}
-      />
-    </>
+    <ConfirmButton
+      label={t(active ? "chores.delete" : "chores.withdraw")}
+      message={message.filter(Boolean).join(" ")}
+      confirmLabel={isOpenToday ? t("chores.deleteItToo") : undefined}
+      alternative={isOpenToday ? { label: t("chores.deleteButIt"), onPress: () => answer(false) } : undefined}
+      onConfirm={() => answer(isOpenToday || repeat === "none")}
+    />
   );
 }
