@@ -67,7 +67,7 @@ function requireAtHome(scope: CommandScope, childId: string | undefined, date: D
 }
 
 export const skipOccurrence = command({
-  summary: "Skip one occurrence, which also grants a request to",
+  summary: "Skip one occurrence. This also answers a request",
   method: "POST",
   path: "/occurrences/:id/skip",
   who: TRANSITIONS.skip.who,
@@ -93,7 +93,7 @@ export const unskipOccurrence = command({
 });
 
 export const moveOccurrence = command({
-  summary: "Move one occurrence to another day, which also grants a request to",
+  summary: "Move one occurrence to another day. This also answers a request",
   method: "POST",
   path: "/occurrences/:id/move",
   who: TRANSITIONS.move.who,
