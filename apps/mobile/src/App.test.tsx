@@ -1,12 +1,20 @@
 import { ClientProvider, PocketClient } from "@pocket/client";
 import { device, pushGateway } from "@pocket/device";
 import { translatorFor } from "@pocket/i18n/text";
+import { derivedId, emptyBalance } from "@pocket/rules";
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { Text } from "react-native";
 
 import { App } from "./App.tsx";
 import { Language } from "./frame/Language.tsx";
 import { ava, now, owner, SLOW, startOffline, today } from "./testing/offline-family.tsx";
+
+async function press(label) {
+  const control = (await screen.findAllByLabelText(label, {}, SLOW)).at(-1);
+  await act(async () => fireEvent.press(control));
+}
+
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label, {}, SLOW), text);
 
 beforeEach(async () => {
   jest.restoreAllMocks();
@@ -22,12 +30,6 @@ test("the app opens a family from the phone's storage and navigates in German, w
 
 test("a parent spends, reads the statement, and plans and approves a chore, all offline", async () => {
   const t = translatorFor("de");
-  async function press(label) {
-    const control = (await screen.findAllByLabelText(label, {}, SLOW)).at(-1);
-    await act(async () => fireEvent.press(control));
-  }
-  const type = async (label, text) =>
-    fireEvent.changeText(await screen.findByLabelText(label, {}, SLOW), text);
   await startOffline([owner, ava]);
   await press(/^Ava, /);
   await press(t("ledger.addSpend"));
@@ -45,12 +47,29 @@ test("a parent spends, reads the statement, and plans and approves a chore, all 
   await waitFor(() => expect(screen.getByTestId("balance")).toHaveTextContent(/1\.245,00/), SLOW);
 });
 
+test("a deposit for two children is stored for both or for neither, so that saving again doubles nothing", async () => {
+  const t = translatorFor("de");
+  const ben = { ...ava, id: derivedId("ben"), displayName: "Ben" };
+  await startOffline([owner, ava, ben], { balances: [ava, ben].map(({ id }) => emptyBalance(id)) });
+  for (const label of [/^Ava, /, t("ledger.addDeposit")]) await press(label);
+  await type(t("ledger.amount"), "50");
+  await press("Ben");
+  const { write } = device.storage;
+  jest.spyOn(device.storage, "write").mockImplementation(async (key, value) => {
+    if (key.includes("queue") && value.includes(ben.id)) throw new Error("full");
+    return write(key, value);
+  });
+  await press(/^Je 50,00/);
+  await screen.findByText(t("errors.storage_full"), {}, SLOW);
+  expect((await device.storage.keys()).filter((key) => key.includes("queue"))).toEqual([]);
+});
+
 test("a payout to a child without unpaid chores shows no score", async () => {
   const t = translatorFor("de");
   const payout = { id: "payout", childId: ava.id, type: "allowance", amountMinor: 2000, seq: 1, date: today };
   const times = { periodFrom: "2026-09-30", createdAt: now, recordedOn: today };
   await startOffline([owner, ava], { transactions: [{ ...payout, ...times }] });
-  for (const label of [/^Ava, /, /\+20,00/]) fireEvent.press(await screen.findByLabelText(label, {}, SLOW));
+  for (const label of [/^Ava, /, /\+20,00/]) await press(label);
   await screen.findByText(t("ledger.automatic"), {}, SLOW);
   expect(screen.queryByText(t("allowance.unpaidChores"))).toBeNull();
 });

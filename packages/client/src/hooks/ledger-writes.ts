@@ -47,8 +47,8 @@ export interface MoneyWrites {
   /** The balances that the writes would change, as they would be. None, if one would be refused. */
   balancesAfter: (writes: readonly MoneyWrite[], answers: Answers) => Balance[];
   /**
-   * Sends the writes, unless one is refused or needs a parent's answer first. The refusal `may_be_counted` asks for
-   * `counted`, and any with `shortMinor` in its details asks for `advance`.
+   * Sends the writes, which are of one command, or none if one is refused or needs a parent's answer first. The refusal
+   * `may_be_counted` asks for `counted`, and any with `shortMinor` in its details asks for `advance`.
    */
   send: (writes: readonly MoneyWrite[], answers: Answers) => Promise<Outcome>;
 }
@@ -94,11 +94,13 @@ export function useMoneyWrites(): MoneyWrites {
     async send(writes, answers) {
       const obstacle = writes.map((write) => obstacleTo(write, answers)).find(Boolean);
       if (obstacle) return obstacle;
-      for (const write of writes.map((each) => answered(each, answers))) {
-        const outcome = await submit(write);
-        if (!outcome.ok) return outcome;
-      }
-      return DONE;
+      const [first, ...others] = writes.map((each) => answered(each, answers));
+      if (!first) return DONE;
+      if (others.length === 0) return submit(first);
+      return session.queueAll(
+        first.name,
+        [first, ...others].map(({ input }) => input),
+      );
     },
   };
 }

@@ -1,4 +1,4 @@
-import { DONE, type MoneyWrite, useMoneyWrites } from "@pocket/client";
+import { type MoneyWrite, useMoneyWrites } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
 import { type Answers, type Balance, type Refusal, refuseField } from "@pocket/rules";
 
@@ -63,7 +63,7 @@ export function useMoneyForm<Values extends MoneyValues>({
     async save(values, amount, seen) {
       if (values.childIds?.length === 0) refuseField("childIds", "child_required");
       const writes = writesOf(values, amount("amountMinor" as never), seen, sizeIn(seen) ?? 0);
-      return writes.length > 0 ? send(writes, answersIn(values)) : DONE;
+      return send(writes, answersIn(values));
     },
   });
   const { values, seen } = form;
