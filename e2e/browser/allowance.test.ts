@@ -172,14 +172,14 @@ inBrowser(
     await subscribe(parent);
     await give(parent, ava, 50_000);
     const mia = await open(owner);
-    await mia.press("Ava", "Add a regular entry");
+    await mia.press("Ava", "More", "Add a regular entry");
     await mia.choose("Spending");
     await mia.choose("Weekly");
     await mia.choose("Tuesday");
     await mia.choose("Ends after a number of times", "switch");
     await mia.type({ Amount: "50", "What is it?": "Bike", "Times in all": "6" });
     await mia.shows(/300\.00 in all.*Last: 10 November/s, "The first one is recorded now");
-    await mia.press("Save", "Add a regular entry");
+    await mia.press("Save", "More", "Add a regular entry");
     await mia.choose("Interest");
     await mia.choose(/^8$/);
     await mia.type({ "Interest each month": "1,5" });

@@ -72,7 +72,7 @@ export async function show(world) {
   await see("allowance-summary");
 
   await into(/^Bike/, "regular-edit");
-  await device.press(t("allowance.regular.add"));
+  await device.press(t("common.more"), t("allowance.regular.add"));
   await see("regular");
   await device.choose(t("allowance.regular.kinds.interest"));
   await device.type({ [t("allowance.regular.rate")]: "2" });

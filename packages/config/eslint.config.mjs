@@ -17,6 +17,12 @@ const IMPORT_A_PART = [
   "@expo-google-fonts/nunito-sans",
 ].map((name) => ({ name, message: "Import only the part that you need." }));
 
+const ELEMENTS = {
+  name: "react-native",
+  importNames: ["View", "Text"],
+  message: "Take it from @pocket/ui, whose elements are several times as fast in a browser.",
+};
+
 const REACT_NATIVE = ["react-native", "react-native-*", "@react-native*/*", "expo", "expo-*"];
 const DATE_MATHS = ["date-fns/*"];
 const PLUMBING = ["axios", "@react-native-async-storage/*", "expo-secure-store"];
@@ -33,7 +39,7 @@ function boundary(files, allowed, banned) {
   return {
     files: [files],
     ignores: TESTS,
-    rules: { "no-restricted-imports": ["error", { paths: IMPORT_A_PART, patterns }] },
+    rules: { "no-restricted-imports": ["error", { paths: [...IMPORT_A_PART, ELEMENTS], patterns }] },
   };
 }
 

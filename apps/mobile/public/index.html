@@ -24,6 +24,20 @@
       #root {
         display: flex;
       }
+      /* A screen, and one that another covers. */
+      #root .layer {
+        position: absolute;
+        inset: 0;
+        contain: strict;
+      }
+      #root .covered {
+        content-visibility: hidden;
+      }
+      @supports not (content-visibility: hidden) {
+        #root .covered {
+          display: none;
+        }
+      }
       #needs-own-host {
         position: fixed;
         inset: 22px;

@@ -37,6 +37,20 @@ export const tones: Record<Tone, ToneColors> = {
   info: { mark: "#5b8094", strong: "#3f5d6e", tint: "#d9e7ee", onTint: "#2a414e" },
 };
 
+/** The colours of text. */
+export const inks = {
+  ink: colors.ink,
+  muted: colors.muted,
+  white: colors.white,
+  primary: tones.primary.strong,
+  positive: tones.positive.strong,
+  warning: tones.warning.strong,
+  danger: tones.danger.strong,
+  info: tones.info.strong,
+} as const;
+
+export type TextTone = keyof typeof inks;
+
 /** Avatar colours by name. White initials are readable on each. */
 export const memberPalette = {
   terracotta: "#b1561f",

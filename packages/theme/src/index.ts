@@ -3,3 +3,4 @@ export * from "./measures.ts";
 export * from "./tailwind.ts";
 export * from "./type.ts";
 export * from "./piggy-bank.ts";
+export * from "./element-rules.ts";

@@ -2,6 +2,7 @@ export const fonts = {
   serif: "Alegreya_800ExtraBold",
   regular: "NunitoSans_500Medium",
   bold: "NunitoSans_700Bold",
+  icons: "pocket-icons",
 } as const;
 
 /** Amounts are never set in the serif, whose figures are old-style. */

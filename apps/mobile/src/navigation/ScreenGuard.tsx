@@ -7,13 +7,16 @@ import { ErrorBoundary } from "react-error-boundary";
 
 import { ScreenFault } from "../frame/Fault.tsx";
 import { Screen } from "../frame/Screen.tsx";
+import { Layer } from "./Layer";
 
 /** Keeps a screen's failure to itself, and its address from those whom it is not for. */
 export function ScreenGuard({ who, children }: { who?: Clearance; children: ReactNode }): ReactElement {
   return (
-    <ErrorBoundary FallbackComponent={ScreenFault}>
-      {who ? <OnlyFor who={who}>{children}</OnlyFor> : children}
-    </ErrorBoundary>
+    <Layer>
+      <ErrorBoundary FallbackComponent={ScreenFault}>
+        {who ? <OnlyFor who={who}>{children}</OnlyFor> : children}
+      </ErrorBoundary>
+    </Layer>
   );
 }
 

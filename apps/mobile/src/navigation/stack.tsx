@@ -6,16 +6,15 @@ import {
   type ParamListBase,
   useNavigationContainerRef,
 } from "@react-navigation/native";
-import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { type ComponentType, type ReactElement, useDeferredValue, useEffect, useState } from "react";
+import { type ComponentType, type ReactElement, useState } from "react";
 
 import type { Address } from "../routes/address.ts";
 import { linkingFor } from "./linking.ts";
 import { useOverlayHistory, withOverlayEntry } from "./overlay-history.ts";
 import { loadScreens, screenNamed } from "./screen-named";
 import { ScreenGuard } from "./ScreenGuard.tsx";
+import { Stack } from "./stack-navigator";
 
-const Stack = createNativeStackNavigator();
 const THEME = {
   ...DefaultTheme,
   colors: { ...DefaultTheme.colors, background: colors.page, primary: colors.primary },
@@ -38,7 +37,10 @@ export function StackOf({
   return (
     <NavigationContainer
       ref={navigation}
-      onReady={() => goesOnTo && navigation.navigate(goesOnTo)}
+      onReady={() => {
+        loadScreens();
+        if (goesOnTo) navigation.navigate(goesOnTo);
+      }}
       theme={THEME}
       linking={linking}
       documentTitle={{ formatter: () => t("common.appName") }}
@@ -56,7 +58,6 @@ export function StackOf({
         ))}
       </Stack.Navigator>
       <OverlayHistory navigation={navigation} />
-      <OtherScreens />
     </NavigationContainer>
   );
 }
@@ -64,14 +65,5 @@ export function StackOf({
 /** A component of its own, so that opening a sheet does not render the navigator for it. */
 function OverlayHistory({ navigation }: { navigation: Parameters<typeof useOverlayHistory>[0] }): null {
   useOverlayHistory(navigation);
-  return null;
-}
-
-/** A page's body is deferred in the same way, so the other screens are fetched once the first is whole. */
-function OtherScreens(): null {
-  const hasBody = useDeferredValue(true, false);
-  useEffect(() => {
-    if (hasBody) loadScreens();
-  }, [hasBody]);
   return null;
 }

@@ -7,6 +7,7 @@ export const allowanceRegulars = inThreeLanguages({
     regular: {
       title: "Regular entry",
       add: "Add a regular entry",
+      addHint: "A subscription, a monthly gift or interest",
       kinds: {
         deposit: "Deposit",
         spend: "Spending",
@@ -50,6 +51,7 @@ export const allowanceRegulars = inThreeLanguages({
     regular: {
       title: "Dauerauftrag",
       add: "Dauerauftrag anlegen",
+      addHint: "Ein Abo, ein monatliches Geschenk oder Zinsen",
       kinds: {
         deposit: "Einzahlung",
         spend: "Ausgabe",
@@ -94,6 +96,7 @@ export const allowanceRegulars = inThreeLanguages({
     regular: {
       title: "Fast aftale",
       add: "Tilføj en fast aftale",
+      addHint: "Et abonnement, en månedlig gave eller renter",
       kinds: {
         deposit: "Indbetaling",
         spend: "Udgift",

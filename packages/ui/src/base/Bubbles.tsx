@@ -1,10 +1,9 @@
 import { initialOf } from "@pocket/rules";
 import { textColorOn, type Tone, tones } from "@pocket/theme";
 import { memo, type ReactElement } from "react";
-import { View } from "react-native";
 
-import { Icon, type IconName } from "./Icon.tsx";
-import { Text } from "./Text.tsx";
+import type { IconName } from "./element-props.ts";
+import { Icon, Text, View } from "./elements";
 
 const ROUND = "items-center justify-center rounded-full";
 
@@ -45,7 +44,7 @@ export const Avatar = memo(function Avatar({
     <View aria-hidden className={ROUND} style={{ width: size, height: size, backgroundColor: color }}>
       <Text
         variant="strong"
-        allowFontScaling={false}
+        maxFontSizeMultiplier={1}
         style={{ color: textColorOn(color), fontSize, lineHeight: Math.round(fontSize * 1.35) }}
       >
         {initialOf(name)}

@@ -1,8 +1,9 @@
 import { colors } from "@pocket/theme";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { encode } from "uqr";
+
+import { View } from "./elements";
 
 const SIDE = 184;
 // The standard's margin, without which some cameras find nothing.

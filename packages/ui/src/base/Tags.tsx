@@ -1,10 +1,9 @@
 import { type Tone, tones } from "@pocket/theme";
 import { memo, type ReactElement } from "react";
-import { View } from "react-native";
 
-import { Icon, type IconName } from "./Icon.tsx";
+import type { IconName } from "./element-props.ts";
+import { Icon, Text, View } from "./elements";
 import { useLabels } from "./labels.ts";
-import { Text } from "./Text.tsx";
 
 export interface StatusTagProps {
   label: string;

@@ -1,5 +1,6 @@
 import { useState } from "react";
-import type { GestureResponderEvent } from "react-native";
+
+import type { Press } from "./element-props.ts";
 
 const DOUBLE_TAP_MS = 450;
 const DOUBLE_TAP_REACH = 32;
@@ -7,12 +8,11 @@ const DOUBLE_TAP_REACH = 32;
 let last = { control: "", at: -Infinity, x: 0, y: 0 };
 
 /** Whether this is the second half of a double tap, landing on a control that has just come to lie under the finger. */
-export function isStrayTap(control: string, event?: GestureResponderEvent): boolean {
+export function isStrayTap(control: string, event?: Press): boolean {
   // A press by keyboard or screen reader has no place.
   if (!event?.nativeEvent.pageX) return false;
-  const { pageX: x, pageY: y } = event.nativeEvent;
+  const { pageX: x, pageY: y, pointerType, detail = 0 } = event.nativeEvent;
   // Browsers count a mouse's clicks by the system's own setting.
-  const { pointerType, detail = 0 } = event.nativeEvent as { pointerType?: string; detail?: number };
   const isSecond =
     pointerType === "mouse"
       ? detail > 1

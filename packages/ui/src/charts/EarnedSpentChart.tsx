@@ -1,10 +1,9 @@
 import { colors } from "@pocket/theme";
 import { scaleLinear } from "d3-scale";
 import { type ReactElement, useState } from "react";
-import { View } from "react-native";
 import Svg, { Rect } from "react-native-svg";
 
-import { Text } from "../base/Text.tsx";
+import { Text, View } from "../base/elements";
 import { Touchable } from "../base/Touchable.tsx";
 import { LegendItem } from "./LegendItem.tsx";
 

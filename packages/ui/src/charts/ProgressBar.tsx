@@ -1,6 +1,7 @@
 import { type Tone, tones } from "@pocket/theme";
 import type { ReactElement } from "react";
-import { View } from "react-native";
+
+import { View } from "../base/elements";
 
 export interface ProgressBarProps {
   label: string;

@@ -1,10 +1,9 @@
 import { colors } from "@pocket/theme";
 import { scaleLinear } from "d3-scale";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
 
-import { Text } from "../base/Text.tsx";
+import { Text, View } from "../base/elements";
 import { Touchable } from "../base/Touchable.tsx";
 import { LegendItem } from "./LegendItem.tsx";
 
@@ -31,7 +30,7 @@ export function RingChart({ label, slices, format }: RingChartProps): ReactEleme
   const gap = arcs.length > 1 ? 3 : 0;
   return (
     <View className="flex-row flex-wrap items-center justify-center gap-4">
-      <View>
+      <View className="relative">
         <Svg width={SIZE} height={SIZE}>
           {arcs.length === 0 && <Circle {...RING} stroke={colors.track} />}
           {arcs.map((arc) => (

@@ -2,8 +2,8 @@ import { colors } from "@pocket/theme";
 import type { ReactElement } from "react";
 import { ActivityIndicator } from "react-native";
 
-import { Icon, type IconName } from "../base/Icon.tsx";
-import { Text } from "../base/Text.tsx";
+import type { IconName } from "../base/element-props.ts";
+import { Icon, Text } from "../base/elements";
 import { Touchable } from "../base/Touchable.tsx";
 
 const LOOKS = {

@@ -1,10 +1,9 @@
 import { colors } from "@pocket/theme";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 
 import { Avatar, type Person } from "../base/Bubbles.tsx";
-import { Icon, type IconName } from "../base/Icon.tsx";
-import { Text } from "../base/Text.tsx";
+import type { IconName } from "../base/element-props.ts";
+import { Icon, Text, View } from "../base/elements";
 import { Touchable, type TouchableProps } from "../base/Touchable.tsx";
 import { FieldFrame, type FieldText } from "../fields/FieldFrame.tsx";
 

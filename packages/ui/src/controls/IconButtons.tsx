@@ -1,10 +1,9 @@
 import { colors, shadows } from "@pocket/theme";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 
-import { Icon, type IconName } from "../base/Icon.tsx";
+import type { IconName } from "../base/element-props.ts";
+import { Icon, Text, View } from "../base/elements";
 import { CountBadge } from "../base/Tags.tsx";
-import { Text } from "../base/Text.tsx";
 import { Touchable } from "../base/Touchable.tsx";
 
 export interface Action {
@@ -25,7 +24,7 @@ export interface IconActionProps extends Action {
 export function IconAction({ icon, count = 0, bare, ...rest }: IconActionProps): ReactElement {
   return (
     <Touchable
-      className={`h-target w-target items-center justify-center rounded-full ${bare ? "" : "border border-line bg-surface"}`}
+      className={`${count > 0 ? "relative" : ""} h-target w-target items-center justify-center rounded-full ${bare ? "" : "border border-line bg-surface"}`}
       {...rest}
     >
       <Icon name={icon} />

@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 
-import { Text } from "../base/Text.tsx";
+import { Text, View } from "../base/elements";
 import { type Action, IconAction } from "./IconButtons.tsx";
 
 type Step = Action & { disabled?: boolean };

@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 
-import { Text } from "../base/Text.tsx";
+import { Text, View } from "../base/elements";
 import { Touchable } from "../base/Touchable.tsx";
 
 export interface SegmentsProps<Value> {

@@ -1,9 +1,7 @@
 import { colors } from "@pocket/theme";
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
 
-import { Icon } from "../base/Icon.tsx";
-import { Text } from "../base/Text.tsx";
+import { Icon, Text, View } from "../base/elements";
 import { Touchable } from "../base/Touchable.tsx";
 
 interface ToggleProps {

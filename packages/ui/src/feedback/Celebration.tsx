@@ -1,8 +1,9 @@
 import { colors, memberPalette } from "@pocket/theme";
 import { type ReactElement, useEffect, useState } from "react";
-import { Animated, Easing, Platform, View } from "react-native";
+import { Animated, Easing, Platform } from "react-native";
 import { createStore, useStore } from "zustand";
 
+import { View } from "../base/elements";
 import { useReducedMotion } from "../base/motion.ts";
 
 const PAINTS = [colors.gold, colors.clay, colors.olive, memberPalette.berry, memberPalette.teal];

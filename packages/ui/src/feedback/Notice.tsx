@@ -1,10 +1,9 @@
 import { tones } from "@pocket/theme";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 
-import { Icon, type IconName } from "../base/Icon.tsx";
+import type { IconName } from "../base/element-props.ts";
+import { Icon, Text, View } from "../base/elements";
 import { useLabels } from "../base/labels.ts";
-import { Text } from "../base/Text.tsx";
 import { Touchable } from "../base/Touchable.tsx";
 import { type Action, IconAction } from "../controls/IconButtons.tsx";
 

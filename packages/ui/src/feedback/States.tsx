@@ -1,11 +1,11 @@
 import { colors, type Tone } from "@pocket/theme";
 import type { ReactElement } from "react";
-import { ActivityIndicator, View } from "react-native";
+import { ActivityIndicator } from "react-native";
 
 import { IconBubble } from "../base/Bubbles.tsx";
-import type { IconName } from "../base/Icon.tsx";
+import type { IconName } from "../base/element-props.ts";
+import { Text, View } from "../base/elements";
 import { useLabels } from "../base/labels.ts";
-import { Text } from "../base/Text.tsx";
 import { Button } from "../controls/Button.tsx";
 import type { Action } from "../controls/IconButtons.tsx";
 

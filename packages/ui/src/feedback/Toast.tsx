@@ -1,8 +1,10 @@
 import { shadows } from "@pocket/theme";
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from "react";
-import { View } from "react-native";
+// eslint-disable-next-line no-restricted-imports -- it is measured
+import { View as MeasuredView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { View } from "../base/elements";
 import { Notice } from "./Notice.tsx";
 import { hideToast, keepToastsBelow, useHostedToast, useToastClearance } from "./toast-store.ts";
 
@@ -17,7 +19,7 @@ export function ClearOfToasts({
   isInFront: boolean;
   children: ReactNode;
 }): ReactElement {
-  const frame = useRef<View>(null);
+  const frame = useRef<MeasuredView>(null);
   const [height, setHeight] = useState(0);
   useEffect(() => {
     if (!isInFront || height === 0) return;
@@ -25,9 +27,13 @@ export function ClearOfToasts({
     return () => keepToastsBelow(0);
   }, [isInFront, height]);
   return (
-    <View ref={frame} className="gap-2" onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+    <MeasuredView
+      ref={frame}
+      className="gap-2"
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+    >
       {children}
-    </View>
+    </MeasuredView>
   );
 }
 

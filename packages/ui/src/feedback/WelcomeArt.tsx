@@ -1,7 +1,8 @@
 import { colors, piggyBank, tones } from "@pocket/theme";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import Svg, { Circle, Ellipse, G, Path } from "react-native-svg";
+
+import { View } from "../base/elements";
 
 const SPARKLE = "q2 9 10 10q-8 1-10 10q-2-9-10-10q8-1 10-10z";
 const coinAt = (x: number, y: number) => `M${x} ${y}h26a4.5 4.5 0 0 1 0 9h-26a4.5 4.5 0 0 1 0-9z`;

@@ -1,8 +1,8 @@
 import { colors, fonts } from "@pocket/theme";
 import type { ReactElement } from "react";
-import { TextInput, View } from "react-native";
+import { TextInput } from "react-native";
 
-import { Text } from "../base/Text.tsx";
+import { Text, View } from "../base/elements";
 import { FieldFrame } from "./FieldFrame.tsx";
 import { TextField } from "./TextField.tsx";
 import { type InputProps, useInput } from "./use-input.ts";

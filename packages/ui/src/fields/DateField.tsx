@@ -1,8 +1,7 @@
 import { colors } from "@pocket/theme";
 import type { ReactElement } from "react";
 
-import { Icon } from "../base/Icon.tsx";
-import { Text } from "../base/Text.tsx";
+import { Icon, Text } from "../base/elements";
 import { ChipFace, chipFrame } from "../controls/Chips.tsx";
 import type { DayPickerProps } from "./day-picker-props.ts";
 import { DayPicker } from "./DayPicker";

@@ -1,6 +1,6 @@
 import { type CSSProperties, type ReactElement, useState } from "react";
-import { View } from "react-native";
 
+import { View } from "../base/elements";
 import type { DayPickerProps } from "./day-picker-props.ts";
 
 const COVER: CSSProperties = {
@@ -27,7 +27,7 @@ export function DayPicker({
   const [draft, setDraft] = useState<string | null>(null);
   return (
     <View
-      className={`${className} focus-within:outline focus-within:outline-2 focus-within:outline-offset-2 focus-within:outline-ink`}
+      className={`${className} relative focus-within:outline focus-within:outline-2 focus-within:outline-offset-2 focus-within:outline-ink`}
     >
       {children}
       <input

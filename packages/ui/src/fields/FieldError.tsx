@@ -1,9 +1,9 @@
 import { colors } from "@pocket/theme";
 import { type ReactElement, use, useLayoutEffect, useRef } from "react";
+// eslint-disable-next-line no-restricted-imports -- it is measured
 import { View } from "react-native";
 
-import { Icon } from "../base/Icon.tsx";
-import { Text } from "../base/Text.tsx";
+import { Icon, Text } from "../base/elements";
 import { ScrollAreaContext } from "../layout/ScrollArea.tsx";
 
 const shown = new Set<{ message: string; isInView: () => Promise<boolean> }>();

@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
 
-import { Text } from "../base/Text.tsx";
+import { Text, View } from "../base/elements";
 import { FieldError } from "./FieldError.tsx";
 
 export interface FieldText {

@@ -1,7 +1,8 @@
 import { plainTyping } from "@pocket/rules";
 import type { ReactElement } from "react";
-import { StyleSheet, TextInput, View } from "react-native";
+import { StyleSheet, TextInput } from "react-native";
 
+import { View } from "../base/elements";
 import { fieldBox, FieldFrame } from "./FieldFrame.tsx";
 import { type InputProps, useInput } from "./use-input.ts";
 
@@ -17,7 +18,7 @@ export function PinField({ length = 4, onChange, ...props }: InputProps & { leng
   const current = Math.min(props.value.length, length - 1);
   return (
     <FieldFrame {...frame}>
-      <View className="max-w-72 flex-row gap-3">
+      <View className="relative max-w-72 flex-row gap-3">
         {Array.from({ length }, (_, index) => (
           <View
             key={index}

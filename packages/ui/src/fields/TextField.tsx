@@ -1,10 +1,10 @@
 import { colors, fonts } from "@pocket/theme";
 import { type ReactElement, useState } from "react";
-import { TextInput, View } from "react-native";
+import { TextInput } from "react-native";
 
-import { Icon, type IconName } from "../base/Icon.tsx";
+import type { IconName } from "../base/element-props.ts";
+import { Icon, Text, View } from "../base/elements";
 import { useLabels } from "../base/labels.ts";
-import { Text } from "../base/Text.tsx";
 import { IconAction } from "../controls/IconButtons.tsx";
 import { fieldBox, FieldFrame } from "./FieldFrame.tsx";
 import { type InputProps, useInput } from "./use-input.ts";
@@ -24,7 +24,7 @@ export function TextField({ password, icon, suffix, ...props }: TextFieldProps):
   const { frame, input, focused } = useInput(props);
   return (
     <FieldFrame {...frame}>
-      <View className={fieldBox(focused, frame.error)} style={props.readOnly && LOCKED}>
+      <View className={fieldBox(focused, frame.error)} style={props.readOnly ? LOCKED : undefined}>
         {icon && (
           <View className="-mr-2 pl-3.5">
             <Icon name={icon} color={colors.muted} />

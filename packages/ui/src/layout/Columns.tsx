@@ -1,6 +1,8 @@
 import { space } from "@pocket/theme";
 import { Children, isValidElement, type ReactElement, type ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { useWindowDimensions } from "react-native";
+
+import { View } from "../base/elements";
 
 const NARROWEST_COLUMN = 340;
 const NARROWEST_CARD = 300;

@@ -1,12 +1,12 @@
-import { colors, shadows, type Tone } from "@pocket/theme";
+import { colors, shadows, type TextTone, type Tone } from "@pocket/theme";
 import { Children, isValidElement, type ReactElement, type ReactNode } from "react";
-import { PixelRatio, View } from "react-native";
+import { PixelRatio } from "react-native";
 
 import { Avatar, IconBubble, type Person } from "../base/Bubbles.tsx";
-import { Icon, type IconName } from "../base/Icon.tsx";
+import type { IconName } from "../base/element-props.ts";
+import { Icon, Text, View } from "../base/elements";
 import { useLabels } from "../base/labels.ts";
 import { PendingTag, StatusTag, type StatusTagProps } from "../base/Tags.tsx";
-import { Text, type TextTone } from "../base/Text.tsx";
 import { Touchable } from "../base/Touchable.tsx";
 
 // Room for a long word. With less, the value moves under the title.

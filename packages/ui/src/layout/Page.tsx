@@ -1,20 +1,17 @@
 import { space, type TextVariant, typeScale } from "@pocket/theme";
-import { type ReactElement, type ReactNode, useDeferredValue } from "react";
-import { KeyboardAvoidingView, useWindowDimensions, View } from "react-native";
+import { type ReactElement, type ReactNode } from "react";
+import { KeyboardAvoidingView, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { Text, View } from "../base/elements";
 import { useLabels } from "../base/labels.ts";
-import { Text } from "../base/Text.tsx";
 import { type Action, FloatingAdd, IconAction, type IconActionProps } from "../controls/IconButtons.tsx";
 import { useIsWide } from "./Columns.tsx";
+import { ROOM_FOR_FLOATING_BUTTON } from "./page-list-props.ts";
 import { ScrollArea } from "./ScrollArea.tsx";
 
 const WIDTHS = { column: "w-full max-w-column self-center", spread: "w-full max-w-spread self-center" };
-const ROOM_FOR_FLOATING_BUTTON = 88;
 const LETTER_WIDTH_EM = 0.53;
-
-/** The `contentContainerStyle` of a list that fills a page with `scroll={false}`. */
-export const pageListStyle = { paddingHorizontal: space.gutter, paddingBottom: ROOM_FOR_FLOATING_BUTTON };
 
 export interface PageProps {
   title?: string;
@@ -23,7 +20,7 @@ export interface PageProps {
   actions?: readonly IconActionProps[];
   /** Stays between the header and the body, as the offline notice does. */
   banner?: ReactNode;
-  /** When false the body fills the page without a gutter, for a list that scrolls by itself. */
+  /** When false the body fills the page without a gutter, for a `PageList`. */
   scroll?: boolean;
   /** Pinned below the body and above the keyboard. */
   footer?: ReactNode;
@@ -50,8 +47,6 @@ export function Page({
   const { top, bottom, left, right } = useSafeAreaInsets();
   const width = useIsWide() && wide ? "spread" : "column";
   const frame = WIDTHS[width];
-  // The heading answers a tap at once. The body follows in a render that other taps can interrupt.
-  const hasBody = useDeferredValue(true, false);
   return (
     <View
       role="main"
@@ -62,8 +57,8 @@ export function Page({
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <Heading {...header} pageWidth={width} />
         {!!banner && <View className={`${frame} gap-2 px-gutter`}>{banner}</View>}
-        <View className="flex-1">
-          {!hasBody ? null : scroll ? (
+        <View className="relative flex-1">
+          {scroll ? (
             <ScrollArea contentContainerStyle={{ flexGrow: 1 }}>
               <View
                 className={`${frame} grow gap-section px-gutter pt-2`}
@@ -81,7 +76,7 @@ export function Page({
             </View>
           )}
         </View>
-        {!!footer && hasBody && (
+        {!!footer && (
           <View className="border-t border-line">
             <View className={`${WIDTHS.column} gap-2 px-gutter py-3`}>{footer}</View>
           </View>

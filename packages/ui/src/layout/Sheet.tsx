@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { Text, View } from "../base/elements";
 import { useLabels } from "../base/labels.ts";
-import { Text } from "../base/Text.tsx";
 import { Button } from "../controls/Button.tsx";
 import { type Action, IconAction } from "../controls/IconButtons.tsx";
 import { Overlay, type OverlayProps } from "./Overlay.tsx";

@@ -1,8 +1,7 @@
-import { shadows } from "@pocket/theme";
+import { shadows, type TextTone } from "@pocket/theme";
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
 
-import { Text, type TextTone } from "../base/Text.tsx";
+import { Text, View } from "../base/elements";
 import { Touchable } from "../base/Touchable.tsx";
 import type { Action } from "../controls/IconButtons.tsx";
 

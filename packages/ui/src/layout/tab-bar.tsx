@@ -1,9 +1,10 @@
 import { colors, fonts } from "@pocket/theme";
 import type { ReactElement } from "react";
-import { type TextStyle, View, type ViewStyle } from "react-native";
+import { type TextStyle, type ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { Icon, type IconName } from "../base/Icon.tsx";
+import type { IconName } from "../base/element-props.ts";
+import { Icon, View } from "../base/elements";
 
 interface TabBarOptions {
   headerShown: false;

@@ -1,8 +1,7 @@
 import { useAccount, useClientState } from "@pocket/client";
 import { useText } from "@pocket/i18n";
-import { Notice } from "@pocket/ui";
+import { Notice, View } from "@pocket/ui";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 
 import { ConfirmButton } from "../../frame/ConfirmButton.tsx";
 

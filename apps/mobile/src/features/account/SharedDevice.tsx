@@ -1,5 +1,6 @@
 import { useClient } from "@pocket/client";
 import type { ReactElement, ReactNode } from "react";
+// eslint-disable-next-line no-restricted-imports -- it hears touches
 import { Platform, View } from "react-native";
 
 import { useJoinLinks } from "./joining/use-join-links.ts";

@@ -14,10 +14,9 @@ import {
   type PendingChange,
   savingsOf,
 } from "@pocket/rules";
-import { AddRow, Button, List, ListRow } from "@pocket/ui";
+import { AddRow, Button, List, ListRow, View } from "@pocket/ui";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 
 import { useReport } from "../../frame/refusals.tsx";
 import { useWhenSubscribed } from "../subscription/index.ts";
@@ -51,12 +50,6 @@ export function AllowanceSummary({ childId }: { childId: string }): ReactElement
             <RegularRow key={regular.id} regular={regular} />
           ))}
         </List>
-      )}
-      {isParent && (
-        <AddRow
-          label={t("allowance.regular.add")}
-          onPress={whenSubscribed(() => navigation.navigate("Regular", { childId }))}
-        />
       )}
     </>
   );

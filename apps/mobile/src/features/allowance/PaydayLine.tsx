@@ -1,8 +1,7 @@
 import { useAllowance, useChoreScore } from "@pocket/client";
 import { type Allowance, daysBetween, holdingDays, paydayOutlook, savingsOf } from "@pocket/rules";
-import { IconBubble, ProgressBar, Text } from "@pocket/ui";
+import { IconBubble, ProgressBar, Text, View } from "@pocket/ui";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 
 import { usePaydayWording } from "./payday-words.ts";
 import { useSplit } from "./use-split.ts";

@@ -1,9 +1,8 @@
 import { useIsParent, useRecords } from "@pocket/client";
 import { useText } from "@pocket/i18n";
-import { EmptyState, List, ListRow, ListSlice, pageListStyle } from "@pocket/ui";
+import { EmptyState, List, ListRow, ListSlice, PageList, View } from "@pocket/ui";
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useMemo } from "react";
-import { FlatList, View } from "react-native";
 
 import { Screen } from "../../frame/Screen.tsx";
 import { useWhenSubscribed } from "../subscription/index.ts";
@@ -28,11 +27,9 @@ export function ChoresScreen(): ReactElement {
   };
   return (
     <Screen title={t("chores.all")} scroll={false} add={add}>
-      <FlatList
-        data={chores}
-        initialNumToRender={8}
-        contentContainerStyle={{ ...pageListStyle, paddingTop: 8 }}
-        ListHeaderComponent={
+      <PageList
+        items={chores}
+        header={
           isParent ? (
             <View className="pb-section">
               <List>
@@ -54,14 +51,12 @@ export function ChoresScreen(): ReactElement {
             </View>
           ) : undefined
         }
-        renderItem={({ item, index }) => (
+        row={(item, index) => (
           <ListSlice first={index === 0} last={index === chores.length - 1}>
             <ChoreRow chore={item} />
           </ListSlice>
         )}
-        ListEmptyComponent={
-          <EmptyState icon="chore" title={t("chores.none")} message={t("chores.noneBody")} />
-        }
+        empty={<EmptyState icon="chore" title={t("chores.none")} message={t("chores.noneBody")} />}
       />
     </Screen>
   );

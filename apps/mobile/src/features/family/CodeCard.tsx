@@ -2,9 +2,8 @@ import { browserLink, isOwnMachine, useClient, useIsPending, useOwnFamily } from
 import { canShare, copyText, shareText } from "@pocket/device";
 import { useText } from "@pocket/i18n";
 import { groupedCode } from "@pocket/rules";
-import { Button, Card, Notice, PendingTag, QrCode, showToast, Text } from "@pocket/ui";
+import { Button, Card, Notice, PendingTag, QrCode, showToast, Text, View } from "@pocket/ui";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 
 /** A join code or an invitation, to scan, read out, copy or share. */
 export function CodeCard({ code, title, hint }: { code: string; title: string; hint: string }): ReactElement {

@@ -1,7 +1,6 @@
 import { useText } from "@pocket/i18n";
-import { Chip, TextField } from "@pocket/ui";
+import { Chip, TextField, View } from "@pocket/ui";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 
 const USUAL = ["EUR", "DKK", "CHF", "GBP", "USD"];
 

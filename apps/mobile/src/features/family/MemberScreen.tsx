@@ -1,10 +1,9 @@
 import { useAccount, useAllowance, useRecord, useSession } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
 import { isChild } from "@pocket/rules";
-import { List, ListRow, Notice } from "@pocket/ui";
+import { List, ListRow, Notice, View } from "@pocket/ui";
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
-import { View } from "react-native";
 
 import { ConfirmButton } from "../../frame/ConfirmButton.tsx";
 import { Gone } from "../../frame/Gone.tsx";

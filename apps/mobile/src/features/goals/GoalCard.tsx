@@ -1,10 +1,9 @@
 import { useIsPending } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
 import { type Goal, stillNeededMinor } from "@pocket/rules";
-import { Button, type ButtonProps, Card, IconAction, IconBubble, PendingTag, Text } from "@pocket/ui";
+import { Button, type ButtonProps, Card, IconAction, IconBubble, PendingTag, Text, View } from "@pocket/ui";
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
-import { View } from "react-native";
 
 import { pictureOf } from "../../frame/pictures/pictures.ts";
 import { useWhenSubscribed } from "../subscription/index.ts";

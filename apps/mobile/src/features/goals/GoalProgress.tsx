@@ -1,9 +1,8 @@
 import { useGoalFullOn } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
 import type { Goal } from "@pocket/rules";
-import { ProgressBar, Text } from "@pocket/ui";
+import { ProgressBar, Text, View } from "@pocket/ui";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 
 export function GoalProgress({ goal }: { goal: Goal }): ReactElement {
   const t = useText();

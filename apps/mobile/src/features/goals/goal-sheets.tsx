@@ -1,9 +1,8 @@
 import { useBalance, useCommand } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
 import { type Category, type Goal, stillNeededMinor } from "@pocket/rules";
-import { AmountField, celebrate, Chip, Notice, Text } from "@pocket/ui";
+import { AmountField, celebrate, Chip, Notice, Text, View } from "@pocket/ui";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 
 import { FormSheet } from "../../frame/forms/FormSheet.tsx";
 import { useCommandForm } from "../../frame/forms/use-command-form.ts";

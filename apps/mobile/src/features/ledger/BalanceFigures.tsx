@@ -1,9 +1,8 @@
 import { useBalance, useIsPending, useRecord, useToday } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
 import { monthOf, totalsId } from "@pocket/rules";
-import { FigureTile, PendingTag, Text } from "@pocket/ui";
+import { FigureTile, PendingTag, Text, View } from "@pocket/ui";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 
 export function AvailableFigure({
   childId,

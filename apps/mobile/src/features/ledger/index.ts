@@ -1,7 +1,6 @@
 export { AvailableFigure, MonthFigures } from "./BalanceFigures.tsx";
 export { CategoryPicker } from "./CategoryPicker.tsx";
 export { HalfYearChart } from "./HalfYearChart.tsx";
-export { LedgerFilters } from "./list/LedgerFilters.tsx";
 export { LedgerList } from "./list/LedgerList.tsx";
 export { LedgerMenu } from "./list/LedgerMenu.tsx";
 export { MoneyRequestButtons } from "./requests/MoneyRequestButtons.tsx";

@@ -1,10 +1,9 @@
 import { useCommand, useNews, useToday } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
 import { type News, NEWS_READ_AT_ONCE } from "@pocket/rules";
-import { EmptyState, ListRow, ListSlice, pageListStyle, Text } from "@pocket/ui";
+import { EmptyState, ListRow, ListSlice, PageList, Text } from "@pocket/ui";
 import { CommonActions, useIsFocused, useNavigation } from "@react-navigation/native";
 import { type ReactElement, useEffect, useState } from "react";
-import { FlatList } from "react-native";
 
 import { Screen } from "../../frame/Screen.tsx";
 import { useWording } from "../../frame/use-wording.ts";
@@ -22,16 +21,19 @@ export function NewsScreen(): ReactElement {
       {news.length === 0 ? (
         <EmptyState icon="news" title={t("news.empty")} message={t("news.emptyBody")} />
       ) : (
-        <FlatList
-          data={news}
-          tabIndex={0}
-          contentContainerStyle={pageListStyle}
-          renderItem={({ item, index }) => {
+        <PageList
+          items={news}
+          row={(item, index) => {
             const isFirst = news[index - 1]?.date !== item.date;
             return (
               <>
                 {isFirst && (
-                  <Text role="heading" variant="overline" tone="muted" className="px-1 pb-2 pt-4">
+                  <Text
+                    role="heading"
+                    variant="overline"
+                    tone="muted"
+                    className={`px-1 pb-2 ${index > 0 ? "pt-4" : "pt-2"}`}
+                  >
                     {format.relativeDay(item.date, today)}
                   </Text>
                 )}

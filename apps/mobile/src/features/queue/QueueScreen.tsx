@@ -1,8 +1,7 @@
 import { isUnsaved, needsAttention, useSession, useSessionState } from "@pocket/client";
 import { useText } from "@pocket/i18n";
-import { EmptyState, pageListStyle } from "@pocket/ui";
+import { EmptyState, PageList } from "@pocket/ui";
 import { type ReactElement, useMemo } from "react";
-import { FlatList } from "react-native";
 
 import { ConfirmButton } from "../../frame/ConfirmButton.tsx";
 import { Screen } from "../../frame/Screen.tsx";
@@ -34,12 +33,11 @@ export function QueueScreen(): ReactElement {
         )
       }
     >
-      <FlatList
-        data={writes}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <QueuedWrite write={item} />}
-        contentContainerStyle={{ ...pageListStyle, gap: 12, paddingTop: 8 }}
-        ListEmptyComponent={
+      <PageList
+        items={writes}
+        row={(item) => <QueuedWrite write={item} />}
+        spaced
+        empty={
           <EmptyState
             icon="checkAll"
             tone="positive"

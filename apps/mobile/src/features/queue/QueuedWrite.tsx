@@ -1,9 +1,8 @@
 import { isPending, keepsFailing, type QueuedCommand, useCanSucceed, useSession } from "@pocket/client";
 import { useText } from "@pocket/i18n";
-import { Button, type ButtonProps, Card, StatusTag, type StatusTagProps, Text } from "@pocket/ui";
+import { Button, type ButtonProps, Card, StatusTag, type StatusTagProps, Text, View } from "@pocket/ui";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 
 import { reopenForm } from "../../frame/forms/reopening.ts";
 import { useExplain } from "../../frame/refusals.tsx";

@@ -1,10 +1,9 @@
 import { type QueuedCommand, useMe, useMembers, useSession, useSessionState } from "@pocket/client";
 import { useText } from "@pocket/i18n";
 import { isChild, isOwner, isParent, type Member } from "@pocket/rules";
-import { Button, Card, Checkbox, EmptyState, pageListStyle, Section, Text } from "@pocket/ui";
+import { Button, Card, Checkbox, EmptyState, PageList, Section, Text, View } from "@pocket/ui";
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { type ReactElement, useMemo, useState } from "react";
-import { FlatList, View } from "react-native";
 
 import { ConfirmButton } from "../../frame/ConfirmButton.tsx";
 import { useReport } from "../../frame/refusals.tsx";
@@ -44,13 +43,11 @@ export function RewindScreen(): ReactElement {
       scroll={false}
       footer={<Button label={count > 0 ? sendLabel : t("queue.rewind.understood")} onPress={finish} />}
     >
-      <FlatList
-        data={lost}
-        extraData={leftOut}
-        keyExtractor={({ id }) => id}
-        contentContainerStyle={{ ...pageListStyle, gap: 12, paddingTop: 8 }}
-        ListHeaderComponent={<WhatHappened lostCount={lost.length} />}
-        renderItem={({ item }) => (
+      <PageList
+        items={lost}
+        spaced
+        header={<WhatHappened lostCount={lost.length} />}
+        row={(item) => (
           <LostWrite
             write={item}
             isChosen={!leftOut.includes(item.id)}

@@ -2,9 +2,8 @@ import { buyPlan, type Plan, restorePlan, useIsOnline, useOwnFamily, useSession 
 import { billing } from "@pocket/device";
 import { formatsFor, useFormat, useText } from "@pocket/i18n";
 import type { PlanId } from "@pocket/rules";
-import { Button, Notice, Segments, showToast, Text } from "@pocket/ui";
+import { Button, Notice, Segments, showToast, Text, View } from "@pocket/ui";
 import { type ReactElement, useEffect, useState } from "react";
-import { View } from "react-native";
 
 import { SubmitButton } from "../../frame/forms/SubmitButton.tsx";
 import { useCommandForm } from "../../frame/forms/use-command-form.ts";

@@ -138,8 +138,7 @@ export function useCommandForm<Values extends object, Result = void>(
   const [asked, setAsked] = useState<{ answer?: Partial<Values> }>();
   const begin = useEffectEvent(attempt);
   useEffect(() => {
-    // The timer lets that render be drawn before the write renders every screen that it changes.
-    if (asked) setTimeout(() => void begin(asked.answer));
+    if (asked) queueMicrotask(() => void begin(asked.answer));
   }, [asked]);
   const submit = (answer?: Partial<Values>): void => {
     if (progress.current !== "editing" || options.closed) return;

@@ -1,7 +1,6 @@
 import { useText } from "@pocket/i18n";
-import { Button, IconBubble, List, ListRow, Sheet, Touchable } from "@pocket/ui";
+import { Button, IconBubble, List, ListRow, Sheet, Touchable, View } from "@pocket/ui";
 import { type ReactElement, useState } from "react";
-import { View } from "react-native";
 
 import { pictureOf, PICTURES_ON_OFFER, type PictureSubject } from "./pictures.ts";
 

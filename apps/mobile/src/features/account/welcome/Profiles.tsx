@@ -2,9 +2,8 @@ import { type Profile, useAccount } from "@pocket/client";
 import { useText } from "@pocket/i18n";
 import { loadPinHashing } from "@pocket/rules";
 import { colors } from "@pocket/theme";
-import { Avatar, PinField, Text, Touchable } from "@pocket/ui";
+import { Avatar, PinField, Text, Touchable, View } from "@pocket/ui";
 import { type ReactElement, useEffect, useState } from "react";
-import { View } from "react-native";
 
 import { FormSheet } from "../../../frame/forms/FormSheet.tsx";
 import { ForgottenPin } from "../account-fields.tsx";

@@ -1,9 +1,8 @@
 import { useAccount, useClientState } from "@pocket/client";
 import { useText } from "@pocket/i18n";
-import { Button, Notice, Text, WelcomeArt } from "@pocket/ui";
+import { Button, Notice, Text, View, WelcomeArt } from "@pocket/ui";
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useEffect } from "react";
-import { View } from "react-native";
 
 import { LanguageChoice } from "../../../frame/LanguageChoice.tsx";
 import { Screen } from "../../../frame/Screen.tsx";

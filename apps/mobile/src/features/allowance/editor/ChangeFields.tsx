@@ -1,8 +1,7 @@
 import { type Changeover, isSameRhythm, nextPaydays, plusDays } from "@pocket/rules";
 import { colors } from "@pocket/theme";
-import { Button, DateField, Icon, List, Section, Text, Touchable } from "@pocket/ui";
+import { Button, DateField, Icon, List, Section, Text, Touchable, View } from "@pocket/ui";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 
 import type { CommandForm } from "../../../frame/forms/use-command-form.ts";
 import { usePaydayWording } from "../payday-words.ts";

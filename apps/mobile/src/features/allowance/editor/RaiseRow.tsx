@@ -1,7 +1,6 @@
 import { A_LEAP_YEAR, type Allowance, dayInYear, dayOfMonth, monthOf, nextRaise } from "@pocket/rules";
-import { AmountField, Button, Chip, ChipChoice, FieldFrame, Sheet, SwitchRow } from "@pocket/ui";
+import { AmountField, Button, Chip, ChipChoice, FieldFrame, Sheet, SwitchRow, View } from "@pocket/ui";
 import { type ReactElement, useState } from "react";
-import { View } from "react-native";
 
 import type { CommandForm } from "../../../frame/forms/use-command-form.ts";
 import { usePaydayWording } from "../payday-words.ts";

@@ -1,10 +1,9 @@
 import { useGoals } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
 import { LIMITS } from "@pocket/rules";
-import { AmountField, Button, Chip, ChipChoice, Segments, SwitchRow } from "@pocket/ui";
+import { AmountField, Button, Chip, ChipChoice, Segments, SwitchRow, View } from "@pocket/ui";
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useEffect, useEffectEvent, useRef } from "react";
-import { View } from "react-native";
 
 import type { CommandForm } from "../../../frame/forms/use-command-form.ts";
 import type { AllowanceValues, TypedShare } from "./allowance-values.ts";

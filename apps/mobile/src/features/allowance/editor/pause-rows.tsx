@@ -1,7 +1,6 @@
 import { type DayRange, latest, LIMITS, pausesBeyond, plusDays } from "@pocket/rules";
-import { Button, ChipChoice, DateChip, DateField, IconAction, SwitchRow } from "@pocket/ui";
+import { Button, ChipChoice, DateChip, DateField, IconAction, SwitchRow, View } from "@pocket/ui";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 
 import type { CommandForm } from "../../../frame/forms/use-command-form.ts";
 import { usePaydayWording } from "../payday-words.ts";

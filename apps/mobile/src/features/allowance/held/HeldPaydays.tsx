@@ -1,10 +1,9 @@
 import { useChoreScore, useCommand, useHeldPaydays, useIsParent, useNameOf } from "@pocket/client";
 import { type ChoreScore, earnedShareMinor, type HeldPayday, heldUntil } from "@pocket/rules";
-import { Button, Card, Icon, IconBubble, ProgressBar, Text, Touchable } from "@pocket/ui";
+import { Button, Card, Icon, IconBubble, ProgressBar, Text, Touchable, View } from "@pocket/ui";
 import { colors } from "@pocket/theme";
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
-import { View } from "react-native";
 
 import { useReport } from "../../../frame/refusals.tsx";
 import { usePaydayWording } from "../payday-words.ts";

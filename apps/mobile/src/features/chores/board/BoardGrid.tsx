@@ -2,9 +2,9 @@ import { useToday } from "@pocket/client";
 import { type Translate, useFormat, useText } from "@pocket/i18n";
 import { type Day, dayOfMonth, type Occurrence, weekdayOf } from "@pocket/rules";
 import { shadows, space } from "@pocket/theme";
-import { Text, Touchable, useIsWide } from "@pocket/ui";
+import { Text, Touchable, useIsWide, View } from "@pocket/ui";
 import { memo, type ReactElement, useDeferredValue } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { useWindowDimensions } from "react-native";
 
 import { Legend } from "../calendar/Legend.tsx";
 import type { DayPlan } from "../calendar/use-plan.ts";
@@ -96,7 +96,7 @@ export const BoardGrid = memo(function BoardGrid({
           arrangement === "beside" ? "100%" : DAYS_WIDTH + FRAME_WIDTH + Number(SIDE_WIDTHS[arrangement]) + 1,
       }}
     >
-      <View>
+      <View className="relative">
         {todaysPlace >= 0 && (
           <View
             className="absolute bottom-0 right-0 top-0 flex-row"
@@ -106,7 +106,7 @@ export const BoardGrid = memo(function BoardGrid({
             <View className="w-[14.285%] rounded-field bg-white" />
           </View>
         )}
-        <View className="flex-row">
+        <View className="relative flex-row">
           <View style={{ width: SIDE_WIDTHS[arrangement] }} />
           {days.map(({ day }, at) => (
             <Touchable

@@ -1,9 +1,6 @@
-/** @jsxImportSource react */
-// No view here has a class name, so they need not pass through NativeWind.
-import { colors, fonts, space, type Tone, tones } from "@pocket/theme";
-import { ICON_FONT_FAMILY, iconCharacter, type IconName, Text, Touchable } from "@pocket/ui";
+import { type Tone, tones } from "@pocket/theme";
+import { Icon, IconBubble, type IconName, Text, Touchable, View } from "@pocket/ui";
 import { memo, type ReactElement } from "react";
-import { Text as PlainText, type StyleProp, StyleSheet, type TextStyle, View } from "react-native";
 
 import type { Mark } from "./marks.ts";
 
@@ -36,7 +33,9 @@ interface BoardLineProps {
   showsWho: boolean;
 }
 
-/** A chore across the week. A board has over sixty cells, so each is a few plain views with declared styles. */
+const CELL = "relative min-h-target w-[14.285%] flex-row flex-wrap content-center justify-center gap-px";
+
+/** A chore across the week. A board has over sixty cells, so each is as few elements as can be. */
 export const BoardLine = memo(function BoardLine({
   title,
   note,
@@ -48,9 +47,13 @@ export const BoardLine = memo(function BoardLine({
 }: BoardLineProps): ReactElement {
   const isBeside = arrangement === "beside";
   const words = (
-    <View aria-hidden style={isBeside ? LOOKS.wordsBeside : LOOKS.wordsAbove}>
-      {arrangement === "narrow" && drawIcon(icon, [ICONS.single, INKS[tone]])}
-      <Text variant="label" style={isBeside ? undefined : LOOKS.title}>
+    <View
+      aria-hidden
+      pointerEvents="none"
+      className={isBeside ? "flex-1" : "flex-row items-center gap-1 pl-[3px] pr-1.5"}
+    >
+      {arrangement === "narrow" && <Icon name={icon} size={15} color={tones[tone].onTint} />}
+      <Text variant="label" className={isBeside ? "" : "flex-1"}>
         {title}
       </Text>
       {!!note && (
@@ -61,18 +64,22 @@ export const BoardLine = memo(function BoardLine({
     </View>
   );
   return (
-    <View testID="board-line" style={LOOKS.line}>
+    <View testID="board-line" className="relative flex-row border-t border-track">
       {arrangement !== "narrow" && (
-        <View style={[LOOKS.side, { width: SIDE_WIDTHS[arrangement] }]}>
-          {drawIcon(icon, [ICONS.picture, TINTS[tone], INKS[tone]])}
+        <View
+          className="flex-row items-center gap-2.5 py-0.5 pl-2"
+          style={{ width: SIDE_WIDTHS[arrangement] }}
+        >
+          <IconBubble icon={icon} tone={tone} size={36} />
           {isBeside && words}
         </View>
       )}
-      <View style={LOOKS.days}>
+      <View className="flex-1 justify-center">
         {!isBeside && words}
-        <View style={isBeside ? LOOKS.cells : LOOKS.cellsUnderTitle}>
+        {/* The cells reach up behind the title, so that they are thumb-sized while nine lines fit a phone. */}
+        <View className={isBeside ? "flex-row" : "-mt-[19px] flex-row"}>
           {cells.map((cell, at) => (
-            <View key={at} style={isBeside ? LOOKS.cell : LOOKS.cellUnderTitle}>
+            <View key={at} className={isBeside ? CELL : `${CELL} pb-1 pt-[19px]`}>
               {cell && drawMarks(cell, showsWho, isBeside)}
               {/* The button lies over the marks, since initials inside it would pass for its name. */}
               {cell && (
@@ -90,90 +97,54 @@ export const BoardLine = memo(function BoardLine({
   );
 });
 
-function drawIcon(name: IconName, style: StyleProp<TextStyle>): ReactElement {
-  return (
-    <PlainText aria-hidden allowFontScaling={false} style={style}>
-      {iconCharacter(name)}
-    </PlainText>
-  );
-}
+const FITS = {
+  crowded: {
+    mark: "h-7 min-w-3 overflow-hidden rounded-[5px]",
+    initial: "self-stretch",
+    letter: "tiny",
+    iconSize: 12,
+  },
+  single: {
+    mark: "h-6 min-w-[39px] flex-row rounded-lg",
+    initial: "min-w-[18px] overflow-hidden rounded-full py-px",
+    letter: "tiny",
+    iconSize: 15,
+  },
+  roomy: {
+    mark: "h-8 w-15 flex-row rounded-xl",
+    initial: "min-w-[25px] overflow-hidden rounded-full py-[3px]",
+    letter: "label",
+    iconSize: 19,
+  },
+} as const;
 
 function drawMarks({ marks, isForAll }: Cell, showsWho: boolean, isRoomy: boolean): ReactElement[] {
   const drawn = isForAll ? marks.slice(0, 1) : marks;
-  const fit = drawn.length > 1 ? "crowded" : isRoomy ? "roomy" : "single";
-  return drawn.map(({ icon, tone, badge, isMoved, isSettled }, at) => (
-    <View key={at} aria-hidden style={[MARKS[fit], TINTS[tone], isMoved && LOOKS.moved]}>
-      {isForAll && drawIcon("family", [ICONS[fit], INKS[tone]])}
-      {!isForAll && showsWho && badge && (
-        <PlainText allowFontScaling={false} style={[INITIALS[fit], isSettled ? INKS[tone] : badge.paint]}>
-          {badge.initials}
-        </PlainText>
-      )}
-      {drawIcon(icon, [ICONS[fit], INKS[tone]])}
-    </View>
-  ));
+  const { mark, initial, letter, iconSize } =
+    FITS[drawn.length > 1 ? "crowded" : isRoomy ? "roomy" : "single"];
+  return drawn.map(({ icon, tone, badge, isMoved, isSettled }, at) => {
+    const { tint, onTint } = tones[tone];
+    return (
+      <View
+        key={at}
+        aria-hidden
+        className={`items-center justify-evenly ${mark} ${isMoved ? "border border-dashed border-muted" : ""}`}
+        style={{ backgroundColor: tint }}
+      >
+        {isForAll && <Icon name="family" size={iconSize} color={onTint} />}
+        {!isForAll && showsWho && badge && (
+          <Text
+            variant={letter}
+            center
+            maxFontSizeMultiplier={1}
+            className={initial}
+            style={isSettled ? { color: onTint } : badge.paint}
+          >
+            {badge.initials}
+          </Text>
+        )}
+        <Icon name={icon} size={iconSize} color={onTint} />
+      </View>
+    );
+  });
 }
-
-// The cells reach up behind the title, so that they are thumb-sized while nine lines fit a phone.
-const TITLE_HEIGHT = 19;
-
-const CELL = {
-  width: "14.285%",
-  minHeight: space.target,
-  flexDirection: "row",
-  flexWrap: "wrap",
-  alignContent: "center",
-  justifyContent: "center",
-  gap: 1,
-  borderRadius: 12,
-} as const;
-
-const LOOKS = StyleSheet.create({
-  line: { flexDirection: "row", borderTopWidth: 1, borderColor: colors.track },
-  side: { flexDirection: "row", alignItems: "center", gap: 10, paddingLeft: 8, paddingVertical: 2 },
-  days: { flex: 1, justifyContent: "center" },
-  wordsBeside: { flex: 1 },
-  wordsAbove: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 4,
-    paddingLeft: 3,
-    paddingRight: 6,
-    pointerEvents: "none",
-  },
-  title: { flex: 1 },
-  cells: { flexDirection: "row" },
-  cellsUnderTitle: { flexDirection: "row", marginTop: -TITLE_HEIGHT },
-  cell: CELL,
-  cellUnderTitle: { ...CELL, paddingTop: TITLE_HEIGHT, paddingBottom: 4 },
-  moved: { borderWidth: 1, borderStyle: "dashed", borderColor: colors.muted },
-});
-
-const MARK = { alignItems: "center", justifyContent: "space-evenly" } as const;
-const MARKS = StyleSheet.create({
-  crowded: { ...MARK, minWidth: 12, height: 28, borderRadius: 5, overflow: "hidden" },
-  single: { ...MARK, flexDirection: "row", minWidth: 39, height: 24, borderRadius: 12 },
-  roomy: { ...MARK, flexDirection: "row", width: 60, height: 32, borderRadius: 16 },
-});
-
-const INITIAL = { fontFamily: fonts.bold, fontSize: 12, textAlign: "center", overflow: "hidden" } as const;
-const INITIALS = StyleSheet.create({
-  crowded: { ...INITIAL, alignSelf: "stretch", lineHeight: 15 },
-  single: { ...INITIAL, minWidth: 18, lineHeight: 18, borderRadius: 9 },
-  roomy: { ...INITIAL, fontSize: 14, minWidth: 25, lineHeight: 25, borderRadius: 13 },
-});
-
-const GLYPH = { fontFamily: ICON_FONT_FAMILY, textAlign: "center", userSelect: "none" } as const;
-const ICONS = StyleSheet.create({
-  crowded: { ...GLYPH, fontSize: 12 },
-  single: { ...GLYPH, fontSize: 15 },
-  roomy: { ...GLYPH, fontSize: 19 },
-  picture: { ...GLYPH, fontSize: 21, width: 36, lineHeight: 36, borderRadius: 18, overflow: "hidden" },
-});
-
-const TINTS = StyleSheet.create(
-  Object.fromEntries(Object.entries(tones).map(([name, { tint }]) => [name, { backgroundColor: tint }])),
-);
-const INKS = StyleSheet.create(
-  Object.fromEntries(Object.entries(tones).map(([name, { onTint }]) => [name, { color: onTint }])),
-);

@@ -1,10 +1,9 @@
 import { useChildren, useIsParent, useRecords, useToday } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
 import { type Day, DAYS_PLANNED_AHEAD, type Occurrence, plusDays, weekOf } from "@pocket/rules";
-import { AddRow, Button, EmptyState, Notice, Sheet } from "@pocket/ui";
+import { AddRow, Button, EmptyState, Notice, Sheet, View } from "@pocket/ui";
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useMemo, useState } from "react";
-import { View } from "react-native";
 
 import { FetchState } from "../../../frame/FetchState.tsx";
 import { useWhenSubscribed } from "../../subscription/index.ts";

@@ -4,7 +4,6 @@ import { isFinished, isMoved, type Occurrence } from "@pocket/rules";
 import { textColorOn } from "@pocket/theme";
 import type { StatusTagProps } from "@pocket/ui";
 import { useMemo } from "react";
-import { StyleSheet } from "react-native";
 
 import { statusTag } from "../looks.ts";
 import { initialsOf } from "./board-rows.ts";
@@ -28,7 +27,7 @@ export function useBadges(): Badges {
         {
           name,
           initials: initials[at] ?? "",
-          ...StyleSheet.create({ paint: { backgroundColor: color, color: textColorOn(color) } }),
+          paint: { backgroundColor: color, color: textColorOn(color) },
         },
       ]),
     );

@@ -1,10 +1,9 @@
 import { useChildren, useIsParent, useMe, useToday } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
 import { type Day, monthOf, monthRange, weekOf } from "@pocket/rules";
-import { Columns, type IconActionProps, Segments } from "@pocket/ui";
+import { Columns, type IconActionProps, Segments, View } from "@pocket/ui";
 import { useNavigation } from "@react-navigation/native";
-import { type ReactElement, useCallback, useDeferredValue, useMemo, useState } from "react";
-import { View } from "react-native";
+import { type ReactElement, useCallback, useState } from "react";
 
 import { Screen } from "../../../frame/Screen.tsx";
 import { useRemembered } from "../../../frame/use-remembered.ts";
@@ -43,13 +42,7 @@ export function CalendarScreen(): ReactElement {
       )(),
     [whenSubscribed, hasChildren, navigation, childId],
   );
-  // The controls answer a tap at once, and the plan follows.
-  const plan = useDeferredValue(
-    useMemo(() => {
-      const PlanView = view === "month" ? MonthView : WeekBoard;
-      return isViewKnown && <PlanView day={day} childId={childId} onChoose={onChoose} onAdd={onAdd} />;
-    }, [view, isViewKnown, day, childId, onChoose, onAdd]),
-  );
+  const PlanView = view === "month" ? MonthView : WeekBoard;
   const actions: (IconActionProps | false)[] = [
     day !== today && { icon: "today", label: t("calendar.toToday"), onPress: () => setChosenDay(undefined) },
     isParent &&
@@ -79,7 +72,7 @@ export function CalendarScreen(): ReactElement {
             />
           )}
         </Columns>
-        {plan}
+        {isViewKnown && <PlanView day={day} childId={childId} onChoose={onChoose} onAdd={onAdd} />}
       </View>
     </Screen>
   );

@@ -1,8 +1,7 @@
 import { useNameOf } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
-import { StatusTag } from "@pocket/ui";
+import { StatusTag, View } from "@pocket/ui";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 
 import { regularAmount, regularName } from "../../allowance/index.ts";
 import type { DayPlan } from "./use-plan.ts";

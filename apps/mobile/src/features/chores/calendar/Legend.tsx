@@ -1,7 +1,6 @@
 import { tones } from "@pocket/theme";
-import { Icon, type StatusTagProps, Text } from "@pocket/ui";
+import { Icon, type StatusTagProps, Text, View } from "@pocket/ui";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 
 /** The word for each icon that is in use. A screen reader hears the words in the cells. */
 export function Legend({ tags }: { tags: StatusTagProps[] }): ReactElement {

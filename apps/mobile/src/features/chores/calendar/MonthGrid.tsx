@@ -2,9 +2,8 @@ import { useToday } from "@pocket/client";
 import { type Translate, useFormat, useText } from "@pocket/i18n";
 import { type Day, daysBetween, isFinished, type OccurrenceStatus, weekStart } from "@pocket/rules";
 import { type Tone, tones } from "@pocket/theme";
-import { Icon, type StatusTagProps, Text, Touchable, useIsWide } from "@pocket/ui";
+import { Icon, type StatusTagProps, Text, Touchable, useIsWide, View } from "@pocket/ui";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
 
 import { useWeekdayOptions } from "../../../frame/weekdays.ts";
 import { statusTag } from "../looks.ts";
@@ -46,7 +45,7 @@ export function MonthGrid({ days, chosen, onChoose }: MonthGridProps): ReactElem
   const format = useFormat();
   const today = useToday();
   const weekdays = useWeekdayOptions();
-  const minHeight = useIsWide() ? 76 : 54;
+  const height = useIsWide() ? "min-h-19" : "min-h-[54px]";
   const first = days[0]?.day ?? chosen;
   const blanks = daysBetween(weekStart(first, format.firstWeekday), first);
   const payday: StatusTagProps = { icon: "cash", tone: "positive", label: t("board.payday") };
@@ -75,12 +74,13 @@ export function MonthGrid({ days, chosen, onChoose }: MonthGridProps): ReactElem
         ))}
         <View style={{ width: `${blanks * 14.28}%` }} />
         {summaries.map(({ day, sign, allTags, tags, tone, finished, count }, at) => (
-          <View key={at} className="w-[14.28%] p-0.5">
+          <View key={at} className="relative w-[14.28%] p-0.5">
             <View
               aria-hidden
-              style={[LOOKS.face, { minHeight }, tone && { backgroundColor: tones[tone].tint }]}
+              className={`grow items-center rounded-lg py-px ${height}`}
+              style={tone && { backgroundColor: tones[tone].tint }}
             >
-              <View style={LOOKS.line}>
+              <View className="flex-row items-center">
                 <Text
                   variant={day === today ? "strong" : "body"}
                   tone={day === today ? "primary" : "ink"}
@@ -94,7 +94,7 @@ export function MonthGrid({ days, chosen, onChoose }: MonthGridProps): ReactElem
                 <Text variant="tiny" tone="muted" maxFontSizeMultiplier={1.1}>{`${finished}/${count}`}</Text>
               )}
               {tags.length > 0 && (
-                <View style={LOOKS.line}>
+                <View className="flex-row items-center">
                   {tags.map(({ icon, tone: own }) => (
                     <Icon key={icon} name={icon} size={13} color={tones[own].strong} />
                   ))}
@@ -118,8 +118,3 @@ export function MonthGrid({ days, chosen, onChoose }: MonthGridProps): ReactElem
     </View>
   );
 }
-
-const LOOKS = StyleSheet.create({
-  face: { flexGrow: 1, alignItems: "center", borderRadius: 12, paddingVertical: 1 },
-  line: { flexDirection: "row", alignItems: "center" },
-});

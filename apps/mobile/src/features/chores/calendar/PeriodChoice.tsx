@@ -1,9 +1,8 @@
 import { useToday } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
 import { type Day, monthOf, plusDays, shiftMonth, weekOf } from "@pocket/rules";
-import { IconAction, Text } from "@pocket/ui";
+import { IconAction, Text, View } from "@pocket/ui";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 
 interface PeriodChoiceProps {
   view: "month" | "week";

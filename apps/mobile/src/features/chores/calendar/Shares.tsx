@@ -1,9 +1,8 @@
 import { useChildren, useOccurrencesByDay } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
 import { type DayRange, type Member, tallyChores } from "@pocket/rules";
-import { Avatar, Icon, ProgressBar, Text, Touchable } from "@pocket/ui";
+import { Avatar, Icon, ProgressBar, Text, Touchable, View } from "@pocket/ui";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 
 import { personOf } from "../../../frame/people.ts";
 

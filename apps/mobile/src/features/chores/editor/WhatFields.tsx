@@ -1,9 +1,9 @@
 import { useIsParent } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
 import { space } from "@pocket/theme";
-import { AmountField, Chip, List, SwitchRow, TextField } from "@pocket/ui";
+import { AmountField, Chip, List, SwitchRow, TextField, View } from "@pocket/ui";
 import type { ReactElement } from "react";
-import { ScrollView, View } from "react-native";
+import { ScrollView } from "react-native";
 
 import type { CommandForm } from "../../../frame/forms/use-command-form.ts";
 import { pictureOf } from "../../../frame/pictures/pictures.ts";

@@ -9,10 +9,9 @@ import {
   type OccurrenceAction,
   onlyIdOf,
 } from "@pocket/rules";
-import { Button, Chip, FieldFrame, hideToast, type IconName, List, ListRow } from "@pocket/ui";
+import { Button, Chip, FieldFrame, hideToast, type IconName, List, ListRow, View } from "@pocket/ui";
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
-import { View } from "react-native";
 
 import { useChildOptions } from "../../../frame/people.ts";
 import { useReport } from "../../../frame/refusals.tsx";

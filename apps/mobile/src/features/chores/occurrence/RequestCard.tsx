@@ -1,9 +1,8 @@
 import { type Outcome, useIsParent, useSession, useToday } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
 import { asShown, latest, type Occurrence } from "@pocket/rules";
-import { Button, Card, Text } from "@pocket/ui";
+import { Button, Card, Text, View } from "@pocket/ui";
 import { type ReactElement, useState } from "react";
-import { View } from "react-native";
 
 import { ReasonSheet } from "../../../frame/ReasonSheet.tsx";
 import { useReport } from "../../../frame/refusals.tsx";

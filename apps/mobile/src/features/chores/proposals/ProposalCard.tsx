@@ -1,10 +1,9 @@
 import { useCommand } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
 import type { Chore } from "@pocket/rules";
-import { Button, type ButtonProps, Card, StatusTag, Text } from "@pocket/ui";
+import { Button, type ButtonProps, Card, StatusTag, Text, View } from "@pocket/ui";
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
-import { View } from "react-native";
 
 import { ReasonSheet } from "../../../frame/ReasonSheet.tsx";
 import { useReport } from "../../../frame/refusals.tsx";

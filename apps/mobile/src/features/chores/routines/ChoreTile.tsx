@@ -2,10 +2,10 @@ import { useCommand, useIsPending, useMe, useRecords, useToday } from "@pocket/c
 import { useFormat, useText } from "@pocket/i18n";
 import { asShown, availableActions, isFinished, type Occurrence } from "@pocket/rules";
 import { shadows } from "@pocket/theme";
-import { IconAction, IconBubble, PendingTag, StatusTag, Text, Touchable } from "@pocket/ui";
+import { IconAction, IconBubble, PendingTag, StatusTag, Text, Touchable, View } from "@pocket/ui";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { PixelRatio, View } from "react-native";
+import { PixelRatio } from "react-native";
 
 import { useReport } from "../../../frame/refusals.tsx";
 import { statusTag } from "../looks.ts";
@@ -66,14 +66,14 @@ export function ChoreTile({ occurrence, isAlone, onFinish }: ChoreTileProps): Re
       ? "border-line bg-field"
       : "border-dashed border-clay bg-surface";
   return (
-    <View testID="occurrence" className="shrink grow" style={ROOM_FOR_TITLE}>
+    <View testID="occurrence" className="relative shrink grow" style={ROOM_FOR_TITLE}>
       <Touchable
         label={spoken.filter(Boolean).join(", ")}
         onPress={action ? action.onPress : openDetails}
         className={`grow items-center rounded-group border-[1.5px] py-3 ${frame} ${isAlone ? "flex-row gap-3 pl-3.5 pr-11" : "gap-1.5 px-2"}`}
         style={{ boxShadow: isOver ? undefined : shadows.card }}
       >
-        <View>
+        <View className="relative">
           <IconBubble
             icon={picture.icon}
             tone={isOver ? "positive" : picture.tone}

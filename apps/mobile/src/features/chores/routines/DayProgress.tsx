@@ -1,9 +1,8 @@
 import { useMe } from "@pocket/client";
 import { useText } from "@pocket/i18n";
 import { colors } from "@pocket/theme";
-import { Icon, IconBubble, ProgressBar, Text } from "@pocket/ui";
+import { Icon, IconBubble, ProgressBar, Text, View } from "@pocket/ui";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 
 interface DayProgressProps {
   finished: number;

@@ -1,7 +1,6 @@
 import type { Occurrence } from "@pocket/rules";
-import { List, ListRow, type ListRowProps } from "@pocket/ui";
+import { List, ListRow, type ListRowProps, View } from "@pocket/ui";
 import { type ReactElement, useState } from "react";
-import { View } from "react-native";
 
 import { OccurrenceList } from "../occurrence/OccurrenceList.tsx";
 

@@ -1,8 +1,8 @@
 import { useNameOf, useRecords, useSession } from "@pocket/client";
 import { useText } from "@pocket/i18n";
-import { EmptyState, IconAction, List, ListRow, Section, Text } from "@pocket/ui";
+import { EmptyState, IconAction, List, ListRow, Section, Text, View } from "@pocket/ui";
 import type { ReactElement } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { useWindowDimensions } from "react-native";
 
 import { useReport } from "../../../frame/refusals.tsx";
 import { Screen } from "../../../frame/Screen.tsx";

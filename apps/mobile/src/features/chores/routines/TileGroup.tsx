@@ -2,9 +2,8 @@ import { useMe, useToday } from "@pocket/client";
 import { useText } from "@pocket/i18n";
 import { availableActions, type Occurrence } from "@pocket/rules";
 import { type Tone, tones } from "@pocket/theme";
-import { Button, Icon, type IconName, Text } from "@pocket/ui";
+import { Button, Icon, type IconName, Text, View } from "@pocket/ui";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 
 import { ChoreTile } from "./ChoreTile.tsx";
 

@@ -1,8 +1,7 @@
 import { useFormat, useText } from "@pocket/i18n";
 import { colors } from "@pocket/theme";
-import { Icon, IconBubble, Text, Touchable } from "@pocket/ui";
+import { Icon, IconBubble, Text, Touchable, View } from "@pocket/ui";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 
 import { pictureOf } from "../../../frame/pictures/pictures.ts";
 import type { PickedStarter } from "./starters.ts";

@@ -1,9 +1,8 @@
 import { useAccount } from "@pocket/client";
 import { regionalDefaults } from "@pocket/device";
 import { useFormat, useText } from "@pocket/i18n";
-import { Button, FieldFrame, TextField } from "@pocket/ui";
+import { Button, FieldFrame, TextField, View } from "@pocket/ui";
 import { type ReactElement, useState } from "react";
-import { View } from "react-native";
 
 import { ConfirmButton } from "../../../frame/ConfirmButton.tsx";
 import { FormScreen } from "../../../frame/forms/FormScreen.tsx";

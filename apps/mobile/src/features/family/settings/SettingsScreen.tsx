@@ -1,10 +1,9 @@
 import { useAccount, useCommand, useMe } from "@pocket/client";
 import { useText } from "@pocket/i18n";
 import { isParent } from "@pocket/rules";
-import { List, ListRow, Section, SwitchRow } from "@pocket/ui";
+import { List, ListRow, Section, SwitchRow, View } from "@pocket/ui";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 
 import { LanguageChoice } from "../../../frame/LanguageChoice.tsx";
 import { personOf } from "../../../frame/people.ts";

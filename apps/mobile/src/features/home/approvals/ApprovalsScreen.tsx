@@ -1,10 +1,9 @@
 import { useChildren, useUndecided } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
 import type { Occurrence } from "@pocket/rules";
-import { Avatar, Button, Columns, EmptyState, Notice, Text, useCardColumns } from "@pocket/ui";
+import { Avatar, Button, Columns, EmptyState, Notice, Text, useCardColumns, View } from "@pocket/ui";
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useCallback, useState } from "react";
-import { View } from "react-native";
 
 import { personOf } from "../../../frame/people.ts";
 import { Screen } from "../../../frame/Screen.tsx";

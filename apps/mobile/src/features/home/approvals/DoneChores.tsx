@@ -2,9 +2,9 @@ import { useRecords, useToday } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
 import type { Day, Occurrence } from "@pocket/rules";
 import { colors } from "@pocket/theme";
-import { Button, Checkbox, Icon, IconBubble, List, Text, Touchable } from "@pocket/ui";
+import { Button, Checkbox, Icon, IconBubble, List, Text, Touchable, View } from "@pocket/ui";
 import { memo, type ReactElement } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { useWindowDimensions } from "react-native";
 
 import { byRoutine, routineOf, useApprove, useFirstFew } from "../../chores/index.ts";
 

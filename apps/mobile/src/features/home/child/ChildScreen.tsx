@@ -1,15 +1,14 @@
 import { useRecord } from "@pocket/client";
 import { useText } from "@pocket/i18n";
 import type { LedgerFilter } from "@pocket/rules";
-import { pageListStyle, useIsWide } from "@pocket/ui";
+import { ScrollArea, useIsWide, View } from "@pocket/ui";
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
-import { ScrollView, View } from "react-native";
 
 import { Gone } from "../../../frame/Gone.tsx";
 import { Screen } from "../../../frame/Screen.tsx";
 import type { ScreenProps } from "../../../routes/index.ts";
-import { LedgerFilters, LedgerList, LedgerMenu } from "../../ledger/index.ts";
+import { LedgerList, LedgerMenu } from "../../ledger/index.ts";
 import { ChildSummary } from "./ChildSummary.tsx";
 
 export function ChildScreen({ route }: ScreenProps<"Child">): ReactElement {
@@ -21,7 +20,7 @@ export function ChildScreen({ route }: ScreenProps<"Child">): ReactElement {
   const [isMenuOpen, setMenuOpen] = useState(false);
   const isBeside = useIsWide() && !opensWith;
   if (!child) return <Gone />;
-  const summary = !opensWith && <ChildSummary childId={childId} />;
+  const summary = opensWith ? undefined : <ChildSummary childId={childId} />;
   return (
     <Screen
       title={child.displayName}
@@ -38,20 +37,18 @@ export function ChildScreen({ route }: ScreenProps<"Child">): ReactElement {
     >
       <View className="flex-1 flex-row">
         {isBeside && (
-          <ScrollView tabIndex={0} className="flex-1" contentContainerStyle={pageListStyle}>
-            <View className="gap-4 pt-2">{summary}</View>
-          </ScrollView>
+          <View className="flex-1">
+            <ScrollArea>
+              <View className="gap-4 px-gutter pb-gutter pt-2">{summary}</View>
+            </ScrollArea>
+          </View>
         )}
         <View className="flex-1">
           <LedgerList
             childId={childId}
             filter={filter}
-            header={
-              <View className="gap-4 pt-2">
-                {!isBeside && summary}
-                <LedgerFilters filter={filter} onChange={setFilter} />
-              </View>
-            }
+            onFilter={setFilter}
+            summary={isBeside ? undefined : summary}
           />
         </View>
       </View>

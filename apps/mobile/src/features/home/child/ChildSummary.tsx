@@ -1,10 +1,9 @@
 import { useBalance, useGoals, useIsParent } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
 import { totalMinor } from "@pocket/rules";
-import { Button, Card, FigureTile, IconBubble, List, Text, Touchable } from "@pocket/ui";
+import { Button, Card, FigureTile, IconBubble, List, Text, Touchable, View } from "@pocket/ui";
 import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactElement } from "react";
-import { View } from "react-native";
 
 import { pictureOf } from "../../../frame/pictures/pictures.ts";
 import { AllowanceSummary } from "../../allowance/index.ts";

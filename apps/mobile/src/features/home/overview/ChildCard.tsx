@@ -1,10 +1,11 @@
 import { useAllowance, useBalance, useIsPending, useRecord, useToday } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
 import { type Member, monthOf, totalsId } from "@pocket/rules";
-import { Avatar, Card, PendingTag, StatusTag, Text, type TextTone } from "@pocket/ui";
+import type { TextTone } from "@pocket/theme";
+import { Avatar, Card, PendingTag, StatusTag, Text, View } from "@pocket/ui";
 import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactElement } from "react";
-import { PixelRatio, View } from "react-native";
+import { PixelRatio } from "react-native";
 
 import { personOf } from "../../../frame/people.ts";
 import { PaydayLine } from "../../allowance/index.ts";

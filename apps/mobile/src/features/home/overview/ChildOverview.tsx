@@ -1,9 +1,8 @@
 import { useAccount, useAllowance, useBalance, useClientState, useMe, useToday } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
-import { Button, Card, Columns, type IconActionProps, useIsWide } from "@pocket/ui";
+import { Button, Card, Columns, type IconActionProps, useIsWide, View } from "@pocket/ui";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 
 import { Screen } from "../../../frame/Screen.tsx";
 import { HeldPaydays, PaydayLine } from "../../allowance/index.ts";

@@ -1,10 +1,9 @@
 import { useChildren, useOccurrencesByDay, useOwnFamily, useToday, useUndecided } from "@pocket/client";
 import { useText } from "@pocket/i18n";
 import { isFinished, type Occurrence } from "@pocket/rules";
-import { Columns, EmptyState, Section, useCardColumns } from "@pocket/ui";
+import { Columns, EmptyState, Section, useCardColumns, View } from "@pocket/ui";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 
 import { Screen } from "../../../frame/Screen.tsx";
 import { RoutineList } from "../../chores/index.ts";

@@ -1,10 +1,9 @@
 import { useCommand } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
 import { type Day, type Entry, LINES } from "@pocket/rules";
-import { Button, Notice, Text } from "@pocket/ui";
+import { Button, Notice, Text, View } from "@pocket/ui";
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
-import { View } from "react-native";
 
 import { FormSheet } from "../../../frame/forms/FormSheet.tsx";
 import { useReport } from "../../../frame/refusals.tsx";

@@ -1,9 +1,8 @@
 import { useBalance, useEntry, useIsPending, useMe, useSessionState, useToday } from "@pocket/client";
 import { entryWords } from "@pocket/i18n";
 import { type Entry, isParent, questionAbout, sourceOf, type Transaction, undoObstacle } from "@pocket/rules";
-import { IconBubble, List, ListRow, PendingTag, Text } from "@pocket/ui";
+import { IconBubble, List, ListRow, PendingTag, Text, View } from "@pocket/ui";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 
 import { Gone } from "../../../frame/Gone.tsx";
 import { Screen } from "../../../frame/Screen.tsx";

@@ -19,9 +19,9 @@ import {
   Sheet,
   SwitchRow,
   TextField,
+  View,
 } from "@pocket/ui";
 import { type ReactElement, useState } from "react";
-import { View } from "react-native";
 
 import { MonthStepper } from "../../../frame/MonthStepper.tsx";
 

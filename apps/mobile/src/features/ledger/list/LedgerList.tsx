@@ -1,22 +1,22 @@
 import { useLedger, useToday } from "@pocket/client";
 import { entryFinder, useFormat } from "@pocket/i18n";
 import { type Day, entriesByDay, type LedgerFilter, type ListedEntry } from "@pocket/rules";
-import { EmptyState, pageListStyle, Section } from "@pocket/ui";
-import { memo, type ReactElement, useDeferredValue, useMemo, useState } from "react";
-import { FlatList, View } from "react-native";
+import { EmptyState, PageList, Section, View } from "@pocket/ui";
+import { memo, type ReactElement, useDeferredValue, useMemo } from "react";
 
 import { FetchState } from "../../../frame/FetchState.tsx";
 import { useEntryWording } from "../use-entry-wording.ts";
 import { EntryRow } from "./EntryRow.tsx";
+import { LedgerFilters } from "./LedgerFilters.tsx";
 
-// What fills a phone's screen. Smaller batches cost a commit and a measurement each.
-const ITEMS_AT_ONCE = 8;
+// Days' headings and entries that a phone has room for under a child's summary.
+const ITEMS_UNDER_SUMMARY = 5;
 
-type Item = { key: string } & (
+type Item = { id: string } & (
   { date: Day; totalMinor?: number } | { entry: ListedEntry; first: boolean; last: boolean }
 );
 
-function renderItem({ item }: { item: Item }): ReactElement {
+function drawItem(item: Item): ReactElement {
   if ("date" in item) return <DayHeading date={item.date} totalMinor={item.totalMinor} />;
   return <EntryRow entry={item.entry} first={item.first} last={item.last} />;
 }
@@ -24,11 +24,14 @@ function renderItem({ item }: { item: Item }): ReactElement {
 export function LedgerList({
   childId,
   filter,
-  header,
+  onFilter,
+  summary,
 }: {
   childId: string;
   filter: LedgerFilter;
-  header: ReactElement;
+  onFilter: (filter: LedgerFilter) => void;
+  /** Scrolls with the entries, above the filters. */
+  summary?: ReactElement;
 }): ReactElement {
   const wording = useEntryWording();
   const { t } = wording;
@@ -40,9 +43,9 @@ export function LedgerList({
     () =>
       entriesByDay(entries).flatMap(({ date, totalMinor, entries: own }, at, days): Item[] => [
         // The last day may go on in the next page.
-        { key: date, date, totalMinor: hasMore && at === days.length - 1 ? undefined : totalMinor },
+        { id: date, date, totalMinor: hasMore && at === days.length - 1 ? undefined : totalMinor },
         ...own.map((entry, index) => ({
-          key: entry.lead.id,
+          id: entry.lead.id,
           entry,
           first: index === 0,
           last: index === own.length - 1,
@@ -50,24 +53,21 @@ export function LedgerList({
       ]),
     [entries, hasMore],
   );
-  // Rows beyond the screen are mounted only for someone who scrolls.
-  const [hasScrolled, setScrolled] = useState(false);
   const isFiltered = Object.values(filter).some(Boolean);
   return (
-    <FlatList
-      data={items}
-      renderItem={renderItem}
-      initialNumToRender={ITEMS_AT_ONCE}
-      maxToRenderPerBatch={ITEMS_AT_ONCE}
-      updateCellsBatchingPeriod={16}
-      windowSize={hasScrolled ? 5 : 1}
-      onScroll={hasScrolled ? undefined : () => setScrolled(true)}
-      contentContainerStyle={pageListStyle}
-      keyboardShouldPersistTaps="handled"
+    <PageList
+      items={items}
+      row={drawItem}
+      atFirst={summary ? ITEMS_UNDER_SUMMARY : undefined}
       onEndReached={hasMore ? showMore : undefined}
-      ListHeaderComponent={header}
-      ListEmptyComponent={
-        hasMore ? null : (
+      header={
+        <View className="gap-4">
+          {summary}
+          <LedgerFilters filter={filter} onChange={onFilter} />
+        </View>
+      }
+      empty={
+        hasMore ? undefined : (
           <EmptyState
             icon={isFiltered ? "search" : "wallet"}
             title={t(isFiltered ? "ledger.noMatch" : "ledger.empty")}
@@ -75,7 +75,7 @@ export function LedgerList({
           />
         )
       }
-      ListFooterComponent={
+      footer={
         <View className="pt-4">
           <FetchState {...fetching} />
         </View>

@@ -37,6 +37,14 @@ export function LedgerMenu({ child, onClose }: { child: Member; onClose: () => v
             onPress={leaving(whenSubscribed(() => navigation.navigate("Adjustment", { childId: child.id })))}
           />
         )}
+        {isParent && (
+          <ListRow
+            icon="repeat"
+            title={t("allowance.regular.add")}
+            subtitle={t("allowance.regular.addHint")}
+            onPress={leaving(whenSubscribed(() => navigation.navigate("Regular", { childId: child.id })))}
+          />
+        )}
         {hasSiblings && (
           <ListRow
             icon="transfer"

@@ -1,9 +1,8 @@
 import { useAccount, useBalance, useCommand, useIsPending, useWaitingMoneyRequests } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
 import { type MoneyRequest, REQUEST_KINDS } from "@pocket/rules";
-import { AmountField, Button, IconAction, List, ListRow, Notice, TextField } from "@pocket/ui";
+import { AmountField, Button, IconAction, List, ListRow, Notice, TextField, View } from "@pocket/ui";
 import { type ReactElement, useState } from "react";
-import { View } from "react-native";
 
 import { FormSheet } from "../../../frame/forms/FormSheet.tsx";
 import { useCommandForm } from "../../../frame/forms/use-command-form.ts";

@@ -1,9 +1,8 @@
 import { useBalance, useCommand, useNameOf, useToday, useWaitingMoneyRequests } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
 import type { MoneyRequest } from "@pocket/rules";
-import { AmountField, Button, Card, IconBubble, Text } from "@pocket/ui";
+import { AmountField, Button, Card, IconBubble, Text, View } from "@pocket/ui";
 import { type ReactElement, useState } from "react";
-import { View } from "react-native";
 
 import { SubmitButton } from "../../../frame/forms/SubmitButton.tsx";
 import { ReasonSheet } from "../../../frame/ReasonSheet.tsx";

@@ -1,0 +1,45 @@
+import createIconSet from "@expo/vector-icons/createIconSet";
+import { colors, fonts, inks, typeScale } from "@pocket/theme";
+import { type ComponentType, memo, type ReactElement } from "react";
+// eslint-disable-next-line no-restricted-imports -- the app's elements are these on a phone
+import { Pressable as NativePressable, Text as NativeText, View as NativeView } from "react-native";
+
+import glyphs from "../../assets/glyphs.json";
+import type { IconProps, PressableProps, TextProps, ViewProps } from "./element-props.ts";
+import { iconFont } from "./icon-font.ts";
+
+export const View = NativeView as ComponentType<ViewProps>;
+
+export function Text({
+  variant = "body",
+  tone = "ink",
+  center,
+  struck,
+  style,
+  ...rest
+}: TextProps): ReactElement {
+  return (
+    <NativeText
+      android_hyphenationFrequency="normal"
+      maxFontSizeMultiplier={typeScale[variant].fontSize > 24 ? 1.5 : undefined}
+      style={[
+        typeScale[variant],
+        { color: inks[tone] },
+        center && { textAlign: "center" },
+        struck && { textDecorationLine: "line-through" },
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+const Glyph = createIconSet(glyphs, fonts.icons, iconFont);
+
+export const Icon = memo(function Icon({ name, size = 22, color = colors.ink }: IconProps): ReactElement {
+  return <Glyph aria-hidden name={name} size={size} color={color} />;
+});
+
+export function Pressable({ label, namedByContent, checked, busy, ...rest }: PressableProps): ReactElement {
+  return <NativePressable aria-label={label} aria-checked={checked} aria-busy={busy} {...rest} />;
+}
