@@ -21,7 +21,8 @@ import { findRecords, requireRecord } from "../store/records.ts";
 import { deviceDateOf } from "../sync/headers.ts";
 import { applyEffect } from "../writes/effects.ts";
 import { finishErasure } from "../writes/erasure.ts";
-import { type FamilyWrite, writeFamily } from "../writes/write.ts";
+import type { FamilyWrite } from "../writes/attempt.ts";
+import { writeFamily } from "../writes/write.ts";
 import { issueToken } from "./tokens.ts";
 import { codeLimits, limitTries } from "./tries.ts";
 

@@ -14,7 +14,8 @@ import {
 import type { FastifyInstance } from "fastify";
 
 import { deviceDateOf } from "../sync/headers.ts";
-import { type FamilyWrite, writeFamily } from "../writes/write.ts";
+import type { FamilyWrite } from "../writes/attempt.ts";
+import { writeFamily } from "../writes/write.ts";
 import { read } from "../http/input.ts";
 import type { Services } from "../services.ts";
 import { requireAccount } from "./accounts.ts";

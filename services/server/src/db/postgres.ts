@@ -4,6 +4,7 @@ import { Kysely, PostgresDialect, type PostgresPool } from "kysely";
 import type { ClientConfig, Pool, PoolClient } from "pg";
 
 import { type Database, migrated, type Work } from "./database.ts";
+import { inGroups, outcomesOf } from "./groups.ts";
 import { migrate } from "./migrate.ts";
 import { shareChanges } from "./postgres-changes.ts";
 import { schemaOf } from "./schema.ts";
@@ -25,7 +26,7 @@ const TIMEOUTS: ClientConfig = {
 };
 
 const MOST_PREPARED = 500;
-const MOST_PREPARED_VALUES = 200;
+const MOST_PREPARED_VALUES = 800;
 
 const ignore = (): void => {};
 
@@ -57,10 +58,6 @@ function kyselyOn(connect: () => Promise<{ query: Query; release(): void }>): Tx
 /** Kysely's own transaction waits for each statement's answer before it sends the next, which `inOrder` must not. */
 function workOn(pool: Pool): Pick<Database, "write" | "read" | "peek"> {
   const queryOn = preparing();
-  const db = kyselyOn(async () => {
-    const client = await pool.connect();
-    return { query: queryOn(client), release: () => client.release() };
-  });
   const bound = new WeakMap<PoolClient, Tx>();
   function boundTo(client: PoolClient): Tx {
     const connection = { query: queryOn(client), release: ignore };
@@ -68,24 +65,34 @@ function workOn(pool: Pool): Pick<Database, "write" | "read" | "peek"> {
     bound.set(client, tx);
     return tx;
   }
-  async function transaction<T>(begin: string, work: Work<T>): Promise<T> {
+  async function connected<T>(work: (tx: Tx, client: PoolClient) => Promise<T>): Promise<T> {
     const client = await pool.connect();
-    try {
-      await client.query(begin);
-      const result = await work(bound.get(client) ?? boundTo(client));
-      await client.query("commit");
-      return result;
-    } catch (error) {
-      await client.query("rollback");
-      throw error;
-    } finally {
-      client.release();
-    }
+    return work(bound.get(client) ?? boundTo(client), client).finally(() => client.release());
+  }
+  function transaction<T>(begin: string, work: Work<T>): Promise<T> {
+    return connected(async (tx, client) => {
+      try {
+        await client.query(begin);
+        const result = await work(tx);
+        await client.query("commit");
+        return result;
+      } catch (error) {
+        await client.query("rollback");
+        throw error;
+      }
+    });
+  }
+  /** On one connection, so that their statements share packets. */
+  function peekTogether(works: Work<unknown>[]): Promise<unknown>[] {
+    return outcomesOf(
+      connected((tx) => Promise.allSettled(works.map((work) => work(tx)))),
+      works.length,
+    );
   }
   return {
     write: (work) => transaction("begin", work),
     read: (work) => transaction("begin isolation level repeatable read", work),
-    peek: (work) => work(db),
+    peek: inGroups(peekTogether) as Database["peek"],
   };
 }
 

@@ -7,6 +7,10 @@ import type { Tx } from "./tables.ts";
 
 const texts = new LRUCache<string, string>({ max: 500 });
 
+export function isPostgres(tx: Tx): boolean {
+  return tx.getExecutor().adapter instanceof PostgresAdapter;
+}
+
 /**
  * Building a query costs more than running it, so each `shape` on a hot path is built once. `parameters` are its
  * values in the order of the SQL, which is checked then.
@@ -17,7 +21,7 @@ export function runPrepared<Row>(
   parameters: unknown[],
   build: () => CompiledQuery<Row>,
 ): Promise<QueryResult<Row>> {
-  const key = tx.getExecutor().adapter.constructor.name + shape;
+  const key = isPostgres(tx) + shape;
   let text = texts.get(key);
   if (text === undefined) {
     const built = build();
@@ -28,17 +32,17 @@ export function runPrepared<Row>(
   return tx.executeQuery<Row>(CompiledQuery.raw(text, parameters));
 }
 
-/** Sends its statements at once, and needs no other step's answer. */
+/** Needs no other step's answer. */
 export type Step = () => Promise<unknown>;
 type Results<Steps extends readonly Step[]> = { [At in keyof Steps]: Awaited<ReturnType<Steps[At]>> };
 
-/** Fails as the first step that fails. PostgreSQL is sent them all in one round trip, and runs them in order. */
+/** Fails as the first step that fails. PostgreSQL is sent their first statements in one round trip, and runs them in order. */
 export async function inOrder<const Steps extends readonly Step[]>(
   tx: Tx,
   steps: Steps,
 ): Promise<Results<Steps>> {
   const results: unknown[] = [];
-  if (tx.getExecutor().adapter instanceof PostgresAdapter)
+  if (isPostgres(tx))
     for (const outcome of await Promise.allSettled(steps.map((step) => step()))) {
       if (outcome.status === "rejected") throw outcome.reason;
       results.push(outcome.value);

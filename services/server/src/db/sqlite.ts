@@ -7,6 +7,7 @@ import { Kysely, SqliteDialect } from "kysely";
 import { LRUCache } from "lru-cache";
 
 import { type Database, migrated, type Work } from "./database.ts";
+import { inGroups, outcomesOf } from "./groups.ts";
 import { migrate } from "./migrate.ts";
 import { schemaOf } from "./schema.ts";
 import type { Tables } from "./tables.ts";
@@ -14,12 +15,6 @@ import type { Tables } from "./tables.ts";
 const LOCK_PATIENCE_MS = 5000;
 const LOCK_RETRY_MS = 20;
 const SCRUB_RETRY_MS = 500;
-
-interface Waiting {
-  work: Work<unknown>;
-  resolve(result: unknown): void;
-  reject(error: unknown): void;
-}
 
 /** Runs no migration. */
 export async function connectSqlite(file: string): Promise<Database> {
@@ -80,39 +75,30 @@ export async function connectSqlite(file: string): Promise<Database> {
     }
   }
 
-  async function runTogether(kind: "deferred" | "immediate", group: Waiting[]): Promise<void> {
-    // A savepoint copies every page that is touched, and work on its own needs none.
-    const [only, another] = group;
-    if (only && !another) return transaction(kind, only.work).then(only.resolve, only.reject);
-    const answers: (() => void)[] = [];
-    try {
-      await transaction(kind, async () => {
-        for (const { work, resolve, reject } of group) {
-          try {
-            const result = await (kind === "immediate" ? alone(work) : work(db));
-            answers.push(() => resolve(result));
-          } catch (error) {
-            // A full disk ends the whole transaction.
-            if (!sqlite.inTransaction) throw error;
-            answers.push(() => reject(error));
-          }
-        }
-      });
-      for (const answer of answers) answer();
-    } catch (error) {
-      for (const { reject } of group) reject(error);
-    }
-  }
-
   /** Work that arrives together shares one transaction, and so one lock and one flush to disk. */
-  function inGroups(kind: "deferred" | "immediate"): Database["write"] {
-    const waiting: Waiting[] = [];
-    return <T>(work: Work<T>) =>
-      new Promise<T>((resolve, reject) => {
-        if (waiting.push({ work, resolve, reject }) === 1)
-          setImmediate(() => void runTogether(kind, waiting.splice(0)));
-      });
+  function together(kind: "deferred" | "immediate", works: Work<unknown>[]): Promise<unknown>[] {
+    // A savepoint copies every page that is touched, and work on its own needs none.
+    if (works.length === 1) return works.map((work) => transaction(kind, work));
+    const all = transaction(kind, async () => {
+      const outcomes: PromiseSettledResult<unknown>[] = [];
+      for (const work of works) {
+        try {
+          outcomes.push({
+            status: "fulfilled",
+            value: await (kind === "immediate" ? alone(work) : work(db)),
+          });
+        } catch (reason) {
+          // A full disk ends the whole transaction.
+          if (!sqlite.inTransaction) throw reason;
+          outcomes.push({ status: "rejected", reason });
+        }
+      }
+      return outcomes;
+    });
+    return outcomesOf(all, works.length);
   }
+  const grouped = (kind: "deferred" | "immediate"): Database["write"] =>
+    inGroups((works: Work<unknown>[]) => together(kind, works)) as Database["write"];
 
   try {
     await schemaOf(db);
@@ -130,9 +116,9 @@ export async function connectSqlite(file: string): Promise<Database> {
   }
 
   const changes = new EventEmitter().setMaxListeners(0);
-  const read = inGroups("deferred");
+  const read = grouped("deferred");
   return {
-    write: inGroups("immediate"),
+    write: grouped("immediate"),
     read,
     peek: read,
     changes,

@@ -12,7 +12,7 @@ import {
 } from "@pocket/rules";
 
 import type { Services } from "../services.ts";
-import { Loader, readFamily } from "../store/loader.ts";
+import { Loader } from "../store/loader.ts";
 import { lockFamilies } from "../writes/lock.ts";
 import { longJobStep, newLane } from "../writes/long-jobs.ts";
 import { storeVersions } from "../writes/store-versions.ts";
@@ -52,9 +52,9 @@ function step({ database, now }: Services, familyId: string, witness: Witness): 
     const moment = now();
     const [clock] = await lockFamilies(tx, [familyId], moment, "request");
     if (!clock) return false;
-    const loader = new Loader(tx, [familyId]);
+    const loader = await Loader.open(tx, [familyId]);
     const days = await loader.run(familyId, (draft) => {
-      const family = readFamily(draft, familyId);
+      const family = draft.require("families", familyId);
       if (clock.erasing || doubtedDate(family, moment, witness)) return 0;
       moveOn(draft, familyId, moment, DAYS_A_STEP);
       return daysBehind(family, moment);

@@ -6,7 +6,7 @@ import { sql } from "kysely";
 import { isDatabaseDown } from "../db/database.ts";
 import type { Clock } from "../db/tables.ts";
 import type { Services } from "../services.ts";
-import { Loader, readFamily } from "../store/loader.ts";
+import { Loader } from "../store/loader.ts";
 import { finishErasure } from "../writes/erasure.ts";
 import { dateInUtc, lockFamilies } from "../writes/lock.ts";
 import { longJobStep } from "../writes/long-jobs.ts";
@@ -42,7 +42,7 @@ async function step(
   const outcome = await longJobStep(database, async (tx) => {
     const moment = now();
     const clocks = await lockFamilies(tx, familyIds, moment, "clock");
-    const loader = new Loader(tx, familyIds);
+    const loader = await Loader.open(tx, familyIds);
     const atRest: string[] = [];
     let [reached, changed] = [0, 0];
     for (const familyId of familyIds) {
@@ -50,12 +50,12 @@ async function step(
       reached++;
       const clock = clocks.find((each) => each.familyId === familyId);
       if (!clock || clock.erasing || clock.dueAt > moment.toISOString()) continue;
-      const family = await loader.run(familyId, (draft) => readFamily(draft, familyId));
+      const family = loader.familyOf(familyId);
       if (isLeap(family.today, dateInZone(family.timeZone, moment))) continue;
       if (isAtRest(family, clock.seenOn || family.createdAt.slice(0, 10), dateInUtc(moment)))
         atRest.push(familyId);
       else {
-        await loader.run(familyId, (draft) => moveOn(draft, familyId, moment, 1));
+        await loader.run(familyId, (draft) => moveOn(draft, familyId, moment, 1), familyIds.slice(reached));
         changed += loader.draftOf(familyId).changes().length;
         moved.push(familyId);
       }

@@ -1,11 +1,9 @@
 import { type Change, type Collection, kindOf, type RecordTypes, refuse } from "@pocket/rules";
 import { sql } from "kysely";
 
+import { inStatements, padded } from "../db/lengths.ts";
 import { inOrder, runPrepared, type Step } from "../db/prepared.ts";
 import type { RecordRow, Tx } from "../db/tables.ts";
-
-// Each number of rows makes a statement of its own, and few enough of them stay prepared.
-const ROWS_A_STATEMENT = 50;
 
 /** What follows the family in a table's primary key. */
 const keyOf = (collection: Collection): string[] => (collection === "news" ? ["date", "id"] : ["id"]);
@@ -36,14 +34,6 @@ function changedColumns<C extends Collection>(
 ): string[] {
   const { columns } = kindOf(collection);
   return Object.keys(columns).filter((name) => columns[name]?.(before) !== columns[name]?.(after));
-}
-
-/** Both databases limit the values in one statement. */
-export function inStatements<T>(items: T[]): T[][] {
-  const batches: T[][] = [];
-  for (let at = 0; at < items.length; at += ROWS_A_STATEMENT)
-    batches.push(items.slice(at, at + ROWS_A_STATEMENT));
-  return batches;
 }
 
 /** Without `changed` the rows are new. With it, only those columns are set, so that other indexes are not touched. */
@@ -78,7 +68,7 @@ async function remove<C extends Collection>(
   const { columns } = kindOf(collection);
   const key = keyOf(collection).map((name) => {
     const valueIn = columns[name] ?? (({ id }: RecordTypes[C]) => id);
-    return { name, values: [...new Set(records.map(valueIn))] as string[] };
+    return { name, values: padded([...new Set(records.map(valueIn))] as string[]) };
   });
   const shape = `remove ${collection} ${key.map(({ values }) => values.length)}`;
   await runPrepared(tx, shape, [familyId, ...key.flatMap(({ values }) => values)], () =>

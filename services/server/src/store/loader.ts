@@ -9,8 +9,11 @@ import {
 } from "@pocket/rules";
 
 import type { Tx } from "../db/tables.ts";
-import { inStatements } from "./changes.ts";
 import { answerRows, type Question } from "./records.ts";
+
+const QUESTIONS_A_STATEMENT = 50;
+/** What nearly every rule reads. */
+const READ_FIRST = ["families", "members", "balances"] as const;
 
 type AnyRecord = RecordTypes[Collection];
 
@@ -24,24 +27,23 @@ interface Loaded {
 
 const keyOf = (collection: Collection, where: object): string => collection + JSON.stringify(where);
 
-/** Also asks for what nearly every rule reads, so that it all comes in one statement. */
-export function readFamily(draft: Draft, familyId: string): Family {
-  draft.find("members");
-  draft.find("balances");
-  return draft.require("families", familyId);
-}
-
 /**
  * Runs pure rules against stored families, each rule on top of what the earlier ones changed. A question whose records
  * are not loaded is answered with none. That run is then dropped, all that it missed is fetched, and the rule runs again.
  */
 export class Loader {
   private readonly families = new Map<string, Loaded>();
-  private readonly missed = new Map<string, Question>();
+  private readonly missed = new Map<string, Omit<Question, "familyIds">>();
 
-  constructor(
+  static async open(tx: Tx, familyIds: string[]): Promise<Loader> {
+    const loader = new Loader(tx, familyIds);
+    await loader.fetch(READ_FIRST.map((collection) => ({ familyIds, collection, where: {} })));
+    return loader;
+  }
+
+  private constructor(
     private readonly tx: Tx,
-    private readonly familyIds: string[],
+    familyIds: string[],
   ) {
     for (const familyId of familyIds) {
       const source: Source = {
@@ -57,9 +59,14 @@ export class Loader {
     return this.loaded(familyId).draft;
   }
 
-  async run<T>(familyId: string, rule: (draft: Draft) => T): Promise<T> {
+  familyOf(familyId: string): Family {
+    return this.draftOf(familyId).require("families", familyId);
+  }
+
+  /** `alike` are the families that will run the same rule, and so get their answers in the same statements. */
+  async run<T>(familyId: string, rule: (draft: Draft) => T, alike: string[] = []): Promise<T> {
     const kept = this.draftOf(familyId);
-    for (; ; await this.fetchMissed()) {
+    for (; ; await this.fetch(this.takeMissed(familyId, alike))) {
       const draft = new Draft(kept);
       try {
         const result = rule(draft);
@@ -73,22 +80,26 @@ export class Loader {
     }
   }
 
-  private async fetchMissed(): Promise<void> {
-    const missed = [...this.missed];
+  private takeMissed(familyId: string, alike: string[]): Question[] {
+    const questions = [...this.missed.values()].map(({ collection, where }) => {
+      const namesOwnId = Object.keys(where).some((column) => /^id$|Id$/.test(column));
+      return { familyIds: namesOwnId ? [familyId] : [familyId, ...alike], collection, where };
+    });
     this.missed.clear();
-    for (const some of inStatements(missed)) {
-      const rows = await answerRows(
-        this.tx,
-        some.map(([, question]) => question),
-      );
-      for (const [key, { familyIds }] of some)
-        for (const id of familyIds) this.loaded(id).answers.set(key, []);
+    return questions;
+  }
+
+  private async fetch(questions: Question[]): Promise<void> {
+    for (let some; (some = questions.splice(0, QUESTIONS_A_STATEMENT)).length > 0;) {
+      const rows = await answerRows(this.tx, some);
+      const keys = some.map(({ collection, where }) => keyOf(collection, where));
+      for (const [at, { familyIds }] of some.entries())
+        for (const id of familyIds) this.loaded(id).answers.set(keys[at] as string, []);
       for (const { question, familyId, data } of rows) {
-        const [key, { collection }] = some[question] as [string, Question];
         const { answers, byId } = this.loaded(familyId);
         const record: AnyRecord = JSON.parse(data);
-        answers.get(key)?.push(record);
-        byId.set(collection + record.id, record);
+        answers.get(keys[question] as string)?.push(record);
+        byId.set((some[question] as Question).collection + record.id, record);
       }
     }
   }
@@ -107,10 +118,7 @@ export class Loader {
     const key = keyOf(collection, where);
     const answer = this.loaded(familyId).answers.get(key);
     if (answer) return answer as RecordTypes[C][];
-    // The later families will ask the same, unless the question names one of this family's ids.
-    const isOwn = Object.keys(where).some((column) => /^id$|Id$/.test(column));
-    const familyIds = isOwn ? [familyId] : this.familyIds.slice(this.familyIds.indexOf(familyId));
-    this.missed.set(key, { familyIds, collection, where });
+    this.missed.set(key, { collection, where });
     return [];
   }
 }

@@ -8,6 +8,7 @@ import {
 } from "@pocket/rules";
 import { type SelectQueryBuilder, sql } from "kysely";
 
+import { padded } from "../db/lengths.ts";
 import { runPrepared } from "../db/prepared.ts";
 import type { Tables, Tx } from "../db/tables.ts";
 
@@ -33,8 +34,7 @@ function comparisonsOf(
   for (const [column, condition] of Object.entries({ familyId, ...where })) {
     if (condition === undefined) continue;
     if (typeof condition !== "object") comparisons.push([column, "=", condition]);
-    // PostgreSQL refuses an empty list.
-    else if ("length" in condition) comparisons.push([column, "in", condition.length > 0 ? condition : [""]]);
+    else if ("length" in condition) comparisons.push([column, "in", padded(condition)]);
     else {
       const { from, until } = condition as Partial<DayRange>;
       if (from) comparisons.push([column, ">=", from]);

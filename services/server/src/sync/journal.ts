@@ -11,9 +11,9 @@ import {
 } from "@pocket/rules";
 import { sql } from "kysely";
 
+import { inStatements } from "../db/lengths.ts";
 import { inOrder, runPrepared } from "../db/prepared.ts";
 import type { Clock, JournalRow, Tx } from "../db/tables.ts";
-import { inStatements } from "../store/changes.ts";
 import type { Cursor } from "./cursor.ts";
 
 // Longer than a device keeps its acknowledged commands, so that every device that can give one back is told.

@@ -2,7 +2,7 @@ import { randomInt, randomUUID } from "node:crypto";
 
 import { CATEGORIES, plusDays, post } from "@pocket/rules";
 
-import { inStatements } from "../store/changes.ts";
+import { inStatements } from "../db/lengths.ts";
 import type { TestServer } from "./index.ts";
 
 const ROWS_A_DAY = 5;

@@ -23,7 +23,8 @@ import { readZone } from "../payday/zones.ts";
 import type { Services } from "../services.ts";
 import { redeemReceipt } from "../subscription/receipts.ts";
 import { claimKeys, releaseKey } from "./keys.ts";
-import { type FamilyWrite, writeFamily } from "./write.ts";
+import type { FamilyWrite } from "./attempt.ts";
+import { writeInGroup } from "./write.ts";
 
 const idempotencyKey = fields.requiredText(200);
 
@@ -114,10 +115,12 @@ export async function performTogether(
     return refusals;
   }
 
-  return writeFamily(services, familyId, work, { deviceDate, confirms }).catch((error: unknown) => {
-    if (error instanceof AllRefused) return error.refusals;
-    throw error;
-  });
+  return writeInGroup(services, { familyId, work, witness: { deviceDate, confirms } }).catch(
+    (error: unknown) => {
+      if (error instanceof AllRefused) return error.refusals;
+      throw error;
+    },
+  );
 }
 
 /** Runs one command with all that it needs of the server, and throws its refusal. */

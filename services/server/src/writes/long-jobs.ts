@@ -4,8 +4,8 @@ import { oneAtATime } from "@pocket/rules";
 
 import type { Database, Work } from "../db/database.ts";
 
-// A request takes this many turns of the event loop: it is read, its token is checked, it is written and answered.
-const TURNS_A_REQUEST = 4;
+// A request takes this many turns of the event loop: it is read, has its token checked, joins a group, is written and answered.
+const TURNS_A_REQUEST = 5;
 
 type Lane = <T>(database: Database, task: () => Promise<T>) => Promise<T>;
 

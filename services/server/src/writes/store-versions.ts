@@ -38,11 +38,8 @@ export async function storeVersions(tx: Tx, loader: Loader, clocks: Clock[]): Pr
     const { familyId, version } = clock;
     const changes = loader.draftOf(familyId).changes();
     families.push({ familyId, version, changes });
-    const [family, members] = await loader.run(
-      familyId,
-      (draft) => [draft.require("families", familyId), draft.find("members")] as const,
-    );
-    journal.push(journalRow(clock, family.today, members, changes));
+    const members = loader.draftOf(familyId).find("members");
+    journal.push(journalRow(clock, loader.familyOf(familyId).today, members, changes));
     await pruneKeys(tx, members, version);
   }
   await inOrder(tx, [() => storeChanges(tx, families), () => addToJournal(tx, journal)]);

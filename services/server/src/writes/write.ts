@@ -1,88 +1,68 @@
-import { childrenConcerned, type Draft, refuse, type Scope, type Witness } from "@pocket/rules";
+import { childrenConcerned, type Witness } from "@pocket/rules";
 
-import { inOrder } from "../db/prepared.ts";
-import type { Clock, Tx } from "../db/tables.ts";
-import { catchUp, daysBehind, doubtedDate, moveOn } from "../payday/catch-up.ts";
-import { ownTime } from "../payday/zones.ts";
+import { isDatabaseDown } from "../db/database.ts";
+import { inGroups } from "../db/groups.ts";
 import type { Services } from "../services.ts";
-import { Loader, readFamily } from "../store/loader.ts";
+import { attempt, Behind, type Done, type Job } from "./attempt.ts";
 import { finishErasure } from "./erasure.ts";
-import { lockFamilies } from "./lock.ts";
-import { storeVersions } from "./store-versions.ts";
 
-export interface FamilyWrite {
-  tx: Tx;
-  version: number;
-  /** Runs a rule on top of the earlier ones. What it changes is stored when the work ends, unless it throws. */
-  apply<T>(rule: (scope: Scope) => T): Promise<T>;
+const FAMILIES_A_TRANSACTION = 64;
+
+type Runner = (job: Job) => Promise<Done>;
+
+async function alone(services: Services, job: Job): Promise<Done> {
+  return (await services.database.write((tx) => attempt(services, tx, [job])))[0] as Done;
 }
 
-type FamilyWork<T> = (write: FamilyWrite) => Promise<T>;
-
-/** The family has more to do first than fits in one transaction. */
-class Behind {
-  constructor(readonly goOn: () => Promise<void>) {}
+/** One job of each family shares a transaction. If that fails each goes alone, so the failure falls on its cause. */
+function together(services: Services, jobs: Job[]): Promise<Done>[] {
+  const firsts = new Map<string, Job>();
+  for (const job of jobs)
+    if (!firsts.has(job.familyId) && firsts.size < FAMILIES_A_TRANSACTION) firsts.set(job.familyId, job);
+  if (firsts.size < 2) return jobs.map((job) => alone(services, job));
+  const shared = [...firsts.values()];
+  const results = services.database
+    .write((tx) => attempt(services, tx, shared))
+    // When the database is down, nobody knows whether the commit went through.
+    .catch((error: unknown) => (isDatabaseDown(error) ? Promise.reject(error) : []));
+  return jobs.map(async (job) => {
+    const at = shared.indexOf(job);
+    return (at < 0 ? undefined : (await results)[at]) ?? alone(services, job);
+  });
 }
 
-async function attempt<T>(
-  services: Services,
-  tx: Tx,
-  familyId: string,
-  work: FamilyWork<T>,
-  witness: Witness,
-): Promise<{ outcome: T; draft: Draft }> {
-  const moment = services.now();
-  const loader = new Loader(tx, [familyId]);
-  async function lock(): Promise<Clock> {
-    const clock = (await lockFamilies(tx, [familyId], moment, "request"))[0] ?? refuse("deleted");
-    if (clock.erasing) throw new Behind(() => finishErasure(services.database, familyId));
-    return clock;
-  }
-  const [clock, family] = await inOrder(tx, [
-    lock,
-    () => loader.run(familyId, (draft) => readFamily(draft, familyId)),
-  ]);
-
-  let now = moment.toISOString();
-  if (clock.dueAt <= now) {
-    if (doubtedDate(family, moment, witness)) now = ownTime(family, moment);
-    else if (daysBehind(family, moment) > 1) throw new Behind(() => catchUp(services, family, witness));
-    else await loader.run(familyId, (draft) => moveOn(draft, familyId, moment, 1));
-  }
-
-  let rulesRun = 0;
-  const apply: FamilyWrite["apply"] = (rule) => {
-    // A millisecond apart, so that what is sorted by time keeps the order of the rules.
-    const at = new Date(Date.parse(now) + rulesRun++).toISOString();
-    return loader.run(familyId, (draft) => {
-      const family = draft.require("families", familyId);
-      return rule({ draft, family, today: family.today, now: at });
-    });
-  };
-  const outcome = await work({ tx, version: clock.version, apply });
-  await storeVersions(tx, loader, [clock]);
-  return { outcome, draft: loader.draftOf(familyId) };
-}
-
-/** Brings a family up to today, unless the date is doubted, and does `work` in one transaction that locks it. */
-export async function writeFamily<T>(
-  services: Services,
-  familyId: string,
-  work: FamilyWork<T>,
-  witness: Witness = {},
-): Promise<T> {
-  const { database } = services;
+async function finish<T>({ database }: Services, job: Job<T>, run: Runner): Promise<T> {
+  const { familyId } = job;
   for (;;) {
     try {
-      const { outcome, draft } = await database.write((tx) => attempt(services, tx, familyId, work, witness));
+      const { outcome, draft } = await run(job);
       const concernsAll = draft.effects.length > 0;
       await database.announce([familyId], concernsAll ? undefined : childrenConcerned(draft.changes()));
       if (draft.effects.some(({ kind }) => kind === "eraseMember" || kind === "eraseFamily"))
         await finishErasure(database, familyId);
-      return outcome;
+      return outcome as T;
     } catch (signal) {
       if (!(signal instanceof Behind)) throw signal;
       await signal.goOn();
     }
   }
+}
+
+/** Brings a family up to today, unless the date is doubted, and does `work` in one transaction that locks it. */
+export function writeFamily<T>(
+  services: Services,
+  familyId: string,
+  work: Job<T>["work"],
+  witness: Witness = {},
+): Promise<T> {
+  return finish(services, { familyId, work, witness }, (job) => alone(services, job));
+}
+
+const groups = new WeakMap<Services, Runner>();
+
+/** The same for work that touches no other family, and so may share its transaction with those that write meanwhile. */
+export function writeInGroup<T>(services: Services, job: Job<T>): Promise<T> {
+  const join = groups.get(services) ?? inGroups((jobs: Job[]) => together(services, jobs));
+  groups.set(services, join);
+  return finish(services, job, join);
 }
