@@ -1,7 +1,8 @@
-import type { Scope } from "../core/command.ts";
+import type { CommandScope } from "../core/command.ts";
 import { groupedBy } from "../core/grouping.ts";
 import type { Chore, Occurrence } from "../records/chores.ts";
 import type { Day } from "../time/days.ts";
+import { tellOfPlan } from "./news.ts";
 import { isUntouched, offeredTo, onlyIdOf, ownedBy, ownerOf } from "./occurrence.ts";
 import { agreeingWith } from "./one-off.ts";
 import { ENDED } from "./plan.ts";
@@ -64,10 +65,10 @@ function shrunk(chore: Chore, childId: string): Chore {
 }
 
 /**
- * Takes a child who is being deleted out of the plan. Shared chores go on among the others.
+ * Takes a child who is being deleted out of the plan. Shared chores go on among the others, who are told.
  * The server then takes them out of older occurrences in steps, with `pastOccurrenceWithout`.
  */
-export function leaveThePlan(scope: Scope, childId: string): void {
+export function leaveThePlan(scope: CommandScope, childId: string): void {
   const { draft, today } = scope;
   const inReach = (): Occurrence[] => draft.find("occurrences", { date: daysInReach(today) });
   const formerChores = new Map(draft.find("chores").map((chore) => [chore.id, chore]));
@@ -103,4 +104,6 @@ export function leaveThePlan(scope: Scope, childId: string): void {
       });
     reseat(scope, next, now, revisions);
   }
+  const changed = draft.changes().filter((change) => change.collection === "occurrences");
+  tellOfPlan(scope, changed, [childId]);
 }

@@ -126,3 +126,18 @@ test("a tick made offline waits for approval although the reward was raised mean
   home.must("markDone", shown, AVA);
   assert.deepEqual([plan()[0].status, plan()[0].rewardMinor], ["done", 900]);
 });
+
+test("when a child is deleted, the sibling hears of the turns that they take over, and no name", () => {
+  const { home, news } = planned(TURNS, MONDAY);
+  const bensNews = news(BEN).length;
+  home.must("deleteChild", { id: BEN });
+  const gained = ["2027-01-12", "2027-01-14", "2027-01-16", "2027-01-18"];
+  assert.deepEqual(news(AVA).at(-1), {
+    kind: "chorePlanChanged",
+    title: "Dishes",
+    rewardMinor: 500,
+    gained,
+    lost: [],
+  });
+  assert.equal(news(BEN).length, bensNews);
+});
