@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { listEntries, sumMinor } from "../index.ts";
+import { entriesByDay, listEntries, sumMinor } from "../index.ts";
 import { AVA, BEN, Household, MIA, TOM } from "../testing/household.ts";
 
 const YESTERDAY = "2026-10-05";
@@ -25,6 +25,13 @@ function ledgerWith(amountMinor) {
   const news = (readerId) => home.all("news", { readerId }).map(({ about }) => about);
   return { home, record, deposit, list, month, goalWith, news, goal: () => home.all("goals")[0] };
 }
+
+test("a day on which money is saved and then spent from the goal adds up to the price", () => {
+  const { home, list, goalWith } = ledgerWith(500);
+  home.must("buyGoal", { id: goalWith(160), priceMinor: 200 });
+  const todays = (filter?) => entriesByDay(list(filter))[0].totalMinor;
+  assert.deepEqual([todays(), todays({ line: "toGoal" })], [-200, -160]);
+});
 
 test("a count keeps its total, and is corrected by giving the total again", () => {
   const { home, list } = ledgerWith(160);

@@ -57,6 +57,8 @@ export function linesOf({ type, category, line }: LedgerFilter): Line[] | undefi
 export interface ListedEntry extends Entry {
   /** The entry's amount, or under a filter its share of the lines asked for, such as what a payout saved. */
   shownMinor: number;
+  /** What it adds to its day. Nothing if it is undone, or a goal move that no filter asked for. */
+  dayShareMinor: number;
   balanceAfterMinor?: number;
 }
 
@@ -81,12 +83,15 @@ export function listEntries(
     const asked = lines && entry.rows.filter((row) => lines.includes(lineOf(row)));
     if (entry.reversal?.replacedBy || asked?.length === 0) continue;
     if ((filter.month && monthOf(entry.lead.date) !== filter.month) || isFound?.(entry) === false) continue;
-    listed.push({ ...entry, shownMinor: asked ? sumMinor(asked) : entry.amountMinor, balanceAfterMinor });
+    const shownMinor = asked ? sumMinor(asked) : entry.amountMinor;
+    const isMove = !asked && (entry.line === "toGoal" || entry.line === "fromGoal");
+    const dayShareMinor = entry.reversal || isMove ? 0 : shownMinor;
+    listed.push({ ...entry, shownMinor, dayShareMinor, balanceAfterMinor });
   }
   return listed;
 }
 
-/** Entries that are listed newest first, day by day. An undone one adds nothing to its day. */
+/** Entries that are listed newest first, day by day. */
 export function entriesByDay(
   entries: readonly ListedEntry[],
 ): { date: Day; totalMinor: number; entries: ListedEntry[] }[] {
@@ -96,7 +101,7 @@ export function entriesByDay(
     if (days.at(-1)?.date !== date) days.push({ date, totalMinor: 0, entries: [] });
     const day = days.at(-1) as (typeof days)[number];
     day.entries.push(entry);
-    day.totalMinor += entry.reversal ? 0 : entry.shownMinor;
+    day.totalMinor += entry.dayShareMinor;
   }
   return days;
 }
