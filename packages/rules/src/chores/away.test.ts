@@ -115,5 +115,10 @@ test("of unclaimed past days only the latest stays on offer, none once today has
   );
   for (const occurrences of [daily.plan(), offline])
     assert.equal(childsList(occurrences, AVA, "2027-01-17")[0].date, "2027-01-17");
+  const lapsed = offline.filter(({ date }) => date === MONDAY);
+  assert.deepEqual(
+    ["2027-01-17", "2027-01-18"].map((day) => childsList(lapsed, AVA, day).length),
+    [1, 0],
+  );
   assert.equal(daily.home.run("claimOccurrence", daily.on("2027-01-16"), AVA).code, "wrong_status");
 });

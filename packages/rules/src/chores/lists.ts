@@ -1,5 +1,6 @@
 import { type Chore, type Occurrence, PARTS_OF_DAY } from "../records/chores.ts";
 import { type Day, latest } from "../time/days.ts";
+import { openOrMissed } from "./occurrence.ts";
 
 /** What a child's own lists show: their chores on days at home, and the offers that still stand. */
 export function childsList(occurrences: readonly Occurrence[], childId: string, today: Day): Occurrence[] {
@@ -10,7 +11,10 @@ export function childsList(occurrences: readonly Occurrence[], childId: string, 
   return occurrences.filter(({ childId: holder, skippedForAbsence, status, offeredTo, choreId, date }) =>
     holder
       ? holder === childId && !skippedForAbsence
-      : status === "open" && offeredTo?.includes(childId) && date >= (latestDays.get(choreId) ?? date),
+      : status === "open" &&
+        openOrMissed(date, today) === "open" &&
+        offeredTo?.includes(childId) &&
+        date >= (latestDays.get(choreId) ?? date),
   );
 }
 

@@ -9,7 +9,15 @@ import {
 } from "@pocket/client";
 import { feelSuccess } from "@pocket/device";
 import { useFormat, useText } from "@pocket/i18n";
-import { asShown, childsList, isAway, isFinished, type Occurrence, plusDays } from "@pocket/rules";
+import {
+  asShown,
+  availableActions,
+  childsList,
+  isAway,
+  isFinished,
+  type Occurrence,
+  plusDays,
+} from "@pocket/rules";
 import { celebrate } from "@pocket/ui";
 import type { ReactElement } from "react";
 
@@ -46,7 +54,7 @@ export function ChildsDay(): ReactElement {
   const due = todays.filter(({ status }) => status !== "skipped");
   const left = due.filter((each) => !isFinished(each));
   const earlier = own.filter(
-    ({ date, status }) => date < today && (status === "open" || status === "rejected"),
+    (each) => each.date < today && availableActions(each, me, today).includes("done"),
   );
   const sentBack = earlier.find(({ status }) => status === "rejected");
   const awaiting = useUndecided().done.filter(({ date }) => date !== today);
