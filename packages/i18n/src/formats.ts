@@ -97,8 +97,8 @@ export function formatsFor(locale: Locale, currency: string, region?: string): F
     month: dates({ month: "long", year: "numeric" }),
     shortMonth: dates({ month: "short" }),
     range: ({ from, until }) => (from === until ? shortest(from) : `${shortest(from)} – ${shortest(until)}`),
-    // 2024 began on a Monday.
-    weekday: (weekday, width) => weekdays[width](`2024-01-0${weekday}`),
+    // 2024 began on a Monday. Seven Danish names fit a row only without their full stops.
+    weekday: (weekday, width) => weekdays[width](`2024-01-0${weekday}`).replace(".", ""),
     moment: dates({
       timeZone: undefined,
       day: "numeric",

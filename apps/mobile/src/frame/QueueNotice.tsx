@@ -45,8 +45,9 @@ function FamilyNotices(): ReactElement {
   );
   const notSaved = useSessionState(
     ({ queue }) =>
-      queue.filter(({ state }) => state !== "waiting" && state !== "lost").filter(isUnsaved).length,
+      queue.filter(({ state }) => state === "refused" || state === "setAside").filter(isUnsaved).length,
   );
+  const blocked = useSessionState(({ queue }) => queue.filter(({ state }) => state === "blocked").length);
   const stuck = useSessionState(
     ({ queue }) => queue.filter((write) => write.state === "waiting" && needsAttention(write)).length,
   );
@@ -74,6 +75,14 @@ function FamilyNotices(): ReactElement {
           message={
             notSaved > 0 ? t("queue.notSaved", { count: notSaved }) : t("queue.stuck", { count: stuck })
           }
+          action={showing("Queue")}
+        />
+      )}
+      {!isListing && blocked > 0 && (
+        <Notice
+          tone="warning"
+          icon="subscription"
+          message={t("queue.blocked", { count: blocked })}
           action={showing("Queue")}
         />
       )}

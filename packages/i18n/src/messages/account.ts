@@ -329,6 +329,6 @@ export const account = inThreeLanguages({
     discardLeftBehind_other: "Kassér ændringerne",
     born: "Fødselsår",
     newColor: "Ny farve",
-    editChild: "Redigér barn",
+    editChild: "Rediger barn",
   },
 });

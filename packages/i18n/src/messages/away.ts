@@ -58,7 +58,7 @@ export const away = inThreeLanguages({
     remove: "Fjern fraværet",
     end: "Stop fra i dag",
     removed: "Fjernet. Opgaverne er på planen igen.",
-    turnless: "{{name}} er aldrig hjemme på sin tur til “{{title}}” og ville aldrig få den.",
+    turnless: "{{name}} er aldrig hjemme på sin tur til ”{{title}}” og ville aldrig få den.",
     otherOrder: "Brug den anden rækkefølge",
     from: "Første dag",
     until: "Sidste dag",

@@ -115,7 +115,7 @@ export const board = inThreeLanguages({
       evening: "Aften",
       anyTime: "Når som helst",
     },
-    allDone: "Alt er klaret",
+    allDone: "Kryds alle af",
     dayDone: "Alt er klaret for i dag!",
     dayDoneBody: "Godt gået, {{name}}.",
     dayFree: "Ingen opgaver i dag",

@@ -108,7 +108,7 @@ export const goals = inThreeLanguages({
     holdsMore: "Der er {{amount}} i målet, og det er mere end nødvendigt.",
     leftOver: "{{amount}} bliver til overs og kan bruges igen.",
     missing: "Der mangler {{amount}}, som tages fra saldoen.",
-    boughtOn: "Købt {{day}}",
+    boughtOn: "Købt den {{day}}",
     allBought: "Vis alle {{number}} købte mål",
     wasBought: "Målet er købt og kan ikke længere ændres.",
     wasDeleted: "Målet er slettet.",

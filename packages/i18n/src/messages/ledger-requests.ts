@@ -59,6 +59,6 @@ export const ledgerRequests = inThreeLanguages({
     approve: "Godkend",
     approveAmount: "Godkend {{amount}}",
     otherAmount: "Andet beløb",
-    decline: "Afvis",
+    decline: "Afslå",
   },
 });

@@ -63,6 +63,7 @@ export const ledger = inThreeLanguages({
     earlier: "Earlier",
     availableNow: "{{amount}} available",
     availableAfter: "Available afterwards: {{amount}}",
+    bothAfter: "Afterwards: {{amount}} available, {{saved}} in goals",
     totalNow: "Recorded total: {{amount}}",
     formerly: "It was {{amount}}",
     kindHints: {
@@ -167,6 +168,7 @@ export const ledger = inThreeLanguages({
     earlier: "Früher",
     availableNow: "{{amount}} verfügbar",
     availableAfter: "Danach verfügbar: {{amount}}",
+    bothAfter: "Danach: {{amount}} verfügbar, {{saved}} gespart",
     totalNow: "Eingetragen sind: {{amount}}",
     formerly: "Vorher {{amount}}",
     kindHints: {
@@ -271,6 +273,7 @@ export const ledger = inThreeLanguages({
     earlier: "Tidligere",
     availableNow: "{{amount}} til rådighed",
     availableAfter: "Til rådighed bagefter: {{amount}}",
+    bothAfter: "Bagefter: {{amount}} til rådighed, {{saved}} opsparet",
     totalNow: "Registreret i alt: {{amount}}",
     formerly: "Før: {{amount}}",
     kindHints: {

@@ -4,6 +4,8 @@ export const queue = inThreeLanguages({
   en: {
     notSaved_one: "1 change was not saved.",
     notSaved_other: "{{count}} changes were not saved.",
+    blocked_one: "1 change is saved once the family has a subscription.",
+    blocked_other: "{{count}} changes are saved once the family has a subscription.",
     queueTitle: "Unsent changes",
     allSaved: "All saved",
     allSavedBody: "Nothing is waiting on this device.",
@@ -66,6 +68,8 @@ export const queue = inThreeLanguages({
   de: {
     notSaved_one: "1 Änderung wurde nicht gespeichert.",
     notSaved_other: "{{count}} Änderungen wurden nicht gespeichert.",
+    blocked_one: "1 Änderung wird gespeichert, sobald die Familie ein Abo hat.",
+    blocked_other: "{{count}} Änderungen werden gespeichert, sobald die Familie ein Abo hat.",
     queueTitle: "Offene Änderungen",
     allSaved: "Alles gespeichert",
     allSavedBody: "Auf diesem Gerät wartet nichts.",
@@ -128,6 +132,8 @@ export const queue = inThreeLanguages({
   da: {
     notSaved_one: "1 ændring blev ikke gemt.",
     notSaved_other: "{{count}} ændringer blev ikke gemt.",
+    blocked_one: "1 ændring bliver gemt, når familien har et abonnement.",
+    blocked_other: "{{count}} ændringer bliver gemt, når familien har et abonnement.",
     queueTitle: "Usendte ændringer",
     allSaved: "Alt er gemt",
     allSavedBody: "Intet venter på denne enhed.",

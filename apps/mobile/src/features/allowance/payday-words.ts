@@ -53,7 +53,10 @@ export function usePaydayWording(): PaydayWording {
     today,
     day,
     longDay,
-    days: ({ from, until }) => (from === until ? day(from) : `${day(from)} – ${day(until)}`),
+    days({ from, until }) {
+      const name = isThisYear(from) && isThisYear(until) ? day : format.day;
+      return from === until ? name(from) : `${name(from)} – ${name(until)}`;
+    },
     payday: ({ date, amountMinor }) =>
       t("allowance.next", { amount: format.money(amountMinor), day: longDay(date) }),
     terms: (terms) => `${format.money(terms.amountMinor)} ${paydayWords(terms, t, format)}`,

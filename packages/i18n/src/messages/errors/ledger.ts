@@ -83,7 +83,7 @@ export const ledgerErrors = inThreeLanguages({
     already_corrected: "Posten er blevet rettet siden. Åbn den igen.",
     already_corrected_named: "{{by}} har rettet posten siden. Åbn den igen.",
     already_answered: "Det er der allerede svaret på.",
-    may_be_counted: "Var det allerede sket, da I talte op {{date}}?",
+    may_be_counted: "Var det allerede sket, da I talte op den {{date}}?",
     money_request_closed: "Anmodningen venter ikke længere.",
     money_request_closed_named: "{{by}} har allerede taget sig af anmodningen.",
     goal_full: "Der kan højst være {{limitMinor}} i et mål.",

@@ -2,7 +2,8 @@ import { inThreeLanguages } from "../languages.ts";
 
 export const syncErrors = inThreeLanguages({
   en: {
-    unauthenticated: "This device was signed out. Please sign in again.",
+    unauthenticated:
+      "This device was signed out. A parent signs in again, and a child needs a new join code.",
     deleted: "This profile has been deleted.",
     key_reused: "This has been saved already.",
     offline: "This needs a connection to the server.",
@@ -16,7 +17,8 @@ export const syncErrors = inThreeLanguages({
     count_not_repeated: "A count is not sent again. Please count the money anew.",
   },
   de: {
-    unauthenticated: "Dieses Gerät wurde abgemeldet. Bitte melde dich neu an.",
+    unauthenticated:
+      "Dieses Gerät wurde abgemeldet. Eltern melden sich neu an, und ein Kind braucht einen neuen Code.",
     deleted: "Dieses Profil wurde gelöscht.",
     key_reused: "Das wurde schon gespeichert.",
     offline: "Dafür brauchst du eine Verbindung zum Server.",
@@ -33,7 +35,8 @@ export const syncErrors = inThreeLanguages({
     count_not_repeated: "Eine Zählung wird nicht erneut gesendet. Bitte zähle das Geld neu.",
   },
   da: {
-    unauthenticated: "Denne enhed er blevet logget ud. Log ind igen.",
+    unauthenticated:
+      "Denne enhed er blevet logget ud. En forælder logger ind igen, og et barn skal have en ny kode.",
     deleted: "Profilen er slettet.",
     key_reused: "Det er allerede gemt.",
     offline: "Det kræver forbindelse til serveren.",

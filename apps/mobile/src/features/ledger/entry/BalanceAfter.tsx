@@ -1,4 +1,4 @@
-import { useNameOf } from "@pocket/client";
+import { useNameOf, useRecords } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
 import { type Balance, totalMinor } from "@pocket/rules";
 import { Text } from "@pocket/ui";
@@ -15,16 +15,20 @@ export function BalanceAfter({
   const t = useText();
   const format = useFormat();
   const nameOf = useNameOf();
+  const present = useRecords("balances");
   if (balances.length === 0) return null;
   const words = balances.map((balance) => {
     const amount = format.money(isTotal ? totalMinor(balance) : balance.availableMinor);
     if (balances.length > 1) return t("ledger.afterFor", { name: nameOf(balance.childId), amount });
-    return t(isTotal ? "ledger.totalAfter" : "ledger.availableAfter", { amount });
+    if (isTotal) return t("ledger.totalAfter", { amount });
+    const touchesGoals = balance.savedMinor !== present.get(balance.childId)?.savedMinor;
+    const saved = format.money(balance.savedMinor);
+    return t(touchesGoals ? "ledger.bothAfter" : "ledger.availableAfter", { amount, saved });
   });
   const owes = balances.some(({ availableMinor }) => availableMinor < 0);
   return (
     <Text testID="balance-after" variant="label" tone={owes ? "danger" : "muted"} center>
-      {words.join(" · ")}
+      {words.join(balances.length > 2 ? " · " : "\n")}
     </Text>
   );
 }

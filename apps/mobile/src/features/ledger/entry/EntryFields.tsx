@@ -38,7 +38,7 @@ export function EntryFields({ hint, ...props }: FieldsProps & { hint: string }):
         big
         autoFocus={!isAdjustment(kind)}
         label={t(kind === "count" ? "ledger.counted" : "ledger.amount")}
-        hint={hint}
+        hint={isCorrection || childIds.join() === childId ? hint : undefined}
         currency={format.currencySign}
         onSubmitEditing={form.submit}
         {...form.field("amountMinor")}
