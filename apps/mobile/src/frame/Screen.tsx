@@ -6,7 +6,7 @@ import type { ReactElement } from "react";
 import { QueueNotice } from "./QueueNotice.tsx";
 
 /** A page that knows its place in the navigation, and says when the device is offline or a write needs a look. */
-export function Screen({ banner, ...page }: PageProps): ReactElement {
+export function Screen(page: PageProps): ReactElement {
   const navigation = useNavigation();
   const { key } = useRoute();
   const inTabs = useNavigationState(({ type }) => type === "tab");
@@ -16,12 +16,7 @@ export function Screen({ banner, ...page }: PageProps): ReactElement {
     <Page
       inTabs={inTabs}
       onBack={inTabs || isFirst ? undefined : () => navigation.goBack()}
-      banner={
-        <>
-          {isSignedIn && <QueueNotice />}
-          {banner}
-        </>
-      }
+      banner={isSignedIn && <QueueNotice />}
       {...page}
     />
   );

@@ -37,6 +37,7 @@ export const starters = inThreeLanguages({
       bathroom: "Clean the bathroom",
       shopping: "Do the shopping",
       lawn: "Mow the lawn",
+      car: "Wash the car",
     },
   },
   de: {
@@ -75,6 +76,7 @@ export const starters = inThreeLanguages({
       bathroom: "Bad putzen",
       shopping: "Einkaufen",
       lawn: "Rasen mähen",
+      car: "Auto waschen",
     },
   },
   da: {
@@ -113,6 +115,7 @@ export const starters = inThreeLanguages({
       bathroom: "Gør badeværelset rent",
       shopping: "Køb ind",
       lawn: "Slå græs",
+      car: "Vask bilen",
     },
   },
 });

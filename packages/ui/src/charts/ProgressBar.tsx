@@ -1,4 +1,4 @@
-import { type Tone, tones } from "@pocket/theme";
+import { tones } from "@pocket/theme";
 import type { ReactElement } from "react";
 
 import { View } from "../base/elements";
@@ -7,10 +7,9 @@ export interface ProgressBarProps {
   label: string;
   value: number;
   max: number;
-  tone?: Tone;
 }
 
-export function ProgressBar({ label, value, max, tone = "positive" }: ProgressBarProps): ReactElement {
+export function ProgressBar({ label, value, max }: ProgressBarProps): ReactElement {
   // Rounding down keeps 100% for a target that is really reached.
   const percent = max > 0 ? Math.min(100, Math.max(0, Math.floor((value * 100) / max))) : 0;
   return (
@@ -25,7 +24,7 @@ export function ProgressBar({ label, value, max, tone = "positive" }: ProgressBa
     >
       <View
         className="h-full rounded-full"
-        style={{ width: `${percent}%`, minWidth: value > 0 ? 6 : 0, backgroundColor: tones[tone].mark }}
+        style={{ width: `${percent}%`, minWidth: value > 0 ? 6 : 0, backgroundColor: tones.positive.mark }}
       />
     </View>
   );

@@ -8,7 +8,6 @@ interface ToggleProps {
   label: string;
   value: boolean;
   onChange: (value: boolean) => void;
-  disabled?: boolean;
   testID?: string;
 }
 

@@ -14,11 +14,10 @@ export interface EmptyStateProps {
   tone?: Tone;
   title: string;
   message?: string;
-  footnote?: string;
   action?: Action;
 }
 
-export function EmptyState({ icon, tone, title, message, footnote, action }: EmptyStateProps): ReactElement {
+export function EmptyState({ icon, tone, title, message, action }: EmptyStateProps): ReactElement {
   return (
     <View className="w-full max-w-96 items-center gap-2 self-center px-2 py-8">
       <IconBubble icon={icon} tone={tone} size={76} />
@@ -28,11 +27,6 @@ export function EmptyState({ icon, tone, title, message, footnote, action }: Emp
       {!!message && (
         <Text tone="muted" center>
           {message}
-        </Text>
-      )}
-      {!!footnote && (
-        <Text variant="caption" tone="muted" center selectable>
-          {footnote}
         </Text>
       )}
       {action && <Button variant="outline" className="mt-3" {...action} />}
@@ -52,18 +46,16 @@ export function LoadingState(): ReactElement {
 export interface ErrorStateProps {
   title: string;
   message?: string;
-  reference?: string;
   onRetry?: () => void;
 }
 
-export function ErrorState({ reference, onRetry, ...text }: ErrorStateProps): ReactElement {
+export function ErrorState({ onRetry, ...text }: ErrorStateProps): ReactElement {
   const labels = useLabels();
   return (
     <View role="alert">
       <EmptyState
         icon="error"
         tone="danger"
-        footnote={reference}
         action={onRetry && { label: labels.retry, onPress: onRetry }}
         {...text}
       />

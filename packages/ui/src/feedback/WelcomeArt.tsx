@@ -7,10 +7,10 @@ import { View } from "../base/elements";
 const SPARKLE = "q2 9 10 10q-8 1-10 10q-2-9-10-10q8-1 10-10z";
 const coinAt = (x: number, y: number) => `M${x} ${y}h26a4.5 4.5 0 0 1 0 9h-26a4.5 4.5 0 0 1 0-9z`;
 
-export function WelcomeArt({ height = 200 }: { height?: number }): ReactElement {
+export function WelcomeArt(): ReactElement {
   return (
     <View aria-hidden>
-      <Svg width="100%" height={height} viewBox="0 0 320 210">
+      <Svg width="100%" height={200} viewBox="0 0 320 210">
         <Circle cx={160} cy={104} r={98} fill={tones.primary.tint} />
         <Ellipse cx={160} cy={193} rx={146} ry={11} fill={colors.line} />
         <Path d="M44 192v-62" stroke={colors.income} strokeWidth={4} strokeLinecap="round" />

@@ -1,6 +1,6 @@
 import { colors } from "@pocket/theme";
-import { type Ref, useId, useState } from "react";
-import type { TextInput, TextInputProps } from "react-native";
+import { useId, useState } from "react";
+import type { TextInputProps } from "react-native";
 
 import type { FieldText } from "./FieldFrame.tsx";
 
@@ -8,8 +8,6 @@ export interface InputProps
   extends FieldText, Omit<TextInputProps, "onChange" | "onChangeText" | "onBlur" | "onFocus" | "style"> {
   value: string;
   onChange: (text: string) => void;
-  onBlur?: () => void;
-  ref?: Ref<TextInput>;
 }
 
 interface InputParts {
@@ -19,15 +17,7 @@ interface InputParts {
 }
 
 /** Splits a field's props between its frame and its TextInput, and ties the two together. */
-export function useInput({
-  label,
-  hideLabel,
-  hint,
-  error,
-  onChange,
-  onBlur,
-  ...rest
-}: InputProps): InputParts {
+export function useInput({ label, hideLabel, hint, error, onChange, ...rest }: InputProps): InputParts {
   const [focused, setFocused] = useState(false);
   const noteId = useId();
   const input = {
@@ -39,10 +29,7 @@ export function useInput({
     cursorColor: colors.primary,
     onChangeText: onChange,
     onFocus: () => setFocused(true),
-    onBlur: () => {
-      setFocused(false);
-      onBlur?.();
-    },
+    onBlur: () => setFocused(false),
     ...rest,
   };
   return { frame: { label, hideLabel, hint, error, noteId }, input, focused };

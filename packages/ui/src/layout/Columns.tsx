@@ -8,7 +8,7 @@ const NARROWEST_COLUMN = 340;
 const NARROWEST_CARD = 300;
 
 /** How many columns of at least `narrowest` fit a wide page. Large text needs wider ones. */
-export function useColumnCount(narrowest = NARROWEST_COLUMN): number {
+function useColumnCount(narrowest = NARROWEST_COLUMN): number {
   const { width, fontScale } = useWindowDimensions();
   const room = Math.min(width, space.spread) - 2 * space.gutter + space.section;
   return Math.max(1, Math.floor(room / (narrowest * Math.max(1, fontScale) + space.section)));

@@ -66,18 +66,15 @@ export interface ListRowProps {
   struck?: boolean;
   pending?: boolean;
   chevron?: boolean;
-  /** `leading` and `trailing` lie outside the pressed area, so they may hold controls. */
-  leading?: ReactNode;
+  /** It lies outside the pressed area, so it may hold controls. */
   trailing?: ReactNode;
   onPress?: () => void;
-  /** Replaces the accessible name, which is otherwise all of the row's text. */
-  spokenLabel?: string;
   testID?: string;
 }
 
 export function ListRow(row: ListRowProps): ReactElement {
   const labels = useLabels();
-  const { title, subtitle, value, valueNote, status, struck, pending, leading, trailing, onPress } = row;
+  const { title, subtitle, value, valueNote, status, struck, pending, trailing, onPress } = row;
   const content = (
     <>
       {row.avatar ? <Avatar {...row.avatar} /> : row.icon && <IconBubble icon={row.icon} tone={row.tone} />}
@@ -119,23 +116,14 @@ export function ListRow(row: ListRowProps): ReactElement {
       {row.chevron && <Icon name="next" size={20} color={colors.muted} />}
     </>
   );
-  const layout = `flex-1 flex-row items-center gap-3 py-3 ${leading ? "pl-1" : "pl-4"} ${trailing ? "pr-2" : "pr-4"}`;
-  const name =
-    row.spokenLabel ??
-    [title, subtitle, status?.label, pending && labels.pending, value, valueNote].filter(Boolean).join(", ");
+  const layout = `flex-1 flex-row items-center gap-3 py-3 pl-4 ${trailing ? "pr-2" : "pr-4"}`;
+  const name = [title, subtitle, status?.label, pending && labels.pending, value, valueNote]
+    .filter(Boolean)
+    .join(", ");
   return (
-    <View
-      testID={row.testID}
-      className={`flex-row items-center ${leading ? "pl-2" : ""} ${trailing ? "pr-3" : ""}`}
-    >
-      {leading}
+    <View testID={row.testID} className={`flex-row items-center ${trailing ? "pr-3" : ""}`}>
       {onPress ? (
-        <Touchable
-          namedByContent={!row.spokenLabel}
-          label={name}
-          onPress={onPress}
-          className={`rounded-card ${layout}`}
-        >
+        <Touchable namedByContent label={name} onPress={onPress} className={`rounded-card ${layout}`}>
           {content}
         </Touchable>
       ) : (

@@ -42,7 +42,6 @@ export interface ConfirmDialogProps extends OverlayProps {
   /** A second way to say yes. */
   alternative?: Action;
   danger?: boolean;
-  busy?: boolean;
 }
 
 export function ConfirmDialog({
@@ -52,7 +51,6 @@ export function ConfirmDialog({
   onConfirm,
   alternative,
   danger,
-  busy,
   children,
   ...overlay
 }: ConfirmDialogProps): ReactElement {
@@ -72,7 +70,6 @@ export function ConfirmDialog({
               <Button
                 label={confirmLabel}
                 variant={danger ? "danger" : "primary"}
-                busy={busy}
                 onPress={() => overlay.visible && onConfirm()}
               />
               {alternative && (

@@ -6,4 +6,5 @@ export { ProposalCard } from "./proposals/ProposalCard.tsx";
 export * from "./routines/index.ts";
 export { Proposals } from "./proposals/Proposals.tsx";
 export { CHORE_NEWS_WORDS } from "./news-words.ts";
+export { worthWords } from "./worth-words.ts";
 export { CHORE_WRITE_WORDS } from "./write-words.ts";

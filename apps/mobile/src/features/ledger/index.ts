@@ -1,4 +1,4 @@
-export { AvailableFigure, MonthFigures } from "./BalanceFigures.tsx";
+export { AvailableFigure } from "./AvailableFigure.tsx";
 export { CategoryPicker } from "./CategoryPicker.tsx";
 export { HalfYearChart } from "./HalfYearChart.tsx";
 export { LedgerList } from "./list/LedgerList.tsx";

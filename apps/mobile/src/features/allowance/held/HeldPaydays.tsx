@@ -11,8 +11,8 @@ import { type Asked, ReleaseSheet } from "./ReleaseSheet.tsx";
 
 const CHORES_SHOWN = 4;
 
-/** Paydays that wait for chores: one child's, or everyone's. A parent decides, and a child sees what is left. */
-export function HeldPaydays({ childId }: { childId?: string }): ReactElement {
+/** A child's paydays that wait for chores. A parent decides, and a child sees what is left. */
+export function HeldPaydays({ childId }: { childId: string }): ReactElement {
   // Kept above the cards, so that the sheet can say it if someone else decides first.
   const [asked, setAsked] = useState<Asked>();
   return (

@@ -9,6 +9,21 @@ import type { CommandForm } from "../../../frame/forms/use-command-form.ts";
 import { pictureOf } from "../../../frame/pictures/pictures.ts";
 import type { ChoreValues } from "./chore-values.ts";
 
+const SUGGESTED = [
+  "dishwasher",
+  "table",
+  "room",
+  "bed",
+  "rubbish",
+  "vacuum",
+  "laundry",
+  "pet",
+  "dog",
+  "plants",
+  "reading",
+  "car",
+] as const;
+
 export function WhatFields({
   form,
   suggests,
@@ -32,7 +47,7 @@ export function WhatFields({
             style={{ marginHorizontal: -space.gutter }}
             contentContainerStyle={{ gap: 8, paddingHorizontal: space.gutter }}
           >
-            {Object.values(t("chores.suggestions", { returnObjects: true })).map((title) => (
+            {SUGGESTED.map((name) => t(`starters.names.${name}`)).map((title) => (
               <Chip
                 key={title}
                 icon={pictureOf("chore", title).icon}

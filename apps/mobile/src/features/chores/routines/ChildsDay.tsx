@@ -23,6 +23,7 @@ import type { ReactElement } from "react";
 
 import { useReport } from "../../../frame/refusals.tsx";
 import { statusTag } from "../looks.ts";
+import { worthWords } from "../worth-words.ts";
 import { DayProgress } from "./DayProgress.tsx";
 import { FoldedChores } from "./FoldedChores.tsx";
 import { byRoutine, DAY_PARTS, PART_LOOKS, routineOf } from "./routine.ts";
@@ -60,10 +61,6 @@ export function ChildsDay(): ReactElement {
   const awaiting = useUndecided().done.filter(({ date }) => date !== today);
   // What was claimed for tomorrow stays among the offers, so that the tap has something to show.
   const offers = near.filter(({ childId, date, upForGrabs }) => !childId || (upForGrabs && date > today));
-  const worthOf = (some: Occurrence[]): string | undefined => {
-    const sumMinor = some.reduce((sum, { rewardMinor }) => sum + rewardMinor, 0);
-    return sumMinor > 0 ? format.money(sumMinor) : undefined;
-  };
 
   const finish = async (occurrences: Occurrence[]): Promise<void> => {
     if (!(await report(session.queueAll("markDone", occurrences.map(asShown))))) return;
@@ -96,7 +93,7 @@ export function ChildsDay(): ReactElement {
       <FoldedChores
         icon="history"
         title={t("board.earlier", { count: earlier.length })}
-        subtitle={worthOf(earlier)}
+        subtitle={worthWords(earlier, format)}
         status={sentBack && statusTag(sentBack, t)}
         occurrences={earlier}
         order={paidFirst}
@@ -105,7 +102,7 @@ export function ChildsDay(): ReactElement {
         icon="waiting"
         tone="warning"
         title={t("board.awaiting", { count: awaiting.length })}
-        subtitle={worthOf(awaiting)}
+        subtitle={worthWords(awaiting, format)}
         occurrences={awaiting}
         order={inPlanOrder}
       />

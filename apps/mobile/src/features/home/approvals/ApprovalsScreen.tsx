@@ -8,7 +8,7 @@ import { type ReactElement, useCallback, useState } from "react";
 import { personOf } from "../../../frame/people.ts";
 import { Screen } from "../../../frame/Screen.tsx";
 import { HeldPaydays } from "../../allowance/index.ts";
-import { DecisionSheet, ProposalCard, RequestCard, useApprove } from "../../chores/index.ts";
+import { DecisionSheet, ProposalCard, RequestCard, useApprove, worthWords } from "../../chores/index.ts";
 import { MoneyRequests } from "../../ledger/index.ts";
 import { DoneChores } from "./DoneChores.tsx";
 import { OlderChores } from "./OlderChores.tsx";
@@ -25,10 +25,6 @@ export function ApprovalsScreen(): ReactElement {
   const [deciding, setDeciding] = useState<Occurrence>();
   const [isBusy, setBusy] = useState(false);
   const chosen = done.filter(({ id }) => !leftOut.includes(id));
-  const worthOf = (some: Occurrence[]): string | false => {
-    const sumMinor = some.reduce((sum, { rewardMinor }) => sum + rewardMinor, 0);
-    return sumMinor > 0 && format.money(sumMinor);
-  };
   const choose = useCallback(
     (id: string, isChosen: boolean) =>
       setLeftOut((ids) => (isChosen ? ids.filter((other) => other !== id) : [...ids, id])),
@@ -48,7 +44,7 @@ export function ApprovalsScreen(): ReactElement {
           <Button
             variant="positive"
             icon="checkAll"
-            label={[t("approvals.approveCount", { count: chosen.length }), worthOf(chosen)]
+            label={[t("approvals.approveCount", { count: chosen.length }), worthWords(chosen, format)]
               .filter(Boolean)
               .join(" · ")}
             busy={isBusy}
@@ -71,7 +67,7 @@ export function ApprovalsScreen(): ReactElement {
           const { id: childId, displayName: name, deletionAskedAt } = child;
           const own = <Item extends { childId?: string }>(items: Item[]): Item[] =>
             items.filter((item) => item.childId === childId);
-          const worth = worthOf(own(chosen));
+          const worth = worthWords(own(chosen), format);
           return (
             <View key={childId} className="gap-2.5">
               <View className="flex-row flex-wrap items-center justify-end gap-x-2.5 px-1">

@@ -8,8 +8,8 @@ import { SubmitButton } from "../../../frame/forms/SubmitButton.tsx";
 import { ReasonSheet } from "../../../frame/ReasonSheet.tsx";
 import { useMoneyForm } from "../use-money-form.ts";
 
-/** The requests that wait for a parent: one child's, or everyone's. */
-export function MoneyRequests({ childId }: { childId?: string }): ReactElement {
+/** A child's requests that wait for a parent. */
+export function MoneyRequests({ childId }: { childId: string }): ReactElement {
   return (
     <>
       {useWaitingMoneyRequests(childId).map((request) => (

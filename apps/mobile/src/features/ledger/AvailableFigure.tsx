@@ -1,7 +1,6 @@
-import { useBalance, useIsPending, useRecord, useToday } from "@pocket/client";
+import { useBalance, useIsPending } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
-import { monthOf, totalsId } from "@pocket/rules";
-import { FigureTile, PendingTag, Text, View } from "@pocket/ui";
+import { PendingTag, Text, View } from "@pocket/ui";
 import type { ReactElement } from "react";
 
 export function AvailableFigure({
@@ -33,25 +32,6 @@ export function AvailableFigure({
         </Text>
       )}
       {useIsPending("balances", childId) && <PendingTag />}
-    </View>
-  );
-}
-
-/** What came and went this month. */
-export function MonthFigures({ childId }: { childId: string }): ReactElement {
-  const t = useText();
-  const format = useFormat();
-  const month = monthOf(useToday());
-  const totals = useRecord("totals", totalsId(childId, month));
-  const inMonth = (label: string): string => `${label}, ${format.shortMonth(month)}`;
-  return (
-    <View className="flex-row flex-wrap gap-2">
-      <FigureTile
-        label={inMonth(t("overview.earned"))}
-        tone="positive"
-        value={format.money(totals?.earnedMinor ?? 0)}
-      />
-      <FigureTile label={inMonth(t("overview.spent"))} value={format.money(totals?.spentMinor ?? 0)} />
     </View>
   );
 }
