@@ -22,7 +22,7 @@ async function parentsLedger(server, childId) {
 
 async function relaunch(server, now, { values, secrets }) {
   const device = memoryDevice(() => Date.parse(now));
-  for (const [key, value] of values) await device.storage.write(key, value);
+  await device.storage.write(Object.fromEntries(values));
   for (const [key, value] of secrets) await device.secrets.write(key, value);
   return launch({ device, serverUrl: server.url });
 }

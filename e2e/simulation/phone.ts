@@ -43,9 +43,10 @@ export class Phone {
     this.kill = () => (isKilled = true);
     const storage = {
       ...memory.storage,
-      async write(key, value) {
-        const isForgotten = world.plantedFault === "forgetfulDevice" && key.includes(".page.");
-        if (!isKilled && !isForgotten) await memory.storage.write(key, value);
+      async write(values) {
+        const isForgotten =
+          world.plantedFault === "forgetfulDevice" && Object.keys(values).join().includes(".page.");
+        if (!isKilled && !isForgotten) await memory.storage.write(values);
       },
       remove: async (keys) => isKilled || memory.storage.remove(keys),
     };

@@ -55,9 +55,11 @@ test("a deposit for two children is stored for both or for neither, so that savi
   await type(t("ledger.amount"), "50");
   await press("Ben");
   const { write } = device.storage;
-  jest.spyOn(device.storage, "write").mockImplementation(async (key, value) => {
-    if (key.includes("queue") && value.includes(ben.id)) throw new Error("full");
-    return write(key, value);
+  jest.spyOn(device.storage, "write").mockImplementation(async (values) => {
+    for (const [key, value] of Object.entries(values)) {
+      if (key.includes("queue") && value.includes(ben.id)) throw new Error("full");
+      await write({ [key]: value });
+    }
   });
   await press(/^Je 50,00/);
   await screen.findByText(t("errors.storage_full"), {}, SLOW);

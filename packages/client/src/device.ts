@@ -3,8 +3,8 @@ export interface KeyValueStorage {
   capacity: number;
   keys(): Promise<readonly string[]>;
   read(keys: string[]): Promise<(string | null)[]>;
-  /** Rejects when there is no room. */
-  write(key: string, value: string): Promise<void>;
+  /** By key, in their order and with one flush. Rejects when there is no room, and may then have stored some. */
+  write(values: Record<string, string>): Promise<void>;
   remove(keys: string[]): Promise<void>;
   /** Reports the keys that another browser tab changes. */
   watch(listener: (key: string) => void): () => void;

@@ -13,7 +13,10 @@ export const device: Device = {
     keys: () => AsyncStorage.getAllKeys(),
     // One at a time: Android fails a read whose values together pass about 2 MB.
     read: (keys) => Promise.all(keys.map((key) => AsyncStorage.getItem(key))),
-    write: (key, value) => AsyncStorage.setItem(key, value),
+    async write(values) {
+      const pairs = Object.entries(values);
+      if (pairs.length > 0) await AsyncStorage.multiSet(pairs);
+    },
     remove: async (keys) => (keys.length > 0 ? AsyncStorage.multiRemove(keys) : undefined),
   },
   secrets: host.secrets,

@@ -20,7 +20,7 @@ export function useRemembered(
     (chosen: string) => {
       setValue(chosen);
       // With no room to store it, the choice lasts until the app is closed.
-      device.storage.write(key, chosen).catch(() => undefined);
+      device.storage.write({ [key]: chosen }).catch(() => undefined);
     },
     [key],
   );

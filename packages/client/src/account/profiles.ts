@@ -60,7 +60,7 @@ export async function readSetup({ storage }: Device, unlockedId?: string): Promi
 
 export function writeSetup({ storage }: Device, setup: Setup): Promise<void> {
   const activeId = isBehindPin(setup, setup.activeId) ? undefined : setup.activeId;
-  return storage.write(SETUP_KEY, JSON.stringify({ ...setup, activeId }));
+  return storage.write({ [SETUP_KEY]: JSON.stringify({ ...setup, activeId }) });
 }
 
 export function withoutMember(setup: Setup, memberId: string, keepsName = false): Setup {

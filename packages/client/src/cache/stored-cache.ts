@@ -110,13 +110,11 @@ export class StoredCache {
       else coverage.occurrences = withoutWeek(coverage.occurrences, chunk.week, cache.today);
     }
 
-    for (const { keys, values = [] } of chunks) {
-      for (const [at, value] of values.entries()) await this.storage.write(keys[at] as string, value);
-    }
+    const fresh = chunks.flatMap(({ keys, values = [] }) => values.map((value, at) => [keys[at], value]));
     const parts = chunks.flatMap(({ keys, collection }) => keys.map((key) => ({ key, collection })));
     const { records, ...rest } = cache;
     const manifest: Manifest = { ...rest, settled, coverage, parts };
-    await this.storage.write(this.manifestKey, JSON.stringify(manifest));
+    await this.storage.write({ ...Object.fromEntries(fresh), [this.manifestKey]: JSON.stringify(manifest) });
 
     this.written = new Map(chunks.map(({ values, ...chunk }) => [chunk.name, chunk]));
     const used = new Set([this.manifestKey, ...parts.map(({ key }) => key)]);

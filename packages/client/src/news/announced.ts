@@ -21,10 +21,9 @@ export async function takeUnannounced(
     if (announced && fresh.length === 0) return;
     const oldest = plusDays(today, -NEWS_KEPT_DAYS);
     const kept = Object.entries(announced ?? {}).filter(([, date]) => date >= oldest);
-    await device.storage.write(
-      key,
-      JSON.stringify(Object.fromEntries([...kept, ...unread.map(({ id, date }) => [id, date])])),
-    );
+    await device.storage.write({
+      [key]: JSON.stringify(Object.fromEntries([...kept, ...unread.map(({ id, date }) => [id, date])])),
+    });
   });
   return fresh;
 }

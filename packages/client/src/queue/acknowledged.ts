@@ -29,10 +29,12 @@ export class Acknowledged {
   async add(commands: readonly QueuedCommand[], today: Day): Promise<void> {
     if (commands.length === 0) return;
     let number = (await this.pages()).at(-1)?.number ?? 0;
+    const values: Record<string, string> = {};
     for (let at = 0; at < commands.length; at += COMMANDS_A_PAGE) {
       const page = commands.slice(at, at + COMMANDS_A_PAGE);
-      await this.storage.write(`${this.prefix}${++number}.${today}.${bytesOf(page)}`, JSON.stringify(page));
+      values[`${this.prefix}${++number}.${today}.${bytesOf(page)}`] = JSON.stringify(page);
     }
+    await this.storage.write(values);
   }
 
   /** Drops what is too old, and then the oldest until the rest fits. */
@@ -56,7 +58,7 @@ export class Acknowledged {
       const after = before.flatMap((command) => change(command) ?? []);
       if (after.length === 0) await this.storage.remove([key]);
       else if (before.some((command, at) => command !== after[at]))
-        await this.storage.write(key, JSON.stringify(after)).catch(() => this.storage.remove([key]));
+        await this.storage.write({ [key]: JSON.stringify(after) }).catch(() => this.storage.remove([key]));
     }
   }
 

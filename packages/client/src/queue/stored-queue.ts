@@ -25,9 +25,10 @@ export class StoredQueue {
   }
 
   /** In order, so that a crash leaves no later write without an earlier one. */
-  async save(commands: readonly QueuedCommand[]): Promise<void> {
-    for (const command of commands)
-      await this.storage.write(this.prefix + command.id, JSON.stringify(command));
+  save(commands: readonly QueuedCommand[]): Promise<void> {
+    return this.storage.write(
+      Object.fromEntries(commands.map((each) => [this.prefix + each.id, JSON.stringify(each)])),
+    );
   }
 
   remove(ids: readonly string[]): Promise<void> {

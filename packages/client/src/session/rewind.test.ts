@@ -181,8 +181,8 @@ test("a crash after the cache is stored keeps a write that was once blocked, and
   await perform(parent, "subscribe", { planId: "yearly", receipt: "local" });
   await session.sync();
   const { write } = device.storage;
-  device.storage.write = (key, value) =>
-    key.includes(".kept.") ? Promise.reject(new Error("Crash.")) : write(key, value);
+  device.storage.write = (values) =>
+    Object.keys(values).join().includes(".kept.") ? Promise.reject(new Error("Crash.")) : write(values);
   await session.catchUp();
   device.storage.write = write;
 

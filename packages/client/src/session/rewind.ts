@@ -170,7 +170,7 @@ export class Rewind {
   /** Whether it could be stored. */
   private mark(fields: Partial<Bookmark>): Promise<boolean> {
     this.show({ ...this.bookmark, ...fields });
-    return this.context.storage.write(this.key, JSON.stringify(this.bookmark)).then(
+    return this.context.storage.write({ [this.key]: JSON.stringify(this.bookmark) }).then(
       () => true,
       () => false,
     );

@@ -62,8 +62,8 @@ export class SessionContext {
     const { storage } = parts.device;
     this.storage = {
       ...storage,
-      write: (key, value) =>
-        this.isClosed ? Promise.reject(new Error("The session is closed.")) : storage.write(key, value),
+      write: (values) =>
+        this.isClosed ? Promise.reject(new Error("The session is closed.")) : storage.write(values),
       remove: (keys) => (this.isClosed ? Promise.resolve() : storage.remove(keys)),
     };
   }

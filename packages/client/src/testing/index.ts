@@ -22,9 +22,11 @@ export function memoryDevice(now = Date.now): MemoryDevice {
       capacity: 3_000_000,
       keys: async () => [...values.keys()],
       read: async (keys) => keys.map((key) => values.get(key) ?? null),
-      async write(key, value) {
-        if (value.length > device.largestValue) throw new Error("The storage is full.");
-        values.set(key, value);
+      async write(written) {
+        for (const [key, value] of Object.entries(written)) {
+          if (value.length > device.largestValue) throw new Error("The storage is full.");
+          values.set(key, value);
+        }
       },
       remove: async (keys) => keys.forEach((key) => values.delete(key)),
       watch: () => () => {},

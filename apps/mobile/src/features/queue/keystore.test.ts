@@ -9,11 +9,10 @@ jest.mock("expo-secure-store", () => ({
 }));
 
 test("a keystore that fails starts the app signed out, and keeps the queue", async () => {
-  await device.storage.write(
-    "pocket.1.setup",
-    JSON.stringify({ profiles: [{ memberId: "ava" }], activeId: "ava" }),
-  );
-  await device.storage.write("pocket.1.queue.ava.1", "{}");
+  await device.storage.write({
+    "pocket.1.setup": JSON.stringify({ profiles: [{ memberId: "ava" }], activeId: "ava" }),
+    "pocket.1.queue.ava.1": "{}",
+  });
   const client = new PocketClient({ device, stepByStep: true });
   await client.start();
   expect(client.state).toMatchObject({ isStarted: true, session: undefined });
