@@ -2,11 +2,10 @@ import assert from "node:assert/strict";
 
 import { isPending, PocketClient } from "@pocket/client";
 import { memoryDevice } from "@pocket/client/testing";
+import { DAY_MS } from "@pocket/rules";
 
 import { Network } from "./network.ts";
 import { AT_ONCE } from "./refusals.ts";
-
-const DAY_MS = 86_400_000;
 
 /** One member's device. The real client runs its own send and sync loops on it. */
 export class Phone {
@@ -44,9 +43,8 @@ export class Phone {
     const storage = {
       ...memory.storage,
       async write(values) {
-        const isForgotten =
-          world.plantedFault === "forgetfulDevice" && Object.keys(values).join().includes(".page.");
-        if (!isKilled && !isForgotten) await memory.storage.write(values);
+        const isKept = ([key]) => world.plantedFault !== "forgetfulDevice" || !key.includes(".page.");
+        if (!isKilled) await memory.storage.write(Object.fromEntries(Object.entries(values).filter(isKept)));
       },
       remove: async (keys) => isKilled || memory.storage.remove(keys),
     };

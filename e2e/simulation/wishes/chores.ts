@@ -3,7 +3,7 @@ import { asShown, availableActions, plusDays } from "@pocket/rules";
 import { editing, withA } from "./view.ts";
 
 /** Days away can change any occurrence, and a chore's edit any of its own. */
-export const AWAY = "away";
+const AWAY = "away";
 
 const allowing =
   (action, meets = () => true) =>

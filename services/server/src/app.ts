@@ -104,7 +104,7 @@ export async function buildApp(
   await app.register(compress, {
     encodings: ["gzip"],
     threshold: COMPRESSED_FROM_BYTES,
-    zlibOptions: { level: 1 },
+    zlibOptions: { level: 1, chunkSize: 64 * 1024 },
     globalDecompression: false,
   });
 

@@ -3,6 +3,7 @@ import {
   type Change,
   COLLECTIONS,
   type Day,
+  DAY_MS,
   type DayRange,
   emptyMaps,
   type Instant,
@@ -18,7 +19,6 @@ import {
   type Transaction,
 } from "@pocket/rules";
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const END_OF_TIME = "9999-12-31";
 
 /** Which parts of a family's history the cache holds without gaps. */

@@ -7,6 +7,7 @@ import {
   type DayRange,
   daysBetween,
   earliest,
+  groupedBy,
   kindOf,
   latest,
   newestFirst,
@@ -52,20 +53,15 @@ function ledgerChunks({ records, coverage }: Cache): { chunks: Chunk[]; ledger: 
 }
 
 function weekChunks(occurrences: readonly Occurrence[], today: Day): WeekChunk[] {
-  const weekOf = new Map<Day, Day>();
-  const weeks = new Map<Day, Occurrence[]>();
-  for (const occurrence of occurrences) {
-    const from = weekOf.get(occurrence.date) ?? weekStart(occurrence.date);
-    weekOf.set(occurrence.date, from);
-    if (!weeks.get(from)?.push(occurrence)) weeks.set(from, [occurrence]);
-  }
+  const days = groupedBy(occurrences, ({ date }) => date);
+  const weeks = groupedBy(days.values(), ([{ date }]) => weekStart(date));
   const distance = (from: Day): number => Math.abs(daysBetween(weekStart(today), from));
   return [...weeks]
     .sort(([a], [b]) => distance(a) - distance(b))
-    .map(([from, records]) => ({
+    .map(([from, daysOfWeek]) => ({
       name: `week-${from}`,
       collection: "occurrences",
-      records,
+      records: daysOfWeek.flat(),
       week: { from, until: plusDays(from, 6) },
     }));
 }

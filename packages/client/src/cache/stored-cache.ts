@@ -71,8 +71,11 @@ export class StoredCache {
     }
   }
 
-  /** Where the old and the new cache do not fit side by side the old one goes first, and then the new one shrinks. */
-  async save(cache: Cache, settled: string[], budgetBytes: number): Promise<void> {
+  /**
+   * Where the old and the new cache do not fit side by side the old one goes first, and then the new one shrinks.
+   * Returns the keys that are left over, for the caller to remove.
+   */
+  async save(cache: Cache, settled: string[], budgetBytes: number): Promise<string[]> {
     for (const budget of [budgetBytes, budgetBytes, budgetBytes / 2, 0]) {
       try {
         return await this.write(cache, settled, budget);
@@ -80,6 +83,7 @@ export class StoredCache {
         await this.clear();
       }
     }
+    return [];
   }
 
   async clear(): Promise<void> {
@@ -99,7 +103,7 @@ export class StoredCache {
     return { ...chunk, bytes, values, keys: values.map(() => this.prefix + this.uniqueName()) };
   }
 
-  private async write(cache: Cache, settled: string[], budgetBytes: number): Promise<void> {
+  private async write(cache: Cache, settled: string[], budgetBytes: number): Promise<string[]> {
     const { essential, weeks, coverage } = chunksOf(cache);
     const chunks = essential.map((chunk) => this.packed(chunk));
     let room = chunks.reduce((left, { bytes }) => left - bytes, budgetBytes);
@@ -118,6 +122,6 @@ export class StoredCache {
 
     this.written = new Map(chunks.map(({ values, ...chunk }) => [chunk.name, chunk]));
     const used = new Set([this.manifestKey, ...parts.map(({ key }) => key)]);
-    await this.storage.remove((await keysUnder(this.storage, this.prefix)).filter((key) => !used.has(key)));
+    return (await keysUnder(this.storage, this.prefix)).filter((key) => !used.has(key));
   }
 }

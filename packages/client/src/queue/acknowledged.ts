@@ -26,15 +26,15 @@ export class Acknowledged {
     this.prefix = `${keptPrefix(memberId)}page.`;
   }
 
-  async add(commands: readonly QueuedCommand[], today: Day): Promise<void> {
-    if (commands.length === 0) return;
+  /** The values to store for further commands. */
+  async pagesFor(commands: readonly QueuedCommand[], today: Day): Promise<Record<string, string>> {
     let number = (await this.pages()).at(-1)?.number ?? 0;
     const values: Record<string, string> = {};
     for (let at = 0; at < commands.length; at += COMMANDS_A_PAGE) {
       const page = commands.slice(at, at + COMMANDS_A_PAGE);
       values[`${this.prefix}${++number}.${today}.${bytesOf(page)}`] = JSON.stringify(page);
     }
-    await this.storage.write(values);
+    return values;
   }
 
   /** Drops what is too old, and then the oldest until the rest fits. */

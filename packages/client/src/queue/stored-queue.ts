@@ -31,8 +31,9 @@ export class StoredQueue {
     );
   }
 
-  remove(ids: readonly string[]): Promise<void> {
-    return this.storage.remove(ids.map((id) => this.prefix + id));
+  /** `otherKeys` go in the same flush. */
+  remove(ids: readonly string[], otherKeys: string[] = []): Promise<void> {
+    return this.storage.remove([...ids.map((id) => this.prefix + id), ...otherKeys]);
   }
 
   /** Reports a command that another tab saved, or only the id of one that it removed. */

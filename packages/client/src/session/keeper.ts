@@ -64,11 +64,12 @@ export class CacheKeeper {
       if (!cache || !this.isInCharge) return;
       const commands = [...this.settled.values()];
       const settled = commands.map(({ id }) => id);
-      await this.stored.save(cache, settled, this.budgetBytes);
-      if (await this.rewind.keep(commands, cache)) {
-        await this.queue.remove(settled.filter((id) => this.settled.has(id)));
-        for (const id of settled) this.settled.delete(id);
-      }
+      const leftOver = await this.stored.save(cache, settled, this.budgetBytes);
+      const kept = (await this.rewind.keep(commands, cache))
+        ? settled.filter((id) => this.settled.has(id))
+        : [];
+      await this.queue.remove(kept, leftOver);
+      for (const id of kept) this.settled.delete(id);
     });
   }
 

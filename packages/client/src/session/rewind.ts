@@ -72,10 +72,10 @@ export class Rewind {
   /** Keeps commands that the cache holds. Whether there was room. */
   keep(commands: readonly QueuedCommand[], { cursor, today, records }: Cache): Promise<boolean> {
     return this.inTurn(async () => {
-      if (!(await this.mark({ cursor, memberIds: [...records.members.keys()] }))) return false;
       const deletedIds = this.bookmark.deletedIds.filter((id) => !records.members.has(id));
       const kept = commands.flatMap(worthKeeping).flatMap((each) => withoutPeople(each, deletedIds) ?? []);
-      await this.acknowledged.add(kept, today);
+      const pages = await this.acknowledged.pagesFor(kept, today);
+      if (!(await this.mark({ cursor, memberIds: [...records.members.keys()] }, pages))) return false;
       await this.acknowledged.prune(today, this.budgetBytes);
       return true;
     }).catch(() => false);
@@ -168,9 +168,9 @@ export class Rewind {
   }
 
   /** Whether it could be stored. */
-  private mark(fields: Partial<Bookmark>): Promise<boolean> {
+  private mark(fields: Partial<Bookmark>, otherValues?: Record<string, string>): Promise<boolean> {
     this.show({ ...this.bookmark, ...fields });
-    return this.context.storage.write({ [this.key]: JSON.stringify(this.bookmark) }).then(
+    return this.context.storage.write({ [this.key]: JSON.stringify(this.bookmark), ...otherValues }).then(
       () => true,
       () => false,
     );

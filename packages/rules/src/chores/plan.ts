@@ -1,7 +1,8 @@
 import type { Scope } from "../core/command.ts";
+import { groupedBy } from "../core/grouping.ts";
 import type { Chore, Occurrence } from "../records/chores.ts";
-import { type Day, latest, plusDays } from "../time/days.ts";
-import { isFinished, onlyIdOf, openOrMissed, withDetails } from "./occurrence.ts";
+import { type Day, plusDays } from "../time/days.ts";
+import { isFinished, onlyIdOf, withDetails } from "./occurrence.ts";
 import {
   circumstancesOf,
   dayOfChange,
@@ -37,20 +38,19 @@ export function outliving(occurrence: Occurrence, chore: Chore): Occurrence {
 
 /** Marks what has been open for a week as missed, and withdraws offers that a later day has replaced. */
 function lapseOldDays({ draft, today }: Scope, formerToday: Day): void {
-  const from = plusDays(formerToday, -DAYS_UNTIL_MISSED);
-  const open = draft.find("occurrences", { status: "open", date: { from, until: plusDays(today, -1) } });
-  const latestDays = new Map<string, Day>();
-  if (open.some(({ childId }) => !childId)) {
-    const date = { from: plusDays(today, -DAYS_UNTIL_MISSED), until: today };
-    for (const each of draft.find("occurrences", { date }))
-      latestDays.set(each.choreId, latest(each.date, latestDays.get(each.choreId)));
-  }
-  for (const occurrence of open) {
-    const { childId, choreId, date } = occurrence;
-    const isReplaced = !childId && date < (latestDays.get(choreId) ?? date);
-    if (isReplaced || openOrMissed(date, today) === "missed")
-      draft.update("occurrences", occurrence, lapsed(occurrence));
-  }
+  const overdue = {
+    from: plusDays(formerToday, -DAYS_UNTIL_MISSED),
+    until: plusDays(today, -DAYS_UNTIL_MISSED),
+  };
+  const lastWeek = { from: overdue.until, until: today };
+  const lapse = (occurrence: Occurrence): unknown =>
+    draft.update("occurrences", occurrence, lapsed(occurrence));
+  draft.find("occurrences", { status: "open", date: overdue }).forEach(lapse);
+
+  const offers = draft.find("occurrences", { status: "open", childId: null, date: lastWeek });
+  if (offers.length === 0) return;
+  const recent = groupedBy(draft.find("occurrences", { date: lastWeek }), ({ choreId }) => choreId);
+  offers.filter(({ choreId, date }) => recent.get(choreId)?.some((each) => date < each.date)).forEach(lapse);
 }
 
 function endIfRunOut({ draft, today }: Scope, chore: Chore, formerToday: Day): void {

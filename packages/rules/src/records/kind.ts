@@ -1,7 +1,7 @@
 import type { Day, Month } from "../time/days.ts";
 
-/** A value, one of several values, or a range whose ends count. */
-export type Condition = string | number | readonly string[] | { from?: string; until?: string };
+/** A value, no value, one of several values, or a range whose ends count. */
+export type Condition = string | number | null | readonly string[] | { from?: string; until?: string };
 
 /** A list names the children who see the record beside the parents. `only` leaves the parents out. */
 export type Audience = "everyone" | "nobody" | readonly string[] | { only: string };
@@ -20,7 +20,9 @@ export interface RecordKind<Stored, Column extends string = string> {
   /** What queries can name beside the id. Each is a column, which a migration adds. */
   columns: Record<Column, (record: Stored) => string | number | undefined>;
   /** A snapshot holds what meets any one of these conditions. */
-  snapshot: "newest ledger rows" | ((window: SnapshotWindow) => { [Name in NoInfer<Column>]?: Condition }[]);
+  snapshot:
+    | "newest ledger rows"
+    | ((window: SnapshotWindow, memberId: string) => { [Name in NoInfer<Column>]?: Condition }[]);
   /** The pieces in which a device stores it. */
   chunks: "whole" | "by child" | "by week";
   /** Erased are the records whose `childId` column names the child. */

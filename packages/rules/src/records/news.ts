@@ -3,7 +3,7 @@ import type { AllowanceNews } from "./allowance.ts";
 import type { ChoreNews } from "./chores.ts";
 import type { FamilyNews } from "./family.ts";
 import type { GoalNews } from "./goals.ts";
-import { everything, field, recordKind } from "./kind.ts";
+import { field, recordKind } from "./kind.ts";
 import type { LedgerNews } from "./ledger.ts";
 
 export const NEWS_KEPT_DAYS = 30;
@@ -31,7 +31,7 @@ export const NEWS_KINDS = {
   news: recordKind<News>()({
     audience: ({ readerId }) => ({ only: readerId }),
     columns: { readerId: field("readerId"), childId: field("childId"), date: field("date") },
-    snapshot: everything,
+    snapshot: (_, readerId) => [{ readerId }],
     chunks: "whole",
     whenChildIsDeleted: "erased",
   }),

@@ -11,6 +11,7 @@ export interface Source {
 }
 
 function meets(value: unknown, condition: Condition): boolean {
+  if (condition === null) return value === undefined;
   if (typeof condition !== "object") return value === condition;
   if (typeof value !== "string") return false;
   if ("length" in condition) return condition.includes(value);

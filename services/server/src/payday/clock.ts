@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from "node:timers/promises";
 
-import { DAYS_WITHOUT_A_LEAP, isAtRest, isLeap } from "@pocket/rules";
+import { DAY_MS, DAYS_WITHOUT_A_LEAP, isAtRest, isLeap } from "@pocket/rules";
 import { sql } from "kysely";
 
 import { isDatabaseDown } from "../db/database.ts";
@@ -19,7 +19,6 @@ const STOPPED_AFTER_MS = 60_000;
 // A step aims at this many changed records, and takes on no further family at twice as many.
 const CHANGES_A_STEP = 1000;
 const FAMILIES_A_STEP = { first: 16, most: 128 };
-const DAY_MS = 24 * 60 * 60 * 1000;
 /** Due for any request, and too long ago for the clock. */
 const AT_REST = new Date(0).toISOString();
 

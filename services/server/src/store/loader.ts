@@ -9,7 +9,7 @@ import {
 } from "@pocket/rules";
 
 import type { Tx } from "../db/tables.ts";
-import { answerRows, type Question } from "./records.ts";
+import { answerRows, type Question, recordsIn } from "./records.ts";
 
 const QUESTIONS_A_STATEMENT = 50;
 /** What nearly every rule reads. */
@@ -97,9 +97,10 @@ export class Loader {
         for (const id of familyIds) this.loaded(id).answers.set(keys[at] as string, []);
       for (const { question, familyId, data } of rows) {
         const { answers, byId } = this.loaded(familyId);
-        const record: AnyRecord = JSON.parse(data);
-        answers.get(keys[question] as string)?.push(record);
-        byId.set((some[question] as Question).collection + record.id, record);
+        const { collection } = some[question] as Question;
+        const records = recordsIn(data);
+        answers.set(keys[question] as string, records);
+        for (const record of records) byId.set(collection + record.id, record);
       }
     }
   }

@@ -22,8 +22,8 @@ export interface Question {
 
 type Comparison = [
   column: string,
-  operator: "=" | "in" | ">=" | "<=",
-  value: string | number | readonly string[],
+  operator: "=" | "is" | "in" | ">=" | "<=",
+  value: string | number | null | readonly string[],
 ];
 
 function comparisonsOf(
@@ -33,7 +33,8 @@ function comparisonsOf(
   const comparisons: Comparison[] = [];
   for (const [column, condition] of Object.entries({ familyId, ...where })) {
     if (condition === undefined) continue;
-    if (typeof condition !== "object") comparisons.push([column, "=", condition]);
+    if (condition === null) comparisons.push([column, "is", null]);
+    else if (typeof condition !== "object") comparisons.push([column, "=", condition]);
     else if ("length" in condition) comparisons.push([column, "in", padded(condition)]);
     else {
       const { from, until } = condition as Partial<DayRange>;
@@ -54,7 +55,10 @@ export function selectRecords<C extends Collection>(
   return comparisonsOf(familyId, where).reduce((built, comparison) => built.where(...comparison), query);
 }
 
-/** The records that answer the questions, as JSON, each with its family and its question's place. One statement. */
+/**
+ * A row for each question, by its place, and each family that has records for it. One statement. `data` is their JSON
+ * with commas between, since a driver spends more on a row than on its text.
+ */
 export async function answerRows(
   tx: Tx,
   questions: Question[],
@@ -64,19 +68,28 @@ export async function answerRows(
     (comparisons, at) =>
       questions[at]?.collection +
       comparisons
-        .map(([column, operator, value]) => column + (typeof value === "object" ? value.length : operator))
+        .map(
+          ([column, operator, value]) => column + (operator === "in" ? (value as string[]).length : operator),
+        )
         .join(),
   );
-  const values = asked.flat().flatMap<unknown>(([, , value]) => value);
+  const values = asked.flat().flatMap<unknown>(([, , value]) => value ?? []);
   const { rows } = await runPrepared(tx, shapes.join(" "), values, () =>
     questions
       .map(({ familyIds, collection, where }, at) =>
-        selectRecords(tx, familyIds, collection, where).select(["familyId", sql.lit(at).as("question")]),
+        selectRecords(tx, familyIds, collection, where)
+          .clearSelect()
+          .select(["familyId", sql.lit(at).as("question"), sql<string>`string_agg(data, ',')`.as("data")])
+          .groupBy("familyId"),
       )
       .reduce((all, next) => all.unionAll(next))
       .compile(),
   );
   return rows;
+}
+
+export function recordsIn<C extends Collection>(data: string): RecordTypes[C][] {
+  return JSON.parse(`[${data}]`);
 }
 
 export async function recordsOf<C extends Collection>(query: RecordQuery): Promise<RecordTypes[C][]> {
@@ -89,8 +102,8 @@ export async function findRecords<C extends Collection>(
   collection: C,
   where?: Where<C>,
 ): Promise<RecordTypes[C][]> {
-  const rows = await answerRows(tx, [{ familyIds: [familyId], collection, where: where ?? {} }]);
-  return rows.map(({ data }) => JSON.parse(data));
+  const [row] = await answerRows(tx, [{ familyIds: [familyId], collection, where: where ?? {} }]);
+  return recordsIn(row?.data ?? "");
 }
 
 export async function requireRecord<C extends Collection>(

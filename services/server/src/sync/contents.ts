@@ -19,11 +19,11 @@ import { sql } from "kysely";
 import { runPrepared } from "../db/prepared.ts";
 import type { Tx } from "../db/tables.ts";
 import { ledgerPage } from "../history/ledger-page.ts";
-import { answerRows, findRecords, type Question } from "../store/records.ts";
+import { answerRows, findRecords, type Question, recordsIn } from "../store/records.ts";
 import type { Since } from "./journal.ts";
 import { undecidedPage } from "./undecided.ts";
 
-/** Each record as JSON, since most are sent just as they are stored. */
+/** Records as JSON, one or several with commas between, since most are sent just as they are stored. */
 export type JsonLists = Record<Collection, string[]>;
 export type Contents = Pick<SyncReply, "reset" | "applied" | "removed" | "olderUndecided"> & {
   changes: JsonLists;
@@ -42,10 +42,8 @@ export function seenBy<C extends Collection>(
 }
 
 function addStored(lists: JsonLists, member: Member, collection: Collection, data: string): void {
-  if (seesAsStored(member, collection)) return void lists[collection].push(data);
-  const record = JSON.parse(data);
-  const seen = asSeenBy(member, collection, record);
-  if (seen) lists[collection].push(seen === record ? data : JSON.stringify(seen));
+  if (seesAsStored(member, collection)) lists[collection].push(data);
+  else addRead(lists, member, collection, recordsIn(data));
 }
 
 function addRead<C extends Collection>(
@@ -54,7 +52,8 @@ function addRead<C extends Collection>(
   collection: C,
   records: RecordTypes[C][],
 ): void {
-  for (const seen of seenBy(member, collection, records)) lists[collection].push(JSON.stringify(seen));
+  const seen = seenBy(member, collection, records);
+  if (seen.length > 0) lists[collection].push(JSON.stringify(seen).slice(1, -1));
 }
 
 async function newestLedgerRows(tx: Tx, member: Member): Promise<Transaction[]> {
@@ -75,7 +74,7 @@ export async function snapshot(tx: Tx, member: Member, today: Day): Promise<Cont
     if (snapshot === "newest ledger rows")
       addRead(changes, member, collection, await newestLedgerRows(tx, member));
     else
-      for (const where of snapshot(window))
+      for (const where of snapshot(window, member.id))
         questions.push({ familyIds: [member.familyId], collection, where });
   }
   for (const { question, data } of await answerRows(tx, questions))

@@ -21,7 +21,6 @@ export * from "./put-back.ts";
 export { backUp } from "../operator/backup.ts";
 export { restore } from "../operator/restore.ts";
 export { DEMO, liveSampleFamily } from "../demo/sample-family.ts";
-export { openSqlite } from "../db/sqlite.ts";
 export { issueToken } from "../auth/tokens.ts";
 
 export interface TestServer {

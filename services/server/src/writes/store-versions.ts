@@ -1,4 +1,4 @@
-import { type Change, type Day, type Family, type Instant, type Member } from "@pocket/rules";
+import { type Change, type Family, groupedBy, type Member } from "@pocket/rules";
 
 import { inOrder } from "../db/prepared.ts";
 import type { Clock, JournalRow, Tx } from "../db/tables.ts";
@@ -10,24 +10,22 @@ import { applyEffect } from "./effects.ts";
 import { pruneKeys } from "./keys.ts";
 import { dateInUtc } from "./lock.ts";
 
-function addTo<Key>(groups: Map<Key, string[]>, key: Key, id: string): void {
-  if (!groups.get(key)?.push(id)) groups.set(key, [id]);
-}
-
 /** Keeps the payday clock's index, the list of live codes and the journal in step with the families' records. */
 async function followFamilies(tx: Tx, changes: Change[]): Promise<void> {
-  const [dueAt, newDays] = [new Map<Instant, string[]>(), new Map<Day, string[]>()];
-  for (const { collection, id, before, after } of changes) {
-    if (collection !== "families" || !after) continue;
-    addTo(dueAt, nextDueAt(after), id);
-    if (after.today !== before?.today) addTo(newDays, after.today, id);
-    if (after.joinCodes === before?.joinCodes) continue;
-    const live = ["", ...Object.keys(after.joinCodes)];
+  const families = changes.flatMap(({ collection, before, after }) =>
+    collection === "families" && after ? { ...after, before } : [],
+  );
+  const idsOf = (some: Family[]): string[] => some.map(({ id }) => id);
+  for (const { id, joinCodes, before } of families) {
+    if (joinCodes === before?.joinCodes) continue;
+    const live = ["", ...Object.keys(joinCodes)];
     await tx.deleteFrom("codes").where("familyId", "=", id).where("code", "not in", live).execute();
   }
-  for (const [moment, ids] of dueAt)
-    await tx.updateTable("clocks").set({ dueAt: moment }).where("familyId", "in", ids).execute();
-  for (const [today, ids] of newDays) await pruneJournal(tx, ids, today);
+  for (const [dueAt, some] of groupedBy(families, nextDueAt))
+    await tx.updateTable("clocks").set({ dueAt }).where("familyId", "in", idsOf(some)).execute();
+  const movedOn = families.filter(({ today, before }) => today !== before?.today);
+  for (const [today, some] of groupedBy(movedOn, (family) => family.today))
+    await pruneJournal(tx, idsOf(some), today);
 }
 
 /** Stores what the loader's rules have changed as the new version of each locked family. */
