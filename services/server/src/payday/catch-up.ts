@@ -14,11 +14,11 @@ import {
 import type { Services } from "../services.ts";
 import { Loader } from "../store/loader.ts";
 import { lockFamilies } from "../writes/lock.ts";
-import { longJobStep, newLane } from "../writes/long-jobs.ts";
+import { CHANGES_A_STEP, longJobStep, newLane } from "../writes/long-jobs.ts";
 import { storeVersions } from "../writes/store-versions.ts";
 import { dateInZone, endOfDay, nextMomentOf, startOfDay } from "./zones.ts";
 
-const DAYS_A_STEP = 10;
+const DAYS_AT_ONCE = 10;
 
 /** The server's date, if the family does not follow it. */
 export function doubtedDate({ today, timeZone }: Family, moment: Date, witness: Witness): Day | undefined {
@@ -53,14 +53,13 @@ function step({ database, now }: Services, familyId: string, witness: Witness): 
     const [clock] = await lockFamilies(tx, [familyId], moment, "request");
     if (!clock) return false;
     const loader = await Loader.open(tx, [familyId]);
-    const days = await loader.run(familyId, (draft) => {
-      const family = draft.require("families", familyId);
-      if (clock.erasing || doubtedDate(family, moment, witness)) return 0;
-      moveOn(draft, familyId, moment, DAYS_A_STEP);
-      return daysBehind(family, moment);
-    });
+    const isBehind = (): boolean => daysBehind(loader.familyOf(familyId), moment) > 0;
+    const mayMove = !clock.erasing && !doubtedDate(loader.familyOf(familyId), moment, witness);
+    if (mayMove)
+      do await loader.run(familyId, (draft) => moveOn(draft, familyId, moment, DAYS_AT_ONCE));
+      while (isBehind() && loader.draftOf(familyId).changes().length < CHANGES_A_STEP);
     await storeVersions(tx, loader, [clock]);
-    return days > DAYS_A_STEP;
+    return mayMove && isBehind();
   });
 }
 

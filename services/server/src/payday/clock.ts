@@ -9,15 +9,13 @@ import type { Services } from "../services.ts";
 import { Loader } from "../store/loader.ts";
 import { finishErasure } from "../writes/erasure.ts";
 import { dateInUtc, lockFamilies } from "../writes/lock.ts";
-import { longJobStep } from "../writes/long-jobs.ts";
+import { CHANGES_A_STEP, longJobStep } from "../writes/long-jobs.ts";
 import { storeVersions } from "../writes/store-versions.ts";
 import { moveOn } from "./catch-up.ts";
 import { dateInZone } from "./zones.ts";
 
 const PAUSE_MS = 2000;
 const STOPPED_AFTER_MS = 60_000;
-// A step aims at this many changed records, and takes on no further family at twice as many.
-const CHANGES_A_STEP = 1000;
 const FAMILIES_A_STEP = { first: 16, most: 128 };
 /** Due for any request, and too long ago for the clock. */
 const AT_REST = new Date(0).toISOString();

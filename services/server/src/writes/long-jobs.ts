@@ -7,6 +7,9 @@ import type { Database, Work } from "../db/database.ts";
 // A request takes this many turns of the event loop: it is read, has its token checked, joins a group, is written and answered.
 const TURNS_A_REQUEST = 5;
 
+/** A step that moves days on aims at this many changed records. */
+export const CHANGES_A_STEP = 1000;
+
 type Lane = <T>(database: Database, task: () => Promise<T>) => Promise<T>;
 
 /** Runs a database's tasks one after another, and lets waiting requests through between them. */
