@@ -1,6 +1,6 @@
 import { type Change, type Collection, kindOf, type RecordTypes } from "./collections.ts";
 import type { Member } from "./family.ts";
-import type { Audience } from "./kind.ts";
+import { type Audience, itsChild } from "./kind.ts";
 import { isChild, isParent } from "./roles.ts";
 
 export type Viewer = Pick<Member, "id" | "role">;
@@ -14,7 +14,7 @@ export function canSee<C extends Collection>(viewer: Viewer, collection: C, reco
 
 /** Whether every record of the kind reaches this member unchanged, so that the server need not read them. */
 export function seesAsStored(viewer: Viewer, collection: Collection): boolean {
-  return isParent(viewer) && collection === "occurrences";
+  return isParent(viewer) && (collection === "occurrences" || kindOf(collection).audience === itsChild);
 }
 
 /** The record as this member may receive it, or nothing. Unless `seesAsStored`, it leaves the server through here. */
