@@ -5,7 +5,7 @@ import type { SnapshotWindow } from "../records/kind.ts";
 import type { Transaction } from "../records/ledger.ts";
 import { type Day, type Instant, monthOf, shiftMonth } from "../time/days.ts";
 
-/** Rises when records or commands change. Release 1.0.0 counts as 1, and states none. */
+/** Rises when an older app would misread a record or a command. Release 1.0.0 counts as 1, and states none. */
 export const PROTOCOL = 2;
 export const PROTOCOL_HEADER = "app-protocol";
 /** Carries the date by the device's own clock, against which the server checks a leap of its own. */
