@@ -155,7 +155,7 @@ inBrowser(
     const bed = await plan(parent, ava, { title: "Bed", rewardMinor: 0, repeat: "daily" });
     await perform(parent, "approveOccurrence", { id: occurrenceId(bed, TODAY) });
     const [mia, child] = [await open(owner), await open(ava)];
-    await child.shows(/1 of 2 done, .*20\.00 on Thursday/);
+    await child.shows("Unpaid chores: 1 of 2 done", /20\.00 on Thursday/);
     await server.setTime("2026-10-08T10:00:00Z");
     await child.lists("held-payday", /Your allowance is waiting.*1 of 2 done.*Bed.*Yesterday/s);
     await mia.press("Approvals", /10\.00 \(1 of 2\)/);

@@ -79,7 +79,7 @@ export const allowanceRegulars = inThreeLanguages({
       timesOf_other: "{{count}}-mal",
       progress: "{{paid}} von {{of}} bezahlt",
       inAll: "Insgesamt {{amount}}.",
-      nextAndLast: "Als Nächstes: {{next}}. Zuletzt: {{last}}",
+      nextAndLast: "Als Nächstes: {{next}}. Zum letzten Mal: {{last}}",
       advance: "Fehlbetrag vorschießen",
       advanceHint: "Sonst fällt die Ausgabe aus, wenn das Geld nicht reicht.",
       runsNow: "Das erste Mal wird jetzt gebucht.",

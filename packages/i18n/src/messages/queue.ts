@@ -52,6 +52,8 @@ export const queue = inThreeLanguages({
       thisDevice: "Made on this device",
       choose: "Leave out any that someone has entered again meanwhile.",
       noneLost: "This device has nothing to send again.",
+      needsOthers:
+        "It may build on a change from another device. Try again once that has sent its changes again.",
       sendAll: "Send all again",
       sendSome_one: "Send 1 again",
       sendSome_other: "Send {{count}} again",
@@ -116,6 +118,8 @@ export const queue = inThreeLanguages({
       thisDevice: "Auf diesem Gerät gemacht",
       choose: "Lass weg, was inzwischen jemand neu eingetragen hat.",
       noneLost: "Dieses Gerät muss nichts erneut senden.",
+      needsOthers:
+        "Vielleicht baut das auf einer Änderung von einem anderen Gerät auf. Versuch es noch einmal, wenn es seine Änderungen erneut gesendet hat.",
       sendAll: "Alle erneut senden",
       sendSome_one: "1 erneut senden",
       sendSome_other: "{{count}} erneut senden",
@@ -180,6 +184,8 @@ export const queue = inThreeLanguages({
       thisDevice: "Lavet på denne enhed",
       choose: "Udelad dem, som nogen har skrevet ind igen i mellemtiden.",
       noneLost: "Denne enhed har intet at sende igen.",
+      needsOthers:
+        "Den bygger måske på en ændring fra en anden enhed. Prøv igen, når den har sendt sine ændringer igen.",
       sendAll: "Send alle igen",
       sendSome_one: "Send 1 igen",
       sendSome_other: "Send {{count}} igen",

@@ -21,7 +21,7 @@ import type { ReactElement } from "react";
 import { useReport } from "../../frame/refusals.tsx";
 import { useWhenSubscribed } from "../subscription/index.ts";
 import { HeldPaydays } from "./held/HeldPaydays.tsx";
-import { changeSentences, usePaydayWording } from "./payday-words.ts";
+import { changeSentences, restingWords, usePaydayWording } from "./payday-words.ts";
 import { RegularRow } from "./regulars/RegularRow.tsx";
 import { useSplit } from "./use-split.ts";
 
@@ -70,9 +70,7 @@ function AllowanceRow({ allowance }: { allowance: Allowance }): ReactElement {
     words.terms(pending?.former ?? allowance),
     next && t("allowance.nextIs", { payday: words.payday(next) }),
     next && split(savingsOf(allowance), next.amountMinor),
-    ...savingsOf(allowance)
-      .map(({ goalId }) => goals.get(goalId))
-      .map((goal) => goal?.status === "bought" && t("allowance.shareRests", { goal: goal.name })),
+    ...savingsOf(allowance).map(({ goalId }) => restingWords(goals.get(goalId), t)),
     ...comingPauses(allowance, today)
       .filter(({ until }) => until > (pausedUntil ?? ""))
       .map((pause) => t("allowance.pauseOn", { days: words.days(pause) })),

@@ -24,9 +24,8 @@ function Outlook({ allowance }: { allowance: Allowance }): ReactElement {
   const due = t(score && score.done < score.count ? "allowance.waitsForChores" : "allowance.onItsWay");
   const countdown = days <= 0 ? due : t("allowance.countdown", { count: days });
   const pause = pausedUntil && t("allowance.pausedUntil", { day: words.day(pausedUntil) });
-  const way = score && t("allowance.done", { done: score.done, of: score.count });
   const lines = next && [
-    [way, words.payday(next)].filter(Boolean).join(", "),
+    words.payday(next),
     split(savingsOf(allowance), next.amountMinor),
     comingPause && t("allowance.pauseOn", { days: words.days(comingPause) }),
   ];
@@ -41,7 +40,8 @@ function Outlook({ allowance }: { allowance: Allowance }): ReactElement {
           </Text>
         ))}
         {score && (
-          <View className="pt-1.5">
+          <View className="gap-1 pt-1.5">
+            <Text variant="label">{t("allowance.choresDone", { done: score.done, of: score.count })}</Text>
             <ProgressBar label={t("allowance.unpaidChores")} value={score.done} max={score.count} />
           </View>
         )}

@@ -5,6 +5,7 @@ import {
   changeOutlook,
   type Day,
   type DayRange,
+  type Goal,
   type Payday,
   type PendingChange,
   type Rhythm,
@@ -18,6 +19,12 @@ export function paydayWords(
   format: Formats,
 ): string {
   return t(`allowance.rhythm.${frequency}`, { weekday: format.weekday(weekday, "long"), day: monthDay });
+}
+
+/** Why nothing of a payout goes to this goal, if that is so. */
+export function restingWords(goal: Goal | undefined, t: Translate): string | undefined {
+  if (goal?.status !== "bought" && goal?.status !== "achieved") return undefined;
+  return t(goal.status === "bought" ? "allowance.shareRests" : "allowance.shareFull", { goal: goal.name });
 }
 
 export interface PaydayWording {

@@ -87,7 +87,7 @@ export function PurchaseSheet({ goal, onClose }: GoalSheetProps): ReactElement {
         currency={format.currencySign}
         {...form.field("amountMinor")}
       />
-      {leftMinor !== 0 && (
+      {leftMinor !== 0 && form.balancesAfter.length > 0 && (
         <Text variant="label">{t(leftMinor > 0 ? "goals.leftOver" : "goals.missing", { amount })}</Text>
       )}
       <CategoryPicker {...form.field("category")} />

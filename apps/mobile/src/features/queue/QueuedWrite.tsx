@@ -44,7 +44,7 @@ export function QueuedWrite({ write }: { write: QueuedCommand }): ReactElement {
   const { outbox } = useSession();
   const { title, details, made } = useWriteWords()(write);
   const wayOn = useWayOn(write);
-  const { id, state, refusal, isFaulty } = write;
+  const { id, state, refusal, isFaulty, wasLost } = write;
   const status = state === "waiting" || state === "sent" ? t("common.pending") : t(`queue.states.${state}`);
   const canBeDropped = !isPending(write) || isFaulty;
   return (
@@ -60,6 +60,11 @@ export function QueuedWrite({ write }: { write: QueuedCommand }): ReactElement {
         </Text>
       </View>
       {refusal ? <Text>{explain(refusal)}</Text> : isFaulty && <Text>{t("queue.faulty")}</Text>}
+      {wasLost && state === "refused" && (
+        <Text variant="caption" tone="muted">
+          {t("queue.rewind.needsOthers")}
+        </Text>
+      )}
       {(canBeDropped || wayOn) && (
         <View className="flex-row flex-wrap justify-end gap-2">
           {canBeDropped && (

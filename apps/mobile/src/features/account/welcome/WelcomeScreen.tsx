@@ -1,6 +1,6 @@
 import { useAccount, useClientState } from "@pocket/client";
 import { useText } from "@pocket/i18n";
-import { Button, Notice, Text, View, WelcomeArt } from "@pocket/ui";
+import { Button, type ButtonProps, Notice, Text, View, WelcomeArt } from "@pocket/ui";
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useEffect } from "react";
 
@@ -20,6 +20,15 @@ export function WelcomeScreen(): ReactElement {
   useEffect(() => {
     if (link) navigation.navigate("JoinCode");
   }, [link, navigation]);
+  // Whoever was signed out has an account, and must not start a second family by mistake.
+  const wasSignedOut = endedBy === "unauthenticated";
+  const accountButton = (mode: "signIn" | "signUp", variant: ButtonProps["variant"]): ReactElement => (
+    <Button
+      variant={variant}
+      label={t(`account.${mode}`)}
+      onPress={() => navigation.navigate("SignIn", { mode })}
+    />
+  );
   return (
     <Screen>
       {isTablet ? (
@@ -38,21 +47,13 @@ export function WelcomeScreen(): ReactElement {
       {endedBy && <Notice message={t(`errors.${endedBy}`)} />}
       <LeftBehindWrites />
       <View className="gap-2">
-        <Button
-          variant={isTablet ? "outline" : "primary"}
-          label={t("account.signUp")}
-          onPress={() => navigation.navigate("SignIn", { mode: "signUp" })}
-        />
+        {accountButton(wasSignedOut ? "signIn" : "signUp", isTablet ? "outline" : "primary")}
         <Button
           variant="outline"
           label={t("account.child")}
           onPress={() => navigation.navigate("JoinCode")}
         />
-        <Button
-          variant="quiet"
-          label={t("account.signIn")}
-          onPress={() => navigation.navigate("SignIn", { mode: "signIn" })}
-        />
+        {accountButton(wasSignedOut ? "signUp" : "signIn", "quiet")}
       </View>
       <LanguageChoice onChange={(locale) => account.chooseLocale(locale)} />
     </Screen>

@@ -6,6 +6,7 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useEffect, useEffectEvent, useRef } from "react";
 
 import type { CommandForm } from "../../../frame/forms/use-command-form.ts";
+import { restingWords } from "../payday-words.ts";
 import type { AllowanceValues, TypedShare } from "./allowance-values.ts";
 
 const SHARE_KINDS = ["percent", "fixed"] as const;
@@ -59,7 +60,10 @@ export function SavingsRow({
           <View key={at} testID="share" className={`gap-3 ${at > 0 ? "border-t border-line pt-3" : ""}`}>
             <ChipChoice
               label={t("allowance.savingFor")}
-              hint={resting[0] && t("allowance.shareRests", { goal: resting[0].name })}
+              hint={restingWords(
+                goals.find(({ id }) => id === goalId),
+                t,
+              )}
               error={faulty === "goalId" ? ownError : undefined}
               options={goals.map(({ id, name }) => ({ value: id, label: name }))}
               value={goalId}

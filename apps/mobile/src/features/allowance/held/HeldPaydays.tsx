@@ -88,12 +88,14 @@ function ChoresLeft({ score: { left } }: { score: ChoreScore }): ReactElement {
           onPress={() => navigation.navigate("Occurrence", { id })}
         >
           <Icon name={status === "missed" ? "missed" : "open"} size={18} color={colors.muted} />
-          <Text className="flex-1">{title}</Text>
-          <Text variant="caption" tone="muted" className="max-w-[45%] text-right">
-            {[format.relativeDay(date, today), status === "missed" && t("terms.statuses.missed")]
-              .filter(Boolean)
-              .join("\n")}
-          </Text>
+          <View className="flex-1 py-1">
+            <Text>{title}</Text>
+            <Text variant="caption" tone="muted">
+              {[format.relativeDay(date, today), status === "missed" && t("terms.statuses.missed")]
+                .filter(Boolean)
+                .join(" · ")}
+            </Text>
+          </View>
           <Icon name="next" size={18} color={colors.muted} />
         </Touchable>
       ))}

@@ -21,13 +21,18 @@ export function RequestCard({ occurrence }: { occurrence: Occurrence }): ReactEl
     wanted
       ? session.submit("moveOccurrence", { ...shown, date: latest(wanted, today) })
       : session.submit("skipOccurrence", shown);
-  const days = { from: format.shortDay(date), to: wanted && format.shortDay(latest(wanted, today)) };
+  const days = { from: format.shortDay(date), to: wanted && format.shortDay(wanted) };
   return (
     <Card>
       <View className="gap-0.5">
         <Text variant="strong">{title}</Text>
         <Text tone="muted">{t(wanted ? "approvals.asksToMove" : "approvals.asksToSkip", days)}</Text>
         {!!reason && <Text>{t("common.quoted", { text: reason })}</Text>}
+        {!!wanted && wanted < today && (
+          <Text variant="caption" tone="muted">
+            {t("approvals.dayHasPassed")}
+          </Text>
+        )}
       </View>
       {useIsParent() ? (
         <View className="flex-row flex-wrap gap-2">

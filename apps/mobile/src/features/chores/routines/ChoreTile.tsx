@@ -1,6 +1,6 @@
 import { useCommand, useIsPending, useMe, useRecords, useToday } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
-import { asShown, availableActions, isFinished, type Occurrence } from "@pocket/rules";
+import { asShown, availableActions, isFinished, isMoved, type Occurrence } from "@pocket/rules";
 import { shadows } from "@pocket/theme";
 import { IconAction, IconBubble, PendingTag, StatusTag, Text, Touchable, View } from "@pocket/ui";
 import { useNavigation } from "@react-navigation/native";
@@ -52,7 +52,9 @@ export function ChoreTile({ occurrence, isAlone, onFinish }: ChoreTileProps): Re
     ? t("common.quoted", { text: reason })
     : request
       ? t("chores.events.ask")
-      : !isOver && note;
+      : !isOver &&
+        (note ||
+          (isMoved(occurrence) && t("chores.movedFrom", { day: format.shortDay(occurrence.originalDate) })));
   const spoken = [
     action ? `${action.label}: ${title}` : title,
     ...facts,
