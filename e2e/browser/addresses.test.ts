@@ -55,6 +55,17 @@ inBrowser(
 );
 
 inBrowser(
+  "a child who opens a sibling's address sees no empty ledger in their name",
+  async ({ server, open, ava, addChild }) => {
+    const ben = await open(await addChild("Ben"));
+    for (const path of ["", "/statement"]) {
+      await ben.page.goto(`${server.url}/app/children/${ava.id}${path}`);
+      await ben.shows("Not here any more");
+    }
+  },
+);
+
+inBrowser(
   "Back closes an open sheet and nothing else, on the first page too",
   async ({ server, open, owner, ava }) => {
     const mia = await open(owner);

@@ -19,7 +19,9 @@ export function ChildScreen({ route }: ScreenProps<"Child">): ReactElement {
   const [filter, setFilter] = useState<LedgerFilter>(opensWith ?? {});
   const [isMenuOpen, setMenuOpen] = useState(false);
   const isBeside = useIsWide() && !opensWith;
-  if (!child) return <Gone />;
+  // A child knows a sibling's name, and nothing of their money.
+  const hasLedger = !!useRecord("balances", childId);
+  if (!child || !hasLedger) return <Gone />;
   const summary = opensWith ? undefined : <ChildSummary childId={childId} />;
   return (
     <Screen

@@ -1,4 +1,4 @@
-import { useLedger, useStatement, useToday } from "@pocket/client";
+import { useLedger, useRecord, useStatement, useToday } from "@pocket/client";
 import { printPage } from "@pocket/device";
 import { type Line, LINE_GROUPS, monthOf, sumMinor } from "@pocket/rules";
 import { colors, memberPalette } from "@pocket/theme";
@@ -37,7 +37,8 @@ export function StatementScreen({ route }: ScreenProps<"Statement">): ReactEleme
     navigation.dispatch(StackActions.push("Child", { childId, filter: { line, month } }));
   const { entries, hasMore } = useLedger(childId, { month }, { pageSize: Infinity });
   const name = wording.nameOf(childId);
-  if (!name) return <Gone />;
+  const hasLedger = !!useRecord("balances", childId);
+  if (!name || !hasLedger) return <Gone />;
   const closing = t(month === thisMonth ? "ledger.closingSoFar" : "ledger.closing");
   const print = statement && {
     icon: "print" as const,
