@@ -50,8 +50,8 @@ inBrowser(
     await mia.type({ "From each payout": "25 %" });
     await mia.lists("upcoming", /10 October.*20\.00/s, /24 October.*20\.00/, /31 October.*25\.00/);
     await mia.press("Save");
-    await mia.shows(/Pause: 12 October – 18 October\sPause: 24 December – 3 Jan 2027/);
-    await child.shows("Payday in 4 days", /15\.00 to spend, .*5\.00 to Kite/);
+    await mia.shows(/Pause: 12 October – 18 October\sPause: 24 Dec 2026 – 3 Jan 2027/);
+    await child.shows("Payday in 4 days", /15\.00 to spend\s.*5\.00 to Kite/);
     await perform(ava.call, "markDone", { id: occurrenceId(bed, TODAY) });
 
     await server.setTime("2026-10-10T22:30:00Z");

@@ -2,7 +2,7 @@ import { useHoldings } from "@pocket/client";
 import { useFormat, useText } from "@pocket/i18n";
 import { type AutoSaving, nextShares } from "@pocket/rules";
 
-/** Words a payout as the child will get it: "15.00 to spend, 5.00 to Bike". Nothing, if none of it is saved. */
+/** A line for each part of a payout: "15.00 to spend", "5.00 to Bike". Nothing, if none of it is saved. */
 export function useSplit(
   childId: string,
 ): (savings: AutoSaving[], payoutMinor: number) => string | undefined {
@@ -19,7 +19,7 @@ export function useSplit(
           goal: holdings.goals.find(({ id }) => id === goalId)?.name,
         }),
       )
-      .join(", ");
+      .join("\n");
     const keptMinor = saved.reduce((left, { amountMinor }) => left - amountMinor, payoutMinor);
     return keptMinor > 0
       ? t("allowance.split", {
