@@ -56,7 +56,7 @@ inBrowser(
     await mia.press("Mark done", "Edit chore");
     await mia.type({ "Due date": "2026-10-09" });
     await mia.press("Save");
-    await expect(mia.all("form-problem")).toContainText("This chore has been done");
+    await expect(mia.page.getByRole("alert")).toContainText("This chore has been done");
     await mia.press("Back", "Discard", "Plan it again");
     await mia.type({ "Due date": "2026-10-10" });
     await mia.choose("Weekly");
