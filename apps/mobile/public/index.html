@@ -29,6 +29,7 @@
         position: absolute;
         inset: 0;
         contain: strict;
+        pointer-events: auto;
       }
       #root .covered {
         content-visibility: hidden;

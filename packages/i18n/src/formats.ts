@@ -8,10 +8,11 @@ import {
   type Month,
   plainAmount,
   readTypedAmount,
+  remembering,
   type TypedAmount,
 } from "@pocket/rules";
 
-import { translatorFor } from "./translator.ts";
+import { type MessageKey, translatorFor } from "./translator.ts";
 
 const SUNDAY_FIRST_REGIONS = (
   "AG AS BD BR BS BT BW BZ CA CO DM DO ET GT GU HK HN ID IL IN JM JP KE KH KR LA MH MM MO MT MX MZ NI NP PA PE " +
@@ -61,11 +62,13 @@ export function formatsFor(locale: Locale, currency: string, region?: string): F
   const dates = (options: Intl.DateTimeFormatOptions): ((date: string) => string) => {
     let format: Intl.DateTimeFormat | undefined;
     // A day parses as midnight in UTC, so it is shown in UTC too.
-    return (date) =>
+    return remembering((date) =>
       (format ??= new Intl.DateTimeFormat(dateLocale, { timeZone: "UTC", ...options })).format(
         Date.parse(date),
-      );
+      ),
+    );
   };
+  const word = remembering((key) => translatorFor(locale)(key as MessageKey));
   const day = dates({ day: "numeric", month: "short", year: "numeric" });
   const shortDay = dates({ weekday: "short", day: "numeric", month: "short" });
   const shortest = dates({ day: "numeric", month: "short" });
@@ -91,7 +94,7 @@ export function formatsFor(locale: Locale, currency: string, region?: string): F
     longDay: dates({ weekday: "long", day: "numeric", month: "long" }),
     relativeDay(date, today) {
       const nearby = NEARBY_DAYS[daysBetween(today, date) + 1];
-      if (nearby) return translatorFor(locale)(nearby);
+      if (nearby) return word(nearby);
       return date.slice(0, 4) === today.slice(0, 4) ? shortDay(date) : day(date);
     },
     month: dates({ month: "long", year: "numeric" }),

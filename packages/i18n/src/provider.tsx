@@ -1,4 +1,4 @@
-import type { Locale, Refusal } from "@pocket/rules";
+import { type Locale, type Refusal, remembering } from "@pocket/rules";
 import {
   createContext,
   type ReactElement,
@@ -28,10 +28,17 @@ export function LanguageProvider(props: {
   // Once for the whole app, since the hook is too costly for every row of a list.
   const { t } = useTranslation(undefined, { i18n, lng: locale, useSuspense: false });
   const language = useMemo(
-    () => locale && { t, formats: formatsFor(locale, currency, region) },
+    () => locale && { t: withPlainWordsKept(t), formats: formatsFor(locale, currency, region) },
     [t, locale, currency, region],
   );
   return language ? <LanguageContext value={language}>{props.children}</LanguageContext> : null;
+}
+
+/** Looking a word up takes longer than drawing it. */
+function withPlainWordsKept(t: Translate): Translate {
+  const lookUp = t as (key: string, values?: object) => string;
+  const plain = remembering((key) => lookUp(key));
+  return ((key: string, values?: object) => (values ? lookUp(key, values) : plain(key))) as Translate;
 }
 
 /** The wanted language once it has arrived, and until then the one before it. */

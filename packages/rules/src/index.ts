@@ -32,3 +32,4 @@ export * from "./records/source.ts";
 export * from "./records/visibility.ts";
 export * from "./sync/index.ts";
 export * from "./time/days.ts";
+export * from "./time/remembering.ts";

@@ -3,7 +3,7 @@ import { createNavigatorFactory, StackRouter, useNavigationBuilder } from "@reac
 import type { NativeStackNavigatorProps } from "@react-navigation/native-stack";
 import { Fragment, type ReactElement } from "react";
 
-import type { Stack as NativeStack } from "./stack-navigator.ts";
+import type { Stack as NativeStack } from "./stack-navigator.tsx";
 
 /** The native stack's web view takes covered screens out of the layout, so that going back has to do it all again. */
 function LayeredStack(props: NativeStackNavigatorProps): ReactElement {

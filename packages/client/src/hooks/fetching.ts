@@ -1,5 +1,5 @@
 import { type RecordTypes, type Refusal, Refused } from "@pocket/rules";
-import { useQuery } from "@tanstack/react-query";
+import { useQueries } from "@tanstack/react-query";
 
 import type { Outcome } from "../outcome.ts";
 import { useSession, useSessionState } from "./providers.tsx";
@@ -17,17 +17,16 @@ export interface Fetching {
 export function useFetching(key: unknown[], isMissing: boolean, fetch: () => Promise<Outcome>): Fetching {
   const online = useIsOnline();
   const removals = useSessionState(({ cache }) => cache?.removals);
-  const { error, refetch } = useQuery({
-    queryKey: [...key, online, removals],
-    enabled: isMissing,
-    queryFn: async () => {
-      const outcome = await fetch();
-      if (!outcome.ok) throw new Refused(outcome.refusals[0]);
-      return true;
-    },
-  });
-  const refusal = isMissing && error instanceof Refused ? error.refusal : undefined;
-  return { isLoading: isMissing && !refusal, refusal, retry: () => void refetch() };
+  const queryFn = async (): Promise<true> => {
+    const outcome = await fetch();
+    if (!outcome.ok) throw new Refused(outcome.refusals[0]);
+    return true;
+  };
+  // Mostly nothing is missing, and even a disabled query is costly to set up.
+  const queries = isMissing ? [{ queryKey: [...key, online, removals], queryFn }] : [];
+  const [query] = useQueries({ queries });
+  const refusal = query?.error instanceof Refused ? query.error.refusal : undefined;
+  return { isLoading: isMissing && !refusal, refusal, retry: () => void query?.refetch() };
 }
 
 /** One record, fetched if it is older than the cache. */

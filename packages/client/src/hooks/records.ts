@@ -14,6 +14,7 @@ import {
   type Member,
   type RecordMaps,
   type RecordTypes,
+  remembering,
 } from "@pocket/rules";
 import { useCallback, useMemo } from "react";
 
@@ -97,11 +98,11 @@ export function useBalance(childId: string): Balance {
   return useMemo(() => balance ?? emptyBalance(childId), [balance, childId]);
 }
 
+// The id is a hash.
+const allowanceIdOf = remembering((childId) => allowanceId(childId));
+
 export function useAllowance(childId: string): Allowance | undefined {
-  return useRecord(
-    "allowances",
-    useMemo(() => allowanceId(childId), [childId]),
-  );
+  return useRecord("allowances", allowanceIdOf(childId));
 }
 
 export function useGoals(childId: string): { live: Goal[]; bought: Goal[] } {

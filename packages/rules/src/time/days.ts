@@ -5,6 +5,8 @@ import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { getDaysInMonth } from "date-fns/getDaysInMonth";
 import { getISODay } from "date-fns/getISODay";
 
+import { remembering } from "./remembering.ts";
+
 /** A calendar date as `YYYY-MM-DD`. Days compare and sort as plain strings. */
 export type Day = string;
 /** A calendar month as `YYYY-MM`. */
@@ -33,22 +35,6 @@ export function dayOfLocalDate(date: Date): Day {
 /** Local noon, which stays on its day through any clock change. */
 export function localDateOfDay(day: Day): Date {
   return new Date(Number(day.slice(0, 4)), Number(day.slice(5, 7)) - 1, dayOfMonth(day), 12);
-}
-
-const ANSWERS_KEPT = 5000;
-
-/** Plans and paydays ask the same few questions thousands of times, and making dates is their main cost. */
-function remembering<Other, Answer>(compute: (day: Day, other: Other) => Answer): typeof compute {
-  const answers = new Map<string, Answer>();
-  return (day, other) => {
-    const question = `${day} ${other}`;
-    const known = answers.get(question);
-    if (known !== undefined) return known;
-    if (answers.size >= ANSWERS_KEPT) answers.clear();
-    const answer = compute(day, other);
-    answers.set(question, answer);
-    return answer;
-  };
 }
 
 export const plusDays = remembering((day, count: number): Day => dayOfLocalDate(addDays(toDate(day), count)));

@@ -1,8 +1,13 @@
+/* eslint-disable no-restricted-imports -- the app's elements are these on a phone */
 import createIconSet from "@expo/vector-icons/createIconSet";
 import { colors, fonts, inks, typeScale } from "@pocket/theme";
-import { type ComponentType, memo, type ReactElement } from "react";
-// eslint-disable-next-line no-restricted-imports -- the app's elements are these on a phone
-import { Pressable as NativePressable, Text as NativeText, View as NativeView } from "react-native";
+import { type ComponentType, memo, type ReactElement, type ReactNode } from "react";
+import {
+  KeyboardAvoidingView,
+  Pressable as NativePressable,
+  Text as NativeText,
+  View as NativeView,
+} from "react-native";
 
 import glyphs from "../../assets/glyphs.json";
 import type { IconProps, PressableProps, TextProps, ViewProps } from "./element-props.ts";
@@ -42,4 +47,13 @@ export const Icon = memo(function Icon({ name, size = 22, color = colors.ink }: 
 
 export function Pressable({ label, namedByContent, checked, busy, ...rest }: PressableProps): ReactElement {
   return <NativePressable aria-label={label} aria-checked={checked} aria-busy={busy} {...rest} />;
+}
+
+/** Fills what the keyboard leaves of its parent. */
+export function AboveKeyboard({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      {children}
+    </KeyboardAvoidingView>
+  );
 }

@@ -2,7 +2,7 @@
 // A screen has hundreds of these, and react-native-web's take several times as long to mount as the plain elements
 // that they draw. The classes named here are in the theme's `elementRules`.
 import { colors } from "@pocket/theme";
-import type { CSSProperties, ReactElement } from "react";
+import type { CSSProperties, ReactElement, ReactNode } from "react";
 
 import type { IconProps, PressableProps, TextProps, ViewProps } from "./element-props.ts";
 import { iconCharacter } from "./icon-font.ts";
@@ -81,4 +81,9 @@ export function Pressable({
       {...rest}
     />
   );
+}
+
+/** The whole page already keeps above the keyboard. */
+export function AboveKeyboard({ children }: { children: ReactNode }): ReactNode {
+  return children;
 }

@@ -1,9 +1,9 @@
 import { space, type TextVariant, typeScale } from "@pocket/theme";
 import { type ReactElement, type ReactNode } from "react";
-import { KeyboardAvoidingView, useWindowDimensions } from "react-native";
+import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { Text, View } from "../base/elements";
+import { AboveKeyboard, Text, View } from "../base/elements";
 import { useLabels } from "../base/labels.ts";
 import { type Action, FloatingAdd, IconAction, type IconActionProps } from "../controls/IconButtons.tsx";
 import { useIsWide } from "./Columns.tsx";
@@ -54,7 +54,7 @@ export function Page({
       className="flex-1 bg-page"
       style={{ paddingTop: top, paddingLeft: left, paddingRight: right, paddingBottom: inTabs ? 0 : bottom }}
     >
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      <AboveKeyboard>
         <Heading {...header} pageWidth={width} />
         {!!banner && <View className={`${frame} gap-2 px-gutter`}>{banner}</View>}
         <View className="relative flex-1">
@@ -81,7 +81,7 @@ export function Page({
             <View className={`${WIDTHS.column} gap-2 px-gutter py-3`}>{footer}</View>
           </View>
         )}
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </View>
   );
 }

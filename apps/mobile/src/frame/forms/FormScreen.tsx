@@ -2,7 +2,7 @@ import { guardUnload } from "@pocket/device";
 import { useText } from "@pocket/i18n";
 import { ConfirmDialog, type PageProps } from "@pocket/ui";
 import { type NavigationAction, useNavigation, usePreventRemove } from "@react-navigation/native";
-import { type ReactElement, useEffect, useState } from "react";
+import { memo, type ReactElement, type ReactNode, useEffect, useState } from "react";
 
 import { Screen } from "../Screen.tsx";
 import { useReopenable } from "./reopening.ts";
@@ -13,6 +13,12 @@ interface FormScreenProps extends PageProps {
   form: FormStatus;
   submitLabel: string;
 }
+
+/** A save renders its form twice more, mostly just before the screen closes. The fields sit that out. */
+const Fields = memo(
+  ({ children }: { isAtRest: boolean; children: ReactNode }) => children,
+  (_, { isAtRest }) => isAtRest,
+);
 
 /** A screen with a pinned save button, which asks before what was typed is lost. */
 export function FormScreen({ form, submitLabel, footer, children, ...page }: FormScreenProps): ReactElement {
@@ -35,7 +41,7 @@ export function FormScreen({ form, submitLabel, footer, children, ...page }: For
         </>
       }
     >
-      {children}
+      <Fields isAtRest={form.isAtRest}>{children}</Fields>
       <ConfirmDialog
         danger
         answersBack

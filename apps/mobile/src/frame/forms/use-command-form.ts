@@ -49,6 +49,8 @@ type SaveWatcher = () => (values: object) => void;
 export interface FormStatus {
   submit: () => void;
   isBusy: boolean;
+  /** It is being saved as it was last drawn, and nothing has been typed since. */
+  isAtRest: boolean;
   /** Whether leaving would lose something that was typed. */
   isDirty: boolean;
   /** Leaving after a save needs no question, and comes before the next render. */
@@ -135,7 +137,7 @@ export function useCommandForm<Values extends object, Result = void>(
   };
 
   // A save begins after the render in which the button shows that it is busy, so it has what was set with the same tap.
-  const [asked, setAsked] = useState<{ answer?: Partial<Values> }>();
+  const [asked, setAsked] = useState<{ answer?: Partial<Values>; typed: object }>();
   const begin = useEffectEvent(attempt);
   useEffect(() => {
     if (asked) queueMicrotask(() => void begin(asked.answer));
@@ -143,7 +145,7 @@ export function useCommandForm<Values extends object, Result = void>(
   const submit = (answer?: Partial<Values>): void => {
     if (progress.current !== "editing" || options.closed) return;
     reach("saving");
-    setAsked({ answer });
+    setAsked({ answer, typed });
   };
 
   const [refusal] = refusals;
@@ -169,6 +171,7 @@ export function useCommandForm<Values extends object, Result = void>(
     abandon: () => reach("saved"),
     submit: () => submit(),
     isBusy: stage === "saving",
+    isAtRest: stage === "saving" && asked?.typed === typed,
     isDirty: !options.closed && Object.keys(typed).length > 0,
     wasSaved: () => progress.current === "saved",
     // The form's own save or deletion may be what closed the record.
