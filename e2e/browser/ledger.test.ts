@@ -5,6 +5,7 @@ import { expect } from "@playwright/test";
 import { newFamily, plantHistory } from "@pocket/server/testing";
 
 import { Device } from "../support/browser.ts";
+import { soon } from "../support/processes.ts";
 import { give, inBrowser } from "../support/scenario.ts";
 
 inBrowser(
@@ -31,6 +32,32 @@ inBrowser(
         .split("\r\n").length,
       603,
     );
+  },
+);
+
+inBrowser(
+  "a long ledger scrolls to its oldest entry, and keeps its place under another screen",
+  async ({ server, open, familyId, parent, ava }) => {
+    await give(parent, ava, 700, { note: "The very first", date: "2015-01-02" });
+    await plantHistory(server, familyId, ava.id, 130);
+    const child = await open(ava);
+    await child.press("My money");
+    await child.all("entry").first().hover();
+    assert.ok((await child.all("entry").count()) < 30);
+    const oldest = child.all("entry").filter({ hasText: "The very first" });
+    await soon(async () => {
+      await child.page.mouse.wheel(0, 3000);
+      await expect(oldest).toBeInViewport({ ratio: 1, timeout: 100 });
+    });
+
+    await oldest.click();
+    await expect(child.all("entry")).toHaveCount(0);
+    for (let step = 0; step < 12; step++) {
+      await child.page.keyboard.press("Tab");
+      await expect(child.page.locator("[aria-hidden=true] :focus")).toHaveCount(0);
+    }
+    await child.press("Back");
+    await expect(oldest).toBeInViewport({ ratio: 1 });
   },
 );
 
