@@ -118,7 +118,8 @@ export class Device {
   async setOffline(isOffline) {
     // The other screens arrive a moment after the first, sooner than a person goes offline but not than a test.
     // A page without a navigator, or of release 1.0.0, asks for none.
-    const hasScreens = `performance.getEntriesByType("resource").some(({ name }) => name.includes("other-screens"))`;
+    const hasScreens = () =>
+      performance.getEntriesByType("resource").some(({ name }) => name.includes("other-screens"));
     if (isOffline) await this.page.waitForFunction(hasScreens, null, { timeout: 3000 }).catch(() => {});
     return this.page.context().setOffline(isOffline);
   }
