@@ -81,7 +81,7 @@ function EntryDetail({ entry }: { entry: Entry }): ReactElement {
               ? t(lead.correctsId ? "ledger.correctedBy" : "ledger.recordedBy", { name: who(lead) })
               : t("ledger.automatic")
           }
-          subtitle={format.moment(lead.createdAt)}
+          subtitle={lead.createdBy ? format.moment(lead.createdAt) : format.day(lead.recordedOn)}
         />
         {lead.before && (
           <ListRow
