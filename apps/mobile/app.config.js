@@ -10,7 +10,7 @@ module.exports = {
   name: "Pocket Money",
   slug: "pocket-money",
   scheme: "pocketmoney",
-  version: "2.0.0",
+  version: "2.1.0",
   platforms: ["ios", "android", "web"],
   userInterfaceStyle: "light",
   icon: "./assets/icon.png",
