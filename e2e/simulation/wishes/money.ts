@@ -51,7 +51,7 @@ export const LEDGER_WISHES = {
         totalMinor: amountMinor * 3,
         expect: { totalMinor: totalMinor(records.balances.get(childId)) },
       },
-      on: [],
+      on: [`count/${childId}`],
       purses: [childId],
     },
   answerCountQuestion({ any, records, entryIds }) {
@@ -59,7 +59,8 @@ export const LEDGER_WISHES = {
       entryIds.has(id) &&
       records.balances.get(childId).countQuestions?.some((question) => question.place === (place ?? seq));
     const row = any("transactions", isAsked);
-    return row && about(row, { counted: false });
+    // The question falls with the count that raised it.
+    return row && { ...about(row, { counted: false }), on: [row.id, `count/${row.childId}`] };
   },
   transferMoney({ id, childId, childIds, amountMinor, dice }) {
     const toChildId = dice.pick(childIds.filter((each) => each !== childId));
