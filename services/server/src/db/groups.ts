@@ -10,14 +10,15 @@ const PATIENCE_MS = 20;
 export function inGroups<Item, Result>(
   run: (items: Item[]) => Promise<Result>[],
 ): (item: Item) => Promise<Result> {
-  let next: { items: Item[]; results: Promise<Promise<Result>[]> } | undefined;
+  const waiting: Item[] = [];
+  let next: Promise<Promise<Result>[]> | undefined;
   let running: Promise<unknown> | undefined;
 
-  async function leave(items: Item[]): Promise<Promise<Result>[]> {
+  async function leave(): Promise<Promise<Result>[]> {
     if (running) await Promise.race([running, sleep(PATIENCE_MS, undefined, { ref: false })]);
     await setImmediate();
     next = undefined;
-    const results = run(items);
+    const results = run(waiting.splice(0));
     const own = (running = Promise.allSettled(results).then(() => {
       if (running === own) running = undefined;
     }));
@@ -25,10 +26,9 @@ export function inGroups<Item, Result>(
   }
 
   return async (item) => {
-    const first: Item[] = [];
-    const { items, results } = (next ??= { items: first, results: leave(first) });
-    const at = items.push(item) - 1;
-    return (await results)[at] as Promise<Result>;
+    const at = waiting.push(item) - 1;
+    next ??= leave();
+    return (await next)[at] as Promise<Result>;
   };
 }
 

@@ -6,10 +6,11 @@ const ROWS_A_STATEMENT = 64;
 /** Splits rows that are written. Both databases limit the values in one statement. */
 export function inStatements<T>(items: T[]): T[][] {
   const batches: T[][] = [];
-  for (let at = 0, size = ROWS_A_STATEMENT; at < items.length; at += size) {
+  for (let at = 0; at < items.length;) {
     const left = Math.min(items.length - at, ROWS_A_STATEMENT);
-    size = left <= ALWAYS_WHOLE ? left : 2 ** Math.floor(Math.log2(left));
+    const size = left <= ALWAYS_WHOLE ? left : 2 ** Math.floor(Math.log2(left));
     batches.push(items.slice(at, at + size));
+    at += size;
   }
   return batches;
 }
